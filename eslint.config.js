@@ -1,0 +1,57 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const globals = require('globals');
+
+// Each layer may import only from the layers after it.
+const LAYERS = [
+  ['app/Routes'],
+  ['app/Screens'],
+  ['app/Components', 'app/Hooks'],
+  ['app/Stores'],
+  ['app/Services'],
+  ['app/Constants', 'app/Types', 'app/Utils'],
+  ['core'],
+];
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+const zones = [
+  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+  { target: ['app', 'core'], from: ['server', 'test'] },
+  { target: 'server', from: ['app', 'test'] },
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', '.data', 'android', 'ios', 'test-results', 'playwright-report'] },
+  expo,
+  prettier,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'no-empty': 'error',
+      // TypeScript checks names, and these rules parse all of node_modules to do it again.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+  {
+    files: ['{app,core,server}/**'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['core/**', 'app/Services/**'],
+    rules: { 'no-restricted-imports': ['error', 'react'] },
+  },
+  { files: ['*.js', 'scripts/**'], languageOptions: { globals: globals.node } },
+]);
