@@ -1,0 +1,73 @@
+import type * as z from 'zod/mini';
+import { cycleId, entryId, pulseId, reflectionId, settingsId } from './ids';
+import * as records from './records';
+import { packAnswers } from './reflectionText';
+
+export interface RecordTypes {
+  DiaryEntry: records.DiaryEntry;
+  Routine: records.Routine;
+  Cycle: records.Cycle;
+  Goal: records.Goal;
+  Action: records.Action;
+  DailyTask: records.DailyTask;
+  Pulse: records.Pulse;
+  Reflection: records.Reflection;
+  Settings: records.Settings;
+}
+
+export type Entity = keyof RecordTypes;
+export type SyncedRecord = RecordTypes[Entity];
+
+interface Declaration<R> {
+  schema: z.ZodMiniType<R>;
+  /** What the phone looks these records up by: a date or a parent's id. */
+  scope?: (record: R) => string;
+  /** Set where the id follows from the record; the server checks it. */
+  naturalId?: (userId: string, record: R) => string;
+  /** Set where a conflict keeps the losing text in `otherTexts`. */
+  typedText?: (record: R) => string;
+}
+
+/** Every synced entity. Storage, sync and the server are generic over this table. */
+export const ENTITIES: { [E in Entity]: Declaration<RecordTypes[E]> } = {
+  DiaryEntry: {
+    schema: records.diaryEntrySchema,
+    scope: (entry) => entry.date,
+    naturalId: entryId,
+    typedText: (entry) => entry.text,
+  },
+  Routine: { schema: records.routineSchema },
+  Cycle: {
+    schema: records.cycleSchema,
+    scope: (cycle) => cycle.weekStart,
+    naturalId: (userId, cycle) => cycleId(userId, cycle.weekStart),
+  },
+  Goal: { schema: records.goalSchema, scope: (goal) => goal.cycleId },
+  Action: { schema: records.actionSchema, scope: (action) => action.goalId },
+  DailyTask: { schema: records.dailyTaskSchema, scope: (task) => task.actionId },
+  Pulse: {
+    schema: records.pulseSchema,
+    scope: (pulse) => pulse.cycleId,
+    naturalId: (_, pulse) => pulseId(pulse.cycleId),
+    typedText: (pulse) => pulse.note,
+  },
+  Reflection: {
+    schema: records.reflectionSchema,
+    scope: (reflection) => reflection.cycleId,
+    naturalId: (_, reflection) => reflectionId(reflection.cycleId),
+    typedText: packAnswers,
+  },
+  Settings: { schema: records.settingsSchema, naturalId: settingsId },
+};
+
+export const ENTITY_NAMES = Object.keys(ENTITIES) as Entity[];
+
+/** A record with the name of its entity. */
+export interface EntityRecord<E extends Entity = Entity> {
+  entity: E;
+  record: RecordTypes[E];
+}
+
+export function scopeOf<E extends Entity>({ entity, record }: EntityRecord<E>): string {
+  return ENTITIES[entity].scope?.(record) ?? '';
+}

@@ -1,0 +1,40 @@
+import * as z from 'zod/mini';
+import { TEXT_LIMITS } from './limits';
+import { FIRST_HOUR, LAST_HOUR, SLOTS } from './slots';
+import { excessLength } from './text';
+
+z.config(z.locales.en());
+
+export function tooLongMessage(excess: number): string {
+  return `Too long: remove ${excess} ${excess === 1 ? 'character' : 'characters'}`;
+}
+
+/** Trimmed text up to a limit. It may be empty. */
+export function textField(limit: number) {
+  return z.string().check(
+    z.trim(),
+    z.refine((text) => excessLength(text, limit) === 0, {
+      error: ({ input }) => tooLongMessage(excessLength(String(input), limit)),
+    }),
+  );
+}
+
+export function requiredTextField(limit: number, whenBlank: string) {
+  return textField(limit).check(z.minLength(1, whenBlank));
+}
+
+export function wholeNumberField(min: number, max: number) {
+  return z.int().check(z.gte(min), z.lte(max));
+}
+
+export const idField = z.uuid().check(z.toLowerCase());
+export const dateField = z.iso.date();
+export const hourField = wholeNumberField(FIRST_HOUR, LAST_HOUR);
+export const slotField = z.enum(SLOTS);
+export const segmentIdField = z.string().check(z.minLength(1), z.maxLength(TEXT_LIMITS.segmentId));
+
+/** Any ISO time with a zone, read as a `Stamp`. */
+export const stampField = z.iso.datetime({ offset: true, abort: true }).check(
+  z.overwrite((time) => new Date(time).toISOString()),
+  z.refine((stamp) => /^\d/.test(stamp), 'The year must have four digits'),
+);

@@ -1,0 +1,132 @@
+import * as z from 'zod/mini';
+import { weekdayOf } from './calendar';
+import {
+  dateField,
+  hourField,
+  idField,
+  requiredTextField,
+  segmentIdField,
+  slotField,
+  stampField,
+  textField,
+  wholeNumberField,
+} from './fields';
+import { TEXT_LIMITS } from './limits';
+
+export const PAPER_TONES = ['cream', 'white', 'dark'] as const;
+export type PaperTone = (typeof PAPER_TONES)[number];
+
+const synced = { id: idField, updatedAt: stampField, deleted: z.boolean() };
+const userId = z.string();
+const segmentId = z._default(z.nullable(segmentIdField), null);
+const link = z._default(z.nullable(idField), null);
+const title = requiredTextField(TEXT_LIMITS.title, 'Give it a title');
+const order = z.int().check(z.gte(0));
+const answer = textField(TEXT_LIMITS.reflectionAnswer);
+
+/** Texts that lost a conflict, kept until someone has seen and replaced them. */
+const otherTexts = (text: z.ZodMiniString<string>) => z._default(z.array(text), () => []);
+
+export const diaryEntrySchema = z
+  .object({
+    ...synced,
+    userId,
+    date: dateField,
+    hour: hourField,
+    slot: slotField,
+    text: textField(TEXT_LIMITS.entry),
+    segmentId,
+    taskId: link,
+    fromRoutineId: link,
+    otherTexts: otherTexts(textField(TEXT_LIMITS.entry)),
+  })
+  .check(
+    z.refine((entry) => entry.deleted || entry.text !== '', {
+      path: ['text'],
+      error: 'An entry needs text',
+    }),
+  );
+
+export const routineSchema = z.object({
+  ...synced,
+  userId,
+  text: requiredTextField(TEXT_LIMITS.entry, 'Say what the routine is'),
+  weekdays: z
+    .array(wholeNumberField(1, 7))
+    .check(z.minLength(1, 'Pick at least one day'), z.maxLength(7)),
+  hour: hourField,
+  slot: slotField,
+  segmentId,
+  active: z.boolean(),
+  createdAt: stampField,
+});
+
+export const cycleSchema = z.object({
+  ...synced,
+  userId,
+  weekStart: dateField.check(z.refine((date) => weekdayOf(date) === 1, 'Must be a Monday')),
+  status: z.enum(['open', 'closed']),
+});
+
+export const goalSchema = z.object({
+  ...synced,
+  cycleId: idField,
+  title,
+  segmentId,
+  target: z._default(z.nullable(textField(TEXT_LIMITS.target)), null),
+  order,
+});
+
+export const actionSchema = z.object({ ...synced, goalId: idField, title, order });
+
+export const dailyTaskSchema = z.object({
+  ...synced,
+  actionId: idField,
+  title,
+  date: dateField,
+  done: z.boolean(),
+});
+
+export const pulseSchema = z.object({
+  ...synced,
+  cycleId: idField,
+  progress: z.record(idField, wholeNumberField(0, 10)),
+  energy: wholeNumberField(1, 5),
+  note: textField(TEXT_LIMITS.pulseNote),
+  late: z.boolean(),
+  createdAt: stampField,
+  otherTexts: otherTexts(textField(TEXT_LIMITS.pulseNote)),
+});
+
+export const reflectionSchema = z.object({
+  ...synced,
+  cycleId: idField,
+  wentWell: answer,
+  didnt: answer,
+  change: answer,
+  completionPct: wholeNumberField(0, 100),
+  createdAt: stampField,
+  // Each is three answers packed as JSON, where an escape takes up to six characters.
+  otherTexts: otherTexts(textField(3 * (6 * TEXT_LIMITS.reflectionAnswer + 4))),
+});
+
+export const settingsSchema = z.object({
+  ...synced,
+  paperTone: z.enum(PAPER_TONES),
+  pulseReminder: z.boolean(),
+});
+
+export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
+export type Routine = z.infer<typeof routineSchema>;
+export type Cycle = z.infer<typeof cycleSchema>;
+export type Goal = z.infer<typeof goalSchema>;
+export type Action = z.infer<typeof actionSchema>;
+export type DailyTask = z.infer<typeof dailyTaskSchema>;
+export type Pulse = z.infer<typeof pulseSchema>;
+export type Reflection = z.infer<typeof reflectionSchema>;
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Pick<Settings, 'paperTone' | 'pulseReminder'> = {
+  paperTone: 'cream',
+  pulseReminder: false,
+};
