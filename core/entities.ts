@@ -44,7 +44,7 @@ export const ENTITIES: { [E in Entity]: Declaration<RecordTypes[E]> } = {
   },
   Goal: { schema: records.goalSchema, scope: (goal) => goal.cycleId },
   Action: { schema: records.actionSchema, scope: (action) => action.goalId },
-  DailyTask: { schema: records.dailyTaskSchema, scope: (task) => task.actionId },
+  DailyTask: { schema: records.dailyTaskSchema, scope: (task) => task.date },
   Pulse: {
     schema: records.pulseSchema,
     scope: (pulse) => pulse.cycleId,

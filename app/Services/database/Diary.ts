@@ -1,0 +1,79 @@
+import type { Entity } from '@Core/entities';
+import { migrate } from './migrations';
+import type { SqlConnection } from './SqlConnection';
+import { inTransaction } from './transaction';
+
+/** What a write can touch. `Outbox` is an item queued; `Rejections` is one refused or retried. */
+export type Topic = Entity | 'Drafts' | 'Outbox' | 'Rejections' | 'Values';
+
+/** The scopes that a committed write touched, by topic. */
+export type Changes = ReadonlyMap<Topic, ReadonlySet<string>>;
+
+export interface DiaryOptions {
+  userId: string;
+  sql: SqlConnection;
+  now: () => Date;
+  newId: () => string;
+}
+
+export type Reader = Readonly<DiaryOptions>;
+
+export interface Writer extends Reader {
+  /** Tells subscribers about a change, once the transaction has committed. */
+  touch(topic: Topic, scope?: string): void;
+}
+
+/** One account's local database. All access passes through one queue, in the order asked. */
+export class Diary {
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<(changes: Changes) => void>();
+
+  private constructor(private readonly options: DiaryOptions) {}
+
+  static async open(options: DiaryOptions): Promise<Diary> {
+    // FULL makes a returned save survive a power cut; secure_delete overwrites cleared text.
+    await options.sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
+    await migrate(options.sql);
+    return new Diary(options);
+  }
+
+  get userId(): string {
+    return this.options.userId;
+  }
+
+  now(): Date {
+    return this.options.now();
+  }
+
+  read<T>(work: (reader: Reader) => Promise<T>): Promise<T> {
+    return this.enqueue(() => work(this.options));
+  }
+
+  /** Runs `work` in one transaction. It must not wait on `read` or `write`, which queue behind it. */
+  write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    return this.enqueue(async () => {
+      const changes = new Map<Topic, Set<string>>();
+      const touch = (topic: Topic, scope = '') =>
+        void changes.set(topic, (changes.get(topic) ?? new Set<string>()).add(scope));
+      const result = await inTransaction(this.options.sql, () => work({ ...this.options, touch }));
+      if (changes.size > 0) for (const listener of [...this.listeners]) listener(changes);
+      return result;
+    });
+  }
+
+  subscribe(listener: (changes: Changes) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    this.listeners.clear();
+    return this.enqueue(() => this.options.sql.close());
+  }
+
+  private enqueue<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.queue.then(work);
+    this.queue = Promise.allSettled([result]).then(() => undefined);
+    return result;
+  }
+}

@@ -1,0 +1,34 @@
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import type { SqlConnection, SqlValue } from './SqlConnection';
+
+export async function openExpoConnection(fileName: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(fileName);
+  // A commit then costs one flush. The web build has no shared memory, so WAL needs the lock.
+  await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+  // Preparing and finalising each cost a trip to the database thread, so statements are kept.
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function execute<Row>(sql: string, values: SqlValue[]) {
+    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+    statements.set(sql, statement);
+    try {
+      return await statement.executeAsync<Row>(values);
+    } catch (error) {
+      // A failed statement reports its error again when it is next reset or finalised.
+      statements.delete(sql);
+      await Promise.allSettled([statement.finalizeAsync()]);
+      throw error;
+    }
+  }
+
+  return {
+    exec: (sql) => database.execAsync(sql),
+    run: async (sql, ...values) => void (await execute(sql, values)),
+    all: async <Row>(sql: string, ...values: SqlValue[]) =>
+      (await execute<Row>(sql, values)).getAllAsync(),
+    async close() {
+      await Promise.all([...statements.values()].map((statement) => statement.finalizeAsync()));
+      await database.closeAsync();
+    },
+  };
+}

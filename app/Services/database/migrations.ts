@@ -1,0 +1,54 @@
+import type { SqlConnection } from './SqlConnection';
+import { inTransaction } from './transaction';
+
+/** Migration n takes `user_version` from n - 1 to n. A released one never changes. */
+const MIGRATIONS = [
+  `CREATE TABLE records (
+     id TEXT PRIMARY KEY,
+     entity TEXT NOT NULL,
+     scope TEXT NOT NULL,
+     phrase TEXT,
+     data TEXT NOT NULL
+   );
+   CREATE INDEX records_by_scope ON records (entity, scope);
+   CREATE INDEX records_by_phrase ON records (phrase, scope) WHERE phrase IS NOT NULL;
+   CREATE INDEX records_by_task ON records (data ->> 'taskId') WHERE data ->> 'taskId' IS NOT NULL;
+
+   CREATE TABLE outbox (
+     position INTEGER PRIMARY KEY AUTOINCREMENT,
+     id TEXT NOT NULL UNIQUE,
+     entity TEXT NOT NULL,
+     record_id TEXT NOT NULL,
+     op TEXT NOT NULL,
+     payload TEXT NOT NULL,
+     queued_at TEXT NOT NULL,
+     attempts INTEGER NOT NULL DEFAULT 0,
+     next_try_at TEXT,
+     rejection TEXT
+   );
+   CREATE INDEX outbox_by_record ON outbox (record_id);
+
+   CREATE TABLE drafts (record_id TEXT PRIMARY KEY, scope TEXT NOT NULL, data TEXT NOT NULL);
+
+   CREATE TABLE routine_visits (
+     date TEXT NOT NULL,
+     routine_id TEXT NOT NULL,
+     PRIMARY KEY (date, routine_id)
+   ) WITHOUT ROWID;
+
+   CREATE TABLE stored_values (name TEXT PRIMARY KEY, data TEXT NOT NULL);`,
+];
+
+/** The database was written by a later release, and has been left untouched. */
+export class NewerDatabaseError extends Error {}
+
+export async function migrate(sql: SqlConnection): Promise<void> {
+  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`);
+
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await inTransaction(sql, () => sql.exec(`${migration} PRAGMA user_version = ${index + 1};`));
+  }
+}
