@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { Diary } from '@Services/database/Diary';
 import Database from 'better-sqlite3';
+import { Diary } from '@Services/database/Diary';
 
 /** The app's `SqlConnection` over real SQLite in Node. */
 export function nodeConnection(database = new Database(':memory:')) {

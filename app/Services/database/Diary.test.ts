@@ -1,9 +1,9 @@
-import { entryId } from '@Core/ids';
 import Database from 'better-sqlite3';
 import { nodeConnection, openNodeDiary } from '../../../test/nodeDiary';
 import { editRecord, seedRecord } from './edits';
 import { NewerDatabaseError } from './migrations';
 import { listRecords } from './records';
+import { entryId } from '@Core/ids';
 
 const entry = (text, hour = 9) => {
   const address = { date: '2027-01-06', hour, slot: 'A' };
@@ -89,6 +89,8 @@ test('a database from a newer release is refused and left whole', async () => {
   const database = new Database(':memory:');
   await save(await openNodeDiary({ sql: nodeConnection(database) }), entry('Gym'));
   database.pragma('user_version = 99');
-  await expect(openNodeDiary({ sql: nodeConnection(database) })).rejects.toThrow(NewerDatabaseError);
+  await expect(openNodeDiary({ sql: nodeConnection(database) })).rejects.toThrow(
+    NewerDatabaseError,
+  );
   expect(database.prepare('SELECT count(*) FROM records').pluck().get()).toBe(1);
 });

@@ -1,7 +1,7 @@
-import type { Entity } from '@Core/entities';
 import { migrate } from './migrations';
 import type { SqlConnection } from './SqlConnection';
 import { inTransaction } from './transaction';
+import type { Entity } from '@Core/entities';
 
 /** What a write can touch. `Outbox` is an item queued; `Rejections` is one refused or retried. */
 export type Topic = Entity | 'Drafts' | 'Outbox' | 'Rejections' | 'Values';

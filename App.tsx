@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Overlay } from '@Components/Overlay';
+import { Paper } from '@Components/Paper';
+import { Toasts } from '@Components/Toast/Toasts';
+import { Root } from '@Routes/Root';
+import { followClock } from '@Stores/clockStore';
+
+export default function App() {
+  useEffect(() => followClock(), []);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <Paper>
+            <Root />
+            <Overlay>
+              <Toasts />
+            </Overlay>
+          </Paper>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

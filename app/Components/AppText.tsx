@@ -1,0 +1,22 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { FONT_FAMILY, TYPE } from '@Constants/Theme';
+import { useTheme } from '@Hooks/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPE;
+  ink?: 'ink' | 'muted' | 'accentText' | 'danger';
+  /** Overrides `ink`, for text on a colour. */
+  colour?: string;
+}
+
+export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest }: AppTextProps) {
+  const palette = useTheme();
+  return (
+    <Text
+      style={[styles.font, styles[variant], { color: colour ?? palette[ink] }, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ font: { fontFamily: FONT_FAMILY }, ...TYPE });

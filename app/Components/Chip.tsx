@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Dot } from './Dot';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+import { RADIUS, SPACE } from '@Constants/Theme';
+import { useTheme } from '@Hooks/useTheme';
+import { inkOn } from '@Utils/colours';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  /** A segment's colour: a dot, or the whole chip when selected. */
+  colour?: string;
+  icon?: IconName;
+  selected?: boolean;
+}
+
+/** A pill. With the role `radio` or `checkbox`, `selected` is also its checked state. */
+export function Chip({ label, colour, icon, selected, style, ...rest }: ChipProps) {
+  const palette = useTheme();
+  const fill = selected ? (colour ?? palette.accent) : palette.field;
+  const ink = selected ? inkOn(fill) : palette.ink;
+  const mark = selected && colour ? 'checkmark' : icon;
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-checked={rest.role ? Boolean(selected) : undefined}
+      style={[styles.target, style]}
+      {...rest}
+    >
+      <View style={[styles.pill, { backgroundColor: fill }]}>
+        {mark ? <Icon name={mark} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
+        <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%', paddingVertical: 3 },
+  pill: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.s + 2,
+    borderRadius: RADIUS.pill,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { SPACE } from '@Constants/Theme';
+import { useTheme } from '@Hooks/useTheme';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  /** What to do next, usually a button. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
+  const palette = useTheme();
+  return (
+    <View style={styles.state}>
+      <Icon name={icon} size={56} colour={palette.accentText} />
+      <AppText variant="title" style={styles.centred}>
+        {title}
+      </AppText>
+      <AppText ink="muted" style={styles.centred}>
+        {hint}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.m,
+    padding: SPACE.xl,
+  },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+  label: string;
+  colour?: string;
+}
+
+export function IconButton({ icon, label, colour, style, ...rest }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} style={[styles.centred, style]} {...rest}>
+      <Icon name={icon} size={22} colour={colour} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { alignItems: 'center' } });

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AboveKeyboard } from './AboveKeyboard';
+import { PageHeader } from './PageHeader';
+import { SPACE } from '@Constants/Theme';
+
+interface PageProps {
+  title: string;
+  caption?: string;
+  /** The main button. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen pushed over the tabs: Back, a title, and content that scrolls. */
+export function Page({ title, caption, footer, children }: PageProps) {
+  const navigation = useNavigation();
+  return (
+    <AboveKeyboard>
+      <PageHeader title={title} caption={caption} onBack={() => navigation.goBack()} />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </AboveKeyboard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.s },
+  footer: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { SPACE, TARGET } from '@Constants/Theme';
+import { COMMON } from '@Constants/Wording/common';
+
+interface PageHeaderProps {
+  title: string;
+  /** A muted line over the title. */
+  caption?: string;
+  onBack?: () => void;
+  /** Controls at the far end. */
+  children?: ReactNode;
+}
+
+export function PageHeader({ title, caption, onBack, children }: PageHeaderProps) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top + SPACE.s }]}>
+      {onBack && (
+        <IconButton icon="chevron-back" label={COMMON.back} onPress={onBack} style={styles.back} />
+      )}
+      <View style={styles.words}>
+        {caption !== undefined && (
+          <AppText variant="caption" ink="muted">
+            {caption}
+          </AppText>
+        )}
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.l,
+    paddingBottom: SPACE.s,
+  },
+  back: { marginLeft: -SPACE.m },
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
+});

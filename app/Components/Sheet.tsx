@@ -1,0 +1,97 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { AboveKeyboard } from './AboveKeyboard';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { RADIUS, SPACE } from '@Constants/Theme';
+import { useDismiss } from '@Hooks/useDismiss';
+import { themedStyles } from '@Hooks/useTheme';
+
+const DISMISS_DISTANCE = 80;
+const DISMISS_VELOCITY = 800;
+
+interface SheetProps {
+  title: string;
+  /** Shown in place of the title. Dragging it down closes the sheet. */
+  header?: ReactNode;
+  /** Put what may overflow in a ScrollView: the sheet never grows past the screen. */
+  children: ReactNode;
+}
+
+/** The panel of a route in the stack’s group of sheets. */
+export function Sheet({ title, header, children }: SheetProps) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const dismiss = useDismiss();
+  const pulled = useSharedValue(0);
+  const following = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
+
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetY(12)
+        .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
+        .onEnd(({ translationY, velocityY }) => {
+          if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY)
+            scheduleOnRN(dismiss);
+          pulled.set(withTiming(0, { duration: 150 }));
+        }),
+    [dismiss, pulled],
+  );
+
+  return (
+    <View style={styles.screen}>
+      <AboveKeyboard>
+        <Backdrop onPress={dismiss} style={{ flexGrow: 1, minHeight: top + SPACE.s }} />
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={dismiss}
+          style={[
+            styles.panel,
+            { marginBottom: -bottom, paddingBottom: bottom + SPACE.m },
+            following,
+          ]}
+        >
+          <GestureDetector gesture={swipe}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              {header ?? (
+                <AppText variant="title" role="heading" style={styles.title}>
+                  {title}
+                </AppText>
+              )}
+            </View>
+          </GestureDetector>
+          {children}
+        </Animated.View>
+      </AboveKeyboard>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.scrim },
+  panel: {
+    flexShrink: 1,
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.page,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACE.s,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.muted,
+    opacity: 0.5,
+  },
+  title: { marginTop: SPACE.m },
+}));

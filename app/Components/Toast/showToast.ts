@@ -1,0 +1,23 @@
+import { AccessibilityInfo } from 'react-native';
+import { showMessage, type MessageOptions } from 'react-native-flash-message';
+import { writeFailureMessage } from '@Utils/failures';
+
+export interface ToastMessage extends MessageOptions {
+  undo?: () => void;
+}
+
+const NOTICE_MS = 3000;
+const TIME_TO_ACT_MS = 8000;
+
+function show(toast: ToastMessage) {
+  showMessage(toast);
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function showToast(message: string, undo?: () => void): void {
+  show({ message, undo, duration: undo ? TIME_TO_ACT_MS : NOTICE_MS });
+}
+
+export function showWriteFailure(error: unknown): void {
+  show({ message: writeFailureMessage(error), type: 'danger', duration: TIME_TO_ACT_MS });
+}

@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from './useConfirm';
+import { COMMON } from '@Constants/Wording/common';
+
+/** Asks before a form's unsaved changes are dropped. Returns how to leave once they are saved. */
+export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const finished = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const mayLeave =
+      finished.current ||
+      (await confirm({
+        title: COMMON.discardTitle,
+        message: COMMON.discardMessage,
+        confirmLabel: COMMON.discard,
+        cancelLabel: COMMON.keepEditing,
+        destructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    if (finished.current) return;
+    finished.current = true;
+    navigation.goBack();
+  };
+}

@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { browserHistory } from './browserHistory';
+import { sceneLayout } from './Components/Scene';
+import { Tabs } from './Tabs';
+import { useTheme } from '@Hooks/useTheme';
+import { Confirm } from '@Screens/Confirm/Confirm';
+import type { StackRoutes } from '@Types/navigation';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** For a route that draws its own `Sheet` or dialog over the screen beneath. */
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: 120,
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** Every screen of a signed-in account. */
+export function AppStack() {
+  const palette = useTheme();
+  const still = useReducedMotion() ? ({ animation: 'none' } as const) : {};
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: palette.isDark,
+      colors: { ...DefaultTheme.colors, background: palette.page },
+    }),
+    [palette],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...still }} screenLayout={sceneLayout}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Group screenOptions={{ ...SHEET_OPTIONS, ...still }}>
+          <Stack.Screen name="Confirm" component={Confirm} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

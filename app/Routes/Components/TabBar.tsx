@@ -1,0 +1,86 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { NotchedBar } from './NotchedBar';
+import { AppText } from '@Components/AppText';
+import { Icon, type IconName } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
+import { RADIUS, SPACE, TAB_BAR } from '@Constants/Theme';
+import { COMMON } from '@Constants/Wording/common';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import type { TabRoutes } from '@Types/navigation';
+
+const ICONS: Record<keyof TabRoutes, { on: IconName; off: IconName }> = {
+  Day: { on: 'today', off: 'today-outline' },
+  Week: { on: 'calendar', off: 'calendar-outline' },
+  Wheel: { on: 'pie-chart', off: 'pie-chart-outline' },
+  Account: { on: 'person', off: 'person-outline' },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const palette = useTheme();
+
+  return (
+    <View style={styles.dock}>
+      <View style={{ paddingBottom: insets.bottom }}>
+        <NotchedBar />
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => {
+            const selected = index === state.index;
+            const icons = ICONS[name as keyof TabRoutes];
+            const colour = selected ? palette.onBar : palette.onBarMuted;
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-label={name}
+                aria-selected={selected}
+                onPress={() => navigation.navigate(name)}
+                style={[styles.tab, index === state.routes.length / 2 && styles.afterNotch]}
+              >
+                <Icon name={selected ? icons.on : icons.off} size={22} colour={colour} />
+                <AppText
+                  variant="small"
+                  colour={colour}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {name}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+      <Touchable aria-label={COMMON.logAnHour} style={styles.plus}>
+        <Icon name="add" size={32} colour={palette.onAccent} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  // The dock holds the raised "+" within its bounds, where Android delivers touches.
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: TAB_BAR.plusRise,
+    pointerEvents: 'box-none',
+  },
+  tabs: { height: TAB_BAR.height, flexDirection: 'row', paddingHorizontal: SPACE.s },
+  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  afterNotch: { marginLeft: TAB_BAR.plusSize + SPACE.xl },
+  plus: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: TAB_BAR.plusSize,
+    height: TAB_BAR.plusSize,
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.accent,
+    boxShadow: `0 0 14px ${palette.glow}`,
+  },
+}));

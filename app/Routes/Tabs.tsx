@@ -1,0 +1,27 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { sceneLayout } from './Components/Scene';
+import { TabBar } from './Components/TabBar';
+import { Account } from '@Screens/Account/Account';
+import { Day } from '@Screens/Day/Day';
+import { Week } from '@Screens/Week/Week';
+import { Wheel } from '@Screens/Wheel/Wheel';
+import type { TabRoutes } from '@Types/navigation';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function Tabs() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={sceneLayout}
+      tabBar={tabBar}
+    >
+      <Tab.Screen name="Day" component={Day} />
+      <Tab.Screen name="Week" component={Week} />
+      <Tab.Screen name="Wheel" component={Wheel} />
+      <Tab.Screen name="Account" component={Account} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { PageHeader } from '@Components/PageHeader';
+
+export function Day() {
+  return <PageHeader title="Day" />;
+}

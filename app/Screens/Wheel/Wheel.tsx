@@ -1,0 +1,5 @@
+import { PageHeader } from '@Components/PageHeader';
+
+export function Wheel() {
+  return <PageHeader title="Wheel" />;
+}

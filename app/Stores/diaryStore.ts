@@ -1,0 +1,15 @@
+import { createContext } from 'react';
+import type { Diary } from '@Services/database/Diary';
+
+/** The signed-in account's diary. Screens under it unmount before another account's opens. */
+export const DiaryContext = createContext<Diary | null>(null);
+
+/** Makes one value for each open diary, so that nothing cached outlives its account. */
+export function perDiary<T>(make: (diary: Diary) => T): (diary: Diary) => T {
+  const values = new WeakMap<Diary, T>();
+  return (diary) => {
+    const value = values.get(diary) ?? make(diary);
+    values.set(diary, value);
+    return value;
+  };
+}

@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Routine } from '@Core/records';
+import type { SlotAddress } from '@Core/slots';
+
+export type TabRoutes = { Day: undefined; Week: undefined; Wheel: undefined; Account: undefined };
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SlotEditor: SlotAddress;
+  DatePicker: undefined;
+  SyncDetails: undefined;
+  Confirm: undefined;
+  Routines: undefined;
+  RoutineEditor: {
+    routineId?: string;
+    prefill?: Pick<Routine, 'text' | 'weekdays' | 'hour' | 'slot' | 'segmentId'>;
+  };
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how the library is typed
+    interface RootParamList extends StackRoutes {}
+  }
+}
