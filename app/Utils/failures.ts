@@ -1,5 +1,9 @@
 import { COMMON } from '@Constants/Wording/common';
 
+/** A write that a rule forbids. Its message is written for the user. */
+export class Refusal extends Error {}
+
 export function writeFailureMessage(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
   return COMMON.writeFailed(error instanceof Error ? error.message : String(error));
 }

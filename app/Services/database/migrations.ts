@@ -13,6 +13,7 @@ const MIGRATIONS = [
    CREATE INDEX records_by_scope ON records (entity, scope);
    CREATE INDEX records_by_phrase ON records (phrase, scope) WHERE phrase IS NOT NULL;
    CREATE INDEX records_by_task ON records (data ->> 'taskId') WHERE data ->> 'taskId' IS NOT NULL;
+   CREATE INDEX open_cycles ON records (scope) WHERE entity = 'Cycle' AND data ->> 'status' = 'open';
 
    CREATE TABLE outbox (
      position INTEGER PRIMARY KEY AUTOINCREMENT,

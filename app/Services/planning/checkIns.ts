@@ -1,0 +1,86 @@
+import type { Diary, Reader } from '../database/Diary';
+import { editRecord } from '../database/edits';
+import { listLive } from '../database/records';
+import { getCheckInDraft, removeCheckInDraft, type CheckIn } from './checkInDrafts';
+import { readCyclePlan } from './cyclePlan';
+import { closeCycle } from './cycles';
+import { refuse, requireLive, requireOpenCycle } from './guards';
+import { calendarDateOf } from '@Core/calendar';
+import {
+  acceptsPulse,
+  acceptsReflection,
+  completionPct,
+  localTimeOf,
+  pulseStage,
+} from '@Core/cycles';
+import { pulseId, reflectionId } from '@Core/ids';
+import { tasksOf } from '@Core/plan';
+import type { Pulse, Reflection } from '@Core/records';
+import type { ReflectionAnswers } from '@Core/reflectionText';
+
+export type PulseFields = Pick<Pulse, 'progress' | 'energy' | 'note'>;
+
+/** What the Pulse and Reflection screens show. */
+export async function readCheckIn<Changes>(
+  reader: Reader,
+  entity: CheckIn['entity'],
+  cycleId: string,
+) {
+  const plan = await readCyclePlan(reader, await requireLive(reader, 'Cycle', cycleId));
+  return { ...plan, draft: await getCheckInDraft<Changes>(reader, { entity, cycleId }) };
+}
+
+/** Lays `changes` over the stored pulse, goal by goal. A first pulse must have an energy. */
+export function savePulse(
+  diary: Diary,
+  cycleId: string,
+  changes: Partial<PulseFields>,
+  replaces: readonly string[],
+): Promise<Pulse> {
+  return diary.write(async (writer) => {
+    const cycle = await requireOpenCycle(writer, cycleId);
+    const [stored] = await listLive(writer, 'Pulse', [cycleId]);
+    const stage = pulseStage(cycle, stored !== undefined, calendarDateOf(writer.now()));
+    if (!acceptsPulse(stage)) refuse(stage);
+
+    await removeCheckInDraft(writer, { entity: 'Pulse', cycleId });
+    if (stored?.otherTexts.length === 0 && Object.keys(changes).length === 0) return stored;
+    const pulse = {
+      id: pulseId(cycleId),
+      cycleId,
+      progress: { ...stored?.progress, ...changes.progress },
+      energy: changes.energy ?? stored?.energy ?? refuse('noEnergy'),
+      note: changes.note ?? stored?.note ?? '',
+      late: stored?.late ?? stage === 'late',
+      createdAt: stored?.createdAt ?? writer.now().toISOString(),
+      deleted: false,
+    };
+    return editRecord(writer, 'Pulse', pulse, replaces);
+  });
+}
+
+/** Stores the answers with the completion as it stands, and closes the cycle. */
+export function submitReflection(
+  diary: Diary,
+  cycleId: string,
+  answers: ReflectionAnswers,
+  replaces: readonly string[],
+): Promise<Reflection> {
+  return diary.write(async (writer) => {
+    const cycle = await requireOpenCycle(writer, cycleId);
+    if (!acceptsReflection(cycle, localTimeOf(writer.now()))) refuse('reflectionEarly');
+    const { goals } = await readCyclePlan(writer, cycle);
+    const fields = {
+      ...answers,
+      id: reflectionId(cycleId),
+      cycleId,
+      completionPct: completionPct(tasksOf(goals)),
+      createdAt: writer.now().toISOString(),
+      deleted: false,
+    };
+    const reflection = await editRecord(writer, 'Reflection', fields, replaces);
+    await closeCycle(writer, cycle);
+    await removeCheckInDraft(writer, { entity: 'Reflection', cycleId });
+    return reflection;
+  });
+}
