@@ -53,5 +53,5 @@ module.exports = defineConfig([
     files: ['core/**', 'app/Services/**'],
     rules: { 'no-restricted-imports': ['error', 'react'] },
   },
-  { files: ['*.js', 'scripts/**'], languageOptions: { globals: globals.node } },
+  { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
 ]);

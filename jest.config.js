@@ -26,7 +26,7 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/app/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
-      moduleNameMapper: aliases,
+      moduleNameMapper: { ...aliases, '^expo-sqlite/kv-store$': '<rootDir>/test/kvStore.ts' },
     },
   ],
 };

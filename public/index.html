@@ -6,8 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <meta name="theme-color" content="" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="data:," />
     <style>
       html,
       body,
@@ -21,6 +21,7 @@
         display: flex;
       }
     </style>
+    <script src="/launch.js"></script>
   </head>
   <body>
     <noscript>Hourly Diary needs JavaScript.</noscript>

@@ -19,12 +19,17 @@ const PARTS = {
       ...SHARED,
       'app',
       'public',
+      'web',
       'App.tsx',
       'index.ts',
       'app.config.ts',
       'metro.config.js',
     ],
-    commands: ['npx expo export --platform web --output-dir dist/web'],
+    commands: [
+      'npx expo export --platform web --output-dir dist/web',
+      'npx esbuild web/launch.ts --bundle --minify --outdir=dist/web --log-level=warning',
+      'node scripts/service-worker.mjs dist/web',
+    ],
   },
 };
 

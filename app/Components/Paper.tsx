@@ -1,19 +1,36 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import spaceGrotesk from '@expo-google-fonts/space-grotesk/500Medium/SpaceGrotesk_500Medium.ttf';
 import { useFonts } from 'expo-font';
-import type { PropsWithChildren } from 'react';
+import { NavigationBar } from 'expo-navigation-bar';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { FONT_FAMILY, MAX_APP_WIDTH } from '@Constants/Theme';
-import { themedStyles } from '@Hooks/useTheme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { paintWindow } from '@Services/settings/paintWindow';
+
+void preventAutoHideAsync();
 
 /** The page that every screen lies on, shown once the bundled fonts are ready. */
 export function Paper({ children }: PropsWithChildren) {
   const styles = useStyles();
+  const palette = useTheme();
   const [loaded, error] = useFonts({ [FONT_FAMILY]: spaceGrotesk, ...Ionicons.font });
+  const ready = loaded || error !== null;
+  const barInk = palette.isDark ? 'light' : 'dark';
+
+  useEffect(() => paintWindow(palette), [palette]);
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+
   return (
     <View style={styles.page}>
+      <StatusBar style={barInk} />
+      <NavigationBar style={barInk} />
       <View role="main" style={styles.column}>
-        {loaded || error ? children : null}
+        {ready ? children : null}
       </View>
     </View>
   );

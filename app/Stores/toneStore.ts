@@ -1,6 +1,23 @@
 import { create } from 'zustand';
-import { DEFAULT_SETTINGS, type PaperTone } from '@Core/records';
+import { DEFAULT_SETTINGS, PAPER_TONES, type PaperTone } from '@Core/records';
+import { deviceTone } from '@Services/settings/deviceTone';
 
-export const useToneStore = create<{ tone: PaperTone }>(() => ({
-  tone: DEFAULT_SETTINGS.paperTone,
-}));
+function lastShownTone(): PaperTone {
+  try {
+    const stored = deviceTone.read();
+    return PAPER_TONES.find((tone) => tone === stored) ?? DEFAULT_SETTINGS.paperTone;
+  } catch {
+    // Storage is blocked or full. The app must still start, in order to say so.
+    return DEFAULT_SETTINGS.paperTone;
+  }
+}
+
+export const useToneStore = create<{ tone: PaperTone }>(() => ({ tone: lastShownTone() }));
+
+/** Shows a tone now, and from the first frame of the next launch. */
+export function showTone(tone: PaperTone): void {
+  if (tone === useToneStore.getState().tone) return;
+  useToneStore.setState({ tone });
+  if (tone === DEFAULT_SETTINGS.paperTone) deviceTone.forget();
+  else deviceTone.write(tone);
+}

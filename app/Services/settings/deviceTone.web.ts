@@ -1,0 +1,9 @@
+import type { PaperTone } from '@Core/records';
+
+const KEY = 'hourly-diary.paperTone';
+
+export const deviceTone = {
+  read: (): string | null => localStorage.getItem(KEY),
+  write: (tone: PaperTone): void => localStorage.setItem(KEY, tone),
+  forget: (): void => localStorage.removeItem(KEY),
+};
