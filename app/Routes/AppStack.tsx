@@ -10,6 +10,7 @@ import { sceneLayout } from './Components/Scene';
 import { Tabs } from './Tabs';
 import { useTheme } from '@Hooks/useTheme';
 import { Confirm } from '@Screens/Confirm/Confirm';
+import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
 import type { StackRoutes } from '@Types/navigation';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -40,6 +41,7 @@ export function AppStack() {
       <Stack.Navigator screenOptions={{ headerShown: false, ...still }} screenLayout={sceneLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenOptions={{ ...SHEET_OPTIONS, ...still }}>
+          <Stack.Screen name="SyncDetails" component={SyncDetails} />
           <Stack.Screen name="Confirm" component={Confirm} />
         </Stack.Group>
       </Stack.Navigator>

@@ -1,23 +1,71 @@
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
 import { AppStack } from './AppStack';
-import { Diary } from '@Services/database/Diary';
-import { openExpoConnection } from '@Services/database/expoConnection';
+import { CrashBoundary } from './Components/CrashBoundary';
+import { showToast } from '@Components/Toast/showToast';
+import { BLOCKED } from '@Constants/Wording/blocked';
+import { SYNC } from '@Constants/Wording/sync';
+import { Blocked } from '@Screens/Blocked/Blocked';
+import { Recovery } from '@Screens/Blocked/Recovery';
+import { SignIn } from '@Screens/SignIn/SignIn';
+import { AccountContext, launch, signOut, useAccountStore } from '@Stores/accountStore';
 import { DiaryContext } from '@Stores/diaryStore';
+import { useSyncStore } from '@Stores/syncStore';
 
-/** Opens a diary that belongs to no account, and shows the screens on it. */
+// The database opens while the fonts load and React starts.
+void launch();
+
+useSyncStore.subscribe((status, before) => {
+  if (status.erasures > before.erasures) showToast(SYNC.erased);
+});
+
+function Stage() {
+  const state = useAccountStore();
+  switch (state.stage) {
+    case 'opening':
+      return null;
+    case 'signedOut':
+      return <SignIn />;
+    case 'open':
+      return (
+        <AccountContext key={state.account.profile.id} value={state.account}>
+          <DiaryContext value={state.account.diary}>
+            <AppStack />
+          </DiaryContext>
+        </AccountContext>
+      );
+    case 'otherTab':
+      return <Blocked icon="copy-outline" title={BLOCKED.otherTab} hint={BLOCKED.otherTabHint} />;
+    case 'newerDatabase':
+      return (
+        <Blocked
+          icon="arrow-up-circle-outline"
+          title={BLOCKED.newerDatabase}
+          hint={BLOCKED.newerDatabaseHint}
+        />
+      );
+    case 'badAddress':
+      return (
+        <Blocked
+          icon="lock-open-outline"
+          title={BLOCKED.badAddress}
+          hint={BLOCKED.badAddressHint(state.address)}
+        />
+      );
+    case 'storageFailed':
+      return (
+        <Recovery
+          title={BLOCKED.storageFailed}
+          hint={BLOCKED.storageFailedHint}
+          error={state.error}
+          onReset={() => void signOut()}
+        />
+      );
+  }
+}
+
 export function Root() {
-  const [diary, setDiary] = useState<Diary | null>(null);
-  useEffect(() => {
-    void openExpoConnection('local.db')
-      .then((sql) => Diary.open({ userId: 'local', sql, now: () => new Date(), newId: randomUUID }))
-      .then(setDiary);
-  }, []);
   return (
-    diary && (
-      <DiaryContext value={diary}>
-        <AppStack />
-      </DiaryContext>
-    )
+    <CrashBoundary>
+      <Stage />
+    </CrashBoundary>
   );
 }

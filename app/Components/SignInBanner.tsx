@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Note } from './Note';
+import { SPACE } from '@Constants/Theme';
+import { SYNC } from '@Constants/Wording/sync';
+import { useSyncStore } from '@Stores/syncStore';
+
+/** Says why Day may be incomplete: the sign-in has expired, or a long download is under way. */
+export function SignInBanner() {
+  const navigation = useNavigation();
+  const expired = useSyncStore((status) => status.problem === 'signInExpired');
+  const download = useSyncStore((status) => status.download);
+
+  if (expired) {
+    const action = { label: SYNC.signIn, onPress: () => navigation.navigate('SyncDetails') };
+    return (
+      <View style={styles.banner}>
+        <Note icon="log-in-outline" text={SYNC.signInToSync} action={action} />
+      </View>
+    );
+  }
+  if (!download) return null;
+  const percent = Math.floor((100 * download.done) / download.total);
+  return (
+    <View style={styles.banner}>
+      <Note icon="cloud-download-outline" text={SYNC.downloading(percent)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+});

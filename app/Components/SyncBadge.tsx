@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { RADIUS, SPACE } from '@Constants/Theme';
+import { SYNC } from '@Constants/Wording/sync';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { badgeStateOf, type SyncStatus } from '@Services/sync/syncStatus';
+import { useSyncStore } from '@Stores/syncStore';
+
+function iconOf(status: SyncStatus): IconName {
+  if (status.rejected > 0) return 'alert-circle-outline';
+  if (status.problem) return 'cloud-offline-outline';
+  if (status.pending > 0) return 'cloud-upload-outline';
+  return badgeStateOf(status) === 'syncing' ? 'cloud-download-outline' : 'cloud-done-outline';
+}
+
+export function SyncBadge() {
+  const styles = useStyles();
+  const palette = useTheme();
+  const navigation = useNavigation();
+  const label = useSyncStore((status) => SYNC.badge[badgeStateOf(status)](status.pending));
+  const icon = useSyncStore(iconOf);
+  const colour = useSyncStore((status) => status.rejected > 0) ? palette.danger : palette.ink;
+
+  return (
+    <Touchable
+      aria-label={SYNC.badgeName(label)}
+      onPress={() => navigation.navigate('SyncDetails')}
+    >
+      <View style={styles.pill}>
+        <Icon name={icon} size={16} colour={colour} />
+        <AppText variant="caption" colour={colour} numberOfLines={1}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  pill: {
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.field,
+  },
+}));

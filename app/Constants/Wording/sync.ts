@@ -1,0 +1,46 @@
+export const SYNC = {
+  title: 'Sync',
+  badge: {
+    pending: (count: number) => `${count} pending`,
+    offline: () => 'offline',
+    syncing: () => 'syncing',
+    synced: () => 'synced',
+  },
+  badgeName: (state: string) => `Sync: ${state}`,
+  upToDate: 'Everything on this phone is on the server.',
+  waiting: (count: number) =>
+    count === 1
+      ? '1 change is saved on this phone and waiting to be sent.'
+      : `${count} changes are saved on this phone and waiting to be sent.`,
+  problems: {
+    offline: 'The server cannot be reached. You can keep writing.',
+    signInExpired: 'Your sign-in has expired. You can keep writing.',
+    server: 'The server is having trouble. You can keep writing.',
+    storage: 'This phone could not store what the server sent. Free some space.',
+  },
+  lastSynced: (moment: string) => `Last synced ${moment}`,
+  neverSynced: 'Not synced on this phone yet',
+  nextTry: (moment: string) => `Next try ${moment}`,
+  syncNow: 'Sync now',
+  signInToSync: 'Sign in to sync',
+  signIn: 'Sign in',
+  signInAs: (email: string) => `Sign in as ${email} to sync again.`,
+  downloading: (percent: number) => `Loading your diary: ${percent}%`,
+  erased: 'Your data was deleted at your request, so it has been removed from this phone too.',
+  rejectedHeading: 'Not accepted by the server',
+  entities: {
+    DiaryEntry: 'Entry',
+    Routine: 'Routine',
+    Cycle: 'Week',
+    Goal: 'Goal',
+    Action: 'Action',
+    DailyTask: 'Task',
+    Pulse: 'Pulse',
+    Reflection: 'Reflection',
+    Settings: 'Settings',
+  },
+  removal: 'Removed on this phone',
+  discardTitle: 'Discard this change?',
+  discardMessage: 'It is only on this phone. The server’s version will take its place.',
+  discardFailed: 'Not discarded: that needs the server’s version. Connect and try again.',
+} as const;

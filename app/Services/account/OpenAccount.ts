@@ -1,0 +1,99 @@
+import { storeSession, type AccountProfile, type Device, type Session } from './Device';
+import { deletionResponseSchema } from '@Core/wire';
+import { ApiClient, revoke, type Tokens } from '@Services/api/ApiClient';
+import type { Diary } from '@Services/database/Diary';
+import { countDrafts } from '@Services/database/drafts';
+import { PlatformCache } from '@Services/platform/PlatformCache';
+import { summariseOutbox } from '@Services/sync/outbox';
+import { SyncEngine } from '@Services/sync/SyncEngine';
+import { syncState } from '@Services/sync/syncState';
+
+export interface UnsavedWork {
+  /** Records that the server does not have yet. */
+  pending: number;
+  drafts: number;
+}
+
+/** A signed-in account on this phone: its database, and all that talks to the server for it. */
+export class OpenAccount {
+  readonly profile: AccountProfile;
+  readonly sync: SyncEngine;
+  readonly platform: PlatformCache;
+  private readonly api: ApiClient;
+  private closed = false;
+
+  private constructor(
+    private readonly device: Device,
+    readonly diary: Diary,
+    session: Session,
+  ) {
+    this.profile = session.account;
+    this.api = new ApiClient(device, session.tokens, (tokens) => this.storeTokens(tokens));
+    this.sync = new SyncEngine(diary, this.api, device.clock);
+    this.platform = new PlatformCache(diary, this.api);
+  }
+
+  /** Never waits for the network. Null means that the session outlived its database. */
+  static async open(device: Device, session: Session): Promise<OpenAccount | null> {
+    const { marks, tokens } = session;
+    const diary = await device.openDiary(session.account.id);
+    const account = new OpenAccount(device, diary, session);
+    const [state] = await Promise.all([diary.read(syncState.get), account.platform.load()]);
+    if (!state) {
+      // iOS keeps the keychain when an app is removed, and a reinstall should ask who is there.
+      if (!marks) return account.signOut().then(() => null);
+      await diary.write((writer) => syncState.set(writer, marks));
+    }
+    await Promise.all([marks && account.storeTokens(tokens), account.sync.report()]);
+    return account;
+  }
+
+  async catchUp(): Promise<void> {
+    await Promise.all([this.sync.syncNow(), this.platform.refresh()]);
+  }
+
+  /** Takes the tokens of a new sign-in by the same user. */
+  async renew(tokens: Tokens): Promise<void> {
+    await this.storeTokens(tokens);
+    this.api.tokens = tokens;
+    void this.sync.signedInAgain();
+    void this.platform.refresh();
+  }
+
+  unsavedWork(): Promise<UnsavedWork> {
+    return this.diary.read(async (reader) => ({
+      pending: (await summariseOutbox(reader)).pending,
+      drafts: await countDrafts(reader),
+    }));
+  }
+
+  /** Resolves once the server has erased the account's records. Sign out next. */
+  async eraseOnServer(): Promise<void> {
+    await this.api.call({ path: '/me/deletion-request', body: {}, answer: deletionResponseSchema });
+  }
+
+  /** Leaves the database on the phone, for when this user signs in again. */
+  async close(): Promise<void> {
+    this.closed = true;
+    this.sync.stop();
+    await this.diary.close();
+  }
+
+  async signOut(): Promise<void> {
+    await this.close();
+    await forgetAccount(this.device, { account: this.profile, tokens: this.api.tokens });
+  }
+
+  private async storeTokens(tokens: Tokens): Promise<void> {
+    // A refresh that ends late must not sign the user back in, or replace the next user.
+    if (!this.closed) await storeSession(this.device, { account: this.profile, tokens });
+  }
+}
+
+/** The database goes first: if the app is killed between the two, the next launch finishes. */
+export async function forgetAccount(device: Device, { account, tokens }: Session): Promise<void> {
+  await device.deleteDiary(account.id);
+  await device.keychain.clear();
+  // Offline, the token is only forgotten, and runs out on the server.
+  void Promise.allSettled([revoke(device, tokens)]);
+}

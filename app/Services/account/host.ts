@@ -1,0 +1,8 @@
+import { OAUTH_CLIENT } from '@Core/wire';
+
+export const apiSetting: string = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+export const redirectUri: string = OAUTH_CLIENT.phoneRedirectUri;
+
+/** Resolves once this copy of the app may use the database. A phone runs only one. */
+export async function becomeOnlyCopy(_onWaiting: () => void): Promise<void> {}

@@ -1,0 +1,24 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { OAUTH_CLIENT } from '@Core/wire';
+
+/** After a reload, the page that has gone may hold the lock for a moment longer. */
+const PATIENCE_MS = 700;
+
+export const apiSetting: string = location.origin;
+
+export const redirectUri: string = location.origin + OAUTH_CLIENT.webRedirectPath;
+
+/** Only one tab can open the database. The next waits here until that one has closed. */
+export function becomeOnlyCopy(onWaiting: () => void): Promise<void> {
+  return new Promise((resolve, reject) => {
+    // The sign-in popup hands its result to the tab that opened it, which then closes it.
+    if (maybeCompleteAuthSession().type === 'success' && window.opener) return;
+    const timer = setTimeout(onWaiting, PATIENCE_MS);
+    const holdForGood = () => {
+      clearTimeout(timer);
+      resolve();
+      return new Promise<never>(() => undefined);
+    };
+    navigator.locks.request('diary', holdForGood).catch(reject);
+  });
+}

@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import type { Device } from './Device';
+import { keychain } from './keychain';
+import { systemClock } from '@Services/api/Network';
+import { Diary } from '@Services/database/Diary';
+import { openExpoConnection } from '@Services/database/expoConnection';
+
+const fileOf = (userId: string) => `${userId}.db`;
+
+export function thisDevice(apiUrl: string): Device {
+  return {
+    apiUrl,
+    fetch: (url, init) => fetch(url, init),
+    clock: systemClock,
+    keychain,
+    async openDiary(userId) {
+      const sql = await openExpoConnection(fileOf(userId));
+      return Diary.open({ userId, sql, now: systemClock.now, newId: randomUUID }).catch(
+        async (error: unknown) => {
+          await sql.close();
+          throw error;
+        },
+      );
+    },
+    deleteDiary: (userId) => deleteDatabaseAsync(fileOf(userId)),
+  };
+}

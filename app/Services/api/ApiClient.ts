@@ -1,0 +1,72 @@
+import * as z from 'zod/mini';
+import { isRefusal, SignInExpiredError } from './failures';
+import type { Network } from './Network';
+import { request, type Call } from './request';
+import { tokensResponseSchema, type TokensResponse } from '@Core/wire';
+
+const EXPIRY_MARGIN_MS = 30_000;
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+  /** By the phone's clock, in milliseconds. It only saves a request: a 401 also refreshes. */
+  expiresAt: number;
+}
+
+export function tokensFrom({ expiresIn, ...tokens }: TokensResponse, now: Date): Tokens {
+  return { ...tokens, expiresAt: now.getTime() + expiresIn * 1000 };
+}
+
+/** Ends one phone's session on the server. */
+export function revoke(network: Network, { refreshToken }: Tokens): Promise<unknown> {
+  return request(network, { path: '/auth/signout', body: { refreshToken }, answer: z.unknown() });
+}
+
+/** Calls the API as one account, and keeps its tokens fresh. */
+export class ApiClient {
+  private refreshing?: Promise<void>;
+  private refused?: Tokens;
+
+  constructor(
+    private readonly network: Network,
+    public tokens: Tokens,
+    private readonly storeTokens: (tokens: Tokens) => Promise<void>,
+  ) {}
+
+  async call<T>(call: Call<T>): Promise<T> {
+    const isStale = this.network.clock.now().getTime() > this.tokens.expiresAt - EXPIRY_MARGIN_MS;
+    if (isStale || this.tokens === this.refused) await this.refresh();
+    const used = this.tokens;
+    try {
+      return await request(this.network, call, used.accessToken);
+    } catch (error) {
+      if (!isRefusal(error, 401)) throw error;
+      if (this.tokens === used) await this.refresh();
+      return request(this.network, call, this.tokens.accessToken);
+    }
+  }
+
+  /** A refresh token works once, so simultaneous callers share one refresh. */
+  private refresh(): Promise<void> {
+    this.refreshing ??= this.rotate(this.tokens).finally(() => (this.refreshing = undefined));
+    return this.refreshing;
+  }
+
+  private async rotate(spent: Tokens): Promise<void> {
+    if (spent === this.refused) throw new SignInExpiredError();
+    const answer = await request(this.network, {
+      path: '/auth/session/refresh',
+      body: { refreshToken: spent.refreshToken },
+      answer: tokensResponseSchema,
+    }).catch((error: unknown) => {
+      if (!isRefusal(error, 401)) throw error;
+      this.refused = spent;
+    });
+    // The user signed in again meanwhile, and those tokens stay.
+    if (this.tokens !== spent) return;
+    if (!answer) throw new SignInExpiredError();
+    this.tokens = tokensFrom(answer, this.network.clock.now());
+    // If the keychain fails, syncing goes on from memory and the next refresh stores again.
+    await Promise.allSettled([this.storeTokens(this.tokens)]);
+  }
+}

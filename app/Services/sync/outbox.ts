@@ -1,0 +1,83 @@
+import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
+import type { PushItem } from '@Core/wire';
+import type { Reader, Writer } from '@Services/database/Diary';
+import type { SqlValue } from '@Services/database/SqlConnection';
+
+export interface OutboxItem extends PushItem {
+  /** By the phone's clock. */
+  queuedAt: Stamp;
+  /** The server's reason, once it has refused the item. */
+  rejection: string | null;
+}
+
+export interface OutboxSummary {
+  /** Records with something unsent, other than routine fills and default settings. */
+  pending: number;
+  rejected: number;
+  nextTryAt: Stamp | null;
+}
+
+const ITEMS = `SELECT id, entity, record_id AS recordId, op, payload, queued_at AS queuedAt, rejection
+  FROM outbox`;
+
+async function selectItems({ sql }: Reader, query: string, ...values: SqlValue[]) {
+  const rows = await sql.all<Omit<OutboxItem, 'payload'> & { payload: string }>(query, ...values);
+  return rows.map((row): OutboxItem => ({ ...row, payload: JSON.parse(row.payload) }));
+}
+
+export const listOutbox = (reader: Reader) => selectItems(reader, `${ITEMS} ORDER BY position`);
+
+export const listSendable = (reader: Reader, limit: number) =>
+  selectItems(reader, `${ITEMS} WHERE rejection IS NULL ORDER BY position LIMIT ?`, limit);
+
+export const listRejected = (reader: Reader) =>
+  selectItems(reader, `${ITEMS} WHERE rejection IS NOT NULL ORDER BY position`);
+
+/** The rejected items that come before one of the given items for the same record. */
+export const listRejectedBefore = (reader: Reader, itemIds: string[]) =>
+  selectItems(
+    reader,
+    `${ITEMS} WHERE id IN (
+       SELECT earlier.id FROM json_each(?) AS given
+       JOIN outbox AS later ON later.id = given.value
+       JOIN outbox AS earlier ON earlier.record_id = later.record_id
+       WHERE earlier.position < later.position AND earlier.rejection IS NOT NULL)`,
+    JSON.stringify(itemIds),
+  );
+
+/** Which of these records have an item in the outbox, rejected or not. */
+export async function waitingAmong({ sql }: Reader, recordIds: string[]): Promise<Set<string>> {
+  const rows = await sql.all<{ id: string }>(
+    'SELECT record_id AS id FROM outbox WHERE record_id IN (SELECT value FROM json_each(?))',
+    JSON.stringify(recordIds),
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
+export function removeItems({ sql }: Writer, itemIds: string[]): Promise<void> {
+  const query = 'DELETE FROM outbox WHERE id IN (SELECT value FROM json_each(?))';
+  return sql.run(query, JSON.stringify(itemIds));
+}
+
+/** With a reason the item is held back; with null it is sent again. */
+export async function setRejection(writer: Writer, itemId: string, reason: string | null) {
+  const query = 'UPDATE outbox SET rejection = ?, next_try_at = NULL WHERE id = ?';
+  await writer.sql.run(query, reason, itemId);
+  writer.touch('Rejections');
+}
+
+export function postponeItems({ sql }: Writer, until: Date): Promise<void> {
+  const query =
+    'UPDATE outbox SET attempts = attempts + 1, next_try_at = ? WHERE rejection IS NULL';
+  return sql.run(query, until.toISOString());
+}
+
+export async function summariseOutbox({ sql }: Reader): Promise<OutboxSummary> {
+  const [summary] = await sql.all<OutboxSummary>(
+    `SELECT count(DISTINCT record_id) AS pending, count(rejection) AS rejected,
+       max(next_try_at) AS nextTryAt
+     FROM outbox WHERE rejection IS NOT NULL OR entity = 'Cycle' OR payload ->> 'updatedAt' > ?`,
+    UNTYPED_STAMP,
+  );
+  return summary ?? { pending: 0, rejected: 0, nextTryAt: null };
+}

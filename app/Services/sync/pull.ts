@@ -1,0 +1,54 @@
+import isEqual from 'fast-deep-equal';
+import { waitingAmong } from './outbox';
+import { followEpoch } from './restore';
+import type { SyncLink } from './SyncLink';
+import { readSyncState, syncState, type SyncState } from './syncState';
+import type { EntityRecord, SyncedRecord } from '@Core/entities';
+import { pullResponseSchema } from '@Core/wire';
+import type { Writer } from '@Services/database/Diary';
+import { putRecords, selectData } from '@Services/database/records';
+
+function pullPath({ since, deletionRequestedAt }: SyncState): string {
+  const query = { ...(since && { since }), ...(deletionRequestedAt && { deletionRequestedAt }) };
+  return `/sync/pull?${new URLSearchParams(query)}`;
+}
+
+/** Pulls page after page. It stops early after a restore, when the phone must push first. */
+export async function pullChanges(link: SyncLink): Promise<'finished' | 'restored'> {
+  const { diary, api } = link;
+  for (let done = 0; ;) {
+    const state = await diary.read(readSyncState);
+    const { syncEpoch, since, remaining, changes } = await api.call({
+      path: pullPath(state),
+      answer: pullResponseSchema,
+    });
+    const restored = await diary.write(async (writer) => {
+      if (await followEpoch(writer, syncEpoch)) return true;
+      await takeRows(writer, changes);
+      const lastSyncedAt = remaining > 0 ? state.lastSyncedAt : writer.now().toISOString();
+      await syncState.set(writer, { ...state, since, lastSyncedAt });
+      return false;
+    });
+    if (restored) return 'restored';
+    if (remaining === 0) return 'finished';
+    done += changes.length;
+    await link.onProgress({ done, total: done + remaining });
+  }
+}
+
+/**
+ * Stores the server's rows, except where an item waits in the outbox: pushing that item brings the
+ * merged row back. The outbox is read here because an edit may have come after the request.
+ */
+export async function takeRows(writer: Writer, changes: EntityRecord[]): Promise<void> {
+  if (changes.length === 0) return;
+  const ids = changes.map(({ record }) => record.id);
+  const waiting = await waitingAmong(writer, ids);
+  const query = 'SELECT data FROM records WHERE id IN (SELECT value FROM json_each(?))';
+  const held = await selectData<SyncedRecord>(writer, query, JSON.stringify(ids));
+  const stored = new Map(held.map((record) => [record.id, record]));
+  const news = changes.filter(
+    ({ record }) => !waiting.has(record.id) && !isEqual(record, stored.get(record.id)),
+  );
+  if (news.length > 0) await putRecords(writer, news);
+}

@@ -1,0 +1,25 @@
+import { readSyncState, syncState } from './syncState';
+import { UNTYPED_STAMP } from '@Core/stamps';
+import type { Writer } from '@Services/database/Diary';
+
+/**
+ * A new epoch means that the server went back to a backup. Every record is then queued again as it
+ * stands, and pulling starts over. Returns whether that happened.
+ */
+export async function followEpoch(writer: Writer, syncEpoch: string): Promise<boolean> {
+  const state = await readSyncState(writer);
+  if (state.syncEpoch === syncEpoch) return false;
+
+  const records = await writer.sql.all<{ id: string }>('SELECT id FROM records');
+  // Nobody typed these just now, so their queue time must not carry them past a deletion.
+  await writer.sql.run(
+    `INSERT INTO outbox (id, entity, record_id, op, payload, queued_at)
+     SELECT item.value, entity, records.id, iif(data ->> 'deleted', 'delete', 'upsert'), data, ?
+     FROM json_each(?) AS item JOIN records ON records.id = item.key`,
+    UNTYPED_STAMP,
+    JSON.stringify(Object.fromEntries(records.map(({ id }) => [id, writer.newId()]))),
+  );
+  await syncState.set(writer, { ...state, syncEpoch, since: undefined });
+  writer.touch('Outbox');
+  return true;
+}

@@ -1,0 +1,42 @@
+import type { OutboxSummary } from './outbox';
+import type { Download } from './SyncLink';
+import type { Stamp } from '@Core/stamps';
+import { RefusedError, SignInExpiredError, UnreachableError } from '@Services/api/failures';
+
+/** Why the last attempt failed. `server` is an error status; `storage` is this phone's database. */
+export type SyncProblem = 'offline' | 'signInExpired' | 'server' | 'storage';
+
+export interface SyncStatus extends OutboxSummary {
+  running: boolean;
+  problem: SyncProblem | null;
+  lastSyncedAt: Stamp | null;
+  download: Download | null;
+  /** How often, since launch, a deletion requested elsewhere has emptied this phone. */
+  erasures: number;
+}
+
+export const INITIAL_STATUS: SyncStatus = {
+  pending: 0,
+  rejected: 0,
+  nextTryAt: null,
+  running: false,
+  problem: null,
+  lastSyncedAt: null,
+  download: null,
+  erasures: 0,
+};
+
+export function problemOf(error: unknown): SyncProblem {
+  if (error instanceof SignInExpiredError) return 'signInExpired';
+  if (error instanceof UnreachableError) return 'offline';
+  return error instanceof RefusedError ? 'server' : 'storage';
+}
+
+export type BadgeState = 'pending' | 'offline' | 'syncing' | 'synced';
+
+/** `syncing` is a phone that does not have the whole diary yet. */
+export function badgeStateOf({ pending, problem, lastSyncedAt, download }: SyncStatus): BadgeState {
+  if (pending > 0) return 'pending';
+  if (problem) return 'offline';
+  return download || !lastSyncedAt ? 'syncing' : 'synced';
+}

@@ -1,0 +1,125 @@
+import { createContext } from 'react';
+import { create } from 'zustand';
+import { usePlatformStore } from './platformStore';
+import { useSyncStore } from './syncStore';
+import { SIGN_IN } from '@Constants/Wording/signIn';
+import type { SignInMethod } from '@Core/wire';
+import { storedSession, type Device, type Session } from '@Services/account/Device';
+import { apiSetting, becomeOnlyCopy } from '@Services/account/host';
+import { hostedSignIn } from '@Services/account/hostedSignIn';
+import { forgetAccount, OpenAccount, type UnsavedWork } from '@Services/account/OpenAccount';
+import { thisDevice } from '@Services/account/thisDevice';
+import { safeApiAddress } from '@Services/api/apiAddress';
+import { NewerDatabaseError } from '@Services/database/migrations';
+import { watchConnection, watchForeground } from '@Services/sync/deviceEvents';
+import { problemOf } from '@Services/sync/syncStatus';
+
+export type AccountState =
+  | { stage: 'opening' | 'signedOut' | 'otherTab' | 'newerDatabase' }
+  | { stage: 'badAddress'; address: string }
+  | { stage: 'storageFailed'; error: unknown }
+  | { stage: 'open'; account: OpenAccount };
+
+export const useAccountStore = create<AccountState>(() => ({ stage: 'opening' }));
+
+/** Unlike the store, this never changes under a mounted screen. */
+export const AccountContext = createContext<OpenAccount | null>(null);
+
+const show = (state: AccountState) => useAccountStore.setState(state, true);
+
+const apiUrl = safeApiAddress(apiSetting);
+const device: Device = thisDevice(apiUrl ?? '');
+let stopFollowing: (() => void)[] = [];
+
+export function currentAccount(): OpenAccount | undefined {
+  const state = useAccountStore.getState();
+  return state.stage === 'open' ? state.account : undefined;
+}
+
+function enter(account: OpenAccount): void {
+  const { sync, platform } = account;
+  useSyncStore.setState(sync.status.getState(), true);
+  usePlatformStore.setState(platform.data.getState(), true);
+  stopFollowing = [
+    sync.status.subscribe((status) => useSyncStore.setState(status)),
+    platform.data.subscribe((data) => usePlatformStore.setState(data)),
+    watchConnection((connected) => {
+      sync.connectionChanged(connected);
+      if (connected) void platform.refresh();
+    }),
+    watchForeground((inFront) => {
+      sync.foregroundChanged(inFront);
+      if (inFront) void platform.refresh();
+    }),
+  ];
+  show({ stage: 'open', account });
+  void account.catchUp();
+}
+
+/** Takes the screens away, does `work`, and shows the account that it gives, or sign-in. */
+async function switchAccount(work: () => Promise<OpenAccount | null | void>): Promise<void> {
+  for (const stop of stopFollowing.splice(0)) stop();
+  show({ stage: 'opening' });
+  try {
+    const account = await work();
+    if (account) enter(account);
+    else show({ stage: 'signedOut' });
+  } catch (error) {
+    const isNewer = error instanceof NewerDatabaseError;
+    show(isNewer ? { stage: 'newerDatabase' } : { stage: 'storageFailed', error });
+  }
+}
+
+export async function launch(): Promise<void> {
+  if (!apiUrl) return show({ stage: 'badAddress', address: apiSetting });
+  await switchAccount(async () => {
+    await becomeOnlyCopy(() => show({ stage: 'otherTab' }));
+    const session = await storedSession(device);
+    return session && OpenAccount.open(device, session);
+  });
+}
+
+/** Resolves to the session, or to null if the user closed the page. Rejects if it fails. */
+export async function signIn(method: SignInMethod): Promise<Session | null> {
+  const session = await hostedSignIn(device, method);
+  if (!session) return null;
+  const previous = currentAccount();
+  if (previous?.profile.id === session.account.id) {
+    await previous.renew(session.tokens);
+  } else {
+    await switchAccount(async () => {
+      await previous?.close();
+      return OpenAccount.open(device, session);
+    });
+  }
+  return session;
+}
+
+/** Wipes this phone's copy, unsent work included: ask first if `unsavedWork` finds any. */
+export function signOut(): Promise<void> {
+  const account = currentAccount();
+  return switchAccount(async () => {
+    if (account) return account.signOut();
+    const session = await storedSession(device);
+    if (session) await forgetAccount(device, session);
+  });
+}
+
+export async function unsavedWork(): Promise<UnsavedWork> {
+  return (await currentAccount()?.unsavedWork()) ?? { pending: 0, drafts: 0 };
+}
+
+/** Signs out once the server has confirmed. Otherwise rejects with a message for the user. */
+export async function requestDeletion(): Promise<void> {
+  await currentAccount()
+    ?.eraseOnServer()
+    .catch((cause: unknown) => {
+      throw new Error(SIGN_IN.deletionFailed[problemOf(cause)], { cause });
+    });
+  await signOut();
+}
+
+/** Never rejects: the outcome is in `usePlatformStore`. */
+export async function refreshPlatformData(): Promise<void> {
+  await currentAccount()?.platform.refresh();
+}
