@@ -1,0 +1,59 @@
+import { stampField } from '@Core/fields';
+import { stampEdit, type Stamp } from '@Core/stamps';
+import * as z from 'zod/mini';
+import { endAllSessions } from '../auth/deviceSessions';
+import type { Queries } from '../database/database';
+import type { Services } from '../services';
+import { lockDiary } from '../sync/diaries';
+import { emailSchema } from './accounts';
+
+/** What the platform is told, and what a restore takes as the deletions to repeat. */
+export const deletionListSchema = z.object({
+  deletionRequests: z.array(z.object({ email: emailSchema, deletionRequestedAt: stampField })),
+});
+
+export type DeletionRequest = z.infer<typeof deletionListSchema>['deletionRequests'][number];
+
+/** Leaves the address and the subscription, so that a paying client can start again. */
+export async function eraseUserData(queries: Queries, userId: string, deletionRequestedAt: Stamp) {
+  await queries
+    .updateTable('diary')
+    .set({ deletionRequestedAt })
+    .where('userId', '=', userId)
+    .execute();
+  await queries.deleteFrom('record').where('userId', '=', userId).execute();
+  await queries
+    .deleteFrom('platformData')
+    .where('userId', '=', userId)
+    .where('kind', '<>', 'subscription')
+    .execute();
+  await queries
+    .updateTable('user')
+    .set({ name: '', image: null })
+    .where('id', '=', userId)
+    .execute();
+}
+
+export async function requestDeletion({ database, now }: Services, userId: string): Promise<Stamp> {
+  const requestedAt = await database.write(async (queries) => {
+    const diary = await lockDiary(queries, userId);
+    const stamp = stampEdit(now(), diary.deletionRequestedAt ?? undefined);
+    await eraseUserData(queries, userId, stamp);
+    await endAllSessions(queries, userId);
+    return stamp;
+  });
+  await database.scrub();
+  return requestedAt;
+}
+
+/** Each account's latest request, oldest first. */
+export function listDeletionRequests(queries: Queries, since = '') {
+  return queries
+    .selectFrom('diary')
+    .innerJoin('user', 'user.id', 'diary.userId')
+    .select(['email', 'deletionRequestedAt'])
+    .where('deletionRequestedAt', '>=', since)
+    .orderBy('deletionRequestedAt')
+    .$narrowType<{ deletionRequestedAt: Stamp }>()
+    .execute();
+}

@@ -1,0 +1,74 @@
+import Fastify from 'fastify';
+import * as z from 'zod/mini';
+import { accountRoutes } from './accounts/routes';
+import { createAuth } from './auth/createAuth';
+import { oauthRoutes } from './auth/oauthRoutes';
+import { sessionRoutes } from './auth/sessionRoutes';
+import type { Api } from './http/api';
+import { answerErrors, describeIssues, Refusal } from './http/errors';
+import { guardRequests, requireCaller } from './http/guards';
+import { webAppRoutes } from './http/webApp';
+import { platformRoutes } from './platform/routes';
+import type { Services, Surroundings } from './services';
+import { signInPageRoutes } from './signInPage/routes';
+import { syncRoutes } from './sync/routes';
+
+/** For every route but push, which sets its own. */
+const BODY_BYTES = 64 * 1024;
+
+function useZodSchemas(api: Api) {
+  api.setValidatorCompiler<z.ZodMiniType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error
+      ? { error: new Refusal(400, 'invalid_request', describeIssues(error)) }
+      : { value: data };
+  });
+  // Response schemas only describe. What we store was checked on its way in.
+  api.setSerializerCompiler(() => (response) => JSON.stringify(response));
+}
+
+function healthRoutes(api: Api, { database }: Services) {
+  const response = { 200: z.object({ status: z.literal('ok') }) };
+  api.get('/health', { schema: { summary: 'Whether the server is ready', response } }, async () => {
+    await database.queries.selectFrom('diary').select('userId').limit(1).execute();
+    return { status: 'ok' };
+  });
+}
+
+function signedInRoutes(api: Api, services: Services) {
+  requireCaller(api, (request) => request.userId !== '', 'Send a valid access token');
+  accountRoutes(api, services);
+  syncRoutes(api, services);
+}
+
+/** The whole backend, ready for requests. The caller owns the socket and the database. */
+export async function createApi(surroundings: Surroundings) {
+  const services = { ...surroundings, auth: await createAuth(surroundings) };
+  const onError = answerErrors(services.log);
+  const api: Api = Fastify({
+    bodyLimit: BODY_BYTES,
+    trustProxy: services.config.trustProxy,
+    frameworkErrors: onError,
+    routerOptions: { maxParamLength: 1000 },
+  }).withTypeProvider();
+
+  useZodSchemas(api);
+  api.setErrorHandler(onError);
+  await guardRequests(api, services);
+  api.setNotFoundHandler(() => {
+    throw new Refusal(404, 'not_found', 'There is no such route');
+  });
+  for (const routes of [
+    healthRoutes,
+    oauthRoutes,
+    signInPageRoutes,
+    sessionRoutes,
+    signedInRoutes,
+    platformRoutes,
+    webAppRoutes,
+  ]) {
+    api.register(async (scope: Api) => routes(scope, services));
+  }
+  await api.ready();
+  return { api, services };
+}

@@ -1,0 +1,76 @@
+import type { Entity } from '@Core/entities';
+import type { Stamp } from '@Core/stamps';
+import type { Kysely } from 'kysely';
+
+export interface DiaryRow {
+  userId: string;
+  /** Changes when the server's copy goes back in time, so that phones send everything again. */
+  syncEpoch: string;
+  /** The newest `serverTime` given out. */
+  lastServerTime: number;
+  deletionRequestedAt: Stamp | null;
+}
+
+export interface RecordRow {
+  userId: string;
+  id: string;
+  entity: Entity;
+  /** Milliseconds, unique and rising within a diary. The pull cursor. */
+  serverTime: number;
+  /** The record as JSON. */
+  body: string;
+  /** The ids of the outbox items already merged into it, joined by spaces. */
+  appliedItems: string;
+}
+
+interface Tables {
+  diary: DiaryRow;
+  record: RecordRow;
+  platformData: { userId: string; kind: string; body: string };
+  codeRequest: { id: string; address: string; client: string; requestedAt: number };
+
+  // better-auth owns the tables below. These are the columns that we touch.
+  user: {
+    id: string;
+    email: string;
+    name: string;
+    image: string | null;
+    emailVerified: boolean;
+    createdAt: Stamp;
+    updatedAt: Stamp;
+  };
+  account: { userId: string };
+  session: { userId: string; expiresAt: Stamp };
+  verification: { expiresAt: Stamp };
+  oauthRefreshToken: {
+    id: string;
+    token: string;
+    userId: string;
+    authorizationCodeId: string;
+    expiresAt: Stamp;
+    revoked: Stamp | null;
+  };
+}
+
+export type Queries = Kysely<Tables>;
+export type Work<T> = (queries: Queries) => Promise<T>;
+
+/** What differs between SQLite and PostgreSQL. Everything else is written once, on `queries`. */
+export interface Database {
+  engine: 'sqlite' | 'postgres';
+  queries: Queries;
+  /** A transaction. It resolves once its changes are on disk. */
+  write<T>(work: Work<T>): Promise<T>;
+  /** A transaction that keeps every other writer out of a table. */
+  writeAlone<T>(table: keyof Tables, work: Work<T>): Promise<T>;
+  /** Reads that all see the same moment. */
+  snapshot<T>(work: Work<T>): Promise<T>;
+  /** Runs start-up work in one instance at a time. */
+  setUp<T>(work: () => Promise<T>): Promise<T>;
+  /** Clears what deleted rows have left in the engine's files. */
+  scrub(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Keeps a statement's parameters under both engines' limits. */
+export const ROWS_PER_STATEMENT = 500;

@@ -1,0 +1,39 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LruMap } from 'toad-cache';
+import type { Database, Queries } from './database';
+import { groupCommits } from './groupCommits';
+
+/** Opens the embedded database. `:memory:` gives one that lasts until it is closed. */
+export function openSqlite(file: string): Database {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('secure_delete = ON');
+
+  const statements = new LruMap<Sqlite.Statement>(300);
+  function prepare(sql: string) {
+    let statement = statements.get(sql);
+    if (!statement) statements.set(sql, (statement = sqlite.prepare(sql)));
+    return statement;
+  }
+
+  const queries: Queries = new Kysely({
+    dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }),
+  });
+  const write = groupCommits(queries, (sql) => prepare(sql).run());
+
+  return {
+    engine: 'sqlite',
+    queries,
+    write,
+    writeAlone: (_, work) => write(work),
+    snapshot: (work) => queries.transaction().execute(work),
+    setUp: (work) => work(),
+    scrub: () =>
+      queries.connection().execute(async () => {
+        sqlite.pragma('wal_checkpoint(TRUNCATE)');
+      }),
+    close: async () => void sqlite.close(),
+  };
+}

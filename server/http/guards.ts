@@ -1,0 +1,68 @@
+import { OAUTH_CLIENT } from '@Core/wire';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyRequest } from 'fastify';
+import { accessTokenReader } from '../auth/accessTokens';
+import { webOriginsOf } from '../auth/createAuth';
+import type { Services } from '../services';
+import type { Api } from './api';
+import { Refusal } from './errors';
+
+export const bearerOf = ({ headers }: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+
+function contentPolicy(services: Services) {
+  return {
+    defaultSrc: ["'self'"],
+    // The web app runs SQLite as WebAssembly, and react-native-web writes its styles inline.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:'],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    frameAncestors: ["'none'"],
+    // Browsers also hold the redirect that follows a form to this list.
+    formAction: [
+      "'self'",
+      new URL(OAUTH_CLIENT.phoneRedirectUri).protocol,
+      ...webOriginsOf(services),
+    ],
+  };
+}
+
+/** What every request passes through: security headers, the bearer token and the rate limit. */
+export async function guardRequests(api: Api, services: Services) {
+  const { config } = services;
+  await api.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(services) },
+    // It would cut the sign-in popup off from the app that opened it.
+    crossOriginOpenerPolicy: false,
+    strictTransportSecurity: config.deployed && { includeSubDomains: false },
+  });
+
+  const userOf = accessTokenReader(services.auth);
+  api.decorateRequest('userId', '');
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    request.userId = await userOf(bearerOf(request));
+  });
+
+  await api.register(rateLimit, {
+    max: config.requestsPerMinute,
+    timeWindow: 60_000,
+    keyGenerator: (request) => request.userId || request.ip,
+    errorResponseBuilder: (_, { after }) =>
+      new Refusal(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
+  });
+}
+
+/** Answers 401 on every route of this scope unless `allowed`, before reading any body. */
+export function requireCaller(
+  api: Api,
+  allowed: (request: FastifyRequest) => boolean,
+  message: string,
+) {
+  api.addHook('preParsing', (request, _reply, _payload, done) => {
+    done(allowed(request) ? null : new Refusal(401, 'unauthorized', message));
+  });
+}

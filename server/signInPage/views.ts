@@ -1,0 +1,91 @@
+import escape from 'escape-html';
+import { CODE_MINUTES, SIGN_IN_PATH } from '../auth/createAuth';
+import { STYLES } from './styles';
+
+export const STEP_PATHS = {
+  sendCode: `${SIGN_IN_PATH}/email`,
+  enterCode: `${SIGN_IN_PATH}/code`,
+  google: `${SIGN_IN_PATH}/google`,
+};
+
+export interface PageState {
+  flow: string;
+  email: string;
+  openSignUp: boolean;
+  googleUrl?: string;
+  /** What is wrong with the field. */
+  problem?: string;
+  /** Why the user is here and not at Google. */
+  notice?: string;
+}
+
+const MARK = `<svg width="32" height="32" viewBox="0 0 32 32" aria-hidden="true">
+  <rect width="18" height="14" rx="4" fill="#7FD1A0"/><rect x="21" width="11" height="14" rx="4" fill="#F2CF66"/>
+  <rect y="17" width="11" height="14" rx="4" fill="#FFA98A"/><rect x="14" y="17" width="18" height="14" rx="4" fill="#405DF0"/>
+</svg>`;
+
+const page = (title: string, content: string) => `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<link rel="icon" href="data:,">
+<title>${title} · Hourly Diary</title>
+<style>${STYLES}</style>
+<main>
+  <header>${MARK} Hourly Diary</header>
+  <h1>${title}</h1>
+  ${content}
+</main>
+</html>`;
+
+const hidden = (name: string, value: string) =>
+  `<input type="hidden" name="${name}" value="${escape(value)}">`;
+
+const field = (label: string, attributes: string, problem?: string) => {
+  const name = label.toLowerCase();
+  const invalid = problem ? 'aria-invalid="true" aria-describedby="problem"' : '';
+  return `<label for="${name}">${label}</label>
+    <input id="${name}" name="${name}" ${attributes} ${invalid} required autofocus>
+    ${problem ? `<p id="problem" class="problem" role="alert">${escape(problem)}</p>` : ''}`;
+};
+
+export function emailPage({ flow, email, googleUrl, problem, notice }: PageState): string {
+  return page(
+    'Open your diary',
+    `<p>Use the address of your coaching account. We will send it a 6-digit code.</p>
+    ${notice ? `<p class="notice" role="alert">${escape(notice)}</p>` : ''}
+    <form method="post" action="${STEP_PATHS.sendCode}" novalidate>
+      ${hidden('flow', flow)}
+      ${field('Email', `type="email" autocomplete="email" value="${escape(email)}"`, problem)}
+      <button class="main">Send code</button>
+    </form>
+    ${googleUrl ? `<a href="${escape(googleUrl)}">Continue with Google</a>` : ''}`,
+  );
+}
+
+export function codePage({ flow, email, openSignUp, problem }: PageState): string {
+  const address = `<strong>${escape(email)}</strong>`;
+  const sent = openSignUp
+    ? `We sent 6 digits to ${address}.`
+    : `If ${address} has a coaching account, we sent it 6 digits.`;
+  const known = hidden('flow', flow) + hidden('email', email);
+  const back = `${SIGN_IN_PATH}?${new URLSearchParams({ flow, email })}`;
+  return page(
+    'Check your inbox',
+    `<p>${sent} They work for ${CODE_MINUTES} minutes.</p>
+    <form method="post" action="${STEP_PATHS.enterCode}" novalidate>
+      ${known}
+      ${field('Code', 'inputmode="numeric" autocomplete="one-time-code"', problem)}
+      <button class="main">Sign in</button>
+    </form>
+    <form method="post" action="${STEP_PATHS.sendCode}">${known}<button>Send a new one</button></form>
+    <a href="${escape(back)}">Use another address</a>`,
+  );
+}
+
+export function expiredPage(): string {
+  return page(
+    'Start again from the app',
+    '<p role="alert">This sign-in link is not valid, or has expired. Close this window and try again.</p>',
+  );
+}

@@ -1,0 +1,69 @@
+import type { EntityRecord } from '@Core/entities';
+import { SYNC_LIMITS } from '@Core/limits';
+import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
+import { LruMap } from 'toad-cache';
+import type { DiaryRow, Queries } from '../database/database';
+import type { Services } from '../services';
+import { readDiary, refuseIfErased } from './diaries';
+
+export function rowsAfter(queries: Queries, userId: string, serverTime: number) {
+  return queries
+    .selectFrom('record')
+    .where('userId', '=', userId)
+    .where('serverTime', '>', serverTime);
+}
+
+/** Returns a function that answers a pull, as JSON text made straight from the stored rows. */
+export function puller({ database: { queries }, now }: Services) {
+  // Counting again for each page would make a first sync quadratic. While a diary is unchanged,
+  // one page's count gives the next one's.
+  const counts = new LruMap<number>(1000);
+
+  async function countRemaining(diary: DiaryRow, pageStart: number, pageEnd: number) {
+    const keyAt = (cursor: number) => `${Object.values(diary)},${cursor}`;
+    const before = counts.get(keyAt(pageStart));
+    const { count } =
+      before === undefined
+        ? await rowsAfter(queries, diary.userId, pageEnd)
+            .select(({ fn }) => fn.countAll<number>().as('count'))
+            .executeTakeFirstOrThrow()
+        : { count: before - SYNC_LIMITS.pullRows };
+    counts.set(keyAt(pageEnd), count);
+    return count;
+  }
+
+  return async (userId: string, query: { since?: Stamp; deletionRequestedAt?: Stamp }) => {
+    const start = Date.parse(query.since ?? UNTYPED_STAMP);
+    const rows = await rowsAfter(queries, userId, start)
+      .select(['entity', 'serverTime', 'body'])
+      .orderBy('serverTime')
+      .limit(SYNC_LIMITS.pullRows)
+      .execute();
+    // Read after the rows, so that rows from after a restore never go out under the old epoch.
+    const diary = await readDiary(queries, userId);
+    refuseIfErased(diary, query.deletionRequestedAt, now());
+
+    const end = rows.at(-1)?.serverTime ?? start;
+    const page = JSON.stringify({
+      syncEpoch: diary.syncEpoch,
+      since: new Date(end).toISOString(),
+      remaining: rows.length < SYNC_LIMITS.pullRows ? 0 : await countRemaining(diary, start, end),
+    });
+    const changes = rows.map(({ entity, body }) => `{"entity":"${entity}","record":${body}}`);
+    return `${page.slice(0, -1)},"changes":[${changes.join(',')}]}`;
+  };
+}
+
+export async function findChange(
+  queries: Queries,
+  userId: string,
+  id: string,
+): Promise<EntityRecord | null> {
+  const row = await queries
+    .selectFrom('record')
+    .select(['entity', 'body'])
+    .where('userId', '=', userId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row ? { entity: row.entity, record: JSON.parse(row.body) } : null;
+}
