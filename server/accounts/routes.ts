@@ -1,6 +1,3 @@
-import { settingsId } from '@Core/ids';
-import { DEFAULT_SETTINGS, type Settings } from '@Core/records';
-import { deletionResponseSchema, meResponseSchema } from '@Core/wire';
 import type { Api } from '../http/api';
 import { PLATFORM_DATA, readPlatformData, type PlatformKind } from '../platform/platformData';
 import type { Services } from '../services';
@@ -8,6 +5,9 @@ import { readDiary } from '../sync/diaries';
 import { findChange } from '../sync/pull';
 import { findAccount } from './accounts';
 import { requestDeletion } from './deletion';
+import { settingsId } from '@Core/ids';
+import { DEFAULT_SETTINGS, type Settings } from '@Core/records';
+import { deletionResponseSchema, meResponseSchema } from '@Core/wire';
 
 const READ_ONLY_ROUTES: [string, PlatformKind][] = [
   ['/wheel/segments', 'segments'],

@@ -1,5 +1,5 @@
-import { ENTITY_NAMES } from '@Core/entities';
 import * as z from 'zod/mini';
+import { ENTITY_NAMES } from '@Core/entities';
 
 // A backup is lines of JSON that either engine can restore. It holds no keys, codes or sessions.
 

@@ -1,6 +1,6 @@
+import type { Kysely } from 'kysely';
 import type { Entity } from '@Core/entities';
 import type { Stamp } from '@Core/stamps';
-import type { Kysely } from 'kysely';
 
 export interface DiaryRow {
   userId: string;

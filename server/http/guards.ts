@@ -1,4 +1,3 @@
-import { OAUTH_CLIENT } from '@Core/wire';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
@@ -7,6 +6,7 @@ import { webOriginsOf } from '../auth/createAuth';
 import type { Services } from '../services';
 import type { Api } from './api';
 import { Refusal } from './errors';
+import { OAUTH_CLIENT } from '@Core/wire';
 
 export const bearerOf = ({ headers }: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';

@@ -1,8 +1,8 @@
-import type { Entity, RecordTypes } from '@Core/entities';
-import { actionSchema, cycleSchema, dailyTaskSchema, goalSchema } from '@Core/records';
 import { sql } from 'kysely';
 import * as z from 'zod/mini';
 import type { Queries } from '../database/database';
+import type { Entity, RecordTypes } from '@Core/entities';
+import { actionSchema, cycleSchema, dailyTaskSchema, goalSchema } from '@Core/records';
 
 const actionWithTasks = z.extend(actionSchema, { tasks: z.array(dailyTaskSchema) });
 const goalWithActions = z.extend(goalSchema, { actions: z.array(actionWithTasks) });

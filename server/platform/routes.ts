@@ -1,5 +1,4 @@
 import { timingSafeEqual } from 'node:crypto';
-import { stampField, textField } from '@Core/fields';
 import * as z from 'zod/mini';
 import { emailSchema, findAccount, setUpAccount, userIdFor } from '../accounts/accounts';
 import { deletionListSchema, listDeletionRequests } from '../accounts/deletion';
@@ -10,6 +9,7 @@ import { digest } from '../secrets';
 import type { Services } from '../services';
 import { goalsResponseSchema, readGoals } from './goals';
 import { PLATFORM_DATA, writePlatformData } from './platformData';
+import { stampField, textField } from '@Core/fields';
 
 const ACCOUNT = '/platform/accounts/:email';
 const params = z.object({ email: emailSchema });

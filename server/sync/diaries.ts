@@ -1,6 +1,6 @@
-import type { Stamp } from '@Core/stamps';
 import type { DiaryRow, Queries } from '../database/database';
 import { Refusal } from '../http/errors';
+import type { Stamp } from '@Core/stamps';
 
 const noAccount = () => new Refusal(401, 'unauthorized', 'This account does not exist');
 

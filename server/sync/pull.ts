@@ -1,10 +1,10 @@
-import type { EntityRecord } from '@Core/entities';
-import { SYNC_LIMITS } from '@Core/limits';
-import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
 import { LruMap } from 'toad-cache';
 import type { DiaryRow, Queries } from '../database/database';
 import type { Services } from '../services';
 import { readDiary, refuseIfErased } from './diaries';
+import type { EntityRecord } from '@Core/entities';
+import { SYNC_LIMITS } from '@Core/limits';
+import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
 
 export function rowsAfter(queries: Queries, userId: string, serverTime: number) {
   return queries

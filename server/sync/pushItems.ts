@@ -1,7 +1,7 @@
-import { ENTITIES, ENTITY_NAMES, type Entity, type EntityRecord } from '@Core/entities';
-import { idField } from '@Core/fields';
 import * as z from 'zod/mini';
 import { describeIssues } from '../http/errors';
+import { ENTITIES, ENTITY_NAMES, type Entity, type EntityRecord } from '@Core/entities';
+import { idField } from '@Core/fields';
 
 export const itemSchema = z.object({
   id: idField,

@@ -1,6 +1,3 @@
-import { idField } from '@Core/fields';
-import { SYNC_LIMITS } from '@Core/limits';
-import * as wire from '@Core/wire';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { JSON_TYPE, type Api } from '../http/api';
@@ -8,6 +5,9 @@ import { Refusal } from '../http/errors';
 import type { Services } from '../services';
 import { findChange, puller } from './pull';
 import { push } from './push';
+import { idField } from '@Core/fields';
+import { SYNC_LIMITS } from '@Core/limits';
+import * as wire from '@Core/wire';
 
 /** 413 and not the schema's 400, since the sender should split the batch and go on. */
 async function refuseLongBatch({ body }: FastifyRequest) {
