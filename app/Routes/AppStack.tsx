@@ -9,8 +9,13 @@ import { browserHistory } from './browserHistory';
 import { sceneLayout } from './Components/Scene';
 import { Tabs } from './Tabs';
 import { useTheme } from '@Hooks/useTheme';
+import { ActionEditor } from '@Screens/ActionEditor/ActionEditor';
 import { Confirm } from '@Screens/Confirm/Confirm';
+import { GoalEditor } from '@Screens/GoalEditor/GoalEditor';
+import { Pulse } from '@Screens/Pulse/Pulse';
+import { Reflection } from '@Screens/Reflection/Reflection';
 import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
+import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import type { StackRoutes } from '@Types/navigation';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -40,8 +45,13 @@ export function AppStack() {
     <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, ...still }} screenLayout={sceneLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Pulse" component={Pulse} />
+        <Stack.Screen name="Reflection" component={Reflection} />
         <Stack.Group screenOptions={{ ...SHEET_OPTIONS, ...still }}>
           <Stack.Screen name="SyncDetails" component={SyncDetails} />
+          <Stack.Screen name="GoalEditor" component={GoalEditor} />
+          <Stack.Screen name="ActionEditor" component={ActionEditor} />
+          <Stack.Screen name="TaskEditor" component={TaskEditor} />
           <Stack.Screen name="Confirm" component={Confirm} />
         </Stack.Group>
       </Stack.Navigator>

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Routine } from '@Core/records';
+import type { CalendarDate } from '@Core/calendar';
+import type { Action, DailyTask, Goal, Routine } from '@Core/records';
 import type { SlotAddress } from '@Core/slots';
 
 export type TabRoutes = { Day: undefined; Week: undefined; Wheel: undefined; Account: undefined };
@@ -11,6 +12,11 @@ export type StackRoutes = {
   DatePicker: undefined;
   SyncDetails: undefined;
   Confirm: undefined;
+  GoalEditor: { cycleId: string; goal?: Goal };
+  ActionEditor: { goal: Goal; action?: Action };
+  TaskEditor: { weekStart: CalendarDate; action: Action; task?: DailyTask };
+  Pulse: { cycleId: string; weekStart: CalendarDate };
+  Reflection: { cycleId: string; weekStart: CalendarDate };
   Routines: undefined;
   RoutineEditor: {
     routineId?: string;

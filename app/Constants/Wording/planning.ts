@@ -9,3 +9,106 @@ export const REFUSALS = {
   reflectionEarly: 'Not saved: the reflection opens on Sunday at 12:00.',
   skipEarly: 'A reflection can be skipped only once its week has passed.',
 } as const;
+
+export const WEEK = {
+  previous: 'Previous cycle',
+  next: 'Next cycle',
+  startThisWeek: "Start this week's cycle",
+  startNextWeek: "Start next week's cycle",
+  noCycle: 'A fresh week',
+  noCycleHint: 'Set a few goals, break them into daily tasks, and give each task an hour in Day.',
+  blocked: 'One cycle at a time',
+  finishFirst: (week: string) => `Finish the cycle of ${week} first.`,
+  goToOpen: 'Go to the open cycle',
+  goToCurrent: 'Go to current',
+  overdue: 'This week has ended. Reflect on it, or skip the reflection, to move on.',
+  closed: 'This cycle is closed and read-only.',
+  noGoals: 'No goals yet',
+  noGoalsHint: 'What would make this a good week? Add a goal, then its actions and daily tasks.',
+  closedWithoutGoals: 'No goals',
+  closedWithoutGoalsHint: 'None were set in this cycle.',
+  tasksDone: (done: number, all: number) =>
+    all === 0 ? 'No tasks' : `${done} of ${all} ${all === 1 ? 'task' : 'tasks'} done`,
+  completionAtClose: 'Completion when submitted',
+  open: 'Open',
+  unsent: (name: string, week: string) => `${name} draft for ${week}, not submitted`,
+  conflict: (name: string) => `${name} also written on another device`,
+} as const;
+
+export const PLAN = {
+  title: 'Title',
+  target: 'Target (optional)',
+  date: 'Date',
+  Goal: { add: 'Add goal', fresh: 'New goal', edit: 'Edit goal', example: 'Get fitter' },
+  Action: { add: 'Add action', fresh: 'New action', edit: 'Edit action', example: 'Run regularly' },
+  DailyTask: { add: 'Add task', fresh: 'New task', edit: 'Edit task', example: 'Run 5 km' },
+  targetExample: '15 km in all',
+  forExample: (example: string) => `For example: ${example}`,
+  under: (parent: string) => `For “${parent}”`,
+  addTo: (add: string, parent: string) => `${add} to ${parent}`,
+  targetLine: (target: string) => `Target: ${target}`,
+  deleted: (title: string) => `Deleted “${title}”`,
+} as const;
+
+export const CHECK_IN = {
+  submit: 'Submit',
+  strandedDraft: 'Your draft can no longer be submitted. Copy what you want to keep.',
+  discardTitle: 'Discard this draft?',
+} as const;
+
+export const PULSE = {
+  title: 'Pulse',
+  edit: 'Edit pulse',
+  view: 'View pulse',
+  hints: {
+    early: 'Opens Wednesday',
+    due: 'Due today',
+    late: 'Late, open until Sunday',
+    missed: 'Missed',
+    editable: 'Submitted',
+    closed: 'Not submitted',
+  },
+  summary: (energy: number, late: boolean) => `Energy ${energy} of 5${late ? ', late' : ''}`,
+  willBeLate: 'Wednesday has passed, so this pulse will be marked late.',
+  wasLate: 'Submitted late',
+  energy: 'Energy',
+  energyHint: '1 is drained, 5 is full of energy',
+  energyRequired: 'Pick your energy, from 1 to 5',
+  incomplete: 'Not submitted yet: the energy is missing',
+  progress: 'Progress',
+  progressOn: (goal: string) => `Progress on ${goal}`,
+  progressHint: '0 is not started, 10 is achieved',
+  noGoals: 'This cycle has no goals to rate.',
+  outOf: (value: number, max: number) => `${value} of ${max}`,
+  notRated: 'Not rated',
+  note: 'Note',
+  noteExample: 'How is the week going?',
+  none: 'No pulse',
+  noneHint: 'A pulse can be submitted from Wednesday to Sunday, while its cycle is open.',
+} as const;
+
+export const REFLECTION = {
+  title: 'Reflection',
+  reflect: 'Reflect',
+  view: 'View reflection',
+  hints: {
+    early: 'Opens Sunday 12:00',
+    due: 'Closes the cycle',
+    done: 'Submitted',
+    skipped: 'Skipped',
+  },
+  prompts: {
+    wentWell: 'What went well?',
+    didnt: "What didn't?",
+    change: 'What will you change next week?',
+  },
+  unanswered: 'Not answered',
+  closesCycle: 'Submitting closes this cycle for good.',
+  submitted: (percent: number) => `Reflection saved. The cycle closed at ${percent}%.`,
+  skip: 'Skip reflection',
+  skipTitle: 'Close without reflecting?',
+  skipMessage: 'The cycle becomes read-only, and cannot be reopened.',
+  skipConfirm: 'Skip and close',
+  none: 'No reflection',
+  noneHint: 'A reflection can be submitted from Sunday at 12:00, while its cycle is open.',
+} as const;

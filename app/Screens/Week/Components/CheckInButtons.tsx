@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { showWriteFailure } from '@Components/Toast/showToast';
+import { SPACE } from '@Constants/Theme';
+import { PULSE, REFLECTION } from '@Constants/Wording/planning';
+import { acceptsPulse, acceptsReflection, isOverdue, pulseStage } from '@Core/cycles';
+import { useConfirm } from '@Hooks/useConfirm';
+import { useDiary } from '@Hooks/useDiary';
+import type { CyclePlan } from '@Services/planning/cyclePlan';
+import { skipReflection } from '@Services/planning/cycles';
+import { useClockStore } from '@Stores/clockStore';
+
+export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: CyclePlan }) {
+  const navigation = useNavigation();
+  const diary = useDiary();
+  const confirm = useConfirm();
+  const clock = useClockStore();
+  const params = { cycleId: cycle.id, weekStart: cycle.weekStart };
+  const isClosed = cycle.status === 'closed';
+  const stage = pulseStage(cycle, pulse !== undefined, clock.today);
+  const isPulseDue = !pulse && acceptsPulse(stage);
+  const mayReflect = acceptsReflection(cycle, clock);
+  const closedAs = reflection ? 'done' : 'skipped';
+
+  async function skip() {
+    const confirmed = await confirm({
+      title: REFLECTION.skipTitle,
+      message: REFLECTION.skipMessage,
+      confirmLabel: REFLECTION.skipConfirm,
+      destructive: true,
+    });
+    if (confirmed) await skipReflection(diary, cycle.id).catch(showWriteFailure);
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <HintedButton
+          kind={isPulseDue && !mayReflect ? 'main' : 'plain'}
+          label={pulse ? (isClosed ? PULSE.view : PULSE.edit) : PULSE.title}
+          hint={pulse ? PULSE.summary(pulse.energy, pulse.late) : PULSE.hints[stage]}
+          disabled={!pulse && !isPulseDue}
+          onPress={() => navigation.navigate('Pulse', params)}
+        />
+        <HintedButton
+          kind={mayReflect ? 'main' : 'plain'}
+          label={isClosed && reflection ? REFLECTION.view : REFLECTION.reflect}
+          hint={REFLECTION.hints[isClosed ? closedAs : mayReflect ? 'due' : 'early']}
+          disabled={isClosed ? !reflection : !mayReflect}
+          onPress={() => navigation.navigate('Reflection', params)}
+        />
+      </View>
+      {isOverdue(cycle, clock.today) && (
+        <Button kind="plain" label={REFLECTION.skip} onPress={skip} />
+      )}
+    </>
+  );
+}
+
+function HintedButton({ hint, ...button }: ComponentProps<typeof Button> & { hint: string }) {
+  return (
+    <View style={styles.column}>
+      <Button {...button} />
+      <AppText variant="small" ink="muted" style={styles.hint}>
+        {hint}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.s },
+  column: { flex: 1, gap: SPACE.xs },
+  hint: { textAlign: 'center' },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { PlanRow } from './PlanRow';
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { showWriteFailure } from '@Components/Toast/showToast';
+import { Touchable } from '@Components/Touchable';
+import { SPACE } from '@Constants/Theme';
+import { PLAN } from '@Constants/Wording/planning';
+import type { DailyTask } from '@Core/records';
+import { useDiary } from '@Hooks/useDiary';
+import { useTheme } from '@Hooks/useTheme';
+import { setTaskDone } from '@Services/planning/tasks';
+import { useClockStore } from '@Stores/clockStore';
+import { dateLabel } from '@Utils/dateLabels';
+
+interface TaskRowProps {
+  task: DailyTask;
+  readOnly: boolean;
+  onEdit: () => void;
+}
+
+export function TaskRow({ task: { id, title, date, done }, readOnly, onEdit }: TaskRowProps) {
+  const diary = useDiary();
+  const palette = useTheme();
+  const isToday = useClockStore(({ today }) => today === date);
+  const day = dateLabel(date, 'EEE d');
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-label={`${title}, ${day}`}
+        aria-checked={done}
+        disabled={readOnly}
+        onPress={() => setTaskDone(diary, id, !done).catch(showWriteFailure)}
+        style={styles.tick}
+      >
+        <Icon
+          name={done ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          colour={readOnly ? palette.ink : done ? palette.accentText : palette.muted}
+        />
+      </Touchable>
+      <PlanRow
+        readOnly={readOnly}
+        editLabel={`${PLAN.DailyTask.edit} ${title}, ${day}`}
+        onEdit={onEdit}
+        style={styles.grow}
+      >
+        <AppText ink={done ? 'muted' : 'ink'} style={[styles.grow, done && styles.done]}>
+          {title}
+        </AppText>
+        <AppText variant="caption" ink={isToday ? 'accentText' : 'muted'}>
+          {day}
+        </AppText>
+      </PlanRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingRight: SPACE.m },
+  tick: { alignItems: 'center' },
+  grow: { flex: 1 },
+  done: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { StartButton } from './StartButton';
+import { Note } from '@Components/Note';
+import { PULSE, REFLECTION, WEEK } from '@Constants/Wording/planning';
+import type { CalendarDate } from '@Core/calendar';
+import { isOverdue } from '@Core/cycles';
+import type { CheckIn } from '@Services/planning/checkInDrafts';
+import type { CyclePlan } from '@Services/planning/cyclePlan';
+import type { WeekView } from '@Services/planning/weekView';
+import { weekLabel } from '@Utils/weekLabels';
+
+const NAMES = { Pulse: PULSE.title, Reflection: REFLECTION.title };
+
+interface WeekNotesProps {
+  view: WeekView;
+  today: CalendarDate;
+  onShowCurrent: () => void;
+}
+
+/** Where the cycle stands, and any text that waits to be seen. */
+export function WeekNotes(props: WeekNotesProps) {
+  const { plan, drafts } = props.view;
+  const navigation = useNavigation();
+  const open = ({ entity, ...cycle }: CheckIn) => ({
+    label: WEEK.open,
+    onPress: () => navigation.navigate(entity, cycle),
+  });
+
+  return (
+    <>
+      <StandingNote {...props} />
+      {drafts.map((draft) => (
+        <Note
+          key={draft.entity + draft.cycleId}
+          icon="create-outline"
+          text={WEEK.unsent(NAMES[draft.entity], weekLabel(draft.weekStart))}
+          action={open(draft)}
+        />
+      ))}
+      {plan &&
+        conflictsIn(plan).map((conflict) => (
+          <Note
+            key={conflict.entity}
+            icon="git-compare-outline"
+            text={WEEK.conflict(NAMES[conflict.entity])}
+            action={open(conflict)}
+          />
+        ))}
+    </>
+  );
+}
+
+function conflictsIn({ cycle, pulse, reflection }: CyclePlan): CheckIn[] {
+  const records = { Pulse: pulse, Reflection: reflection };
+  return (['Pulse', 'Reflection'] as const)
+    .filter((entity) => records[entity]?.otherTexts.length)
+    .map((entity) => ({ entity, cycleId: cycle.id, weekStart: cycle.weekStart }));
+}
+
+function StandingNote({ view, today, onShowCurrent }: WeekNotesProps) {
+  const { plan, weekStart, currentWeek, startableWeek } = view;
+  if (!plan) return null;
+  const toCurrent =
+    weekStart === currentWeek ? undefined : { label: WEEK.goToCurrent, onPress: onShowCurrent };
+
+  if (plan.cycle.status === 'closed') {
+    return (
+      <>
+        <Note icon="lock-closed-outline" text={WEEK.closed} action={toCurrent} />
+        {startableWeek && !toCurrent && (
+          <StartButton week={startableWeek} onStarted={onShowCurrent} />
+        )}
+      </>
+    );
+  }
+  if (currentWeek < weekStart && !startableWeek) {
+    const action = { label: WEEK.open, onPress: onShowCurrent };
+    return (
+      <Note
+        icon="hourglass-outline"
+        text={WEEK.finishFirst(weekLabel(currentWeek))}
+        action={action}
+      />
+    );
+  }
+  return isOverdue(plan.cycle, today) && <Note icon="hourglass-outline" text={WEEK.overdue} />;
+}
