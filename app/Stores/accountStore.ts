@@ -42,7 +42,7 @@ function enter(account: OpenAccount): void {
   usePlatformStore.setState(platform.data.getState(), true);
   stopFollowing = [
     sync.status.subscribe((status) => useSyncStore.setState(status)),
-    platform.data.subscribe((data) => usePlatformStore.setState(data)),
+    platform.data.subscribe((data) => usePlatformStore.setState(data, true)),
     watchConnection((connected) => {
       sync.connectionChanged(connected);
       if (connected) void platform.refresh();

@@ -31,6 +31,9 @@ export class OpenAccount {
     this.api = new ApiClient(device, session.tokens, (tokens) => this.storeTokens(tokens));
     this.sync = new SyncEngine(diary, this.api, device.clock);
     this.platform = new PlatformCache(diary, this.api);
+    this.sync.status.subscribe((status, before) => {
+      if (status.erasures > before.erasures) void this.platform.startOver();
+    });
   }
 
   /** Never waits for the network. Null means that the session outlived its database. */

@@ -29,7 +29,7 @@ export interface PlatformData extends Parts {
 
 export const NO_PLATFORM_DATA: PlatformData = { refreshing: false, refreshFailed: false };
 
-const storedParts = storedValue<Parts>('platform.data');
+const storedParts = storedValue<Parts>('platform');
 
 /** The coaching platform's read-only data, kept in the diary so that it shows offline. */
 export class PlatformCache {
@@ -44,6 +44,12 @@ export class PlatformCache {
 
   async load(): Promise<void> {
     this.data.setState((await this.diary.read(storedParts.get)) ?? {});
+  }
+
+  /** After a deletion, which takes the scores too. */
+  startOver(): Promise<void> {
+    this.data.setState(NO_PLATFORM_DATA, true);
+    return this.refresh();
   }
 
   /** Never rejects: a part that cannot be fetched stays as it was. */

@@ -41,7 +41,7 @@ async function wipe({ sql, touch }: Writer): Promise<void> {
   for (const { topic, scope } of shown) touch(topic, scope);
   await sql.exec(
     `DELETE FROM records; DELETE FROM outbox; DELETE FROM drafts; DELETE FROM routine_visits;
-     DELETE FROM stored_values WHERE name NOT LIKE 'platform.%'`,
+     DELETE FROM stored_values`,
   );
 }
 

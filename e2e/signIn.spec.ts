@@ -1,0 +1,75 @@
+import {
+  button,
+  EMAIL,
+  expect,
+  expectAccessible,
+  expectSignedIn,
+  goOffline,
+  goOnline,
+  restart,
+  test,
+} from './support/fixtures';
+import { openHostedPage, signInThroughPopup } from './support/hostedPage';
+
+test('signs in by emailed code, and stays signed in offline', async ({ openPhone, server }) => {
+  const page = await openPhone({ email: null });
+  await expect(button(page, 'Continue with Google')).toBeVisible();
+  await expectAccessible(page);
+  await signInThroughPopup(page, server, EMAIL);
+  await expectSignedIn(page);
+  await goOffline(page);
+  await restart(page);
+});
+
+test('a slow server shows a spinner, then an error with Retry', async ({ openPhone, server }) => {
+  const page = await openPhone({ email: null });
+  await page.route('**/health', () => undefined);
+  const pressedAt = Date.now();
+  await button(page, 'Continue with email').click();
+  await expect(button(page, 'Continue with email')).toHaveAttribute('aria-busy', 'true');
+  await expect(page.getByRole('alert')).toContainText('taking too long', { timeout: 28_000 });
+  expect(Date.now() - pressedAt).toBeGreaterThan(14_000);
+  await expectAccessible(page);
+
+  await page.unroute('**/health');
+  await signInThroughPopup(page, server, EMAIL, 'Retry');
+  await expectSignedIn(page);
+});
+
+test('with no network and no session it says "Connect to sign in"', async ({ openPhone }) => {
+  const page = await openPhone({ email: null });
+  await goOffline(page);
+  await expect(page.getByText('Connect to sign in')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Connect to sign in')).toBeVisible();
+  await goOnline(page);
+  await expect(page.getByText('Connect to sign in')).toBeHidden();
+});
+
+test('an unreachable server says "Connect to sign in"', async ({ openPhone, server }) => {
+  const page = await openPhone({ email: null });
+  await goOffline(page);
+  await goOnline(page);
+  server.setMode('offline');
+  await button(page, 'Continue with Google').click();
+  await expect(page.getByRole('alert')).toContainText('Connect to sign in');
+});
+
+test('closing the popup is no error, and the next try works', async ({ openPhone, server }) => {
+  const page = await openPhone({ email: null });
+  await (await openHostedPage(page)).close();
+  await expect(button(page, 'Continue with email')).toBeEnabled();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await signInThroughPopup(page, server, EMAIL);
+  await expectSignedIn(page);
+});
+
+test('a second tab waits, and opens when the first closes', async ({ openPhone, server }) => {
+  const first = await openPhone();
+  const second = await first.context().newPage();
+  await second.goto(server.url);
+  await expect(second.getByText('open in another tab')).toBeVisible();
+  await expectAccessible(second);
+  await first.close();
+  await expectSignedIn(second);
+});
