@@ -7,9 +7,11 @@ import { Paper } from '@Components/Paper';
 import { Toasts } from '@Components/Toast/Toasts';
 import { Root } from '@Routes/Root';
 import { followClock } from '@Stores/clockStore';
+import { followSettings } from '@Stores/settingsStore';
 
 export default function App() {
   useEffect(() => followClock(), []);
+  useEffect(() => followSettings(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,28 +1,29 @@
-/**
- * Registers the worker that stores the app's files. A new version downloads in the background and
- * takes over at the next launch, never in a page that someone has started to use.
- */
-export async function keepAppOffline(workers: ServiceWorkerContainer): Promise<void> {
-  let touched = false;
-  for (const event of ['pointerdown', 'keydown', 'input']) {
-    addEventListener(event, () => (touched = true), { capture: true, once: true });
-  }
+import { DIARY_LOCK } from '@Services/account/diaryLock';
 
-  // The sign-in popup and a second tab would swap the files under the page that is in use.
-  const { held = [] } = await navigator.locks.query();
+const PATIENCE_MS = 3000;
+
+/** Reloads into a version that was downloaded earlier. If the swap stalls, the old one starts. */
+async function takeWaitingVersion(workers: ServiceWorkerContainer): Promise<void> {
   const waiting = (await workers.getRegistration())?.waiting;
-  if (waiting && !touched && held.length === 0 && location.pathname === '/') {
-    workers.addEventListener('controllerchange', () => touched || location.reload());
+  if (!waiting) return;
+  const swapped = await new Promise<boolean>((resolve) => {
+    workers.addEventListener('controllerchange', () => resolve(true));
+    setTimeout(() => resolve(false), PATIENCE_MS);
     waiting.postMessage({ type: 'SKIP_WAITING' });
-    return;
-  }
+  });
+  if (!swapped) return;
+  location.reload();
+  await new Promise<never>(() => undefined);
+}
 
-  // The app's own files come first on a slow line.
-  if (document.readyState !== 'complete') {
-    await new Promise((loaded) => addEventListener('load', loaded));
-  }
-  // Either call fails without a connection, and is made again when the user next comes back.
-  const check = () => Promise.allSettled([workers.register('/sw.js').then((app) => app.update())]);
-  document.addEventListener('visibilitychange', () => document.hidden || void check());
-  await check();
+/** Registers the worker that stores the app's files, and looks for new versions of them. */
+export function keepAppOffline(workers: ServiceWorkerContainer): void {
+  // The app shows nothing until it has this lock, so no tab can be in use during the swap.
+  void navigator.locks.request(DIARY_LOCK, () => takeWaitingVersion(workers));
+
+  // Without a connection this fails, and is tried again when the user next comes back.
+  const check = () =>
+    void Promise.allSettled([workers.register('/sw.js').then((worker) => worker.update())]);
+  addEventListener('load', check);
+  document.addEventListener('visibilitychange', () => document.hidden || check());
 }

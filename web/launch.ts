@@ -6,7 +6,7 @@ import { deviceTone } from '@Services/settings/deviceTone.web';
 import { paintWindow } from '@Services/settings/paintWindow.web';
 
 // Browsers offer service workers only over HTTPS and on loopback.
-if ('serviceWorker' in navigator) void keepAppOffline(navigator.serviceWorker);
+if ('serviceWorker' in navigator) keepAppOffline(navigator.serviceWorker);
 
 const tone = deviceTone.read();
 paintWindow(Object.entries(PALETTES).find(([name]) => name === tone)?.[1] ?? PALETTES.cream);

@@ -14,6 +14,8 @@ import { Confirm } from '@Screens/Confirm/Confirm';
 import { GoalEditor } from '@Screens/GoalEditor/GoalEditor';
 import { Pulse } from '@Screens/Pulse/Pulse';
 import { Reflection } from '@Screens/Reflection/Reflection';
+import { RoutineEditor } from '@Screens/RoutineEditor/RoutineEditor';
+import { Routines } from '@Screens/Routines/Routines';
 import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
 import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import type { StackRoutes } from '@Types/navigation';
@@ -47,6 +49,13 @@ export function AppStack() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Pulse" component={Pulse} />
         <Stack.Screen name="Reflection" component={Reflection} />
+        <Stack.Screen name="Routines" component={Routines} />
+        {/* It also opens from a sheet, after which iOS would otherwise show it as a short card. */}
+        <Stack.Screen
+          name="RoutineEditor"
+          component={RoutineEditor}
+          options={{ presentation: 'fullScreenModal' }}
+        />
         <Stack.Group screenOptions={{ ...SHEET_OPTIONS, ...still }}>
           <Stack.Screen name="SyncDetails" component={SyncDetails} />
           <Stack.Screen name="GoalEditor" component={GoalEditor} />

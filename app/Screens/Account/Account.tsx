@@ -1,5 +1,45 @@
-import { PageHeader } from '@Components/PageHeader';
+import { useNavigation } from '@react-navigation/native';
+import { LeavingRows } from './Components/LeavingRows';
+import { PlanCard } from './Components/PlanCard';
+import { ReminderRow } from './Components/ReminderRow';
+import { TonePicker } from './Components/TonePicker';
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { PlatformPage } from '@Components/PlatformPage';
+import { ButtonRow } from '@Components/SettingRow';
+import { SubscribeNote } from '@Components/SubscribeNote';
+import { showWriteFailure } from '@Components/Toast/showToast';
+import { ACCOUNT } from '@Constants/Wording/account';
+import { ROUTINES } from '@Constants/Wording/routines';
+import { useDiary } from '@Hooks/useDiary';
+import { useTheme } from '@Hooks/useTheme';
+import { changeSettings, type Preferences } from '@Services/settings/settings';
 
 export function Account() {
-  return <PageHeader title="Account" />;
+  const navigation = useNavigation();
+  const diary = useDiary();
+  const palette = useTheme();
+  const change = (settings: Partial<Preferences>) =>
+    void changeSettings(diary, settings).catch(showWriteFailure);
+
+  return (
+    <PlatformPage title={ACCOUNT.title}>
+      <PlanCard />
+      <SubscribeNote />
+      <AppText variant="caption" ink="muted">
+        {ACCOUNT.paperTone}
+      </AppText>
+      <TonePicker onPick={(paperTone) => change({ paperTone })} />
+      <ButtonRow
+        icon="repeat"
+        title={ROUTINES.title}
+        hint={ACCOUNT.routinesHint}
+        onPress={() => navigation.navigate('Routines')}
+      >
+        <Icon name="chevron-forward" colour={palette.muted} />
+      </ButtonRow>
+      <ReminderRow onChange={(pulseReminder) => change({ pulseReminder })} />
+      <LeavingRows />
+    </PlatformPage>
+  );
 }

@@ -1,4 +1,5 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { DIARY_LOCK } from './diaryLock';
 import { OAUTH_CLIENT } from '@Core/wire';
 
 /** After a reload, the page that has gone may hold the lock for a moment longer. */
@@ -19,6 +20,6 @@ export function becomeOnlyCopy(onWaiting: () => void): Promise<void> {
       resolve();
       return new Promise<never>(() => undefined);
     };
-    navigator.locks.request('diary', holdForGood).catch(reject);
+    navigator.locks.request(DIARY_LOCK, holdForGood).catch(reject);
   });
 }

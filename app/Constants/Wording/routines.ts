@@ -1,0 +1,28 @@
+export const ROUTINES = {
+  title: 'Routines',
+  add: 'Add routine',
+  none: 'No routines yet',
+  noneHint:
+    'Set up what you do most days, and it fills itself in. You then type only what changed.',
+  paused: 'Paused',
+  givesWay: (days: string) => `An older routine has this slot: ${days}`,
+  newTitle: 'New routine',
+  editTitle: 'Edit routine',
+  text: 'Routine',
+  textExample: 'Breakfast',
+  weekdays: 'Weekdays',
+  hour: 'Hour',
+  slot: 'Slot',
+  slotName: (slot: string) => `Slot ${slot}`,
+  active: 'Active',
+  activeHint: 'Turn off to pause this routine.',
+  delete: 'Delete routine',
+  saved: 'Routine saved',
+  deleted: 'Routine deleted',
+  gone: 'This routine has been deleted',
+  goneHint: 'Go back to see the routines that you have.',
+  clashesWith: (text: string, days: string, more: number) =>
+    `Clashes with “${text}” (${days})${more > 0 ? ` and ${more} more` : ''}.`,
+  otherWins: 'That routine was made first, so it fills the slot.',
+  thisWins: 'This routine was made first, so it fills the slot.',
+} as const;

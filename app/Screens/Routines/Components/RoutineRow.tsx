@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
+import { RADIUS, SPACE } from '@Constants/Theme';
+import { ROUTINES } from '@Constants/Wording/routines';
+import type { Routine } from '@Core/records';
+import type { RoutineClash } from '@Core/routines';
+import { useSegments } from '@Hooks/useSegments';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { inkOn } from '@Utils/colours';
+import { hourLabel } from '@Utils/dateLabels';
+import { weekdaysLabel } from '@Utils/weekdayLabels';
+
+interface RoutineRowProps {
+  routine: Routine;
+  clashes: RoutineClash[];
+  onPress: () => void;
+}
+
+export function RoutineRow({ routine, clashes, onPress }: RoutineRowProps) {
+  const styles = useStyles();
+  const palette = useTheme();
+  const segment = useSegments().find(({ id }) => id === routine.segmentId);
+  const fill = (routine.active ? segment?.colour : undefined) ?? palette.page;
+  const hour = hourLabel(routine.hour);
+  const slot = ROUTINES.slotName(routine.slot);
+  const details = [
+    !routine.active && ROUTINES.paused,
+    weekdaysLabel(routine.weekdays),
+    segment?.name,
+  ];
+  const lostDays = clashes.flatMap((clash) => (clash.otherWins ? clash.weekdays : []));
+  const warning = lostDays.length > 0 && ROUTINES.givesWay(weekdaysLabel(lostDays));
+
+  return (
+    <Touchable
+      aria-label={[routine.text, hour, slot, ...details, warning].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.time, { backgroundColor: fill }]}>
+        <AppText colour={inkOn(fill)}>{hour}</AppText>
+        <AppText variant="small" colour={inkOn(fill)}>
+          {slot}
+        </AppText>
+      </View>
+      <View style={styles.words}>
+        <AppText numberOfLines={2}>{routine.text}</AppText>
+        <AppText variant="caption" ink="muted" numberOfLines={2}>
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+        {warning && (
+          <AppText variant="caption" ink="danger">
+            {warning}
+          </AppText>
+        )}
+      </View>
+      <Icon name="chevron-forward" colour={palette.muted} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    padding: SPACE.s,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.field,
+  },
+  time: { minWidth: 64, alignItems: 'center', padding: SPACE.s, borderRadius: RADIUS.button },
+  words: { flex: 1 },
+}));

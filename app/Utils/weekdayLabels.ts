@@ -1,0 +1,21 @@
+import { dateLabel } from './dateLabels';
+import { shiftDate } from '@Core/calendar';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const ANY_SUNDAY = '2023-12-31';
+
+/** Names a weekday, 1 for Monday, with a date-fns pattern. */
+export const weekdayLabel = (weekday: number, pattern = 'EEE') =>
+  dateLabel(shiftDate(ANY_SUNDAY, weekday), pattern);
+
+/** "Mon–Wed, Fri, Sat": three or more days in a row make a range. */
+export function weekdaysLabel(weekdays: readonly number[]): string {
+  const runs: string[][] = [];
+  for (const day of WEEKDAYS.filter((each) => weekdays.includes(each))) {
+    if (!weekdays.includes(day - 1)) runs.push([]);
+    runs.at(-1)?.push(weekdayLabel(day));
+  }
+  if (runs[0]?.length === WEEKDAYS.length) return 'Every day';
+  return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
+}
