@@ -10,7 +10,7 @@ const PARTS = {
   server: {
     sources: [...SHARED, 'server'],
     commands: [
-      'npx esbuild server/cli.ts --bundle --platform=node --format=esm --packages=external' +
+      'esbuild server/cli.ts --bundle --platform=node --format=esm --packages=external' +
         ' --outfile=dist/server/cli.mjs --log-level=warning',
     ],
   },
@@ -26,8 +26,8 @@ const PARTS = {
       'metro.config.js',
     ],
     commands: [
-      'npx expo export --platform web --output-dir dist/web',
-      'npx esbuild web/launch.ts --bundle --minify --outdir=dist/web --log-level=warning',
+      'expo export --platform web --output-dir dist/web',
+      'esbuild web/launch.ts --bundle --minify --outdir=dist/web --log-level=warning',
       'node scripts/service-worker.mjs dist/web',
     ],
   },

@@ -10,18 +10,21 @@ import { run } from './run.mjs';
 
 const scratch = mkdtempSync(join(tmpdir(), 'hourly-diary-prebuild-'));
 process.on('exit', () => rmSync(scratch, { recursive: true }));
-for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins', 'scripts']) {
   cpSync(name, join(scratch, name), { recursive: true });
 }
 symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'), 'junction');
 process.chdir(scratch);
-run('npx expo prebuild --no-install', { CI: '1' });
+const manifestBefore = readFileSync('package.json', 'utf8');
+run('npm run --silent native');
 
 const read = (path) => readFileSync(path, 'utf8');
 const has = (path, text) => assert.ok(read(path).includes(text), `${path} lacks ${text}`);
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const RESOURCES = 'android/app/src/main/res';
 const IOS_APP = 'ios/HourlyDiary';
+
+test('package.json is left as it was', () => assert.equal(read('package.json'), manifestBefore));
 
 test('both apps have their id, and the scheme that sign-in returns to', () => {
   has('android/app/build.gradle', "applicationId 'app.hourlydiary'");

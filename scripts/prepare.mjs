@@ -1,0 +1,14 @@
+// npm runs this after installing a checkout, before packing one, and when it installs from git.
+import { existsSync, realpathSync } from 'node:fs';
+import { run } from './run.mjs';
+
+const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
+const inOwnCheckout = realpathSync(project) === realpathSync('.');
+
+if (inOwnCheckout && !['pack', 'publish'].includes(command)) {
+  // Building is left to `npm start` and `npm test`, which may be what started this install.
+  if (existsSync('node_modules/husky')) run('husky');
+} else {
+  // Standard output is kept for the name of the tarball, and the outer npm's flags stay outside.
+  run('npm run --silent build >&2', { npm_config_global: 'false', npm_config_dry_run: 'false' });
+}
