@@ -1,0 +1,162 @@
+import {
+  button,
+  EMAIL,
+  expect,
+  expectAccessible,
+  moveClock,
+  openTab,
+  restart,
+} from './support/fixtures';
+import { doubleTap, field, MONDAY, radio, shown, test, tick } from './support/planning';
+
+test('a week is planned from nothing, and a double tap saves once', async ({
+  openPhone,
+  serverRecords,
+}) => {
+  const page = await openPhone();
+  await openTab(page, 'Week');
+  await doubleTap(page, "Start this week's cycle");
+  await button(page, 'Add goal').click();
+  await field(page, 'Title').fill('Get fit');
+  await radio(page, 'Health').click();
+  await field(page, 'Target').fill('15 km');
+  await doubleTap(page, 'Save');
+
+  await button(page, 'Add action to Get fit').click();
+  await field(page, 'Title').fill('Train');
+  await page.keyboard.press('Enter');
+
+  await button(page, 'Add task to Train').click();
+  await field(page, 'Title').fill('Run');
+  await expect(page.getByRole('radio')).toHaveCount(7);
+  await expect(radio(page, 'Wednesday 6 January')).toBeChecked();
+  await radio(page, 'Sunday 10 January').click();
+  await doubleTap(page, 'Save');
+  await tick(page, 'Run, Sun 10').click();
+  await expect(shown(page, '1 of 1 task done')).toBeVisible();
+
+  await restart(page);
+  await openTab(page, 'Week');
+  await expect(tick(page, 'Run, Sun 10')).toBeChecked();
+  await expect
+    .poll(() => serverRecords(EMAIL, 'DailyTask'))
+    .toMatchObject([{ date: '2027-01-10', done: true }]);
+  expect(await serverRecords(EMAIL, 'Goal')).toMatchObject([
+    { title: 'Get fit', segmentId: 'health', target: '15 km' },
+  ]);
+});
+
+test('a bad title is explained, and typed text is not dropped unasked', async ({ openWeek }) => {
+  const page = await openWeek();
+  await button(page, 'Add goal').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Give it a title');
+  await field(page, 'Title').fill('x'.repeat(122));
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Too long: remove 2 characters');
+
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Title')).toHaveValue('x'.repeat(122));
+});
+
+test('deleting a goal hides what is under it, and Undo brings all back', async ({ openWeek }) => {
+  const page = await openWeek();
+  await button(page, /^Edit goal Get fit/).click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'No goals yet')).toBeVisible();
+  await expect(shown(page, '0%')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(shown(page, '3 of 4 tasks done')).toBeVisible();
+});
+
+test('an open editor does not undo a change pulled meanwhile', async ({
+  openWeek,
+  plan,
+  writeElsewhere,
+}) => {
+  const page = await openWeek();
+  await button(page, 'Edit task Stretch, Thu 7').click();
+  await field(page, 'Title').fill('Yoga');
+  await writeElsewhere(page, {
+    entity: 'DailyTask',
+    ...plan.tasks[3],
+    date: '2027-01-09',
+    done: true,
+  });
+  await expect(page.getByText('4 of 4 tasks done')).toBeAttached();
+  await button(page, 'Save').click();
+  await expect(tick(page, 'Yoga, Sat 9')).toBeChecked();
+});
+
+test('an editor keeps its text when the cycle closes elsewhere', async ({
+  openWeek,
+  plan,
+  writeElsewhere,
+}) => {
+  const page = await openWeek();
+  await button(page, 'Add goal').click();
+  await field(page, 'Title').fill('Read more');
+  await writeElsewhere(page, { entity: 'Cycle', ...plan.cycle, status: 'closed' });
+  await expect(page.getByText('This cycle is closed and read-only.')).toBeAttached();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('this cycle is closed');
+  await expect(field(page, 'Title')).toHaveValue('Read more');
+});
+
+test('an unclosed cycle blocks the next until skipped, and can be looked at after', async ({
+  openWeek,
+}) => {
+  const page = await openWeek({ at: '2027-01-10T23:00' });
+  await expect(button(page, 'Skip reflection')).toBeHidden();
+  await moveClock(page, '2027-01-19T09:00');
+  await button(page, 'Next cycle').click();
+  await expect(shown(page, 'Finish the cycle of 4–10 January first.')).toBeVisible();
+  await expect(button(page, "Start this week's cycle")).toBeHidden();
+  await button(page, 'Go to the open cycle').click();
+
+  await button(page, 'Skip reflection').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Skip reflection').click();
+  await button(page, 'Skip and close').click();
+  await button(page, "Start this week's cycle").click();
+  await expect(shown(page, 'No goals yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '18–24 January' })).toBeVisible();
+
+  await button(page, 'Previous cycle').click();
+  await expect(shown(page, 'Skipped')).toBeVisible();
+  await expect(tick(page, 'Stretch')).toBeDisabled();
+});
+
+test('of two open cycles, the earlier is to be finished first', async ({ openWeek, seed }) => {
+  await seed(EMAIL, [{ entity: 'Cycle', weekStart: '2027-01-11', status: 'open' }]);
+  const page = await openWeek({ at: '2027-01-12T09:00' });
+  await button(page, 'Next cycle').click();
+  await expect(shown(page, 'Finish the cycle of 4–10 January first.')).toBeVisible();
+  await expect(button(page, 'Add goal')).toBeVisible();
+});
+
+for (const paperTone of ['cream', 'white', 'dark']) {
+  test(`the planning screens are accessible on ${paperTone}, on a small phone`, async ({
+    openWeek,
+    seed,
+  }) => {
+    await seed(EMAIL, [{ entity: 'Settings', paperTone, pulseReminder: false }]);
+    const page = await openWeek({ at: MONDAY, viewport: { width: 320, height: 568 } });
+    await expectAccessible(page);
+    await moveClock(page, '2027-01-10T15:00');
+    for (const [opener, heading, closer] of [
+      [/^Edit goal/, 'Edit goal', 'Save'],
+      [/^Edit task Run/, 'Edit task', 'Save'],
+      ['Pulse', 'Energy', 'Back'],
+      ['Reflect', 'Reflection', 'Submit'],
+      ['View reflection', 'Reflection', 'Back'],
+    ]) {
+      await button(page, opener).click();
+      await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+      await expectAccessible(page);
+      await button(page, closer).click();
+    }
+    await expectAccessible(page);
+  });
+}
