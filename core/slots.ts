@@ -29,3 +29,7 @@ export function slotKey({ hour, slot }: SlotPosition): string {
 export function nearestRow(clockHour: number): number {
   return Math.min(LAST_HOUR, Math.max(FIRST_HOUR, clockHour));
 }
+
+export function isSameAddress(one: SlotAddress, other: SlotAddress): boolean {
+  return one.date === other.date && slotKey(one) === slotKey(other);
+}

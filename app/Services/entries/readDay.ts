@@ -1,0 +1,58 @@
+import type { Reader } from '../database/Diary';
+import { findDayTasks, listDayTasks, type DayTask } from '../planning/dayTasks';
+import { readWithFills } from './routineFills';
+import type { CalendarDate } from '@Core/calendar';
+import { contentOf, slotAt, type DaySlots, type SlotState } from '@Core/day';
+import { fillContent } from '@Core/routineFill';
+import { slotKey, type SlotPosition } from '@Core/slots';
+
+export interface DayView {
+  slots: DaySlots;
+  /** The date's tasks, then any others that its entries link to. */
+  tasks: DayTask[];
+  unplacedTasks: DayTask[];
+  /** A routine has not had its turn at this date, so its fill, if any, is shown but not stored. */
+  awaitsFills: boolean;
+}
+
+async function selectIds({ sql }: Reader, query: string, among: string[]) {
+  if (among.length === 0) return new Set<string>();
+  return new Set((await sql.all<{ id: string }>(query, JSON.stringify(among))).map(({ id }) => id));
+}
+
+const REJECTED = `SELECT record_id AS id FROM outbox
+  WHERE record_id IN (SELECT value FROM json_each(?)) AND rejection IS NOT NULL`;
+
+// A cleared entry links to nothing, and an entry on any date places its task.
+const PLACED = `SELECT data ->> 'taskId' AS id FROM records
+  WHERE data ->> 'taskId' IS NOT NULL AND data ->> 'taskId' IN (SELECT value FROM json_each(?))`;
+
+const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
+
+/** Everything that Day and the Slot editor show of a date. It writes nothing. */
+export async function readDay(reader: Reader, date: CalendarDate): Promise<DayView> {
+  const { entries, drafts, fills, unvisited } = await readWithFills(reader, date);
+  const rejected = await selectIds(reader, REJECTED, idsOf(entries));
+
+  const slots: DaySlots = {};
+  const show = (position: SlotPosition, part: Partial<SlotState>) =>
+    void (slots[slotKey(position)] = { ...slotAt(slots, position), ...part });
+  for (const record of entries) {
+    const entry = record.deleted ? null : contentOf(record);
+    show(record, { entry, otherTexts: record.otherTexts, rejected: rejected.has(record.id) });
+  }
+  for (const routine of fills) show(routine, { entry: fillContent(routine) });
+  for (const draft of drafts) show(draft.values, { draft });
+
+  const dated = await listDayTasks(reader, date);
+  const placed = await selectIds(reader, PLACED, idsOf(dated));
+  const linkedElsewhere = entries.flatMap(({ taskId }) =>
+    taskId && !idsOf(dated).includes(taskId) ? [taskId] : [],
+  );
+  return {
+    slots,
+    tasks: [...dated, ...(await findDayTasks(reader, linkedElsewhere))],
+    unplacedTasks: dated.filter(({ id }) => !placed.has(id)),
+    awaitsFills: unvisited.length > 0,
+  };
+}
