@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlay } from '@Components/Overlay';
 import { Paper } from '@Components/Paper';
+import { TapShield } from '@Components/TapShield';
 import { Toasts } from '@Components/Toast/Toasts';
 import { Root } from '@Routes/Root';
 import { followClock } from '@Stores/clockStore';
@@ -22,6 +23,9 @@ export default function App() {
               <Toasts />
             </Overlay>
           </Paper>
+          <Overlay>
+            <TapShield />
+          </Overlay>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

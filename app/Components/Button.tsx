@@ -13,9 +13,11 @@ interface ButtonProps extends TouchableProps {
   tint?: string;
   icon?: IconName;
   busy?: boolean;
+  maxTextScale?: number;
 }
 
-export function Button({ label, kind = 'main', tint, icon, busy, style, ...rest }: ButtonProps) {
+export function Button(props: ButtonProps) {
+  const { label, kind = 'main', tint, icon, busy, maxTextScale, style, ...rest } = props;
   const palette = useTheme();
   const { fill, ink } = {
     main: { fill: tint ?? palette.accent, ink: inkOn(tint ?? palette.accent) },
@@ -33,7 +35,12 @@ export function Button({ label, kind = 'main', tint, icon, busy, style, ...rest 
     >
       {busy && <ActivityIndicator aria-hidden color={ink} />}
       {icon && !busy && <Icon name={icon} size={18} colour={ink} />}
-      <AppText variant={kind === 'link' ? 'caption' : 'body'} colour={ink} style={styles.label}>
+      <AppText
+        variant={kind === 'link' ? 'caption' : 'body'}
+        colour={ink}
+        maxFontSizeMultiplier={maxTextScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

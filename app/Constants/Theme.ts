@@ -11,6 +11,8 @@ const white = {
   rule: '#E3E3E1',
   ink: '#303334',
   muted: '#63605A',
+  /** Stands for "no segment" beside segment colours. */
+  neutral: '#9A9C9C',
   accent: '#405DF0',
   onAccent: WHITE,
   accentText: '#3450DC',

@@ -11,11 +11,13 @@ import { Tabs } from './Tabs';
 import { useTheme } from '@Hooks/useTheme';
 import { ActionEditor } from '@Screens/ActionEditor/ActionEditor';
 import { Confirm } from '@Screens/Confirm/Confirm';
+import { DatePicker } from '@Screens/DatePicker/DatePicker';
 import { GoalEditor } from '@Screens/GoalEditor/GoalEditor';
 import { Pulse } from '@Screens/Pulse/Pulse';
 import { Reflection } from '@Screens/Reflection/Reflection';
 import { RoutineEditor } from '@Screens/RoutineEditor/RoutineEditor';
 import { Routines } from '@Screens/Routines/Routines';
+import { SlotEditor } from '@Screens/SlotEditor/SlotEditor';
 import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
 import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import type { StackRoutes } from '@Types/navigation';
@@ -57,6 +59,8 @@ export function AppStack() {
           options={{ presentation: 'fullScreenModal' }}
         />
         <Stack.Group screenOptions={{ ...SHEET_OPTIONS, ...still }}>
+          <Stack.Screen name="SlotEditor" component={SlotEditor} />
+          <Stack.Screen name="DatePicker" component={DatePicker} />
           <Stack.Screen name="SyncDetails" component={SyncDetails} />
           <Stack.Screen name="GoalEditor" component={GoalEditor} />
           <Stack.Screen name="ActionEditor" component={ActionEditor} />

@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { shieldTap } from '../TapShield';
 import { Touchable } from '../Touchable';
 import type { ToastMessage } from './showToast';
 import { RADIUS, SPACE, TARGET } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 
 function Toast(props: MessageComponentProps) {
   const { message, type, undo } = props.message as ToastMessage;
@@ -16,19 +18,20 @@ function Toast(props: MessageComponentProps) {
   const palette = useTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <View role="status" style={[styles.toast, { marginTop: top + SPACE.xs }]}>
+    <View role="status" style={[styles.toast, { marginTop: top + SPACE.xs }]} {...KEEPS_FOCUS}>
       {type === 'danger' && <Icon name="alert-circle-outline" colour={palette.onBar} />}
       <AppText
         variant="caption"
         colour={palette.onBar}
-        numberOfLines={undo ? 2 : undefined}
+        numberOfLines={type === 'danger' ? undefined : 2}
         style={styles.message}
       >
         {message}
       </AppText>
       {undo && (
         <Touchable
-          onPress={() => {
+          onPress={(event) => {
+            shieldTap(event);
             hideMessage();
             undo();
           }}

@@ -18,8 +18,8 @@ export function showToast(message: string, undo?: () => void): void {
   show({ message, undo, duration: undo ? TIME_TO_ACT_MS : NOTICE_MS });
 }
 
-export function showFailure(message: string): void {
-  show({ message, type: 'danger', duration: TIME_TO_ACT_MS });
+export function showFailure(message: string, undo?: () => void): void {
+  show({ message, undo, type: 'danger', duration: TIME_TO_ACT_MS });
 }
 
 export function showWriteFailure(error: unknown): void {

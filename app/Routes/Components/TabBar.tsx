@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NotchedBar } from './NotchedBar';
+import { PlusButton } from './PlusButton';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SPACE, TAB_BAR } from '@Constants/Theme';
-import { COMMON } from '@Constants/Wording/common';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { SPACE, TAB_BAR } from '@Constants/Theme';
+import { useTheme } from '@Hooks/useTheme';
 import type { TabRoutes } from '@Types/navigation';
 
 const ICONS: Record<keyof TabRoutes, { on: IconName; off: IconName }> = {
@@ -17,7 +17,6 @@ const ICONS: Record<keyof TabRoutes, { on: IconName; off: IconName }> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const styles = useStyles();
   const palette = useTheme();
 
   return (
@@ -52,14 +51,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           })}
         </View>
       </View>
-      <Touchable aria-label={COMMON.logAnHour} style={styles.plus}>
-        <Icon name="add" size={32} colour={palette.onAccent} />
-      </Touchable>
+      <PlusButton />
     </View>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   // The dock holds the raised "+" within its bounds, where Android delivers touches.
   dock: {
     position: 'absolute',
@@ -72,15 +69,4 @@ const useStyles = themedStyles((palette) => ({
   tabs: { height: TAB_BAR.height, flexDirection: 'row', paddingHorizontal: SPACE.s },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
   afterNotch: { marginLeft: TAB_BAR.plusSize + SPACE.xl },
-  plus: {
-    position: 'absolute',
-    top: 0,
-    alignSelf: 'center',
-    width: TAB_BAR.plusSize,
-    height: TAB_BAR.plusSize,
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.accent,
-    boxShadow: `0 0 14px ${palette.glow}`,
-  },
-}));
+});

@@ -1,5 +1,41 @@
-import { PageHeader } from '@Components/PageHeader';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DaySummary } from './Components/DaySummary';
+import { DayTitle } from './Components/DayTitle';
+import { DragGhost } from './Components/DragGhost';
+import { HoldingNote } from './Components/HoldingNote';
+import { HourGrid } from './Components/HourGrid';
+import { TaskStrip } from './Components/TaskStrip';
+import { WeekdayStrip } from './Components/WeekdayStrip';
+import { useDayUpkeep } from './hooks/useDayUpkeep';
+import { useDrag } from './hooks/useDrag';
+import { useStyles } from './styles';
+import { Loaded } from '@Components/Loaded';
+import { SignInBanner } from '@Components/SignInBanner';
+import { SPACE } from '@Constants/Theme';
+import { useDay, useDayStore } from '@Hooks/useDay';
 
 export function Day() {
-  return <PageHeader title="Day" />;
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const days = useDayStore();
+  const readFailed = useDay((state) => state.readFailed);
+  const drag = useDrag();
+  useDayUpkeep();
+
+  const retry = () => void days.show(days.state.getState().date);
+  return (
+    <View style={[styles.screen, { paddingTop: top + SPACE.s }]}>
+      <DayTitle />
+      <SignInBanner />
+      <WeekdayStrip />
+      <DaySummary />
+      <TaskStrip drag={drag} />
+      <Loaded result={readFailed ? { status: 'failed', retry } : { status: 'ready', data: drag }}>
+        {() => <HourGrid drag={drag} />}
+      </Loaded>
+      <HoldingNote />
+      <DragGhost drag={drag} />
+    </View>
+  );
 }

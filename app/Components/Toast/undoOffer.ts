@@ -1,0 +1,32 @@
+import { hideMessage } from 'react-native-flash-message';
+import { showFailure, showToast } from './showToast';
+import type { SlotChange } from '@Core/slotChanges';
+import { isSameAddress, type SlotAddress } from '@Core/slots';
+import type { DayStore } from '@Stores/dayStore';
+import { writeFailureMessage } from '@Utils/failures';
+
+let offered: SlotChange[] = [];
+const listeners = new Set<(address: SlotAddress) => void>();
+
+/** Shows a toast whose Undo stores `changes`. */
+export function offerUndo(days: DayStore, message: string, changes: SlotChange[]): void {
+  offered = changes;
+  showToast(message, function undo() {
+    offered = [];
+    days.change(changes).catch((error: unknown) => showFailure(writeFailureMessage(error), undo));
+    for (const { address } of changes) listeners.forEach((listener) => listener(address));
+  });
+}
+
+/** Once a slot has been typed in again, undoing what came before would overwrite that. */
+export function withdrawUndo(address?: SlotAddress): void {
+  if (!offered.some((change) => !address || isSameAddress(change.address, address))) return;
+  offered = [];
+  hideMessage();
+}
+
+/** Tells an open editor which slots an Undo has changed. */
+export function onUndo(listener: (address: SlotAddress) => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}

@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import { useDiary } from './useDiary';
+import { dayStoreOf, type DayState, type DayStore } from '@Stores/dayStore';
+
+export function useDayStore(): DayStore {
+  return dayStoreOf(useDiary());
+}
+
+/** Repaints only when the selected part changes. */
+export function useDay<T>(select: (state: DayState) => T): T {
+  return useStore(useDayStore().state, select);
+}

@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { GridDrag } from '../GridDrag';
+import { carrying, LONG_PRESS_MS } from '../hooks/useDrag';
+import { HEADER_TEXT, useStyles } from '../styles';
+import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
+import { DAY } from '@Constants/Wording/day';
+import { useDay } from '@Hooks/useDay';
+import { useSegment } from '@Hooks/useSegment';
+import type { DayTask } from '@Services/planning/dayTasks';
+import { letGo, useGridStore } from '@Stores/gridStore';
+
+function TaskChip({ task, drag }: { task: DayTask; drag: GridDrag }) {
+  const styles = useStyles();
+  const isHeld = useGridStore(({ held }) => held?.task?.id === task.id);
+  const colour = useSegment(task.segmentId)?.colour;
+
+  const { gesture, pickUp } = useMemo(() => {
+    const held = { task, text: task.title, segmentId: task.segmentId };
+    const pickUp = () => useGridStore.setState({ held });
+    // Pulling down drags at once; sideways scrolls the strip, unless the chip was held first.
+    const pans = [
+      Gesture.Pan().activeOffsetY(10).failOffsetX([-24, 24]),
+      Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS),
+    ];
+    return {
+      pickUp,
+      gesture: Gesture.Race(...pans.map((pan) => carrying(pan, drag, pickUp, held))),
+    };
+  }, [drag, task]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-x">
+      <View collapsable={false}>
+        <Chip
+          label={task.title}
+          aria-pressed={isHeld}
+          accessibilityHint={DAY.placeHint}
+          colour={colour}
+          selected={isHeld}
+          style={styles.taskChip}
+          onPress={() => !drag.isBusy && (isHeld ? letGo() : pickUp())}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** The date's tasks that are in no slot yet. Drag one to a slot, or tap it and then the slot. */
+export function TaskStrip({ drag }: { drag: GridDrag }) {
+  const styles = useStyles();
+  const tasks = useDay(({ date, days }) => days[date]?.unplacedTasks);
+  if (!tasks?.length) return null;
+  return (
+    <View role="group" aria-label={DAY.tasks} style={styles.tasks}>
+      <AppText
+        variant="small"
+        ink="muted"
+        {...HEADER_TEXT}
+        numberOfLines={2}
+        style={styles.tasksLabel}
+      >
+        {DAY.tasks}
+      </AppText>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.taskChips}
+      >
+        {tasks.map((task) => (
+          <TaskChip key={task.id} task={task} drag={drag} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { showWriteFailure } from '@Components/Toast/showToast';
+import { withdrawUndo } from '@Components/Toast/undoOffer';
+import { useDayStore } from '@Hooks/useDay';
+import { useDiary } from '@Hooks/useDiary';
+import { storeFills } from '@Services/entries/routineFills';
+import { useClockStore } from '@Stores/clockStore';
+import { letGo, revealHour } from '@Stores/gridStore';
+import { phraseStoreOf } from '@Stores/phraseStore';
+
+const SUGGESTIONS_DELAY_MS = 200;
+
+/** What Day does unasked: it stores routine fills, follows the clock and readies suggestions. */
+export function useDayUpkeep(): void {
+  const diary = useDiary();
+  const days = useDayStore();
+
+  // A date counts as opened only while it is in front of the user.
+  useFocusEffect(
+    useCallback(() => {
+      let tried: unknown;
+      const fill = () => {
+        const { date, days: held } = days.state.getState();
+        const day = held[date];
+        if (!day?.awaitsFills || day === tried || date > useClockStore.getState().today) return;
+        tried = day;
+        storeFills(diary, date).catch(showWriteFailure);
+      };
+      fill();
+      return days.state.subscribe(fill);
+    }, [days, diary]),
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(() => phraseStoreOf(diary), SUGGESTIONS_DELAY_MS);
+    const stops = [
+      days.state.subscribe((now, before) => now.date !== before.date && letGo()),
+      useClockStore.subscribe(({ today, hour }, before) => {
+        if (days.state.getState().date !== before.today) return;
+        // An editor that is open past midnight still needs the day it is on.
+        if (today !== before.today) void days.show(today, before.today);
+        // More than one hour at a step means that the app was away.
+        if (today !== before.today || hour - before.hour > 1) revealHour(hour);
+      }),
+      () => clearTimeout(timer),
+      letGo,
+      withdrawUndo,
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [days, diary]);
+}

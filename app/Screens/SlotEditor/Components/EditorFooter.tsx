@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { useEditorTint, type EditorPart } from '../hooks/useEditorValues';
+import { PINNED_TEXT_SCALE, useStyles } from '../styles';
+import { Button } from '@Components/Button';
+import { shieldTap } from '@Components/TapShield';
+import { COMMON } from '@Constants/Wording/common';
+import { EDITOR } from '@Constants/Wording/day';
+import { KEEPS_FOCUS } from '@Utils/keepsFocus';
+
+export function EditorFooter({ session }: EditorPart) {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer} {...KEEPS_FOCUS}>
+      <Button
+        kind="plain"
+        label={COMMON.save}
+        maxTextScale={PINNED_TEXT_SCALE}
+        style={styles.save}
+        onPress={(event) => {
+          shieldTap(event);
+          session.save();
+        }}
+      />
+      <Button
+        label={EDITOR.saveAndNext}
+        icon="return-down-back"
+        tint={useEditorTint(session)}
+        maxTextScale={PINNED_TEXT_SCALE}
+        style={styles.saveAndNext}
+        onPress={(event) => {
+          shieldTap(event);
+          session.saveAndNext();
+        }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+import { useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
+import { Note } from '@Components/Note';
+import { OtherTexts } from '@Components/OtherTexts';
+import { COMMON } from '@Constants/Wording/common';
+
+export function EditorNotes({ session }: EditorPart) {
+  const { shown } = useOpenedSlot(session);
+  const problem = useStore(session.problem);
+  return (
+    <>
+      {problem !== null && <Note isError icon="alert-circle-outline" text={problem} />}
+      <OtherTexts texts={shown.otherTexts} onUse={(text) => session.takeOtherText(text)} />
+      {shown.draft && problem === null && (
+        <Note
+          icon="pencil-outline"
+          text={COMMON.draftRestored}
+          action={{ label: COMMON.discardDraft, onPress: () => session.discardDraft() }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useEditorValue, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
+import { useStyles } from '../styles';
+import { ChipRow } from './ChipRow';
+import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
+import { EDITOR } from '@Constants/Wording/day';
+import { useDay } from '@Hooks/useDay';
+import { useDiary } from '@Hooks/useDiary';
+import { useSegments } from '@Hooks/useSegments';
+import { setTaskDone } from '@Services/planning/tasks';
+
+interface TaskRowProps extends EditorPart {
+  /** Lists all the day's tasks, not just the linked one. */
+  choosing?: boolean;
+  onChosen?: () => void;
+}
+
+/** The entry's task link, and the tick that marks that task done. */
+export function TaskRow({ session, choosing, onChosen }: TaskRowProps) {
+  const styles = useStyles();
+  const diary = useDiary();
+  const segments = useSegments();
+  const { date } = useOpenedSlot(session).address;
+  const taskId = useEditorValue(session, 'taskId');
+  const tasks = useDay(({ days }) => days[date]?.tasks) ?? [];
+  const linked = tasks.find(({ id }) => id === taskId);
+  if (!choosing && !linked) return null;
+
+  return (
+    <ChipRow>
+      {linked && (
+        <Chip
+          role="checkbox"
+          label={EDITOR.done}
+          icon={linked.done ? 'checkmark-circle' : 'ellipse-outline'}
+          selected={linked.done}
+          disabled={linked.readOnly}
+          onPress={() =>
+            setTaskDone(diary, linked.id, !linked.done).catch((error) => session.report(error))
+          }
+        />
+      )}
+      {tasks
+        .filter((task) => choosing || task === linked)
+        .map((task) => (
+          <Chip
+            key={task.id}
+            role="checkbox"
+            label={task.title}
+            aria-label={EDITOR.linkTo(task.title)}
+            icon="link-outline"
+            colour={segments.find(({ id }) => id === task.segmentId)?.colour}
+            selected={task === linked}
+            style={styles.chip}
+            onPress={() => {
+              session.form.toggleTask(task);
+              onChosen?.();
+            }}
+          />
+        ))}
+      {tasks.length === 0 && (
+        <AppText variant="caption" ink="muted">
+          {EDITOR.noTasks}
+        </AppText>
+      )}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,26 @@
+import { useWatch } from 'react-hook-form';
+import { useStore } from 'zustand';
+import type { EditorSession } from '../EditorSession';
+import type { EntryValues } from '@Core/day';
+import type { OpenedSlot } from '@Core/slotChanges';
+import { useSegment } from '@Hooks/useSegment';
+
+export interface EditorPart {
+  session: EditorSession;
+}
+
+export function useOpenedSlot({ form }: EditorSession): OpenedSlot {
+  return useStore(form.state, (state) => state.opened);
+}
+
+export function useEditorValue<Name extends keyof EntryValues>(
+  { form }: EditorSession,
+  name: Name,
+) {
+  return useWatch({ control: form.control, name, exact: true });
+}
+
+/** The selected segment's colour, which tints the field and the main button. */
+export function useEditorTint(session: EditorSession): string | undefined {
+  return useSegment(useEditorValue(session, 'segmentId'))?.colour;
+}

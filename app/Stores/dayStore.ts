@@ -1,0 +1,132 @@
+import { createStore } from 'zustand';
+import { useClockStore } from './clockStore';
+import { perDiary } from './diaryStore';
+import { shiftDate, type CalendarDate } from '@Core/calendar';
+import { BLANK_SLOT, slotAt, type DaySlots, type EntryDraft } from '@Core/day';
+import { expectedState, type SlotChange } from '@Core/slotChanges';
+import { slotKey, type SlotAddress } from '@Core/slots';
+import type { Changes, Diary, Topic } from '@Services/database/Diary';
+import { changeSlots } from '@Services/entries/changeSlots';
+import { readDay, type DayView } from '@Services/entries/readDay';
+import { keepIfEqual } from '@Utils/keepIfEqual';
+
+export interface DayState {
+  /** The date on show. */
+  date: CalendarDate;
+  /** That date, its neighbours and today, each once it has been read. */
+  days: Partial<Record<CalendarDate, DayView>>;
+  readFailed: boolean;
+}
+
+const ANY_DAY_TOPICS: Topic[] = ['Routine', 'Cycle', 'Goal', 'Action', 'DailyTask', 'Rejections'];
+
+const addressKey = (address: SlotAddress) => `${address.date} ${slotKey(address)}`;
+
+/** The days in memory. A change shows at once, and the database's answer then replaces it. */
+export class DayStore {
+  readonly state = createStore<DayState>(() => ({
+    date: useClockStore.getState().today,
+    days: {},
+    readFailed: false,
+  }));
+
+  private changesMade = 0;
+  /** Drafts that the database has not taken yet, or has refused. They outlive any read. */
+  private readonly unstoredDrafts = new Map<string, SlotChange>();
+
+  constructor(private readonly diary: Diary) {
+    diary.subscribe((changes) => this.refresh(changes));
+    void this.show(this.state.getState().date);
+  }
+
+  slotsOn(date: CalendarDate): DaySlots {
+    return this.state.getState().days[date]?.slots ?? {};
+  }
+
+  /** Turns to a date, and resolves once it can be shown. `keep` stays in memory too. */
+  async show(date: CalendarDate, keep = useClockStore.getState().today): Promise<void> {
+    const near = [date, shiftDate(date, -1), shiftDate(date, 1), keep];
+    const days = Object.fromEntries(
+      Object.entries(this.state.getState().days).filter(([held]) => near.includes(held)),
+    );
+    this.state.setState({ date, days, readFailed: false });
+    if (!days[date]) await this.load(date);
+    for (const other of new Set(near)) if (other !== date && !days[other]) void this.load(other);
+  }
+
+  /** Stores an operation, and resolves to the changes that undo it. */
+  async change(changes: SlotChange[]): Promise<SlotChange[]> {
+    for (const change of changes) {
+      if (change.draft !== undefined) this.unstoredDrafts.delete(addressKey(change.address));
+    }
+    this.preview(changes);
+    try {
+      return await changeSlots(this.diary, changes);
+    } catch (error) {
+      await Promise.all(changes.map(({ address }) => this.load(address.date)));
+      throw error;
+    }
+  }
+
+  /** Stores what is being typed without repainting anything; `preview` it when typing ends. */
+  async keepDraft(address: SlotAddress, draft: EntryDraft | null): Promise<void> {
+    const change = { address, draft };
+    this.unstoredDrafts.set(addressKey(address), change);
+    await changeSlots(this.diary, [change]);
+    if (this.unstoredDrafts.get(addressKey(address)) === change) {
+      this.unstoredDrafts.delete(addressKey(address));
+    }
+  }
+
+  preview(changes: SlotChange[]): void {
+    this.changesMade += 1;
+    for (const date of new Set(changes.map(({ address }) => address.date))) {
+      const day = this.state.getState().days[date];
+      if (day) this.put(date, day, changes);
+    }
+  }
+
+  private refresh(changes: Changes): void {
+    const anyDay = ANY_DAY_TOPICS.some((topic) => changes.has(topic));
+    const dates = changes.get('DiaryEntry');
+    for (const [date, day] of Object.entries(this.state.getState().days)) {
+      // An entry on another date can place or free one of this date's tasks.
+      const affected = dates && (dates.has(date) || Boolean(day?.tasks.length));
+      if (anyDay || affected || changes.has('Drafts')) void this.load(date);
+    }
+  }
+
+  private async load(date: CalendarDate): Promise<void> {
+    const changesBefore = this.changesMade;
+    try {
+      const day = await this.diary.read((reader) => readDay(reader, date));
+      // A read that was queued before a change would take that change off the screen.
+      if (changesBefore !== this.changesMade) return this.load(date);
+      this.put(date, day, [...this.unstoredDrafts.values()]);
+    } catch {
+      if (date === this.state.getState().date) this.state.setState({ readFailed: true });
+    }
+  }
+
+  /** Keeps each part that is unchanged, so that only the slots that differ repaint. */
+  private put(date: CalendarDate, day: DayView, changes: SlotChange[]): void {
+    const { days } = this.state.getState();
+    const held = days[date];
+    const slots = { ...day.slots };
+    for (const change of changes.filter(({ address }) => address.date === date)) {
+      slots[slotKey(change.address)] = expectedState(slotAt(slots, change.address), change);
+    }
+    for (const [key, state] of Object.entries(slots)) {
+      slots[key] = keepIfEqual(held?.slots[key] ?? BLANK_SLOT, state);
+    }
+    const next = keepIfEqual(held, {
+      ...day,
+      slots,
+      tasks: keepIfEqual(held?.tasks, day.tasks),
+      unplacedTasks: keepIfEqual(held?.unplacedTasks, day.unplacedTasks),
+    });
+    if (next !== held) this.state.setState({ days: { ...days, [date]: next } });
+  }
+}
+
+export const dayStoreOf = perDiary((diary) => new DayStore(diary));

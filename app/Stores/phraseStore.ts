@@ -1,0 +1,50 @@
+import { createStore } from 'zustand';
+import { perDiary } from './diaryStore';
+import type { CalendarDate } from '@Core/calendar';
+import type { PhraseUse } from '@Core/suggestions';
+import type { Diary, Reader } from '@Services/database/Diary';
+import { lastUsesStarting, RECENT_USES, recentUses, usesOn } from '@Services/entries/phraseUses';
+
+const MOST_DATES_TO_PATCH = 14;
+const MOST_OLDER_PHRASES = 6;
+
+/** The latest entries, held in memory so that a keystroke never waits for the database. */
+export class PhraseStore {
+  readonly state = createStore<{ uses: PhraseUse[] }>(() => ({ uses: [] }));
+  private holdsWholeDiary = false;
+
+  constructor(private readonly diary: Diary) {
+    void this.reload();
+    diary.subscribe((changes) => {
+      const dates = [...(changes.get('DiaryEntry') ?? [])];
+      if (dates.length > MOST_DATES_TO_PATCH) void this.reload();
+      else if (dates.length > 0) void this.patch(dates);
+    });
+  }
+
+  /** Phrases that start this way, from the part of the diary that is not in memory. */
+  async older(prefix: string): Promise<PhraseUse[]> {
+    if (this.holdsWholeDiary || prefix === '') return [];
+    return this.read((reader) => lastUsesStarting(reader, prefix, MOST_OLDER_PHRASES));
+  }
+
+  private async reload(): Promise<void> {
+    const uses = await this.read(recentUses);
+    this.holdsWholeDiary = uses.length < RECENT_USES;
+    this.state.setState({ uses });
+  }
+
+  private async patch(dates: CalendarDate[]): Promise<void> {
+    const fresh = await this.read((reader) => usesOn(reader, dates));
+    this.state.setState(({ uses }) => ({
+      uses: [...fresh, ...uses.filter(({ date }) => !dates.includes(date))],
+    }));
+  }
+
+  // Typing works without suggestions, and Day reports a database that cannot be read.
+  private read(query: (reader: Reader) => Promise<PhraseUse[]>): Promise<PhraseUse[]> {
+    return this.diary.read(query).catch(() => []);
+  }
+}
+
+export const phraseStoreOf = perDiary((diary) => new PhraseStore(diary));
