@@ -97,6 +97,10 @@ test('a draft outlives a restart, and text that it never saw is offered back', a
   await expect(shown(page, 'Pulse also written on another device')).toBeVisible();
   await button(page, 'Open').click();
   await button(page, 'Use this').click();
+  await button(page, 'Undo').click();
+  await expect(field(page, 'Note')).toHaveValue('Mine');
+  await button(page, 'Use this').click();
+  await button(page, 'Dismiss').click();
   await leaveDraftAndRestart(page);
   await button(page, 'Edit pulse').click();
   await button(page, 'Submit').click();

@@ -9,6 +9,8 @@ import {
 import { useDiary } from './useDiary';
 import { useFinalWrite } from './useFinalWrite';
 import { useLeaveGuard } from './useLeaveGuard';
+import { showToast } from '@Components/Toast/showToast';
+import { CHECK_IN } from '@Constants/Wording/planning';
 import { textsOnScreen } from '@Core/merge';
 import type { Pulse, Reflection } from '@Core/records';
 import {
@@ -76,7 +78,11 @@ export function useDraftedForm<Values extends FieldValues>(options: DraftedFormO
     otherTexts: record?.otherTexts ?? [],
     isRestored: restored !== undefined,
     /** Puts text that lost a conflict into its fields. */
-    adopt: (texts: Partial<Values>) => form.reset({ ...form.getValues(), ...texts }),
+    adopt(texts: Partial<Values>) {
+      const before = form.getValues();
+      form.reset({ ...before, ...texts });
+      showToast(CHECK_IN.textReplaced, () => form.reset(before));
+    },
     startOver() {
       setRestored(undefined);
       form.reset(valuesWith());

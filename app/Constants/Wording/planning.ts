@@ -16,17 +16,16 @@ export const WEEK = {
   startThisWeek: "Start this week's cycle",
   startNextWeek: "Start next week's cycle",
   noCycle: 'A fresh week',
-  noCycleHint: 'Set a few goals, break them into daily tasks, and give each task an hour in Day.',
+  noCycleHint:
+    'Set a few goals, break them into daily tasks, and give each task an hour of your day.',
   blocked: 'One cycle at a time',
   finishFirst: (week: string) => `Finish the cycle of ${week} first.`,
   goToOpen: 'Go to the open cycle',
   goToCurrent: 'Go to current',
-  overdue: 'This week has ended. Reflect on it, or skip the reflection, to move on.',
+  overdue: 'The week has ended. Reflect on it, or skip the reflection, to move on.',
   closed: 'This cycle is closed and read-only.',
-  noGoals: 'No goals yet',
-  noGoalsHint: 'What would make this a good week? Add a goal, then its actions and daily tasks.',
-  closedWithoutGoals: 'No goals',
-  closedWithoutGoalsHint: 'None were set in this cycle.',
+  noGoalsYet: { title: 'No goals yet', hint: 'What would make this a good week?' },
+  noGoalsSet: { title: 'No goals', hint: 'None were set in this cycle.' },
   tasksDone: (done: number, all: number) =>
     all === 0 ? 'No tasks' : `${done} of ${all} ${all === 1 ? 'task' : 'tasks'} done`,
   completionAtClose: 'Completion when submitted',
@@ -53,6 +52,7 @@ export const PLAN = {
 export const CHECK_IN = {
   submit: 'Submit',
   strandedDraft: 'Your draft can no longer be submitted. Copy what you want to keep.',
+  textReplaced: 'Text replaced',
   discardTitle: 'Discard this draft?',
 } as const;
 

@@ -51,6 +51,7 @@ export function ReflectionForm({ checkIn, plan, draft }: ReflectionFormProps) {
     <CheckInPage checkIn={checkIn} onSubmit={drafted.submit} failure={drafted.failure}>
       {drafted.isRestored && <DraftNote checkIn={checkIn} onDiscarded={drafted.startOver} />}
       <Completion plan={plan} />
+      <Note icon="lock-closed-outline" text={REFLECTION.closesCycle} />
       {QUESTIONS.map((question) => (
         <FormField
           key={question}
@@ -66,7 +67,6 @@ export function ReflectionForm({ checkIn, plan, draft }: ReflectionFormProps) {
         display={describeAnswers}
         onUse={(packed) => drafted.adopt(unpackAnswers(packed))}
       />
-      <Note icon="lock-closed-outline" text={REFLECTION.closesCycle} />
     </CheckInPage>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { AddLink } from './AddLink';
 import { PlanRow } from './PlanRow';
 import { TaskRow } from './TaskRow';
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
 import { SPACE } from '@Constants/Theme';
 import { PLAN } from '@Constants/Wording/planning';
 import type { PlannedAction } from '@Core/plan';
@@ -42,11 +42,9 @@ export function ActionGroup({
           </AppText>
         </PlanRow>
         {!readOnly && (
-          <Button
-            kind="link"
-            icon="add"
-            label={PLAN.DailyTask.add}
-            aria-label={PLAN.addTo(PLAN.DailyTask.add, action.title)}
+          <AddLink
+            entity="DailyTask"
+            parentTitle={action.title}
             onPress={() => navigation.navigate('TaskEditor', { weekStart, action })}
             style={styles.add}
           />

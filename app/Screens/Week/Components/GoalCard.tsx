@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ActionGroup } from './ActionGroup';
+import { AddLink } from './AddLink';
 import { PlanRow } from './PlanRow';
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { SPACE } from '@Constants/Theme';
@@ -52,11 +52,9 @@ export function GoalCard({ cycle, goal }: { cycle: Cycle; goal: PlannedGoal }) {
         />
       ))}
       {!readOnly && (
-        <Button
-          kind="link"
-          icon="add"
-          label={PLAN.Action.add}
-          aria-label={PLAN.addTo(PLAN.Action.add, goal.title)}
+        <AddLink
+          entity="Action"
+          parentTitle={goal.title}
           onPress={() => navigation.navigate('ActionEditor', { goal })}
           style={styles.add}
         />

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { CheckInButtons } from './CheckInButtons';
+import { GoalCard } from './GoalCard';
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { Completion } from '@Components/Planning/Completion';
+import { SPACE } from '@Constants/Theme';
+import { PLAN, WEEK } from '@Constants/Wording/planning';
+import { isOverdue } from '@Core/cycles';
+import type { CyclePlan } from '@Services/planning/cyclePlan';
+import { useClockStore } from '@Stores/clockStore';
+
+// By default the list would hold a card still as a note appears above it, hiding the note.
+const FROM_THE_TOP = { disabled: true };
+
+interface GoalListProps {
+  plan: CyclePlan;
+  notes: ReactNode;
+  padding: ViewStyle;
+}
+
+export function GoalList({ plan, notes, padding }: GoalListProps) {
+  return (
+    <FlashList
+      data={plan.goals}
+      keyExtractor={(goal) => goal.id}
+      renderItem={({ item }) => <GoalCard cycle={plan.cycle} goal={item} />}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      contentContainerStyle={padding}
+      ListHeaderComponent={
+        <View style={styles.summary}>
+          {notes}
+          <Completion plan={plan} />
+          <CheckInButtons plan={plan} />
+        </View>
+      }
+      ListFooterComponent={<AfterGoals {...plan} />}
+    />
+  );
+}
+
+function AfterGoals({ cycle, goals }: CyclePlan) {
+  const navigation = useNavigation();
+  const isPast = useClockStore(({ today }) => cycle.status === 'closed' || isOverdue(cycle, today));
+  const addGoal = cycle.status === 'open' && (
+    <Button
+      kind={goals.length > 0 || isPast ? 'plain' : 'main'}
+      icon="add"
+      label={PLAN.Goal.add}
+      onPress={() => navigation.navigate('GoalEditor', { cycleId: cycle.id })}
+    />
+  );
+  if (goals.length > 0) return addGoal;
+  return (
+    <EmptyState icon="flag-outline" {...(isPast ? WEEK.noGoalsSet : WEEK.noGoalsYet)}>
+      {addGoal}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: SPACE.m, paddingBottom: SPACE.l } });
