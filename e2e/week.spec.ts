@@ -136,6 +136,15 @@ test('of two open cycles, the earlier is to be finished first', async ({ openWee
   await expect(button(page, 'Add goal')).toBeVisible();
 });
 
+test('a title of one long word stays within its card', async ({ openWeek, seed, plan }) => {
+  const title = 'w'.repeat(120);
+  await seed(EMAIL, [
+    { entity: 'DailyTask', actionId: plan.action.id, title, date: '2027-01-04', done: false },
+  ]);
+  const page = await openWeek();
+  expect((await shown(page, title).boundingBox()).width).toBeLessThan(page.viewportSize().width);
+});
+
 for (const paperTone of ['cream', 'white', 'dark']) {
   test(`the planning screens are accessible on ${paperTone}, on a small phone`, async ({
     openWeek,

@@ -19,4 +19,5 @@ export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest 
   );
 }
 
-const styles = StyleSheet.create({ font: { fontFamily: FONT_FAMILY }, ...TYPE });
+// Without `minWidth`, a browser lets one long word push text out of its row.
+const styles = StyleSheet.create({ font: { fontFamily: FONT_FAMILY, minWidth: 0 }, ...TYPE });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -6,6 +6,7 @@ import {
   type FieldValues,
   type Resolver,
 } from 'react-hook-form';
+import { hideMessage } from 'react-native-flash-message';
 import { useDiary } from './useDiary';
 import { useFinalWrite } from './useFinalWrite';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -72,6 +73,10 @@ export function useDraftedForm<Values extends FieldValues>(options: DraftedFormO
   // This fails only if the diary has closed, and then no screen is left to tell.
   useEffect(() => () => void Promise.allSettled([announceDrafts(diary)]), [diary]);
 
+  // The Undo of `adopt` can do nothing once the form has gone.
+  const offeredUndo = useRef(false);
+  useEffect(() => () => void (offeredUndo.current && hideMessage()), []);
+
   return {
     control: form.control,
     failure: failure ?? draftFailure,
@@ -81,6 +86,7 @@ export function useDraftedForm<Values extends FieldValues>(options: DraftedFormO
     adopt(texts: Partial<Values>) {
       const before = form.getValues();
       form.reset({ ...before, ...texts });
+      offeredUndo.current = true;
       showToast(CHECK_IN.textReplaced, () => form.reset(before));
     },
     startOver() {

@@ -8,7 +8,7 @@ import { PLAN } from '@Constants/Wording/planning';
 import { TEXT_LIMITS } from '@Core/limits';
 import { goalSchema } from '@Core/records';
 import { useDiary } from '@Hooks/useDiary';
-import { useSegments } from '@Hooks/useSegments';
+import { useSegment } from '@Hooks/useSegment';
 import { addGoal, editGoal } from '@Services/planning/goals';
 import type { StackScreenProps } from '@Types/navigation';
 
@@ -30,7 +30,7 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
     },
   });
   const { field: segment } = useController({ control: form.control, name: 'segmentId' });
-  const tint = useSegments().find(({ id }) => id === segment.value)?.colour;
+  const tint = useSegment(segment.value ?? null)?.colour;
 
   return (
     <PlanItemSheet

@@ -10,14 +10,14 @@ import { SPACE } from '@Constants/Theme';
 import { PLAN } from '@Constants/Wording/planning';
 import type { PlannedGoal } from '@Core/plan';
 import type { Cycle } from '@Core/records';
-import { useSegments } from '@Hooks/useSegments';
+import { useSegment } from '@Hooks/useSegment';
 import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
 
 export function GoalCard({ cycle, goal }: { cycle: Cycle; goal: PlannedGoal }) {
   const navigation = useNavigation();
   const palette = useTheme();
-  const segment = useSegments().find(({ id }) => id === goal.segmentId);
+  const segment = useSegment(goal.segmentId);
   const ink = segment ? inkOn(segment.colour) : palette.ink;
   const readOnly = cycle.status === 'closed';
   const details = [segment?.name, goal.target && PLAN.targetLine(goal.target)].filter(Boolean);
