@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its pattern */
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { pullRecords, seedRecords, signedInSession, type Seed } from '../../test/serverRecords';
 import { startStandIn, type StandIn } from '../../test/standIn';

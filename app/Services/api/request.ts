@@ -45,7 +45,10 @@ export function request<T>(network: Network, call: Call<T>, accessToken?: string
         throw new UnreachableError('The request failed', { cause });
       });
     // A proxy's error page is not JSON, and its status still counts.
-    const body: unknown = await response.json().catch(() => undefined);
+    const body: unknown = await response
+      .text()
+      .then(JSON.parse)
+      .catch(() => undefined);
     if (!response.ok) {
       const retryAfterSeconds = Number(response.headers.get('Retry-After')) || 0;
       throw new RefusedError(response.status, body, retryAfterSeconds * 1000);

@@ -30,6 +30,9 @@ export const listOutbox = (reader: Reader) => selectItems(reader, `${ITEMS} ORDE
 export const listSendable = (reader: Reader, limit: number) =>
   selectItems(reader, `${ITEMS} WHERE rejection IS NULL ORDER BY position LIMIT ?`, limit);
 
+export const listItemsFor = (reader: Reader, recordId: string) =>
+  selectItems(reader, `${ITEMS} WHERE record_id = ? ORDER BY position`, recordId);
+
 export const listRejected = (reader: Reader) =>
   selectItems(reader, `${ITEMS} WHERE rejection IS NOT NULL ORDER BY position`);
 

@@ -40,7 +40,7 @@ export async function pullChanges(link: SyncLink): Promise<'finished' | 'restore
  * Stores the server's rows, except where an item waits in the outbox: pushing that item brings the
  * merged row back. The outbox is read here because an edit may have come after the request.
  */
-export async function takeRows(writer: Writer, changes: EntityRecord[]): Promise<void> {
+async function takeRows(writer: Writer, changes: EntityRecord[]): Promise<void> {
   if (changes.length === 0) return;
   const ids = changes.map(({ record }) => record.id);
   const waiting = await waitingAmong(writer, ids);

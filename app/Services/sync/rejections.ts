@@ -1,11 +1,12 @@
-import { removeItems, setRejection, waitingAmong, type OutboxItem } from './outbox';
-import { takeRows } from './pull';
+import { listItemsFor, removeItems, setRejection, type OutboxItem } from './outbox';
 import { followEpoch } from './restore';
 import type { SyncLink } from './SyncLink';
 import { readSyncState } from './syncState';
-import { scopeOf } from '@Core/entities';
+import { scopeOf, type SyncedRecord } from '@Core/entities';
+import { mergeRecord } from '@Core/merge';
 import { meResponseSchema, recordResponseSchema } from '@Core/wire';
 import type { Diary, Writer } from '@Services/database/Diary';
+import { putRecords } from '@Services/database/records';
 
 export function releaseRejected(diary: Diary, item: OutboxItem): Promise<void> {
   return diary.write((writer) => setRejection(writer, item.id, null));
@@ -26,12 +27,19 @@ export async function discardRejected({ diary, api }: SyncLink, item: OutboxItem
     if (!wasErased) await followEpoch(writer, server.syncEpoch);
     await removeItems(writer, [item.id]);
     writer.touch('Rejections');
-    await (change ? takeRows(writer, [change]) : forgetRecord(writer, item));
+    await rebuildRecord(writer, item, change?.record);
   });
 }
 
-async function forgetRecord(writer: Writer, { entity, recordId, payload }: OutboxItem) {
-  if ((await waitingAmong(writer, [recordId])).size > 0) return;
-  await writer.sql.run('DELETE FROM records WHERE id = ?', recordId);
-  writer.touch(entity, scopeOf({ entity, record: payload }));
+/** Makes the phone's record the server's row plus whatever items still wait for it. */
+async function rebuildRecord(writer: Writer, discarded: OutboxItem, serverRow?: SyncedRecord) {
+  const { entity, recordId } = discarded;
+  let record = serverRow;
+  for (const { payload } of await listItemsFor(writer, recordId)) {
+    const { replaces = [], ...edit } = payload;
+    record = mergeRecord(entity, record, edit, replaces);
+  }
+  writer.touch(entity, scopeOf({ entity, record: discarded.payload }));
+  if (record) await putRecords(writer, [{ entity, record }]);
+  else await writer.sql.run('DELETE FROM records WHERE id = ?', recordId);
 }

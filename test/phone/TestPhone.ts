@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import Database from 'better-sqlite3';
+import { signedInSession } from '../serverRecords';
+import type { StandIn } from '../standIn';
+import { AppProcess, KilledError } from './AppProcess';
+import type { ManualClock } from './ManualClock';
+import { storedSession, type Device } from '@Services/account/Device';
+import { OpenAccount } from '@Services/account/OpenAccount';
+import { Diary } from '@Services/database/Diary';
+import { listOutbox } from '@Services/sync/outbox';
+
+/** The app's real account, database and sync engine, on a phone that a test can mistreat. */
+export class TestPhone {
+  /** The database files, by user id. */
+  disk = new Map<string, Database.Database>();
+  keychain: string | null = null;
+  /** How far this phone's clock is ahead, in milliseconds. */
+  skew = 0;
+  /** Replace it to put something between the phone and the server. */
+  fetch: Device['fetch'];
+  newId: () => string = randomUUID;
+  process = new AppProcess();
+  account: OpenAccount;
+
+  constructor(
+    readonly server: StandIn,
+    readonly clock: ManualClock,
+  ) {
+    this.fetch = server.fetch;
+  }
+
+  get diary() {
+    return this.account.diary;
+  }
+
+  get engine() {
+    return this.account.sync;
+  }
+
+  get status() {
+    return this.engine.status.getState();
+  }
+
+  outbox() {
+    return this.diary.read(listOutbox);
+  }
+
+  sync() {
+    return this.engine.syncNow();
+  }
+
+  async signIn(email: string) {
+    const session = await signedInSession(this.server, email);
+    this.account = await OpenAccount.open(this.device(), session);
+    return this;
+  }
+
+  async signInAgain() {
+    const { tokens } = await signedInSession(this.server, this.account.profile.email);
+    await this.account.renew(tokens);
+  }
+
+  /** Kills the app and launches it. `account` is null if it opens on the sign-in screen. */
+  async restart() {
+    this.process.kill();
+    this.process = new AppProcess();
+    const device = this.device();
+    const session = await storedSession(device);
+    this.account = session && (await OpenAccount.open(device, session));
+  }
+
+  device(): Device {
+    const { process, disk, clock } = this;
+    const now = () => new Date(clock.now().getTime() + this.skew);
+    return {
+      apiUrl: this.server.url,
+      fetch: (url, init) =>
+        process.alive ? this.fetch(url, init) : Promise.reject(new KilledError()),
+      clock: { now, after: (ms, work) => clock.after(ms, () => process.alive && work()) },
+      keychain: process.guard({
+        read: () => this.keychain,
+        write: (value) => void (this.keychain = value),
+        clear: () => void (this.keychain = null),
+      }),
+      openDiary: (userId) => {
+        if (!disk.has(userId)) disk.set(userId, new Database(':memory:'));
+        const sql = process.connect(disk.get(userId));
+        return Diary.open({ userId, sql, now, newId: () => this.newId() });
+      },
+      deleteDiary: async (userId) => void disk.delete(userId),
+    };
+  }
+}

@@ -1,0 +1,29 @@
+import { execFile } from 'node:child_process';
+
+const TIME_LIMIT_MS = 300_000;
+
+// In a process of its own, where it runs faster than in Jest's sandbox and can be bundled altered.
+const simulate = (...options: string[]) =>
+  new Promise((done) =>
+    execFile(
+      process.execPath,
+      ['scripts/simulate.mjs', '--runs', '300', ...options],
+      (_, out, err) => done(out + err),
+    ),
+  );
+
+test(
+  'three phones agree, and lose no text, in 300 random scenarios',
+  async () => expect(await simulate()).toContain('All 300 scenarios held'),
+  TIME_LIMIT_MS,
+);
+
+test.each([
+  ['2', 'An edit does not show on its own phone'],
+  ['8', 'A phone and the server disagree'],
+  ['10', 'Text vanished unseen'],
+])(
+  'without rule %s the simulation fails with "%s"',
+  async (rule, failure) => expect(await simulate('--without', rule)).toContain(failure),
+  TIME_LIMIT_MS,
+);
