@@ -7,6 +7,7 @@ import { sessionRoutes } from './auth/sessionRoutes';
 import type { Api } from './http/api';
 import { answerErrors, describeIssues, Refusal } from './http/errors';
 import { guardRequests, requireCaller } from './http/guards';
+import { serveOpenApi } from './http/openApi';
 import { webAppRoutes } from './http/webApp';
 import { platformRoutes } from './platform/routes';
 import type { Services, Surroundings } from './services';
@@ -16,7 +17,7 @@ import { syncRoutes } from './sync/routes';
 /** For every route but push, which sets its own. */
 const BODY_BYTES = 64 * 1024;
 
-function useZodSchemas(api: Api) {
+function validateWithZod(api: Api) {
   api.setValidatorCompiler<z.ZodMiniType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input);
     return error
@@ -36,7 +37,7 @@ function healthRoutes(api: Api, { database }: Services) {
 }
 
 function signedInRoutes(api: Api, services: Services) {
-  requireCaller(api, (request) => request.userId !== '', 'Send a valid access token');
+  requireCaller(api, 'accessToken', (request) => request.userId !== '');
   accountRoutes(api, services);
   syncRoutes(api, services);
 }
@@ -52,9 +53,10 @@ export async function createApi(surroundings: Surroundings) {
     routerOptions: { maxParamLength: 1000 },
   }).withTypeProvider();
 
-  useZodSchemas(api);
+  validateWithZod(api);
   api.setErrorHandler(onError);
   await guardRequests(api, services);
+  serveOpenApi(api, services.origin);
   api.setNotFoundHandler(() => {
     throw new Refusal(404, 'not_found', 'There is no such route');
   });

@@ -22,6 +22,8 @@ export type Api = FastifyInstance<
   ZodTypes
 >;
 
+export type Caller = 'accessToken' | 'serviceKey';
+
 declare module 'fastify' {
   interface FastifyRequest {
     /** From the bearer token alone. Empty if the request has no valid one. */
@@ -30,6 +32,8 @@ declare module 'fastify' {
   interface FastifySchema {
     /** Puts the route in the OpenAPI description. */
     summary?: string;
+    /** Set by `requireCaller`. */
+    caller?: Caller;
   }
 }
 

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { accessTokenReader } from '../auth/accessTokens';
 import { webOriginsOf } from '../auth/createAuth';
 import type { Services } from '../services';
-import type { Api } from './api';
+import type { Api, Caller } from './api';
 import { Refusal } from './errors';
 import { OAUTH_CLIENT } from '@Core/wire';
 
@@ -56,13 +56,16 @@ export async function guardRequests(api: Api, services: Services) {
   });
 }
 
+const CREDENTIALS = { accessToken: 'a valid access token', serviceKey: 'the service key' };
+
 /** Answers 401 on every route of this scope unless `allowed`, before reading any body. */
 export function requireCaller(
   api: Api,
+  caller: Caller,
   allowed: (request: FastifyRequest) => boolean,
-  message: string,
 ) {
+  api.addHook('onRoute', (route) => void (route.schema = { ...route.schema, caller }));
   api.addHook('preParsing', (request, _reply, _payload, done) => {
-    done(allowed(request) ? null : new Refusal(401, 'unauthorized', message));
+    done(allowed(request) ? null : new Refusal(401, 'unauthorized', `Send ${CREDENTIALS[caller]}`));
   });
 }

@@ -22,7 +22,7 @@ const sameKey = (a: string, b: string) =>
 /** What the coaching platform may do with its service key. No route here reads diary entries. */
 export function platformRoutes(api: Api, { config: { platformKey }, database }: Services) {
   if (!platformKey) return;
-  requireCaller(api, (request) => sameKey(bearerOf(request), platformKey), 'Send the service key');
+  requireCaller(api, 'serviceKey', (request) => sameKey(bearerOf(request), platformKey));
 
   api.put(
     ACCOUNT,

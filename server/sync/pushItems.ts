@@ -3,7 +3,7 @@ import { describeIssues } from '../http/errors';
 import { ENTITIES, ENTITY_NAMES, type Entity, type EntityRecord } from '@Core/entities';
 import { idField } from '@Core/fields';
 
-export const itemSchema = z.object({
+const itemSchema = z.object({
   id: idField,
   entity: z.enum(ENTITY_NAMES),
   recordId: idField,
@@ -11,6 +11,16 @@ export const itemSchema = z.object({
   // The rest of the payload is the record, which its entity's schema checks.
   payload: z.object({ replaces: z.nullish(z.array(z.string().check(z.trim()))) }),
 });
+
+/** All that `checkItem` takes, as one schema for the OpenAPI description. */
+export const wholeItemSchema = z.union(
+  ENTITY_NAMES.map((entity) =>
+    z.extend(itemSchema, {
+      entity: z.literal(entity),
+      payload: z.intersection(ENTITIES[entity].schema, itemSchema.shape.payload),
+    }),
+  ),
+);
 
 export interface ValidItem extends EntityRecord {
   id: string;

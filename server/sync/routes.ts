@@ -5,6 +5,11 @@ import { Refusal } from '../http/errors';
 import type { Services } from '../services';
 import { findChange, puller } from './pull';
 import { push } from './push';
+import { wholeItemSchema } from './pushItems';
+import { describedAs } from '../http/openApi';
+
+const items = z.array(wholeItemSchema).check(z.maxLength(SYNC_LIMITS.pushItems));
+describedAs.set(wire.pushRequestSchema, z.extend(wire.pushRequestSchema, { items }));
 import { idField } from '@Core/fields';
 import { SYNC_LIMITS } from '@Core/limits';
 import * as wire from '@Core/wire';
