@@ -39,6 +39,10 @@ const wholeNumber = (min: number, max: number) => {
   return z.pipe(z.coerce.number(error), z.int(error).check(z.gte(min, error), z.lte(max, error)));
 };
 
+const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const listsProxies = (list: string) =>
+  list.split(',').every((entry) => proxy.safeParse(entry.trim()).success);
+
 const settingsSchema = z.object({
   HOST: z._default(z.string(), '127.0.0.1'),
   PORT: z._default(wholeNumber(0, 65_535), 3000),
@@ -55,7 +59,11 @@ const settingsSchema = z.object({
   GOOGLE_CLIENT_ID: text,
   GOOGLE_CLIENT_SECRET: text,
   GOOGLE_DISCOVERY_URL: url(/^https?$/, GOOGLE_DISCOVERY),
-  TRUST_PROXY: text,
+  TRUST_PROXY: z.optional(
+    z
+      .string()
+      .check(z.refine(listsProxies, 'must list addresses, ranges like 10.0.0.0/8, or loopback')),
+  ),
   REQUESTS_PER_MINUTE: z._default(wholeNumber(1, 1e9), 6000),
 });
 

@@ -15,7 +15,10 @@ export function itemOf(entity: Entity, payload: PushItem['payload']): PushItem {
 }
 
 /** "Gym" on Monday at 09:00 in slot A, with any fields changed. */
-export function entryItem(userId: string, fields: Partial<DiaryEntry> & { replaces?: string[] } = {}) {
+export function entryItem(
+  userId: string,
+  fields: Partial<DiaryEntry> & { replaces?: string[] } = {},
+) {
   const entry = {
     userId,
     date: MONDAY,

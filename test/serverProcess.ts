@@ -14,14 +14,22 @@ export function bundleServer() {
   const folder = mkdtempSync(join(cache, 'server-'));
   const outfile = join(folder, 'server/cli.mjs');
   const entryPoints = ['server/cli.ts'];
-  buildSync({ entryPoints, outfile, bundle: true, platform: 'node', format: 'esm', packages: 'external' });
+  buildSync({
+    entryPoints,
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    packages: 'external',
+  });
 
   function launch(args: string[], environment: Environment) {
     const env = { PORT: '0', ...environment } as unknown as NodeJS.ProcessEnv;
     const child = spawn(process.execPath, [outfile, ...args], { env });
     const exited = once(child, 'close').then(([status]) => status as number | null);
     let output = '';
-    for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+    for (const stream of [child.stdout, child.stderr])
+      stream.on('data', (text) => (output += text));
     return { child, exited, output: () => output };
   }
 

@@ -36,7 +36,7 @@ export async function eraseUserData(queries: Queries, userId: string, deletionRe
 
 export async function requestDeletion({ database, now }: Services, userId: string): Promise<Stamp> {
   const requestedAt = await database.write(async (queries) => {
-    const diary = await lockDiary(queries, userId);
+    const diary = await lockDiary(queries, userId, now());
     const stamp = stampEdit(now(), diary.deletionRequestedAt ?? undefined);
     await eraseUserData(queries, userId, stamp);
     await endAllSessions(queries, userId);

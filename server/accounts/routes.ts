@@ -2,11 +2,9 @@ import type { Api } from '../http/api';
 import { PLATFORM_DATA, readPlatformData, type PlatformKind } from '../platform/platformData';
 import type { Services } from '../services';
 import { readDiary } from '../sync/diaries';
-import { findChange } from '../sync/pull';
+import { readSettings } from '../sync/findRecords';
 import { findAccount } from './accounts';
 import { requestDeletion } from './deletion';
-import { settingsId } from '@Core/ids';
-import { DEFAULT_SETTINGS, type Settings } from '@Core/records';
 import { deletionResponseSchema, meResponseSchema } from '@Core/wire';
 
 const READ_ONLY_ROUTES: [string, PlatformKind][] = [
@@ -23,13 +21,9 @@ export function accountRoutes(api: Api, services: Services) {
     { schema: { summary: 'The signed-in user', response: { 200: meResponseSchema } } },
     async ({ userId }) => {
       const { syncEpoch, deletionRequestedAt } = await readDiary(queries, userId);
-      const saved = (await findChange(queries, userId, settingsId(userId)))?.record;
-      const { paperTone, pulseReminder } =
-        saved && !saved.deleted
-          ? { ...DEFAULT_SETTINGS, ...(saved as Settings) }
-          : DEFAULT_SETTINGS;
+      const settings = await readSettings(queries, userId);
       const account = await findAccount(queries, userId);
-      return { ...account, paperTone, pulseReminder, deletionRequestedAt, syncEpoch };
+      return { ...account, ...settings, deletionRequestedAt, syncEpoch };
     },
   );
 

@@ -19,7 +19,7 @@ async function* linesOf(queries: Queries): AsyncGenerator<BackupLine> {
 
     for (let cursor: number | undefined = 0; cursor !== undefined;) {
       const rows: BackupRow[] = await rowsAfter(queries, id, cursor)
-        .select(['id', 'entity', 'serverTime', 'body', 'appliedItems'])
+        .select(['key', 'entity', 'serverTime', 'body', 'appliedItems'])
         .orderBy('serverTime')
         .limit(ROWS_PER_STATEMENT)
         .execute();

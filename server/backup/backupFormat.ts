@@ -6,7 +6,7 @@ import { ENTITY_NAMES } from '@Core/entities';
 export const BACKUP_HEADER = '{"format":"hourly-diary-backup","version":1}';
 
 const rowSchema = z.object({
-  id: z.string(),
+  key: z.string(),
   entity: z.enum(ENTITY_NAMES),
   serverTime: z.int(),
   body: z.string(),

@@ -13,7 +13,8 @@ export interface DiaryRow {
 
 export interface RecordRow {
   userId: string;
-  id: string;
+  /** See `keyOf`. */
+  key: string;
   entity: Entity;
   /** Milliseconds, unique and rising within a diary. The pull cursor. */
   serverTime: number;

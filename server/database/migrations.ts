@@ -21,12 +21,12 @@ const MIGRATIONS: Record<string, Migration> = {
       await schema
         .createTable('record')
         .addColumn('userId', 'text', required)
-        .addColumn('id', 'text', required)
+        .addColumn('key', 'text', required)
         .addColumn('entity', 'text', required)
         .addColumn('serverTime', 'bigint', required)
         .addColumn('body', 'text', required)
         .addColumn('appliedItems', 'text', required)
-        .addPrimaryKeyConstraint('record_key', ['userId', 'id'])
+        .addPrimaryKeyConstraint('record_key', ['userId', 'key'])
         .execute();
       await schema
         .createIndex('record_by_time')

@@ -11,7 +11,7 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
 
-  const statements = new LruMap<Sqlite.Statement>(300);
+  const statements = new LruMap<Sqlite.Statement>(100);
   function prepare(sql: string) {
     let statement = statements.get(sql);
     if (!statement) statements.set(sql, (statement = sqlite.prepare(sql)));

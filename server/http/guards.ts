@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import { accessTokenReader } from '../auth/accessTokens';
 import { webOriginsOf } from '../auth/createAuth';
 import type { Services } from '../services';
@@ -33,17 +33,21 @@ function contentPolicy(services: Services) {
 /** What every request passes through: security headers, the bearer token and the rate limit. */
 export async function guardRequests(api: Api, services: Services) {
   const { config } = services;
-  await api.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(services) },
     // It would cut the sign-in popup off from the app that opened it.
     crossOriginOpenerPolicy: false,
     strictTransportSecurity: config.deployed && { includeSubDomains: false },
   });
 
+  api.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+
   const userOf = accessTokenReader(services.auth);
   api.decorateRequest('userId', '');
-  api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  api.addHook('onRequest', async (request) => {
     request.userId = await userOf(bearerOf(request));
   });
 

@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import type { Api } from './api';
 import { OAUTH_CLIENT } from '@Core/wire';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /^[^?]*[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 /** Serves the web build, if there is one. */
 export async function webAppRoutes(api: Api, { webDir }: Services) {

@@ -13,6 +13,7 @@ export const STYLES = `
 body { background: var(--page); color: var(--ink); font: 500 1rem/1.45 'Space Grotesk', sans-serif }
 main { max-width: 26rem; margin: 0 auto; padding: 2.5rem 1.25rem; overflow-wrap: anywhere }
 header { display: flex; align-items: center; gap: .625rem; margin-bottom: 2.25rem; font-size: 1.125rem }
+svg { width: 2.5rem; border-radius: 10px; background: var(--accent) }
 h1 { font-size: 1.5rem; margin-bottom: .375rem }
 p { color: var(--muted) }
 strong { color: var(--ink) }

@@ -19,9 +19,13 @@ export interface PageState {
   notice?: string;
 }
 
-const MARK = `<svg width="32" height="32" viewBox="0 0 32 32" aria-hidden="true">
-  <rect width="18" height="14" rx="4" fill="#7FD1A0"/><rect x="21" width="11" height="14" rx="4" fill="#F2CF66"/>
-  <rect y="17" width="11" height="14" rx="4" fill="#FFA98A"/><rect x="14" y="17" width="18" height="14" rx="4" fill="#405DF0"/>
+const MARK = `<svg viewBox="-25 -25 150 150" aria-hidden="true">
+  <path d="M6 18h0M6 50h0M6 82h0" stroke="#FAF4E6" stroke-width="12" stroke-linecap="round"/>
+  <rect x="20" y="5" width="46" height="26" rx="8" fill="#7FD1A0"/>
+  <rect x="72" y="5" width="28" height="26" rx="8" fill="#F2CF66"/>
+  <rect x="20" y="37" width="80" height="26" rx="8" fill="#FAF4E6"/>
+  <rect x="20" y="69" width="28" height="26" rx="8" fill="#FFA98A"/>
+  <rect x="56" y="71" width="42" height="22" rx="6" fill="none" stroke="#FAF4E6" stroke-width="4"/>
 </svg>`;
 
 const page = (title: string, content: string) => `<!doctype html>
@@ -32,7 +36,7 @@ const page = (title: string, content: string) => `<!doctype html>
 <title>${title} · Hourly Diary</title>
 <style>${STYLES}</style>
 <main>
-  <header>${MARK} Hourly Diary</header>
+  <header>${MARK}Hourly Diary</header>
   <h1>${title}</h1>
   ${content}
 </main>

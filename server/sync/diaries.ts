@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { DiaryRow, Queries } from '../database/database';
+import { prepared } from '../database/prepared';
 import { Refusal } from '../http/errors';
 import type { Stamp } from '@Core/stamps';
 
@@ -12,18 +14,34 @@ export function readDiary(queries: Queries, userId: string): Promise<DiaryRow> {
     .executeTakeFirstOrThrow(noAccount);
 }
 
-/**
- * Holds the diary until the transaction ends. Its writers then commit in the order of their server
- * times, so a pull cannot pass over a row that is still to appear.
- */
-export function lockDiary(queries: Queries, userId: string): Promise<DiaryRow> {
-  // An update that changes nothing, because SQLite has no `for update`.
+type Claim = { userId: string; floor: number; count: number };
+
+const takeServerTimes = prepared((queries, [{ userId, floor, count }]: [Claim, ...Claim[]]) => {
+  const last = sql.ref('lastServerTime');
   return queries
     .updateTable('diary')
-    .set((row) => ({ lastServerTime: row.ref('lastServerTime') }))
+    .set(
+      'lastServerTime',
+      sql`${count} + case when ${last} > ${floor} then ${last} else ${floor} end`,
+    )
     .where('userId', '=', userId)
-    .returningAll()
-    .executeTakeFirstOrThrow(noAccount);
+    .returningAll();
+});
+
+/**
+ * Takes `count` server times, which end at the returned `lastServerTime`, and holds the diary until
+ * the transaction ends. Its writers then commit in the order of their server times, so a pull
+ * cannot pass over a row that is still to appear.
+ */
+export async function lockDiary(
+  queries: Queries,
+  userId: string,
+  now: Date,
+  count = 0,
+): Promise<DiaryRow> {
+  const [diary] = await takeServerTimes(queries, [{ userId, floor: now.getTime() - 1, count }]);
+  if (!diary) throw noAccount();
+  return diary;
 }
 
 /** Stops a phone that has not heard of a deletion from bringing the data back. */

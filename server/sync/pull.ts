@@ -2,7 +2,6 @@ import { LruMap } from 'toad-cache';
 import type { DiaryRow, Queries } from '../database/database';
 import type { Services } from '../services';
 import { readDiary, refuseIfErased } from './diaries';
-import type { EntityRecord } from '@Core/entities';
 import { SYNC_LIMITS } from '@Core/limits';
 import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
 
@@ -52,18 +51,4 @@ export function puller({ database: { queries }, now }: Services) {
     const changes = rows.map(({ entity, body }) => `{"entity":"${entity}","record":${body}}`);
     return `${page.slice(0, -1)},"changes":[${changes.join(',')}]}`;
   };
-}
-
-export async function findChange(
-  queries: Queries,
-  userId: string,
-  id: string,
-): Promise<EntityRecord | null> {
-  const row = await queries
-    .selectFrom('record')
-    .select(['entity', 'body'])
-    .where('userId', '=', userId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return row ? { entity: row.entity, record: JSON.parse(row.body) } : null;
 }

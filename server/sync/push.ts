@@ -1,4 +1,5 @@
-import type { Queries, RecordRow } from '../database/database';
+import type { RecordRow } from '../database/database';
+import { prepared } from '../database/prepared';
 import type { Services } from '../services';
 import { lockDiary, refuseIfErased } from './diaries';
 import { checkItem, sentIdOf, type ValidItem } from './pushItems';
@@ -10,6 +11,7 @@ import type { PushResponse } from '@Core/wire';
 /** A record remembers this many of its items: a whole repeated batch, and as many again. */
 const REMEMBERED_ITEMS = 2 * SYNC_LIMITS.pushItems;
 
+type RowKey = Pick<RecordRow, 'userId' | 'key'>;
 type Merged = Pick<RecordRow, 'body' | 'appliedItems'>;
 
 /** Merges an item once. A repeat could bring back, or settle again, a text that has moved on. */
@@ -26,37 +28,30 @@ function applyItem(
   };
 }
 
-async function storedRows(queries: Queries, userId: string, ids: string[]) {
-  if (ids.length === 0) return new Map<string, RecordRow>();
-  const rows = await queries
+const findRows = prepared((queries, wanted: [RowKey, ...RowKey[]]) =>
+  queries
     .selectFrom('record')
     .selectAll()
-    .where('userId', '=', userId)
-    .where('id', 'in', ids)
-    .execute();
-  return new Map(rows.map((row) => [row.id, row]));
-}
+    .where('userId', '=', wanted[0].userId)
+    .where(
+      'key',
+      'in',
+      wanted.map(({ key }) => key),
+    ),
+);
 
-async function saveRows(
-  queries: Queries,
-  userId: string,
-  rows: RecordRow[],
-  lastServerTime: number,
-) {
-  if (rows.length === 0) return;
-  await queries
+const saveRows = prepared((queries, rows: [RecordRow, ...RecordRow[]]) =>
+  queries
     .insertInto('record')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(['userId', 'id']).doUpdateSet(({ ref }) => ({
+      conflict.columns(['userId', 'key']).doUpdateSet(({ ref }) => ({
         serverTime: ref('excluded.serverTime'),
         body: ref('excluded.body'),
         appliedItems: ref('excluded.appliedItems'),
       })),
-    )
-    .execute();
-  await queries.updateTable('diary').set({ lastServerTime }).where('userId', '=', userId).execute();
-}
+    ),
+);
 
 export function push(
   { database, now }: Services,
@@ -64,32 +59,29 @@ export function push(
   request: { items: unknown[]; deletionRequestedAt?: Stamp | null },
 ): Promise<PushResponse> {
   const items = request.items.map((sent) => checkItem(userId, sent));
-  const recordIds = items.flatMap((item) => (typeof item === 'string' ? [] : item.record.id));
+  const keys = items.filter((item) => typeof item !== 'string').map(({ key }) => ({ userId, key }));
 
   return database.write(async (queries) => {
-    const diary = await lockDiary(queries, userId);
-    const time = now();
-    refuseIfErased(diary, request.deletionRequestedAt, time);
-    const rows = await storedRows(queries, userId, recordIds);
-    let serverTime = diary.lastServerTime;
+    const diary = await lockDiary(queries, userId, now(), keys.length);
+    refuseIfErased(diary, request.deletionRequestedAt, now());
+    const rows = new Map((await findRows(queries, keys)).map((row) => [row.key, row]));
+    let serverTime = diary.lastServerTime - keys.length;
 
     const results = items.map((item, index): PushResponse['results'][number] => {
-      const sentId = sentIdOf(request.items[index]);
-      if (typeof item === 'string') return { id: sentId, status: 'rejected', reason: item };
-      const { entity } = item;
-      const { id } = item.record;
-      const stored = rows.get(id);
+      const id = sentIdOf(request.items[index]);
+      if (typeof item === 'string') return { id, status: 'rejected', reason: item };
+      const { key, entity } = item;
+      const stored = rows.get(key);
       if (stored && stored.entity !== entity) {
-        return { id: sentId, status: 'rejected', reason: `That id belongs to a ${stored.entity}` };
+        return { id, status: 'rejected', reason: `That id belongs to a ${stored.entity}` };
       }
       // Even a stale or repeated item moves its row, so that the phone's next pull has the winner.
-      serverTime = Math.max(time.getTime(), serverTime + 1);
       const { body, appliedItems } = applyItem(stored, item);
-      rows.set(id, { userId, id, entity, serverTime, body, appliedItems });
-      return { id: sentId, status: 'accepted' };
+      rows.set(key, { userId, key, entity, serverTime: ++serverTime, body, appliedItems });
+      return { id, status: 'accepted' };
     });
 
-    await saveRows(queries, userId, [...rows.values()], serverTime);
+    await saveRows(queries, [...rows.values()]);
     return { syncEpoch: diary.syncEpoch, results };
   });
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { describeIssues } from '../http/errors';
+import { keyOf } from './recordKeys';
 import { ENTITIES, ENTITY_NAMES, type Entity, type EntityRecord } from '@Core/entities';
 import { idField } from '@Core/fields';
 
@@ -22,8 +23,15 @@ export const wholeItemSchema = z.union(
   ),
 );
 
+// Compiled, since checking is otherwise the largest part of a big push.
+const envelope = z.compile(itemSchema);
+const recordSchemas = Object.fromEntries(
+  ENTITY_NAMES.map((entity) => [entity, z.compile(ENTITIES[entity].schema)]),
+) as { [E in Entity]: (typeof ENTITIES)[E]['schema'] };
+
 export interface ValidItem extends EntityRecord {
   id: string;
+  key: string;
   replaces: string[];
 }
 
@@ -33,14 +41,20 @@ function naturalIdOf<E extends Entity>(userId: string, { entity, record }: Entit
 
 /** Returns the item as it will be merged, or the reason for rejecting it. */
 export function checkItem(userId: string, sent: unknown): ValidItem | string {
-  const item = itemSchema.safeParse(sent);
+  const item = envelope.safeParse(sent);
   if (item.error) return describeIssues(item.error);
   const { id, entity, recordId, op, payload } = item.data;
-  const parsed = ENTITIES[entity].schema.safeParse((sent as { payload: unknown }).payload);
+  const parsed = recordSchemas[entity].safeParse((sent as { payload: unknown }).payload);
   if (parsed.error) return describeIssues(parsed.error);
 
   const record = parsed.data;
-  const valid = { id, entity, record, replaces: payload.replaces ?? [] };
+  const valid = {
+    id,
+    key: keyOf({ entity, record }),
+    entity,
+    record,
+    replaces: payload.replaces ?? [],
+  };
   if (record.id !== recordId) return "recordId must be the payload's id";
   if (record.deleted !== (op === 'delete'))
     return 'op must be "delete" exactly when deleted is true';

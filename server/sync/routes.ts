@@ -2,17 +2,18 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { JSON_TYPE, type Api } from '../http/api';
 import { Refusal } from '../http/errors';
+import { describedAs } from '../http/openApi';
 import type { Services } from '../services';
-import { findChange, puller } from './pull';
+import { findChange } from './findRecords';
+import { puller } from './pull';
 import { push } from './push';
 import { wholeItemSchema } from './pushItems';
-import { describedAs } from '../http/openApi';
-
-const items = z.array(wholeItemSchema).check(z.maxLength(SYNC_LIMITS.pushItems));
-describedAs.set(wire.pushRequestSchema, z.extend(wire.pushRequestSchema, { items }));
 import { idField } from '@Core/fields';
 import { SYNC_LIMITS } from '@Core/limits';
 import * as wire from '@Core/wire';
+
+const items = z.array(wholeItemSchema).check(z.maxLength(SYNC_LIMITS.pushItems));
+describedAs.set(wire.pushRequestSchema, z.extend(wire.pushRequestSchema, { items }));
 
 /** 413 and not the schema's 400, since the sender should split the batch and go on. */
 async function refuseLongBatch({ body }: FastifyRequest) {

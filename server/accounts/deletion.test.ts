@@ -1,0 +1,111 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { ENGINES, serverOn, signedIn } from '../../test/engines';
+import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
+import { startStandIn } from '../../test/standIn';
+import { openDatabase } from '../database/openDatabase';
+import { erasedResponseSchema } from '@Core/wire';
+
+const NOW = '2027-01-06T12:00:00.000Z';
+const erase = async (phone) => (await phone.call('POST', '/me/deletion-request')).body;
+
+async function everyTable({ queries }) {
+  const rows = [];
+  for (const { name } of await queries.introspection.getTables()) {
+    rows.push((await sql`select * from ${sql.table(name)}`.execute(queries)).rows);
+  }
+  return JSON.stringify(rows);
+}
+
+describe.each(ENGINES)('deletion on %s', (engine) => {
+  const server = serverOn(engine, { now: () => new Date(NOW) });
+
+  test("leaves none of the user's text in any table or log", async () => {
+    const phone = await signedIn(server);
+    const account = `/platform/accounts/${phone.email}`;
+    const snapshot = { year: 2026, summary: 'Private', segmentScores: {}, updatedAt: NOW };
+    await server.platform('PUT', account, { displayName: 'Private' });
+    await server.platform('PUT', `${account}/annual-snapshot`, { snapshot });
+    await server.platform('PUT', `${account}/subscription`, { plan: 'Annual', status: 'active' });
+    await phone.push([
+      ...Object.values(oneOfEach(phone.userId, 'Private')),
+      entryItem(phone.userId, { text: 'Private that lost a conflict' }),
+      entryItem(phone.userId, { text: 'Private that was rejected', hour: 99 }),
+    ]);
+    expect(await everyTable(server.database)).toContain('Private that lost');
+
+    expect(await erase(phone)).toEqual({ deletionRequestedAt: NOW });
+    expect((await everyTable(server.database)) + server.logs).not.toContain('Private');
+    expect(await phone.get('/subscription')).toMatchObject({ plan: 'Annual' });
+  });
+
+  test('signs out every phone, and a new sign-in has the same id and an empty diary', async () => {
+    const first = await signedIn(server);
+    const second = await signedIn(server, first.email);
+    await first.push([entryItem(first.userId)]);
+    await erase(first);
+    expect([(await first.refresh()).status, (await second.refresh()).status]).toEqual([401, 401]);
+
+    const again = await server.signIn(first.email);
+    const me = (await server.call(again.accessToken, 'GET', '/me')).body;
+    expect(me).toMatchObject({ id: first.userId, deletionRequestedAt: NOW });
+    expect(await first.records({ deletionRequestedAt: NOW })).toEqual([]);
+  });
+
+  test('a phone that has not heard of it is told, and nothing is applied', async () => {
+    const phone = await signedIn(server);
+    const earlier = await erase(phone);
+    const latest = await erase(phone);
+    expect(latest.deletionRequestedAt > earlier.deletionRequestedAt).toBe(true);
+
+    const items = [entryItem(phone.userId)];
+    for (const seen of [{}, earlier]) {
+      for (const { status, body } of [await phone.push(items, seen), await phone.pull(seen)]) {
+        expect(status).toBe(409);
+        expect(erasedResponseSchema.parse(body)).toMatchObject({ ...latest, serverNow: NOW });
+      }
+    }
+    expect(await phone.records(latest)).toEqual([]);
+    await phone.push(items, latest);
+    expect(await phone.records(latest)).toHaveLength(1);
+  });
+
+  test('pushes that race with it leave nothing behind', async () => {
+    const phone = await signedIn(server);
+    const pushes = entryItems(phone.userId, 20).map((item) => () => phone.push([item]));
+    const steps = [...pushes.slice(0, 10), () => erase(phone), ...pushes.slice(10)];
+    await Promise.all(steps.map((step) => step()));
+    expect(await phone.records({ deletionRequestedAt: NOW })).toEqual([]);
+  });
+});
+
+test("no text is left in SQLite's free space or write-ahead log", async () => {
+  const dataDir = mkdtempSync(join(tmpdir(), 'deletion-'));
+  const server = await startStandIn({ database: await openDatabase({ dataDir }) });
+  const timesOnDisk = (word) =>
+    readdirSync(dataDir)
+      .map((file) => readFileSync(join(dataDir, file), 'latin1'))
+      .join()
+      .split(word).length - 1;
+  try {
+    const [leaving, staying] = [await signedIn(server), await signedIn(server)];
+    // Rows of two users that grow and shrink, so that SQLite moves them between shared pages.
+    for (let round = 0; round < 150; round++) {
+      for (const [phone, word] of [
+        [leaving, 'Private '],
+        [staying, 'Stays '],
+      ]) {
+        const text = word.repeat(1 + ((round * 7) % 30));
+        await phone.push(entryItems(phone.userId, 1 + (round % 9), (round * 13) % 200, text));
+      }
+    }
+    await erase(leaving);
+    expect(timesOnDisk('Stays')).toBeGreaterThan(0);
+    expect(timesOnDisk('Private ')).toBe(0);
+  } finally {
+    await server.close();
+    rmSync(dataDir, { recursive: true });
+  }
+});

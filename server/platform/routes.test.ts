@@ -1,0 +1,96 @@
+import { ENGINES, serverOn, signedIn } from '../../test/engines';
+import { itemOf, oneOfEach } from '../../test/pushItems';
+import { NO_SUBSCRIPTION, STARTER_SEGMENTS } from '@Core/platformData';
+
+const NOW = '2027-01-06T12:00:00.000Z';
+const segment = { id: 'rest', name: 'Rest', colour: '#112233', score: 4, scoredAt: '2027-01-01' };
+const snapshot = { year: 2026, summary: 'Steady', segmentScores: { rest: 3 }, updatedAt: NOW };
+
+describe.each(ENGINES)("the platform's routes on %s", (engine) => {
+  const server = serverOn(engine, { now: () => new Date(NOW) });
+  let phone;
+  const put = (path, body) =>
+    server.platform('PUT', `/platform/accounts/${phone.email}${path}`, body);
+  beforeEach(async () => {
+    phone = await signedIn(server);
+  });
+
+  test.each([
+    ['/segments', '/wheel/segments', { segments: STARTER_SEGMENTS }, { segments: [segment] }],
+    ['/annual-snapshot', '/wheel/annual-snapshot', { snapshot: null }, { snapshot }],
+    [
+      '/subscription',
+      '/subscription',
+      NO_SUBSCRIPTION,
+      { plan: 'Annual', status: 'active', renewsAt: '2028-01-01' },
+    ],
+  ])('what is put to %s reaches the app', async (path, appPath, unset, value) => {
+    expect(await phone.get(appPath)).toEqual(unset);
+    await put(path, unset);
+    expect(await put(path, value)).toMatchObject({ status: 200, body: value });
+    expect(await phone.get(appPath)).toEqual(value);
+  });
+
+  test('an address in any case is one account, which keeps its name', async () => {
+    await put('', { displayName: ' Client One ' });
+    const path = `/platform/accounts/${encodeURIComponent(` ${phone.email.toUpperCase()}`)}`;
+    const account = { id: phone.userId, email: phone.email, displayName: 'Client One' };
+    expect((await server.platform('PUT', path, {})).body).toEqual(account);
+    expect(await phone.get('/me')).toMatchObject(account);
+  });
+
+  test.each([
+    [[{ ...segment, score: 11 }], 'segments.0.score'],
+    [[{ ...segment, colour: 'green' }], 'Use the form #RRGGBB'],
+    [[segment, segment], 'Two segments have the same id'],
+  ])('bad segments %# are refused by name and change nothing', async (segments, message) => {
+    const { status, body } = await put('/segments', { segments });
+    expect([status, body.message]).toEqual([400, expect.stringContaining(message)]);
+    expect(await phone.get('/wheel/segments')).toEqual({ segments: STARTER_SEGMENTS });
+  });
+
+  test('it reads goals and nothing else, and nothing under a deleted record', async () => {
+    const items = oneOfEach(phone.userId);
+    const { Cycle, Goal, Action, DailyTask } = items;
+    const read = async () =>
+      (await server.platform('GET', `/platform/accounts/${phone.email}/goals`)).body;
+    const week = (actions) => ({
+      cycles: [{ ...Cycle.payload, goals: [{ ...Goal.payload, actions }] }],
+    });
+
+    await phone.push(Object.values(items));
+    expect(await read()).toEqual(week([{ ...Action.payload, tasks: [DailyTask.payload] }]));
+    await phone.push([itemOf('Action', { ...Action.payload, deleted: true, updatedAt: NOW })]);
+    expect(await read()).toEqual(week([]));
+    expect((await server.platform('GET', '/sync/pull')).status).toBe(401);
+    expect(
+      (await server.platform('GET', '/platform/accounts/nobody@example.com/goals')).status,
+    ).toBe(404);
+  });
+
+  test('it lists deletion requests from a time on', async () => {
+    await phone.call('POST', '/me/deletion-request');
+    const list = async (query) =>
+      (await server.platform('GET', `/platform/deletion-requests${query}`)).body;
+    const all = { deletionRequests: [{ email: phone.email, deletionRequestedAt: NOW }] };
+    expect([await list(''), await list(`?since=${NOW}`)]).toEqual([all, all]);
+    expect(await list('?since=2027-01-07T00:00:00Z')).toEqual({ deletionRequests: [] });
+  });
+
+  test('only the service key opens them', async () => {
+    for (const token of ['', 'wrong', phone.accessToken]) {
+      expect((await server.call(token, 'GET', '/platform/deletion-requests')).status).toBe(401);
+      expect((await server.call(token, 'PUT', '/platform/accounts/a@example.com')).status).toBe(
+        401,
+      );
+    }
+  });
+});
+
+describe('with no service key', () => {
+  const server = serverOn('sqlite', { platformKey: undefined });
+
+  test('the routes do not exist', async () => {
+    expect((await server.platform('GET', '/platform/deletion-requests')).status).toBe(404);
+  });
+});
