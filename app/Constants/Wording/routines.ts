@@ -9,7 +9,7 @@ export const ROUTINES = {
   newTitle: 'New routine',
   editTitle: 'Edit routine',
   text: 'Routine',
-  textExample: 'Breakfast',
+  textPrompt: 'What do you do in this hour?',
   weekdays: 'Weekdays',
   hour: 'Hour',
   slot: 'Slot',

@@ -4,7 +4,7 @@ export const WHEEL = {
   connect: 'Connect to load your wheel',
   connectHint: 'Once it has loaded, it stays on this device.',
   fetched: (moment: string) => `Last fetched ${moment}`,
-  asOf: (moment: string) => `Could not refresh, so this is as of ${moment}`,
+  asOf: (moment: string) => `Could not refresh. Shown as of ${moment}`,
   noSegments: 'No segments yet',
   noSegmentsHint: 'Set up your Wheel of Life on the web, and it will show here.',
   notScored: 'Not scored yet',

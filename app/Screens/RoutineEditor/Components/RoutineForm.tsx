@@ -38,7 +38,7 @@ export function RoutineForm({ title, routine, prefill, routines }: RoutineFormPr
         control={control}
         name="text"
         label={ROUTINES.text}
-        placeholder={ROUTINES.textExample}
+        placeholder={ROUTINES.textPrompt}
         limit={TEXT_LIMITS.entry}
         autoFocus={!routine && !prefill?.text}
         returnKeyType="done"

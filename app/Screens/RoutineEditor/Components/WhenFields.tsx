@@ -9,6 +9,9 @@ import { HOURS, SLOTS } from '@Core/slots';
 import { hourLabel } from '@Utils/dateLabels';
 import { weekdayLabel, WEEKDAYS } from '@Utils/weekdayLabels';
 
+// On a narrow phone the weekend moves to a second row as a pair.
+const WEEK_PARTS = [WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)];
+
 export function WhenFields({ control }: { control: Control<RoutineInput> }) {
   const { field: days, fieldState } = useController({ control, name: 'weekdays' });
   const { field: hour } = useController({ control, name: 'hour' });
@@ -20,16 +23,20 @@ export function WhenFields({ control }: { control: Control<RoutineInput> }) {
     <>
       <Labelled label={ROUTINES.weekdays} error={fieldState.error?.message}>
         <View role="group" aria-label={ROUTINES.weekdays} style={styles.chips}>
-          {WEEKDAYS.map((day) => (
-            <Chip
-              key={day}
-              role="checkbox"
-              label={weekdayLabel(day, 'EEEEEE')}
-              aria-label={weekdayLabel(day, 'EEEE')}
-              selected={days.value.includes(day)}
-              onPress={() => toggle(day)}
-              style={styles.day}
-            />
+          {WEEK_PARTS.map((part) => (
+            <View key={part[0]} style={[styles.chips, { flexGrow: part.length, maxWidth: '100%' }]}>
+              {part.map((day) => (
+                <Chip
+                  key={day}
+                  role="checkbox"
+                  label={weekdayLabel(day, 'EEEEEE')}
+                  aria-label={weekdayLabel(day, 'EEEE')}
+                  selected={days.value.includes(day)}
+                  onPress={() => toggle(day)}
+                  style={styles.day}
+                />
+              ))}
+            </View>
           ))}
         </View>
       </Labelled>
@@ -68,7 +75,7 @@ export function WhenFields({ control }: { control: Control<RoutineInput> }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
-  day: { flexGrow: 1, maxWidth: 76 },
+  day: { flexGrow: 1 },
   hour: { flexGrow: 1, minWidth: '15%' },
   slot: { flex: 1 },
 });

@@ -1,0 +1,144 @@
+import { freshSession } from '../test/serverRecords';
+import {
+  button,
+  EMAIL,
+  expect,
+  expectAccessible,
+  expectSynced,
+  goOffline,
+  goOnline,
+  leaveAndReturn,
+  openTab,
+  restart,
+  test,
+} from './support/fixtures';
+import { signInThroughPopup } from './support/hostedPage';
+import { ACTIVE_PLAN, publish } from './support/platform';
+
+const SECRET = 'Therapy at the harbour';
+const ENTRY = { entity: 'DiaryEntry', date: '2027-01-06', hour: 9, slot: 'A', text: SECRET };
+
+const reminder = (page) => page.getByRole('switch', { name: 'Wednesday reminder' });
+const expectSignedOut = (page) => expect(button(page, 'Continue with email')).toBeVisible();
+
+async function openAccount(page) {
+  await expectSynced(page);
+  await openTab(page, 'Account');
+  return page;
+}
+
+/** Every byte that the origin keeps in files and in localStorage, less the test's own clock. */
+function storedText(page) {
+  return page.evaluate(async () => {
+    const read = async (handle) => {
+      if (handle.kind === 'file') return (await handle.getFile()).text();
+      return (await Array.fromAsync(handle.values(), read)).join('');
+    };
+    const values = Object.entries(localStorage).filter(([name]) => !name.startsWith('test.'));
+    return { files: await read(await navigator.storage.getDirectory()), values };
+  });
+}
+
+test('check 12: data deletion', async ({ openPhone, seed, server, serverRecords }) => {
+  await seed(EMAIL, [ENTRY, { entity: 'Settings', paperTone: 'dark', pulseReminder: true }]);
+  const page = await openAccount(await openPhone());
+  expect((await storedText(page)).files.includes(SECRET)).toBe(true);
+
+  await button(page, 'Request data deletion').click();
+  await button(page, 'Cancel').click();
+  expect((await freshSession(server, EMAIL)).me.deletionRequestedAt).toBeNull();
+
+  await button(page, 'Request data deletion').click();
+  await expectAccessible(page);
+  await button(page, 'Delete my data').click();
+  await expectSignedOut(page);
+  const { files, values } = await storedText(page);
+  expect(files.includes(SECRET)).toBe(false);
+  expect(values).toEqual([]);
+  expect((await freshSession(server, EMAIL)).me.deletionRequestedAt).toMatch(/^\d{4}-/);
+  expect(await serverRecords(EMAIL)).toEqual([]);
+
+  await signInThroughPopup(page, server, EMAIL);
+  await expectSynced(page);
+  await expect(page.getByText(SECRET)).toHaveCount(0);
+});
+
+test('deletion needs a connection, and wipes nothing without one', async ({ openPhone, seed }) => {
+  await seed(EMAIL, [ENTRY]);
+  const page = await openAccount(await openPhone());
+  await goOffline(page);
+  await button(page, 'Request data deletion').click();
+  await button(page, 'Delete my data').click();
+  await expect(page.getByRole('status')).toContainText('Deletion needs a connection');
+  await expect(button(page, 'Request data deletion')).toBeEnabled();
+  await restart(page);
+  await expect(button(page, `09:00 slot A, ${SECRET}`)).toBeAttached();
+});
+
+test('sign-out asks first only while something is unsent', async ({ openPhone, server }) => {
+  const page = await openAccount(await openPhone());
+  await goOffline(page);
+  await reminder(page).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 change not yet synced will be lost');
+  await button(page, 'Cancel').click();
+  await expect(reminder(page)).toBeChecked();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expectSignedOut(page);
+
+  await goOnline(page);
+  await signInThroughPopup(page, server, EMAIL);
+  await openAccount(page);
+  await expect(reminder(page)).not.toBeChecked();
+  await button(page, 'Sign out').click();
+  await expectSignedOut(page);
+});
+
+test('sign-out asks first about a draft', async ({ openPhone }) => {
+  const page = await openPhone();
+  await button(page, 'Log an hour').click();
+  await page.getByRole('textbox', { name: 'Entry' }).fill('Half a thought');
+  await page.keyboard.press('Escape');
+  await openAccount(page);
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 draft not yet saved');
+});
+
+test('the plan and its status are shown, and kept offline', async ({ openPhone, server }) => {
+  await publish(server, { subscription: ACTIVE_PLAN });
+  const page = await openAccount(await openPhone());
+  for (const text of [EMAIL, 'Coaching Plus', 'Active', 'Renews 1 Feb 2027']) {
+    await expect(page.getByText(text)).toBeVisible();
+  }
+
+  await publish(server, { subscription: { ...ACTIVE_PLAN, status: 'cancelled' } });
+  await button(page, 'Refresh').click();
+  await expect(page.getByText('subscribe on the web')).toBeVisible();
+  await expect(page.getByText('Renews')).toBeHidden();
+  await goOffline(page);
+  await restart(page);
+  await openTab(page, 'Account');
+  await expect(page.getByText('Cancelled')).toBeVisible();
+  await expect(page.getByText('as of 6 Jan 2027')).toBeVisible();
+});
+
+test('the tone and the reminder reach another phone as one record', async ({
+  openPhone,
+  serverRecords,
+}) => {
+  const first = await openAccount(await openPhone());
+  const second = await openAccount(await openPhone());
+  await expect(first.getByText('Reminders need the phone app')).toBeVisible();
+  await first.getByText('Wednesday reminder').click();
+  await expect.poll(() => serverRecords(EMAIL, 'Settings')).toHaveLength(1);
+
+  await leaveAndReturn(second);
+  await expect(reminder(second)).toBeChecked();
+  await second.getByRole('radio', { name: 'White' }).click();
+  await expect
+    .poll(() => serverRecords(EMAIL, 'Settings'))
+    .toMatchObject([{ paperTone: 'white', pulseReminder: true }]);
+  await leaveAndReturn(first);
+  await expect(first.getByRole('radio', { name: 'White' })).toBeChecked();
+});
