@@ -13,10 +13,12 @@ interface ChipProps extends TouchableProps {
   colour?: string;
   icon?: IconName;
   selected?: boolean;
+  /** For chips that stretch to fill a row, so that more of them fit in it. */
+  snug?: boolean;
 }
 
 /** A pill. With the role `radio` or `checkbox`, `selected` is also its checked state. */
-export function Chip({ label, colour, icon, selected, style, ...rest }: ChipProps) {
+export function Chip({ label, colour, icon, selected, snug, style, ...rest }: ChipProps) {
   const palette = useTheme();
   const fill = selected ? (colour ?? palette.accent) : palette.field;
   const ink = selected ? inkOn(fill) : palette.ink;
@@ -29,7 +31,7 @@ export function Chip({ label, colour, icon, selected, style, ...rest }: ChipProp
       style={[styles.target, style]}
       {...rest}
     >
-      <View style={[styles.pill, { backgroundColor: fill }]}>
+      <View style={[styles.pill, snug && styles.snug, { backgroundColor: fill }]}>
         {mark ? <Icon name={mark} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
           {label}
@@ -50,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.s + 2,
     borderRadius: RADIUS.pill,
   },
+  snug: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 });

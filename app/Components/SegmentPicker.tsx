@@ -18,6 +18,7 @@ export const SegmentPicker = memo(function SegmentPicker(props: SegmentPickerPro
       {segments.map(({ id, name, colour }) => (
         <Chip
           key={id}
+          snug
           role="radio"
           label={name}
           colour={colour}

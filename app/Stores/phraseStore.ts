@@ -1,7 +1,10 @@
 import { createStore } from 'zustand';
 import { perDiary } from './diaryStore';
 import type { CalendarDate } from '@Core/calendar';
+import type { EntryContent } from '@Core/day';
+import type { SlotAddress } from '@Core/slots';
 import type { PhraseUse } from '@Core/suggestions';
+import { foldText } from '@Core/text';
 import type { Diary, Reader } from '@Services/database/Diary';
 import { lastUsesStarting, RECENT_USES, recentUses, usesOn } from '@Services/entries/phraseUses';
 
@@ -12,6 +15,7 @@ const MOST_OLDER_PHRASES = 6;
 export class PhraseStore {
   readonly state = createStore<{ uses: PhraseUse[] }>(() => ({ uses: [] }));
   private holdsWholeDiary = false;
+  private saving: PhraseUse[] = [];
 
   constructor(private readonly diary: Diary) {
     void this.reload();
@@ -20,6 +24,21 @@ export class PhraseStore {
       if (dates.length > MOST_DATES_TO_PATCH) void this.reload();
       else if (dates.length > 0) void this.patch(dates);
     });
+  }
+
+  get uses(): PhraseUse[] {
+    return [...this.saving, ...this.state.getState().uses];
+  }
+
+  /** Counts an entry while its write is under way, so that the very next hour can recall it. */
+  expect(address: SlotAddress, { text, segmentId }: EntryContent, write: Promise<unknown>): void {
+    const updatedAt = this.diary.now().toISOString();
+    const use = { ...address, phrase: foldText(text), text, segmentId, updatedAt };
+    this.saving.push(use);
+    // This read queues behind the one that the write sets off.
+    void Promise.allSettled([write])
+      .then(() => this.read(async () => []))
+      .then(() => (this.saving = this.saving.filter((other) => other !== use)));
   }
 
   /** Phrases that start this way, from the part of the diary that is not in memory. */

@@ -59,7 +59,7 @@ export function Toasts() {
 
 const useStyles = themedStyles((palette) => ({
   toast: {
-    minHeight: TARGET,
+    minHeight: TARGET + SPACE.s,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: SPACE.s,

@@ -13,6 +13,7 @@ export const useStyles = themedStyles((palette) => ({
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.sheet,
     backgroundColor: palette.page,
+    boxShadow: `0 4px 24px ${palette.scrim}`,
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.l },
   title: { flex: 1 },

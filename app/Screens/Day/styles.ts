@@ -16,8 +16,9 @@ export const useStyles = themedStyles((palette) => ({
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   shrinks: { flexShrink: 1 },
 
-  // Nine targets of 44 need 396 points; the arrows give up their edges to fit a 390-point phone.
-  strip: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -3, marginTop: SPACE.xs },
+  strip: { flexDirection: 'row', alignItems: 'center', marginTop: SPACE.xs },
+  // Nine targets of 44 need 396 points, so the week overlaps the arrows' edges to fit in 390.
+  week: { marginHorizontal: -3 },
   weekdays: { flexGrow: 1 },
   weekday: { flex: 1, alignItems: 'center', gap: 2 },
 

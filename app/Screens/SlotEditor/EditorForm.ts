@@ -20,6 +20,8 @@ interface FormSources {
 export class EditorForm {
   readonly state;
   private older: PhraseUse[] = [];
+  /** The text as last typed. Text from a suggestion came with its own segment. */
+  private typed?: string;
 
   constructor(
     opened: OpenedSlot,
@@ -46,6 +48,7 @@ export class EditorForm {
 
   open(opened: OpenedSlot): void {
     this.older = [];
+    this.typed = undefined;
     this.state.setState({ opened, ranked: this.rank(opened) });
     this.sources.form.reset(openingValues(opened.shown));
   }
@@ -61,6 +64,7 @@ export class EditorForm {
   type(text: string): void {
     const { form, phrases } = this.sources;
     if (form.getFieldState('text').error) form.clearErrors('text');
+    this.typed = text;
     this.edit({ text, ...this.recalledSegment(text) });
     void phrases.older(foldText(text)).then((older) => {
       const held = new Set(this.state.getState().ranked.map(({ phrase }) => phrase));
@@ -105,13 +109,11 @@ export class EditorForm {
   /** Takes in phrases that arrived after the slot opened, or after its text was typed. */
   rerank(): void {
     this.state.setState({ ranked: this.rank(this.opened) });
-    const { text, segmentFrom } = this.values;
-    const typedHere = text !== openingValues(this.opened.shown).text;
-    if (typedHere && segmentFrom === 'entry') this.edit(this.recalledSegment(text));
+    if (this.typed === this.values.text) this.edit(this.recalledSegment(this.typed));
   }
 
   private rank({ address }: OpenedSlot): Suggestion[] {
-    return rankPhrases([...this.sources.phrases.state.getState().uses, ...this.older], address);
+    return rankPhrases([...this.sources.phrases.uses, ...this.older], address);
   }
 
   private recalledSegment(text: string): Partial<EntryValues> {

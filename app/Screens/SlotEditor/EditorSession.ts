@@ -144,6 +144,7 @@ export class EditorSession {
     const undoable = removes ? EDITOR.cleared(slotLabel(address)) : how.undoable;
     const writes = Boolean(change.entry ?? inField ?? opened.shown.draft);
     const stored = writes ? this.days.change([change]) : Promise.resolve([]);
+    if (change.entry?.content) this.sources.phrases.expect(address, change.entry.content, stored);
 
     // Moving on does not wait for the disk, so that the next keystroke lands in the next slot.
     if (typeof then === 'function') this.active = false;

@@ -33,7 +33,7 @@ function marksOf({ entry, draft, otherTexts, rejected }: SlotState, taskDone?: b
   const marks: (Mark | false)[] = [
     rejected && { icon: 'alert-circle', says: DAY.rejected },
     otherTexts.length > 0 && { icon: 'git-compare-outline', says: COMMON.alsoWritten },
-    draft ? { icon: 'pencil-outline' } : Boolean(entry?.fromRoutineId) && { icon: 'repeat' },
+    draft ? { icon: 'create-outline' } : Boolean(entry?.fromRoutineId) && { icon: 'repeat' },
     taskDone === true && { icon: 'checkmark-circle', says: DAY.taskDone },
     taskDone === false && { icon: 'ellipse-outline', says: DAY.taskToDo },
   ];
@@ -71,7 +71,7 @@ export const SlotCell = memo(function SlotCell({ hour, slot, onPress }: SlotCell
       accessibilityHint={hint}
       aria-describedby={hint && `marks-${key}`}
       onPress={(event) => onPress(event, hour, slot)}
-      style={[styles.cell, { backgroundColor: fill }, draft && styles.open, part && styles[part]]}
+      style={[styles.cell, { backgroundColor: fill }, draft && styles.draft, part && styles[part]]}
     >
       {shown && (
         <AppText variant="caption" colour={ink} numberOfLines={2} style={styles.text}>
@@ -105,7 +105,8 @@ const useStyles = themedStyles((palette) => ({
   },
   text: { flex: 1 },
   marks: { maxHeight: 32, flexWrap: 'wrap' },
-  open: { borderStyle: 'dashed', borderColor: palette.muted },
+  draft: { borderStyle: 'dashed', borderColor: palette.muted },
+  open: { borderColor: withAlpha(palette.accentText, 0.35) },
   lifted: { borderStyle: 'dashed', borderColor: palette.ink },
   target: {
     borderColor: palette.accentText,

@@ -60,6 +60,7 @@ export function WeekdayStrip() {
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={styles.week}
         contentContainerStyle={styles.weekdays}
       >
         {weekOf(monday).map((date, index) => (

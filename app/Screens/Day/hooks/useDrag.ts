@@ -18,7 +18,9 @@ export function useDrag(): GridDrag {
   // A browser would take a held finger's movement for scrolling, and cancel the drag.
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    const hold = (event: Event) => useGridStore.getState().dragging && event.preventDefault();
+    const hold = (event: Event) => {
+      if (useGridStore.getState().dragging && event.cancelable) event.preventDefault();
+    };
     const events = ['touchmove', 'contextmenu'];
     events.forEach((name) => document.addEventListener(name, hold, { passive: false }));
     return () => events.forEach((name) => document.removeEventListener(name, hold));

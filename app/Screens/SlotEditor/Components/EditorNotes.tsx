@@ -13,7 +13,7 @@ export function EditorNotes({ session }: EditorPart) {
       <OtherTexts texts={shown.otherTexts} onUse={(text) => session.takeOtherText(text)} />
       {shown.draft && problem === null && (
         <Note
-          icon="pencil-outline"
+          icon="create-outline"
           text={COMMON.draftRestored}
           action={{ label: COMMON.discardDraft, onPress: () => session.discardDraft() }}
         />
