@@ -54,4 +54,5 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', 'react'] },
   },
   { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
+  { files: ['test/*.js'], languageOptions: { globals: globals.jest } },
 ]);

@@ -26,6 +26,11 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/app/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['<rootDir>/test/nativeModules.js'],
+      // React Native's packages ship code that Node cannot run as it is.
+      transformIgnorePatterns: [
+        '/node_modules/(?!.*(react-native|expo|navigation|flash-list|uuid))',
+      ],
       moduleNameMapper: { ...aliases, '^expo-sqlite/kv-store$': '<rootDir>/test/kvStore.ts' },
     },
   ],

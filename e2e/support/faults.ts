@@ -9,7 +9,9 @@ export function watchForFaults(context: BrowserContext, origin: string, faults: 
     if (message.type() !== 'error' || FAILED_REQUEST.test(message.text())) return;
     faults.push(`Console error: ${message.text()} (${message.location().url})`);
   });
-  context.on('weberror', (event) => faults.push(`Page error: ${event.error().stack}`));
+  context.on('weberror', (event) =>
+    faults.push(`Page error: ${event.error().stack || event.error().message}`),
+  );
   context.on('request', (request) => {
     const url = new URL(request.url());
     if (/^(http|ws)/.test(url.protocol) && url.origin !== origin) faults.push(`Request to ${url}`);

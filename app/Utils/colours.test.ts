@@ -1,0 +1,24 @@
+import fc from 'fast-check';
+import { inkOn } from './colours';
+
+// The standard's own formula, apart from the library that the app uses.
+function luminance(hex) {
+  const [red, green, blue] = hex.match(/\w\w/g).map((part) => {
+    const value = parseInt(part, 16) / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+test('text reaches a contrast of 4.5 on any colour', () => {
+  const colour = fc
+    .noBias(fc.nat(0xffffff))
+    .map((value) => `#${value.toString(16).padStart(6, '0')}`);
+  fc.assert(
+    fc.property(colour, (fill) => {
+      const [dark, light] = [luminance(fill), luminance(inkOn(fill))].sort((a, b) => a - b);
+      expect((light + 0.05) / (dark + 0.05)).toBeGreaterThanOrEqual(4.5);
+    }),
+    { seed: 1, numRuns: 20_000 },
+  );
+});

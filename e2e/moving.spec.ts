@@ -1,0 +1,153 @@
+import {
+  centreOf,
+  closeWith,
+  entry,
+  expectSlot,
+  field,
+  finger,
+  openSlot,
+  seedTasks,
+} from './support/diary';
+import { button, EMAIL, expect, slot, test } from './support/fixtures';
+
+async function lift(page, target, text) {
+  const touch = await finger(page);
+  await touch.down(await centreOf(target));
+  // The lifted copy appears once the long press has been recognised.
+  await expect(page.getByText(text, { exact: true })).toHaveCount(2);
+  return touch;
+}
+
+test('three taps move an entry with all that is on it, and one undoes that', async ({
+  openPhone,
+  seed,
+  serverRecords,
+}) => {
+  const [task] = await seedTasks(seed, EMAIL, 'Book physio');
+  await seed(EMAIL, [entry(9, 'Phone the clinic', 'health', { taskId: task.id })]);
+  const page = await openPhone();
+  await expectSlot(page, 9, 'Phone the clinic, Health');
+  await openSlot(page, 9);
+  await closeWith(page, 'Move');
+  await slot(page, 20, 'B').click();
+  await expectSlot(page, 20, 'Phone the clinic, Health', 'B');
+  await expectSlot(page, 9, 'empty');
+  await expect
+    .poll(() => serverRecords(EMAIL, 'DiaryEntry'))
+    .toContainEqual(expect.objectContaining({ hour: 20, taskId: task.id, otherTexts: [] }));
+  await button(page, 'Undo').click();
+  await expectSlot(page, 9, 'Phone the clinic, Health');
+  await expectSlot(page, 20, 'empty', 'B');
+});
+
+test('dragging onto a filled slot swaps', async ({ openPhone, seed }) => {
+  await seed(EMAIL, [entry(9, 'Gym', 'health'), entry(11, 'Call', 'family', { slot: 'B' })]);
+  const page = await openPhone();
+  await expectSlot(page, 9, 'Gym, Health');
+  const touch = await lift(page, slot(page, 9), 'Gym');
+  await touch.moveTo(await centreOf(slot(page, 11, 'B')));
+  await touch.up();
+  await expectSlot(page, 11, 'Gym, Health', 'B');
+  await expectSlot(page, 9, 'Call, Family');
+  await expect(field(page)).toBeHidden();
+});
+
+test('a mouse drags too, and a slow tap still opens the slot', async ({ openPhone, seed }) => {
+  await seed(EMAIL, [entry(9, 'Gym')]);
+  const page = await openPhone({ hasTouch: false });
+  await expectSlot(page, 9, 'Gym');
+  const press = async (hour) => {
+    await slot(page, hour).hover();
+    await page.mouse.down();
+    await expect(page.getByText('Gym', { exact: true })).toHaveCount(2);
+  };
+  await press(9);
+  const { x, y } = await centreOf(slot(page, 12));
+  await page.mouse.move(x, y, { steps: 5 });
+  await page.mouse.up();
+  await expectSlot(page, 12, 'Gym');
+  await press(12);
+  await page.mouse.up();
+  await expect(field(page)).toHaveValue('Gym');
+});
+
+test('a drag scrolls the grid at its edge', async ({ openPhone, seed }) => {
+  await seedTasks(seed, EMAIL, 'Book physio');
+  const page = await openPhone();
+  await expect(slot(page, 22)).not.toBeInViewport();
+  const touch = await lift(page, button(page, 'Book physio'), 'Book physio');
+  await touch.moveTo({ x: 100, y: 780 });
+  await expect.poll(async () => (await centreOf(slot(page, 22))).y).toBeLessThan(725);
+  await touch.moveTo(await centreOf(slot(page, 21)));
+  await touch.up();
+  await expectSlot(page, 21, 'Book physio, Health');
+});
+
+test('a swipe that starts on an entry scrolls the grid', async ({ openPhone, seed }) => {
+  await seed(EMAIL, [entry(12, 'Gym')]);
+  const page = await openPhone();
+  await expectSlot(page, 12, 'Gym');
+  const start = await centreOf(slot(page, 12));
+  const touch = await finger(page);
+  // Sent together, so that a slow machine does not turn the start into a long press.
+  await Promise.all([touch.down(start), touch.moveTo({ x: start.x, y: start.y - 40 }, 1)]);
+  await touch.moveTo({ x: start.x, y: start.y - 120 });
+  await touch.up();
+  await expect.poll(async () => (await centreOf(slot(page, 12))).y).toBeLessThan(start.y - 50);
+  await expectSlot(page, 12, 'Gym');
+});
+
+test('nothing moves or drops onto a draft', async ({ openPhone, seed }) => {
+  await seed(EMAIL, [entry(9, 'Gym')]);
+  const page = await openPhone();
+  await openSlot(page, 10);
+  await page.keyboard.type('Unfinished');
+  await closeWith(page, 'Close');
+  await openSlot(page, 9);
+  await closeWith(page, 'Move');
+  await slot(page, 10).click();
+  await expect(page.getByText('A draft is in the way')).toBeVisible();
+  await expectSlot(page, 10, 'Unfinished, draft');
+  await slot(page, 11).click();
+  await expectSlot(page, 11, 'Gym');
+});
+
+test('a tapped task takes the hour’s free slot, or is refused', async ({ openPhone, seed }) => {
+  await seedTasks(seed, EMAIL, 'Book physio');
+  await seed(EMAIL, [entry(9, 'Gym'), entry(9, 'Podcast', null, { slot: 'B' }), entry(10, 'Bus')]);
+  const page = await openPhone();
+  await expectSlot(page, 10, 'Bus');
+  await button(page, 'Book physio').tap();
+  await slot(page, 9).tap();
+  await expect(page.getByText('Both slots at 09:00 are taken')).toBeVisible();
+  await slot(page, 10).tap();
+  await expectSlot(page, 10, 'Bus');
+  await expectSlot(page, 10, 'Book physio, Health', 'B');
+  await expect(button(page, 'Book physio')).toBeHidden();
+
+  await openSlot(page, 10, 'B');
+  await closeWith(page, 'Clear');
+  await expect(button(page, 'Book physio')).toBeVisible();
+});
+
+test('linking a task keeps the typed text, and only the tick marks it done', async ({
+  openPhone,
+  seed,
+  serverRecords,
+}) => {
+  await seedTasks(seed, EMAIL, 'Book physio');
+  const page = await openPhone();
+  await openSlot(page, 9);
+  await page.keyboard.type('Phone the clinic');
+  await button(page, 'Task').click();
+  await page.getByRole('checkbox', { name: 'Link to Book physio' }).click();
+  await closeWith(page, 'Save');
+  await expectSlot(page, 9, 'Phone the clinic');
+  await expect(slot(page, 9)).toHaveAccessibleDescription('Task, not done');
+
+  await openSlot(page, 9);
+  await page.getByRole('checkbox', { name: 'Done' }).click();
+  await closeWith(page, 'Close');
+  await expect(slot(page, 9)).toHaveAccessibleDescription('Task, done');
+  await expect.poll(() => serverRecords(EMAIL, 'DailyTask')).toMatchObject([{ done: true }]);
+});
