@@ -5,7 +5,10 @@ import { SYNC_LIMITS } from './limits';
 import { annualSnapshotSchema, segmentSchema } from './platformData';
 import { PAPER_TONES } from './records';
 
-/** The app as the server's public OAuth client: authorization code with PKCE. */
+/**
+ * The app as the server's public OAuth client: authorization code with PKCE. The token endpoint
+ * takes codes only; refresh tokens go to `POST /auth/session/refresh`.
+ */
 export const OAUTH_CLIENT = {
   id: 'hourly-diary-app',
   scopes: ['openid', 'email', 'offline_access'],

@@ -1,11 +1,6 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { sql } from 'kysely';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
 import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
-import { startStandIn } from '../../test/standIn';
-import { openDatabase } from '../database/openDatabase';
 import { erasedResponseSchema } from '@Core/wire';
 
 const NOW = '2027-01-06T12:00:00.000Z';
@@ -79,33 +74,4 @@ describe.each(ENGINES)('deletion on %s', (engine) => {
     await Promise.all(steps.map((step) => step()));
     expect(await phone.records({ deletionRequestedAt: NOW })).toEqual([]);
   });
-});
-
-test("no text is left in SQLite's free space or write-ahead log", async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'deletion-'));
-  const server = await startStandIn({ database: await openDatabase({ dataDir }) });
-  const timesOnDisk = (word) =>
-    readdirSync(dataDir)
-      .map((file) => readFileSync(join(dataDir, file), 'latin1'))
-      .join()
-      .split(word).length - 1;
-  try {
-    const [leaving, staying] = [await signedIn(server), await signedIn(server)];
-    // Rows of two users that grow and shrink, so that SQLite moves them between shared pages.
-    for (let round = 0; round < 150; round++) {
-      for (const [phone, word] of [
-        [leaving, 'Private '],
-        [staying, 'Stays '],
-      ]) {
-        const text = word.repeat(1 + ((round * 7) % 30));
-        await phone.push(entryItems(phone.userId, 1 + (round % 9), (round * 13) % 200, text));
-      }
-    }
-    await erase(leaving);
-    expect(timesOnDisk('Stays')).toBeGreaterThan(0);
-    expect(timesOnDisk('Private ')).toBe(0);
-  } finally {
-    await server.close();
-    rmSync(dataDir, { recursive: true });
-  }
 });

@@ -37,6 +37,6 @@ export function prepared<Row extends object, Result>(
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? value.read(rows) : value,
     );
-    return (await queries.executeQuery({ ...query, parameters })).rows;
+    return (await queries.executeQuery<Result>({ ...query, parameters })).rows;
   };
 }

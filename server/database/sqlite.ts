@@ -3,6 +3,7 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
 import type { Database, Queries } from './database';
 import { groupCommits } from './groupCommits';
+import { scrubber } from './scrubber';
 
 /** Opens the embedded database. `:memory:` gives one that lasts until it is closed. */
 export function openSqlite(file: string): Database {
@@ -22,6 +23,7 @@ export function openSqlite(file: string): Database {
     dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }),
   });
   const write = groupCommits(queries, (sql) => prepare(sql).run());
+  const { scrub, finish } = scrubber(sqlite, queries, console.error);
 
   return {
     engine: 'sqlite',
@@ -30,10 +32,10 @@ export function openSqlite(file: string): Database {
     writeAlone: (_, work) => write(work),
     snapshot: (work) => queries.transaction().execute(work),
     setUp: (work) => work(),
-    scrub: () =>
-      queries.connection().execute(async () => {
-        sqlite.pragma('wal_checkpoint(TRUNCATE)');
-      }),
-    close: async () => void sqlite.close(),
+    scrub: sqlite.memory ? async () => undefined : scrub,
+    async close() {
+      await finish();
+      sqlite.close();
+    },
   };
 }

@@ -11,6 +11,7 @@ import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { isLiveFlow, sendSignInCode, signInWithCode, startGoogleSignIn } from './signInSteps';
 import { FONT_PATH } from './styles';
+import { SCRIPT, SCRIPT_PATH } from './submitOnce';
 import { codePage, emailPage, expiredPage, STEP_PATHS, type PageState } from './views';
 import { LIBRARY_PROBLEMS, PROBLEMS } from './wording';
 
@@ -24,7 +25,7 @@ const formRoute = { schema: { body: fields } };
 const show = (reply: FastifyReply, status: number, page: string) =>
   reply.code(status).type('text/html; charset=utf-8').send(page);
 
-/** The hosted sign-in page: plain forms that need no script. */
+/** The hosted sign-in page: plain forms, rendered here. */
 export async function signInPageRoutes(api: Api, services: Services) {
   const { config, origin, installDir } = services;
   await api.register(formBody);
@@ -94,6 +95,7 @@ export async function signInPageRoutes(api: Api, services: Services) {
     return askAgain(LIBRARY_PROBLEMS.get(code) ?? PROBLEMS.wrongCode);
   });
 
+  api.get(SCRIPT_PATH, (_, reply) => reply.type('text/javascript').send(SCRIPT));
   const font = readFileSync(createRequire(join(installDir, 'package.json')).resolve(FONT_FILE));
   api.get(FONT_PATH, (_, reply) =>
     reply.type('font/ttf').header('cache-control', 'public, max-age=604800').send(font),

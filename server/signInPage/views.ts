@@ -1,6 +1,7 @@
 import escape from 'escape-html';
 import { CODE_MINUTES, SIGN_IN_PATH } from '../auth/createAuth';
 import { STYLES } from './styles';
+import { SCRIPT_PATH } from './submitOnce';
 
 export const STEP_PATHS = {
   sendCode: `${SIGN_IN_PATH}/email`,
@@ -35,6 +36,7 @@ const page = (title: string, content: string) => `<!doctype html>
 <link rel="icon" href="data:,">
 <title>${title} · Hourly Diary</title>
 <style>${STYLES}</style>
+<script src="${SCRIPT_PATH}"></script>
 <main>
   <header>${MARK}Hourly Diary</header>
   <h1>${title}</h1>
