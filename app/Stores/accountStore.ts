@@ -4,10 +4,10 @@ import { usePlatformStore } from './platformStore';
 import { useSyncStore } from './syncStore';
 import { SIGN_IN } from '@Constants/Wording/signIn';
 import type { SignInMethod } from '@Core/wire';
-import { storedSession, type Device, type Session } from '@Services/account/Device';
+import { type Device, type Session } from '@Services/account/Device';
 import { apiSetting, becomeOnlyCopy } from '@Services/account/host';
 import { hostedSignIn } from '@Services/account/hostedSignIn';
-import { forgetAccount, OpenAccount, type UnsavedWork } from '@Services/account/OpenAccount';
+import { forgetUnopened, OpenAccount, type UnsavedWork } from '@Services/account/OpenAccount';
 import { thisDevice } from '@Services/account/thisDevice';
 import { safeApiAddress } from '@Services/api/apiAddress';
 import { NewerDatabaseError } from '@Services/database/migrations';
@@ -74,8 +74,7 @@ export async function launch(): Promise<void> {
   if (!apiUrl) return show({ stage: 'badAddress', address: apiSetting });
   await switchAccount(async () => {
     await becomeOnlyCopy(() => show({ stage: 'otherTab' }));
-    const session = await storedSession(device);
-    return session && OpenAccount.open(device, session);
+    return OpenAccount.atLaunch(device);
   });
 }
 
@@ -89,7 +88,7 @@ export async function signIn(method: SignInMethod): Promise<Session | null> {
   } else {
     await switchAccount(async () => {
       await previous?.close();
-      return OpenAccount.open(device, session);
+      return OpenAccount.afterSignIn(device, session);
     });
   }
   return session;
@@ -98,11 +97,7 @@ export async function signIn(method: SignInMethod): Promise<Session | null> {
 /** Wipes this phone's copy, unsent work included: ask first if `unsavedWork` finds any. */
 export function signOut(): Promise<void> {
   const account = currentAccount();
-  return switchAccount(async () => {
-    if (account) return account.signOut();
-    const session = await storedSession(device);
-    if (session) await forgetAccount(device, session);
-  });
+  return switchAccount(() => (account ? account.signOut() : forgetUnopened(device)));
 }
 
 export async function unsavedWork(): Promise<UnsavedWork> {

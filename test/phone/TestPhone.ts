@@ -4,7 +4,7 @@ import { signedInSession } from '../serverRecords';
 import type { StandIn } from '../standIn';
 import { AppProcess, KilledError } from './AppProcess';
 import type { ManualClock } from './ManualClock';
-import { storedSession, type Device } from '@Services/account/Device';
+import { type Device } from '@Services/account/Device';
 import { OpenAccount } from '@Services/account/OpenAccount';
 import { Diary } from '@Services/database/Diary';
 import { listOutbox } from '@Services/sync/outbox';
@@ -51,7 +51,7 @@ export class TestPhone {
 
   async signIn(email: string) {
     const session = await signedInSession(this.server, email);
-    this.account = await OpenAccount.open(this.device(), session);
+    this.account = await OpenAccount.afterSignIn(this.device(), session);
     return this;
   }
 
@@ -64,9 +64,7 @@ export class TestPhone {
   async restart() {
     this.process.kill();
     this.process = new AppProcess();
-    const device = this.device();
-    const session = await storedSession(device);
-    this.account = session && (await OpenAccount.open(device, session));
+    this.account = await OpenAccount.atLaunch(this.device());
   }
 
   device(): Device {

@@ -22,6 +22,15 @@ test('a save is sent without being asked, and three edits of one slot count as o
   expect([phone.badge, await account.serverTexts()]).toEqual(['synced', ['Gym']]);
 });
 
+test('the badge is pending by the time a save is announced', async () => {
+  const phone = await account.phone();
+  await phone.sync();
+  const badges = [];
+  phone.diary.subscribe(() => badges.push(phone.badge));
+  await phone.save(9, 'Gym');
+  expect(badges).toEqual(['1 pending']);
+});
+
 test('a routine fill is sent, but is not counted as pending', async () => {
   const phone = await account.phone();
   const { userId } = phone.diary;

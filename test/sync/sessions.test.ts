@@ -1,6 +1,7 @@
 import { settle } from '../phone/ManualClock';
 import { accountPerTest, loseAnswer, refusal, wait } from './phones';
 import { storedSession, storeSession } from '@Services/account/Device';
+import { forgetUnopened } from '@Services/account/OpenAccount';
 
 const account = accountPerTest();
 const REFRESH = '/auth/session/refresh';
@@ -136,4 +137,21 @@ test('a refresh that ends after sign-out does not sign the user back in', async 
   await phone.sync();
   await settle();
   expect(phone.keychain).toBeNull();
+});
+
+test("resetting a database that will not open leaves the previous account's alone", async () => {
+  const phone = await account.phone();
+  await phone.save(9, 'Unsent');
+  await phone.account.close();
+  await phone.signIn('damaged@example.com');
+  await phone.diary.read(({ sql }) => sql.exec('DROP TABLE stored_values'));
+  await phone.account.close();
+  await phone.signIn(account.email);
+  await phone.account.close();
+
+  await expect(phone.signIn('damaged@example.com')).rejects.toBeDefined();
+  await forgetUnopened(phone.device());
+  expect([phone.keychain, phone.disk.size]).toEqual([null, 1]);
+  await phone.signIn(account.email);
+  expect(await phone.texts()).toEqual(['Unsent']);
 });

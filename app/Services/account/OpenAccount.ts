@@ -1,4 +1,10 @@
-import { storeSession, type AccountProfile, type Device, type Session } from './Device';
+import {
+  storedSession,
+  storeSession,
+  type AccountProfile,
+  type Device,
+  type Session,
+} from './Device';
 import { deletionResponseSchema } from '@Core/wire';
 import { ApiClient, revoke, type Tokens } from '@Services/api/ApiClient';
 import type { Diary } from '@Services/database/Diary';
@@ -36,19 +42,23 @@ export class OpenAccount {
     });
   }
 
-  /** Never waits for the network. Null means that the session outlived its database. */
-  static async open(device: Device, session: Session): Promise<OpenAccount | null> {
-    const { marks, tokens } = session;
-    const diary = await device.openDiary(session.account.id);
-    const account = new OpenAccount(device, diary, session);
-    const [state] = await Promise.all([diary.read(syncState.get), account.platform.load()]);
-    if (!state) {
-      // iOS keeps the keychain when an app is removed, and a reinstall should ask who is there.
-      if (!marks) return account.signOut().then(() => null);
-      await diary.write((writer) => syncState.set(writer, marks));
-    }
-    await Promise.all([marks && account.storeTokens(tokens), account.sync.report()]);
-    return account;
+  /** The session is stored first, so that a restart or a reset always concerns this account. */
+  static async afterSignIn(device: Device, session: Session): Promise<OpenAccount | null> {
+    await storeSession(device, session);
+    return OpenAccount.atLaunch(device);
+  }
+
+  /** Never waits for the network. Null means that nobody is signed in. */
+  static async atLaunch(device: Device): Promise<OpenAccount | null> {
+    const session = await storedSession(device);
+    if (!session) return null;
+    const account = new OpenAccount(device, await device.openDiary(session.account.id), session);
+    const isSignedIn = await account.load(session).catch(async (error: unknown) => {
+      await account.close();
+      throw error;
+    });
+    // iOS keeps the keychain when an app is removed, and a reinstall should ask who is there.
+    return isSignedIn ? account : account.signOut().then(() => null);
   }
 
   async catchUp(): Promise<void> {
@@ -87,6 +97,17 @@ export class OpenAccount {
     await forgetAccount(this.device, { account: this.profile, tokens: this.api.tokens });
   }
 
+  /** Resolves to false if the database is new and the session is not. */
+  private async load({ marks, tokens }: Session): Promise<boolean> {
+    const [state] = await Promise.all([this.diary.read(syncState.get), this.platform.load()]);
+    if (!state) {
+      if (!marks) return false;
+      await this.diary.write((writer) => syncState.set(writer, marks));
+    }
+    await Promise.all([marks && this.storeTokens(tokens), this.sync.report()]);
+    return true;
+  }
+
   private async storeTokens(tokens: Tokens): Promise<void> {
     // A refresh that ends late must not sign the user back in, or replace the next user.
     if (!this.closed) await storeSession(this.device, { account: this.profile, tokens });
@@ -94,9 +115,15 @@ export class OpenAccount {
 }
 
 /** The database goes first: if the app is killed between the two, the next launch finishes. */
-export async function forgetAccount(device: Device, { account, tokens }: Session): Promise<void> {
+async function forgetAccount(device: Device, { account, tokens }: Session): Promise<void> {
   await device.deleteDiary(account.id);
   await device.keychain.clear();
   // Offline, the token is only forgotten, and runs out on the server.
   void Promise.allSettled([revoke(device, tokens)]);
+}
+
+/** Signs out of an account whose database will not open, or whose session cannot be read. */
+export async function forgetUnopened(device: Device): Promise<void> {
+  const session = await storedSession(device).catch(() => null);
+  await (session ? forgetAccount(device, session) : device.keychain.clear());
 }

@@ -23,6 +23,10 @@ export function thisDevice(apiUrl: string): Device {
         },
       );
     },
-    deleteDiary: (userId) => deleteDatabaseAsync(fileOf(userId)),
+    async deleteDiary(userId) {
+      await deleteDatabaseAsync(fileOf(userId));
+      // Only a database that could not be closed cleanly leaves its log behind.
+      await Promise.allSettled([deleteDatabaseAsync(`${fileOf(userId)}-wal`)]);
+    },
   };
 }

@@ -57,7 +57,7 @@ export async function queueRecord(
     JSON.stringify({ ...record, replaces }),
     writer.now().toISOString(),
   );
-  writer.touch('Outbox');
+  writer.touch('Outbox', record.updatedAt === UNTYPED_STAMP ? 'seed' : 'edit');
 }
 
 // The server applies the same schema, so nothing is queued that it would reject.

@@ -3,8 +3,14 @@ import type { SqlConnection, SqlValue } from './SqlConnection';
 
 export async function openExpoConnection(fileName: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(fileName);
-  // A commit then costs one flush. The web build has no shared memory, so WAL needs the lock.
-  await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+  try {
+    // A commit then costs one flush. The web build has no shared memory, so WAL needs the lock.
+    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+  } catch (error) {
+    // A damaged file can be deleted only once it is closed.
+    await database.closeAsync();
+    throw error;
+  }
   // Preparing and finalising each cost a trip to the database thread, so statements are kept.
   const statements = new Map<string, SQLiteStatement>();
 

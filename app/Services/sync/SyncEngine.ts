@@ -37,10 +37,8 @@ export class SyncEngine {
     };
     this.link = { diary, api, onProgress };
     diary.subscribe((changes) => {
-      if (!changes.has('Outbox')) return;
-      // Deferred, so that the screens' reads for this write are ahead in the database's queue.
-      void Promise.resolve().then(() => this.report());
-      if (this.failures === 0) this.runAfter(AFTER_WRITE_MS);
+      const queued = changes.get('Outbox');
+      if (queued) this.itemsQueued(queued.has('edit'));
     });
   }
 
@@ -100,6 +98,14 @@ export class SyncEngine {
       }))
       .catch(() => ({ problem: 'storage' as const }));
     this.status.setState({ ...news, ...stored });
+  }
+
+  private itemsQueued(byUser: boolean): void {
+    // The badge must not say "synced" even for the moment that counting takes.
+    if (byUser && this.status.getState().pending === 0) this.status.setState({ pending: 1 });
+    // Deferred, so that the screens' reads for this write are ahead in the database's queue.
+    void Promise.resolve().then(() => this.report());
+    if (this.failures === 0) this.runAfter(AFTER_WRITE_MS);
   }
 
   private takeTurn<T>(work: () => Promise<T>): Promise<T> {
