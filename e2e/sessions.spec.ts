@@ -19,6 +19,13 @@ import { alterDatabases, writeEntry } from './support/syncing';
 
 const OTHER = 'other@example.com';
 
+async function phoneWithEndedSession(openPhone, server) {
+  const page = await openPhone();
+  await expectSynced(page);
+  server.setMode('unauthorized');
+  return page;
+}
+
 async function signInFromBanner(page, server, email: string) {
   await expect(page.getByText('Sign in to sync')).toBeVisible();
   server.setMode('online');
@@ -31,9 +38,7 @@ test('an expired sign-in shows a banner, and Day stays usable', async ({
   server,
   serverRecords,
 }) => {
-  const page = await openPhone();
-  await expectSynced(page);
-  server.setMode('unauthorized');
+  const page = await phoneWithEndedSession(openPhone, server);
   await writeEntry(page, 9, 'Gym');
   await expect(page.getByText('Sign in to sync')).toBeVisible();
   await writeEntry(page, 10, 'Emails');
@@ -53,9 +58,7 @@ test("another account never gets the first one's entries", async ({
   server,
   serverRecords,
 }) => {
-  const page = await openPhone();
-  await expectSynced(page);
-  server.setMode('unauthorized');
+  const page = await phoneWithEndedSession(openPhone, server);
   await writeEntry(page, 9, 'Private');
   await signInFromBanner(page, server, OTHER);
   await expect(page.getByText(`The diary of ${EMAIL} stays on this phone`)).toBeVisible();
@@ -133,6 +136,7 @@ test('a screen that throws gives way to a recovery screen', async ({ openPhone, 
   await expectSynced(page);
   // No screen is known to throw, so the formatting of the sheet's time is made to.
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- the planted fault
     Date.prototype.getMinutes = () => {
       throw new Error('Planted fault');
     };

@@ -1,4 +1,5 @@
-// Runs the sync simulation: [--runs N] [--seed N] [--shrink] [--without 2|8|10]
+// Runs the sync simulation: [--runs N] [--seed N] [--replay PATH] [--without 2|8|10]
+// `--replay` takes the path that a failure printed, and shrinks that scenario.
 // `--without` takes a rule of docs/sync.md out of the bundled copy, to show that the run then fails.
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
@@ -24,7 +25,7 @@ const { values } = parseArgs({
   options: {
     runs: { type: 'string', default: '10000' },
     seed: { type: 'string', default: '1' },
-    shrink: { type: 'boolean', default: false },
+    replay: { type: 'string' },
     without: { type: 'string' },
   },
 });
@@ -53,7 +54,7 @@ await build({
 
 const { simulate } = await import(pathToFileURL(outfile));
 try {
-  await simulate({ runs: Number(values.runs), seed: Number(values.seed), shrink: values.shrink });
+  await simulate({ runs: Number(values.runs), seed: Number(values.seed), replay: values.replay });
   console.log(`All ${values.runs} scenarios held.`);
 } catch (error) {
   console.error(error.message);

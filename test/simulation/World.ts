@@ -18,6 +18,7 @@ export class User {
   phone: TestPhone;
   editor = null;
   undo = null;
+  private erasures = 0;
   /** By record id, the texts on screen when each draft was begun. */
   draftBegunOver = new Map<string, string[]>();
 
@@ -26,7 +27,15 @@ export class User {
     this.phone = Object.assign(new TestPhone(server, clock), { fetch: this.line.fetch, newId });
   }
 
+  /** When a deletion empties the phone, the toast that says so takes the place of any Undo. */
+  noticeErasure() {
+    const { erasures } = this.phone.status;
+    if (erasures > this.erasures) this.undo = null;
+    this.erasures = erasures;
+  }
+
   async restart() {
+    this.erasures = 0;
     this.phone.process.kill();
     await this.line.cut();
     this.editor = this.undo = null;
@@ -82,7 +91,10 @@ export class World {
       if (!(error instanceof KilledError)) throw error;
     });
     await settle();
-    for (const user of this.users) if (!user.phone.process.alive) await user.restart();
+    for (const user of this.users) {
+      if (!user.phone.process.alive) await user.restart();
+      user.noticeErasure();
+    }
     await this.clock.advance(20);
   }
 }

@@ -41,7 +41,7 @@ const scenario = fc.record({
 });
 
 /** Plays random scenarios against the real server, and throws at the first that breaks a promise. */
-export async function simulate(options: { runs: number; seed: number; shrink: boolean }) {
+export async function simulate(options: { runs: number; seed: number; replay?: string }) {
   let clock = newClock();
   const server = await startStandIn({ now: () => clock.now() });
 
@@ -67,7 +67,7 @@ export async function simulate(options: { runs: number; seed: number; shrink: bo
     await fc.assert(fc.asyncProperty(scenario, play), {
       numRuns: options.runs,
       seed: options.seed,
-      endOnFailure: !options.shrink,
+      ...(options.replay ? { path: options.replay } : { endOnFailure: true }),
       includeErrorInReport: true,
       unbiased: true,
     });

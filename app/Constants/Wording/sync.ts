@@ -10,11 +10,10 @@ export const SYNC = {
   upToDate: 'Everything on this phone is on the server.',
   waiting: (count: number) =>
     count === 1
-      ? '1 change is saved on this phone and waiting to be sent.'
-      : `${count} changes are saved on this phone and waiting to be sent.`,
+      ? '1 change is saved on this phone, but not on the server yet.'
+      : `${count} changes are saved on this phone, but not on the server yet.`,
   problems: {
     offline: 'The server cannot be reached. You can keep writing.',
-    signInExpired: 'Your sign-in has expired. You can keep writing.',
     server: 'The server is having trouble. You can keep writing.',
     storage: 'This phone could not store what the server sent. Free some space.',
   },
@@ -24,7 +23,7 @@ export const SYNC = {
   syncNow: 'Sync now',
   signInToSync: 'Sign in to sync',
   signIn: 'Sign in',
-  signInAs: (email: string) => `Sign in as ${email} to sync again.`,
+  expired: (email: string) => `Your sign-in has expired. Sign in as ${email} to sync again.`,
   downloading: (percent: number) => `Loading your diary: ${percent}%`,
   erased: 'Your data was deleted at your request, so it has been removed from this phone too.',
   rejectedHeading: 'Not accepted by the server',

@@ -20,7 +20,7 @@ export function Recovery({ title, hint, error, onReset }: RecoveryProps) {
   return (
     <Blocked icon="alert-circle-outline" title={title} hint={hint}>
       <AppText variant="small" ink="muted" selectable numberOfLines={4}>
-        {String(error)}
+        {error instanceof Error ? error.message : String(error)}
       </AppText>
       {warned ? (
         <>

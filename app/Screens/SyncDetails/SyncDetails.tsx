@@ -39,20 +39,27 @@ export function SyncDetails() {
           {lastSyncedAt ? SYNC.lastSynced(momentLabel(lastSyncedAt)) : SYNC.neverSynced}
           {nextTryAt && problem && !expired ? `\n${SYNC.nextTry(momentLabel(nextTryAt))}` : ''}
         </AppText>
-        {problem && <Note icon="cloud-offline-outline" text={SYNC.problems[problem]} />}
+        {problem && (
+          <Note
+            icon="cloud-offline-outline"
+            text={expired ? SYNC.expired(profile.email) : SYNC.problems[problem]}
+          />
+        )}
         {rejected.length > 0 && (
-          <AppText variant="heading" role="heading" aria-level={2}>
+          <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
             {SYNC.rejectedHeading}
           </AppText>
         )}
         {rejected.map((item) => (
           <RejectedItem key={item.id} item={item} />
         ))}
-        {expired && <AppText>{SYNC.signInAs(profile.email)}</AppText>}
       </ScrollView>
       {expired ? <SignInButtons /> : <Button label={SYNC.syncNow} busy={asked} onPress={syncNow} />}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACE.s, paddingBottom: SPACE.s } });
+const styles = StyleSheet.create({
+  content: { gap: SPACE.s, paddingBottom: SPACE.s },
+  heading: { marginTop: SPACE.s },
+});

@@ -23,3 +23,8 @@ export function becomeOnlyCopy(onWaiting: () => void): Promise<void> {
     navigator.locks.request(DIARY_LOCK, holdForGood).catch(reject);
   });
 }
+
+/** A browser short of space may clear a site's files, unless it has agreed to keep them. */
+export function askToKeepStorage(): void {
+  void Promise.allSettled([navigator.storage.persist()]);
+}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import type { Device } from './Device';
+import { askToKeepStorage } from './host';
 import { keychain } from './keychain';
 import { systemClock } from '@Services/api/Network';
 import { Diary } from '@Services/database/Diary';
@@ -16,6 +17,7 @@ export function thisDevice(apiUrl: string): Device {
     keychain,
     async openDiary(userId) {
       const sql = await openExpoConnection(fileOf(userId));
+      askToKeepStorage();
       return Diary.open({ userId, sql, now: systemClock.now, newId: randomUUID }).catch(
         async (error: unknown) => {
           await sql.close();
