@@ -91,7 +91,7 @@ test('sign-out asks first only while something is unsent', async ({ openPhone, s
   await signInThroughPopup(page, server, EMAIL);
   await openAccount(page);
   await expect(reminder(page)).not.toBeChecked();
-  await button(page, 'Sign out').click();
+  await button(page, 'Sign out').dblclick();
   await expectSignedOut(page);
 });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ButtonRow } from '@Components/SettingRow';
 import { showFailure, showToast } from '@Components/Toast/showToast';
 import { ACCOUNT } from '@Constants/Wording/account';
@@ -17,6 +17,14 @@ function lossWarning(): Promise<string | undefined> {
 export function LeavingRows() {
   const confirm = useConfirm();
   const [deleting, setDeleting] = useState(false);
+  const underWay = useRef(false);
+
+  /** A second tap must not start wiping a diary that the first is still closing. */
+  function once(work: () => Promise<void>) {
+    if (underWay.current) return;
+    underWay.current = true;
+    void work().finally(() => (underWay.current = false));
+  }
 
   async function leave() {
     const message = await lossWarning();
@@ -46,7 +54,7 @@ export function LeavingRows() {
         icon="log-out-outline"
         title={ACCOUNT.signOut}
         disabled={deleting}
-        onPress={() => void leave()}
+        onPress={() => once(leave)}
       />
       <ButtonRow
         isDanger
@@ -54,7 +62,7 @@ export function LeavingRows() {
         title={ACCOUNT.requestDeletion}
         hint={deleting ? ACCOUNT.deleting : undefined}
         disabled={deleting}
-        onPress={() => void erase()}
+        onPress={() => once(erase)}
       />
     </>
   );
