@@ -2,10 +2,11 @@
 import { existsSync, realpathSync } from 'node:fs';
 import { run } from './run.mjs';
 
-const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
-const inOwnCheckout = realpathSync(project) === realpathSync('.');
+const inOwnCheckout =
+  realpathSync(process.env.npm_config_local_prefix ?? '.') === realpathSync('.');
+const packing = ['pack', 'publish'].includes(process.env.npm_command);
 
-if (inOwnCheckout && !['pack', 'publish'].includes(command)) {
+if (inOwnCheckout && !packing) {
   // Building is left to `npm start` and `npm test`, which may be what started this install.
   if (existsSync('node_modules/husky')) run('husky');
 } else {
