@@ -1,4 +1,5 @@
 import { freshSession } from '../test/serverRecords';
+import { writeEntry } from './support/diary';
 import {
   button,
   EMAIL,
@@ -15,7 +16,7 @@ import {
   test,
 } from './support/fixtures';
 import { signInThroughPopup } from './support/hostedPage';
-import { alterDatabases, writeEntry } from './support/syncing';
+import { alterDatabases } from './support/syncing';
 
 const OTHER = 'other@example.com';
 

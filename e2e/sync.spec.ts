@@ -1,3 +1,4 @@
+import { writeEntry } from './support/diary';
 import {
   badge,
   button,
@@ -13,7 +14,7 @@ import {
   slot,
   test,
 } from './support/fixtures';
-import { rejectPushes, writeEntry } from './support/syncing';
+import { rejectPushes } from './support/syncing';
 import { shiftDate } from '@Core/calendar';
 import { SYNC_LIMITS } from '@Core/limits';
 

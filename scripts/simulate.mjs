@@ -15,8 +15,8 @@ const WITHOUT_RULE = {
   },
   8: {
     file: 'server/sync/push.ts',
-    code: 'rows.set(id, {',
-    becomes: 'if (body !== stored?.body) rows.set(id, {',
+    code: 'rows.set(key, {',
+    becomes: 'if (body !== stored?.body) rows.set(key, {',
   },
   10: { file: 'core/merge.ts', code: 'kept.add(typedText(loser))', becomes: '' },
 };

@@ -1,13 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { button, slot } from './phone';
-
-export async function writeEntry(page: Page, hour: number, text: string) {
-  await slot(page, hour).click();
-  await page.getByRole('textbox', { name: 'Entry' }).fill(text);
-  await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(slot(page, hour)).toContainText(text);
-}
 
 /** Spoils the items with these texts on their way, so that the real server rejects them. */
 export function rejectPushes(page: Page, texts: string[]) {
