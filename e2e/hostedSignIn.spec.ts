@@ -64,7 +64,7 @@ test('email: a double tap sends the form once', async ({ page }) => {
   const prevented = await page.evaluate(() => {
     const seen = [];
     addEventListener('submit', (event) => seen.push(event.defaultPrevented));
-    for (const _ of [1, 2]) document.querySelector('button').click();
+    for (let tap = 0; tap < 2; tap++) document.querySelector('button').click();
     return seen;
   });
   expect(prevented).toEqual([false, true]);
