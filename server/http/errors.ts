@@ -42,6 +42,8 @@ export function answerErrors(log: (line: string) => void) {
       log(`${request.method} ${request.routeOptions.url} failed: ${error.stack}`);
       refusal = new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
     }
+    // Fastify would hang up mid-upload, which a proxy reports as 502 in place of this answer.
+    if (refusal.statusCode === 413) reply.removeHeader('connection');
     if (refusal.statusCode === 401) reply.header('www-authenticate', 'Bearer');
     void reply.code(refusal.statusCode).type('application/json').send(refusal.body);
   };

@@ -76,6 +76,23 @@ describe('a deployed server with no web build', () => {
   });
 });
 
+describe('an oversized body', () => {
+  const server = serverOn('sqlite', { listen: true });
+
+  test('gets its 413 without the connection being cut', async () => {
+    const response = await fetch(`${server.url}/auth/signout`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: ' '.repeat(5_000_000),
+    });
+    expect(response.headers.get('connection')).toBe('keep-alive');
+    expect(await response.json()).toEqual({
+      error: 'too_large',
+      message: 'The request body may have at most 65536 bytes',
+    });
+  });
+});
+
 describe('the OpenAPI description', () => {
   const server = serverOn('sqlite');
 
