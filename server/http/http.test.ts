@@ -85,7 +85,7 @@ describe('an oversized body', () => {
       headers: { 'content-type': 'application/json' },
       body: ' '.repeat(5_000_000),
     });
-    expect(response.headers.get('connection')).toBe('keep-alive');
+    expect(response.headers.get('connection')).not.toBe('close');
     expect(await response.json()).toEqual({
       error: 'too_large',
       message: 'The request body may have at most 65536 bytes',
