@@ -1,7 +1,7 @@
 import { verifyOAuthQueryParams } from '@better-auth/oauth-provider';
 import * as z from 'zod/mini';
 import { findAccount, userIdFor } from '../accounts/accounts';
-import { forgetCodeRequests } from '../auth/codeRequests';
+import { forgetCodeRequests, UNUSED_CODE_LIMITS } from '../auth/codeRequests';
 import { AUTH_PATH, SIGN_IN_PATH } from '../auth/createAuth';
 import type { Services } from '../services';
 
@@ -25,12 +25,23 @@ export function isLiveFlow({ config }: Services, flow: string): Promise<boolean>
   return verifyOAuthQueryParams(flow, config.authSecret);
 }
 
+/** The library fails when another request for the address replaces its code half-way. */
+async function issueCode({ auth }: Services, email: string): Promise<string> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } });
+    } catch (error) {
+      if (attempt === UNUSED_CODE_LIMITS.address) throw error;
+    }
+  }
+}
+
 /** Returns false if the mail server would not take it. An address with no account gets none. */
 export async function sendSignInCode(services: Services, email: string): Promise<boolean> {
-  const { auth, config, database, log } = services;
+  const { config, database, log } = services;
   if (!config.openSignUp && !(await findAccount(database.queries, userIdFor(email)))) return true;
 
-  const code = await auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } });
+  const code = await issueCode(services, email);
   try {
     await services.sendCode(email, code);
     return true;
