@@ -100,6 +100,7 @@ test('a swipe that starts on an entry scrolls the grid', async ({ openPhone, see
 test('nothing moves or drops onto a draft', async ({ openPhone, seed }) => {
   await seed(EMAIL, [entry(9, 'Gym')]);
   const page = await openPhone();
+  await expectSlot(page, 9, 'Gym');
   await openSlot(page, 10);
   await page.keyboard.type('Unfinished');
   await closeWith(page, 'Close');

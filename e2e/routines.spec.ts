@@ -49,6 +49,7 @@ test('a routine is added offline, survives a restart and syncs', async ({
   await weekday(page, 'Sunday').click();
   for (const name of ['19:00', 'Slot B', 'Health']) await radio(page, name).click();
   await button(page, 'Save').dblclick();
+  await expect(button(page, /^Evening walk/)).toBeVisible();
   await restart(page);
   await openRoutines(page);
   await expect(button(page, /^Evening walk/)).toHaveAccessibleName(

@@ -21,7 +21,7 @@ export async function seedRecords(server: StandIn, email: string, seeds: Seed[])
     const { schema, naturalId } = ENTITIES[entity];
     const defaults = { id: randomUUID(), updatedAt: '2020-01-01T00:00:00Z', deleted: false };
     const record = schema.parse({ ...defaults, userId, ...fields });
-    const payload = { ...record, id: naturalId?.(userId, record) ?? record.id };
+    const payload = { ...record, id: naturalId?.(userId, record as never) ?? record.id };
     const op = payload.deleted ? 'delete' : 'upsert';
     return { id: randomUUID(), entity, recordId: payload.id, op, payload };
   });
@@ -31,7 +31,7 @@ export async function seedRecords(server: StandIn, email: string, seeds: Seed[])
       deletionRequestedAt: me.deletionRequestedAt,
       items: items.slice(start, start + SYNC_LIMITS.pushItems),
     });
-    const rejected = body.results.find(({ status }) => status === 'rejected');
+    const rejected = body.results.find(({ status }: { status: string }) => status === 'rejected');
     if (rejected) throw new Error(`A seed was rejected: ${rejected.reason}`);
   }
   return items.map(({ payload }) => payload);

@@ -14,8 +14,7 @@ jest.mock('@Components/Touchable', () => ({
   Touchable: jest.fn(jest.requireActual('@Components/Touchable').Touchable),
 }));
 
-// The first render compiles most of React Native.
-jest.setTimeout(180_000);
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 
 const ANYWHERE = { includeHiddenElements: true };
 const field = () => screen.getByLabelText('Entry');
