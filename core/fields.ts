@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
+import english from 'zod/v4/locales/en.js';
 import { TEXT_LIMITS } from './limits';
 import { FIRST_HOUR, LAST_HOUR, SLOTS } from './slots';
 import { excessLength } from './text';
 
-z.config(z.locales.en());
+z.config(english());
 
 export function tooLongMessage(excess: number): string {
   return `Too long: remove ${excess} ${excess === 1 ? 'character' : 'characters'}`;

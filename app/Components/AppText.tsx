@@ -1,6 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT_FAMILY, TYPE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
+import { inkStyle } from '@Utils/colourStyles';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -13,7 +14,7 @@ export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest 
   const palette = useTheme();
   return (
     <Text
-      style={[styles.font, styles[variant], { color: colour ?? palette[ink] }, style]}
+      style={[styles.font, styles[variant], inkStyle(colour ?? palette[ink]), style]}
       {...rest}
     />
   );

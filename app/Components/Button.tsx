@@ -5,6 +5,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
+import { fillStyle } from '@Utils/colourStyles';
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -31,7 +32,7 @@ export function Button(props: ButtonProps) {
       aria-label={label}
       {...rest}
       disabled={busy || rest.disabled}
-      style={[styles.row, kind !== 'link' && styles.filled, { backgroundColor: fill }, style]}
+      style={[styles.row, kind !== 'link' && styles.filled, fillStyle(fill), style]}
     >
       {busy && <ActivityIndicator aria-hidden color={ink} />}
       {icon && !busy && <Icon name={icon} size={18} colour={ink} />}

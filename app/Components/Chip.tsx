@@ -6,6 +6,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
+import { fillStyle } from '@Utils/colourStyles';
 
 interface ChipProps extends TouchableProps {
   label: string;
@@ -31,7 +32,7 @@ export function Chip({ label, colour, icon, selected, snug, style, ...rest }: Ch
       style={[styles.target, style]}
       {...rest}
     >
-      <View style={[styles.pill, snug && styles.snug, { backgroundColor: fill }]}>
+      <View style={[styles.pill, snug && styles.snug, fillStyle(fill)]}>
         {mark ? <Icon name={mark} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
           {label}

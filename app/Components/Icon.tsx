@@ -1,5 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { useTheme } from '@Hooks/useTheme';
+import { inkStyle } from '@Utils/colourStyles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -9,8 +12,23 @@ interface IconProps {
   colour?: string;
 }
 
-/** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 20, colour }: IconProps) {
+/**
+ * Decoration only: the control around it carries the name. `Paper` has loaded the font, so this
+ * draws the glyph itself, where the library would mount three components to check for the font.
+ */
+export const Icon = memo(function Icon({ name, size = 20, colour }: IconProps) {
   const palette = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colour ?? palette.ink} />;
-}
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, inkStyle(colour ?? palette.ink), { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

@@ -1,16 +1,18 @@
+import { memo } from 'react';
 import { EditorFooter } from './Components/EditorFooter';
 import { EditorHeader } from './Components/EditorHeader';
 import { EditorOptions } from './Components/EditorOptions';
 import { EntryField } from './Components/EntryField';
 import { useEditorSession } from './hooks/useEditorSession';
+import type { EditorPart } from './hooks/useEditorValues';
 import { Sheet } from '@Components/Sheet';
 import { EDITOR } from '@Constants/Wording/day';
 import type { SlotAddress } from '@Core/slots';
 import type { StackScreenProps } from '@Types/navigation';
 import { slotLabel } from '@Utils/dateLabels';
 
-function Editor({ address }: { address: SlotAddress }) {
-  const session = useEditorSession(address);
+// Each part follows the session by itself, so moving to another hour repaints only what differs.
+const EditorSheet = memo(function EditorSheet({ session }: EditorPart) {
   return (
     <Sheet title={EDITOR.title} header={<EditorHeader session={session} />}>
       <EntryField session={session} />
@@ -18,6 +20,10 @@ function Editor({ address }: { address: SlotAddress }) {
       <EditorFooter session={session} />
     </Sheet>
   );
+});
+
+function Editor({ address }: { address: SlotAddress }) {
+  return <EditorSheet session={useEditorSession(address)} />;
 }
 
 export function SlotEditor({ route: { params } }: StackScreenProps<'SlotEditor'>) {

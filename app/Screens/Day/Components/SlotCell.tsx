@@ -13,6 +13,7 @@ import { useSegment } from '@Hooks/useSegment';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
 import { inkOn, withAlpha } from '@Utils/colours';
+import { fillStyle } from '@Utils/colourStyles';
 import { slotLabel } from '@Utils/dateLabels';
 
 export type PressSlot = (event: GestureResponderEvent, hour: number, slot?: Slot) => void;
@@ -71,7 +72,7 @@ export const SlotCell = memo(function SlotCell({ hour, slot, onPress }: SlotCell
       accessibilityHint={hint}
       aria-describedby={hint && `marks-${key}`}
       onPress={(event) => onPress(event, hour, slot)}
-      style={[styles.cell, { backgroundColor: fill }, draft && styles.draft, part && styles[part]]}
+      style={[styles.cell, fillStyle(fill), draft && styles.draft, part && styles[part]]}
     >
       {shown && (
         <AppText variant="caption" colour={ink} numberOfLines={2} style={styles.text}>
