@@ -116,7 +116,7 @@ test('any number of segments fits a small phone', async ({ openPhone, server }) 
     await expect(rows(page)).toHaveCount(count);
 
     const labels = await chart(page)
-      .locator('> div')
+      .locator('> span')
       .evaluateAll((all) => all.map((label) => label.getBoundingClientRect().toJSON()));
     expect(labels).toHaveLength(count);
     expect(labels.filter(({ left, right }) => left < 0 || right > 320)).toEqual([]);

@@ -1,15 +1,15 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardPadding } from './Primitives/Keyboard';
 
 /** Fills the screen down to the keyboard, or to the home bar when the keyboard is down. */
 export function AboveKeyboard({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+    <KeyboardPadding behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
       <View style={[styles.fill, { paddingBottom: bottom }]}>{children}</View>
-    </KeyboardAvoidingView>
+    </KeyboardPadding>
   );
 }
 

@@ -1,7 +1,8 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { Letters } from './Primitives/Letters';
 import { FONT_FAMILY, TYPE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
-import { inkStyle } from '@Utils/colourStyles';
+import { inkStyle } from '@Utils/cachedStyles';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -13,7 +14,7 @@ export interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest }: AppTextProps) {
   const palette = useTheme();
   return (
-    <Text
+    <Letters
       style={[styles.font, styles[variant], inkStyle(colour ?? palette[ink]), style]}
       {...rest}
     />

@@ -5,8 +5,8 @@ import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
+import { fillStyle } from '@Utils/cachedStyles';
 import { inkOn } from '@Utils/colours';
-import { fillStyle } from '@Utils/colourStyles';
 
 interface ChipProps extends TouchableProps {
   label: string;

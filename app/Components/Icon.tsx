@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Letters } from './Primitives/Letters';
 import { useTheme } from '@Hooks/useTheme';
-import { inkStyle } from '@Utils/colourStyles';
+import { inkStyle, stylePer } from '@Utils/cachedStyles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -19,16 +19,17 @@ interface IconProps {
 export const Icon = memo(function Icon({ name, size = 20, colour }: IconProps) {
   const palette = useTheme();
   return (
-    <Text
+    <Letters
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, inkStyle(colour ?? palette.ink), { fontSize: size }]}
+      style={[glyphStyle(size), inkStyle(colour ?? palette.ink)]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </Letters>
   );
 });
 
-const styles = StyleSheet.create({
-  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
-});
+const glyphStyle = stylePer(
+  (fontSize: number) =>
+    ({ fontSize, fontFamily: Ionicons.getFontFamily(), userSelect: 'none' }) as const,
+);

@@ -5,17 +5,18 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { FONT_FAMILY, MAX_APP_WIDTH } from '@Constants/Theme';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { StyleSheet, View } from 'react-native';
+import { FONT_FAMILY, MAX_APP_WIDTH, PALETTES } from '@Constants/Theme';
+import { PaletteContext } from '@Hooks/useTheme';
 import { paintWindow } from '@Services/settings/paintWindow';
+import { useToneStore } from '@Stores/toneStore';
+import { fillStyle } from '@Utils/cachedStyles';
 
 void preventAutoHideAsync();
 
 /** The page that every screen lies on, shown once the bundled fonts are ready. */
 export function Paper({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  const palette = useTheme();
+  const palette = PALETTES[useToneStore((state) => state.tone)];
   const [loaded, error] = useFonts({ [FONT_FAMILY]: spaceGrotesk, ...Ionicons.font });
   const ready = loaded || error !== null;
   const barInk = palette.isDark ? 'light' : 'dark';
@@ -26,17 +27,17 @@ export function Paper({ children }: PropsWithChildren) {
   }, [ready]);
 
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, fillStyle(palette.page)]}>
       <StatusBar style={barInk} />
       <NavigationBar style={barInk} />
       <View role="main" style={styles.column}>
-        {ready ? children : null}
+        <PaletteContext value={palette}>{ready ? children : null}</PaletteContext>
       </View>
     </View>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  page: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: MAX_APP_WIDTH, overflow: 'hidden' },
-}));
+});

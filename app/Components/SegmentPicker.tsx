@@ -2,7 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from './Chip';
 import { COMMON } from '@Constants/Wording/common';
+import type { Segment } from '@Core/platformData';
 import { useSegments } from '@Hooks/useSegments';
+
+export const SEGMENTS_A_ROW = 4;
 
 interface SegmentPickerProps {
   selectedId: string | null;
@@ -10,28 +13,38 @@ interface SegmentPickerProps {
   onPick: (segmentId: string) => void;
 }
 
-export const SegmentPicker = memo(function SegmentPicker(props: SegmentPickerProps) {
+interface SegmentChipProps extends Pick<SegmentPickerProps, 'onPick'> {
+  segment: Segment;
+  selected: boolean;
+}
+
+const SegmentChip = memo(function SegmentChip({ segment, selected, onPick }: SegmentChipProps) {
+  return (
+    <Chip
+      snug
+      role="radio"
+      label={segment.name}
+      colour={segment.colour}
+      selected={selected}
+      onPress={() => onPick(segment.id)}
+      style={styles.chip}
+    />
+  );
+});
+
+export function SegmentPicker({ selectedId, onPick }: SegmentPickerProps) {
   const segments = useSegments();
   if (segments.length === 0) return null;
   return (
     <View role="radiogroup" aria-label={COMMON.segment} style={styles.chips}>
-      {segments.map(({ id, name, colour }) => (
-        <Chip
-          key={id}
-          snug
-          role="radio"
-          label={name}
-          colour={colour}
-          selected={id === props.selectedId}
-          onPress={() => props.onPick(id)}
-          style={styles.chip}
-        />
+      {segments.map((one) => (
+        <SegmentChip key={one.id} segment={one} selected={one.id === selectedId} onPick={onPick} />
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
-  chip: { flexGrow: 1, minWidth: '22%' },
+  chip: { flexGrow: 1, minWidth: `${88 / SEGMENTS_A_ROW}%` },
 });

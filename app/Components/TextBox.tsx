@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILY, RADIUS, SPACE, TYPE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { stylePer } from '@Utils/cachedStyles';
 import { withAlpha } from '@Utils/colours';
 
 // No `maxLength`: it cuts pasted text, breaks Korean composition, and on iOS can report empty text.
@@ -21,16 +22,17 @@ export function TextBox({ tint, style, ...rest }: TextBoxProps) {
       selectionColor={caret}
       placeholderTextColor={palette.muted}
       keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-      style={[
-        styles.box,
-        { outlineColor: caret },
-        tint !== undefined && { borderColor: tint, backgroundColor: withAlpha(tint, 0.2) },
-        style,
-      ]}
+      style={[styles.box, tintStyle(tint), style]}
       {...rest}
     />
   );
 }
+
+const tintStyle = stylePer((tint: string) => ({
+  borderColor: tint,
+  outlineColor: tint,
+  backgroundColor: withAlpha(tint, 0.2),
+}));
 
 const useStyles = themedStyles((palette) => ({
   box: {
@@ -39,6 +41,7 @@ const useStyles = themedStyles((palette) => ({
     color: palette.ink,
     backgroundColor: palette.field,
     borderColor: palette.rule,
+    outlineColor: palette.accentText,
     borderWidth: 1,
     borderRadius: RADIUS.card,
     minHeight: 48,

@@ -1,9 +1,12 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { PALETTES, type Palette } from '@Constants/Theme';
-import { useToneStore } from '@Stores/toneStore';
+
+/** `Paper` follows the tone's store, so that every text and icon need not subscribe to it. */
+export const PaletteContext = createContext(PALETTES.cream);
 
 export function useTheme(): Palette {
-  return PALETTES[useToneStore((state) => state.tone)];
+  return useContext(PaletteContext);
 }
 
 /** Makes a hook that gives a style sheet for the current tone, built once for each tone. */

@@ -32,7 +32,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
-/** Every screen of a signed-in account. */
+/** Every screen of a signed-in account. `getComponent` leaves one's code unrun until it opens. */
 export function AppStack() {
   const palette = useTheme();
   const still = useReducedMotion() ? ({ animation: 'none' } as const) : {};
@@ -49,23 +49,23 @@ export function AppStack() {
     <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, ...still }} screenLayout={sceneLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Pulse" component={Pulse} />
-        <Stack.Screen name="Reflection" component={Reflection} />
-        <Stack.Screen name="Routines" component={Routines} />
+        <Stack.Screen name="Pulse" getComponent={() => Pulse} />
+        <Stack.Screen name="Reflection" getComponent={() => Reflection} />
+        <Stack.Screen name="Routines" getComponent={() => Routines} />
         {/* It also opens from a sheet, after which iOS would otherwise show it as a short card. */}
         <Stack.Screen
           name="RoutineEditor"
-          component={RoutineEditor}
+          getComponent={() => RoutineEditor}
           options={{ presentation: 'fullScreenModal' }}
         />
         <Stack.Group screenOptions={{ ...SHEET_OPTIONS, ...still }}>
-          <Stack.Screen name="SlotEditor" component={SlotEditor} />
-          <Stack.Screen name="DatePicker" component={DatePicker} />
-          <Stack.Screen name="SyncDetails" component={SyncDetails} />
-          <Stack.Screen name="GoalEditor" component={GoalEditor} />
-          <Stack.Screen name="ActionEditor" component={ActionEditor} />
-          <Stack.Screen name="TaskEditor" component={TaskEditor} />
-          <Stack.Screen name="Confirm" component={Confirm} />
+          <Stack.Screen name="SlotEditor" getComponent={() => SlotEditor} />
+          <Stack.Screen name="DatePicker" getComponent={() => DatePicker} />
+          <Stack.Screen name="SyncDetails" getComponent={() => SyncDetails} />
+          <Stack.Screen name="GoalEditor" getComponent={() => GoalEditor} />
+          <Stack.Screen name="ActionEditor" getComponent={() => ActionEditor} />
+          <Stack.Screen name="TaskEditor" getComponent={() => TaskEditor} />
+          <Stack.Screen name="Confirm" getComponent={() => Confirm} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,12 +6,9 @@ import { SYNC } from '@Constants/Wording/sync';
 import { Blocked } from '@Screens/Blocked/Blocked';
 import { Recovery } from '@Screens/Blocked/Recovery';
 import { SignIn } from '@Screens/SignIn/SignIn';
-import { AccountContext, launch, signOut, useAccountStore } from '@Stores/accountStore';
+import { AccountContext, signOut, useAccountStore } from '@Stores/accountStore';
 import { DiaryContext } from '@Stores/diaryStore';
 import { useSyncStore } from '@Stores/syncStore';
-
-// The database opens while the fonts load and React starts.
-void launch();
 
 useSyncStore.subscribe((status, before) => {
   if (status.erasures > before.erasures) showToast(SYNC.erased);

@@ -19,9 +19,9 @@ export function Tabs() {
       tabBar={tabBar}
     >
       <Tab.Screen name="Day" component={Day} />
-      <Tab.Screen name="Week" component={Week} />
-      <Tab.Screen name="Wheel" component={Wheel} />
-      <Tab.Screen name="Account" component={Account} />
+      <Tab.Screen name="Week" getComponent={() => Week} />
+      <Tab.Screen name="Wheel" getComponent={() => Wheel} />
+      <Tab.Screen name="Account" getComponent={() => Account} />
     </Tab.Navigator>
   );
 }

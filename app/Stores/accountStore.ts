@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 import { create } from 'zustand';
+import { dayStoreOf } from './dayStore';
 import { usePlatformStore } from './platformStore';
 import { useSyncStore } from './syncStore';
 import { SIGN_IN } from '@Constants/Wording/signIn';
@@ -36,7 +37,9 @@ export function currentAccount(): OpenAccount | undefined {
   return state.stage === 'open' ? state.account : undefined;
 }
 
-function enter(account: OpenAccount): void {
+async function enter(account: OpenAccount): Promise<void> {
+  // Day is then drawn once, with its entries, and not first as an empty grid.
+  await dayStoreOf(account.diary).opened;
   const { sync, platform } = account;
   useSyncStore.setState(sync.status.getState(), true);
   usePlatformStore.setState(platform.data.getState(), true);
@@ -62,7 +65,7 @@ async function switchAccount(work: () => Promise<OpenAccount | null | void>): Pr
   show({ stage: 'opening' });
   try {
     const account = await work();
-    if (account) enter(account);
+    if (account) await enter(account);
     else show({ stage: 'signedOut' });
   } catch (error) {
     const isNewer = error instanceof NewerDatabaseError;

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
 import { useClockStore } from './clockStore';
 import { perDiary } from './diaryStore';
@@ -7,7 +8,7 @@ import { expectedState, type SlotChange } from '@Core/slotChanges';
 import { slotKey, type SlotAddress } from '@Core/slots';
 import type { Changes, Diary, Topic } from '@Services/database/Diary';
 import { changeSlots } from '@Services/entries/changeSlots';
-import { readDay, type DayView } from '@Services/entries/readDay';
+import { readDay, readUnplaced, type DayView } from '@Services/entries/readDay';
 import { keepIfEqual } from '@Utils/keepIfEqual';
 
 export interface DayState {
@@ -30,17 +31,26 @@ export class DayStore {
     readFailed: false,
   }));
 
+  /** Resolves once the first date can be shown. */
+  readonly opened: Promise<void>;
+
   private changesMade = 0;
   /** Drafts that the database has not taken yet, or has refused. They outlive any read. */
   private readonly unstoredDrafts = new Map<string, SlotChange>();
 
   constructor(private readonly diary: Diary) {
     diary.subscribe((changes) => this.refresh(changes));
-    void this.show(this.state.getState().date);
+    this.opened = this.show(this.state.getState().date);
   }
 
   slotsOn(date: CalendarDate): DaySlots {
     return this.state.getState().days[date]?.slots ?? {};
+  }
+
+  /** A date's slots once they have been read, or undefined if they cannot be. */
+  async readSlots(date: CalendarDate): Promise<DaySlots | undefined> {
+    if (!this.state.getState().days[date]) await this.load(date);
+    return this.state.getState().days[date]?.slots;
   }
 
   /** Turns to a date, and resolves once it can be shown. `keep` stays in memory too. */
@@ -90,10 +100,17 @@ export class DayStore {
     const anyDay = ANY_DAY_TOPICS.some((topic) => changes.has(topic));
     const dates = changes.get('DiaryEntry');
     for (const [date, day] of Object.entries(this.state.getState().days)) {
-      // An entry on another date can place or free one of this date's tasks.
-      const affected = dates && (dates.has(date) || Boolean(day?.tasks.length));
-      if (anyDay || affected || changes.has('Drafts')) void this.load(date);
+      if (anyDay || dates?.has(date) || changes.has('Drafts')) void this.load(date);
+      else if (dates && day?.tasks.length) void this.checkPlacing(date, day);
     }
+  }
+
+  /** An entry on another date can place or free one of this date's tasks, but seldom does. */
+  private async checkPlacing(date: CalendarDate, { tasks, unplacedTasks }: DayView): Promise<void> {
+    const found = await this.diary
+      .read((reader) => readUnplaced(reader, date, tasks))
+      .catch(() => undefined);
+    if (!isEqual(found, unplacedTasks)) await this.load(date);
   }
 
   private async load(date: CalendarDate): Promise<void> {

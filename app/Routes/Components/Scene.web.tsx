@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 
-const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
+// Contained, so that a change in one screen lays out no other.
+const FILL = {
+  position: 'absolute',
+  inset: 0,
+  contain: 'strict',
+  display: 'flex',
+  flexDirection: 'column',
+} as const;
 
 /** Keeps the keyboard's focus out of covered screens, and hands it back when they return. */
 function Scene({ children }: PropsWithChildren) {
@@ -19,11 +26,11 @@ function Scene({ children }: PropsWithChildren) {
         lastFocused?.focus({ preventScroll: true });
       }
     };
-    // Going inert restyles the whole screen, so it waits until the next one has been painted.
+    // A change of `inert` restyles the whole screen, so it waits until the next has been painted.
     const afterPaint = () => void requestAnimationFrame(() => setTimeout(update));
     element.addEventListener('focusin', remember);
     const stops = [
-      navigation.addListener('focus', update),
+      navigation.addListener('focus', afterPaint),
       navigation.addListener('blur', afterPaint),
       () => element.removeEventListener('focusin', remember),
     ];

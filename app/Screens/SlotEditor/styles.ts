@@ -4,6 +4,8 @@ import { themedStyles } from '@Hooks/useTheme';
 /** The header and the buttons stay on screen above the keyboard, so their text grows less. */
 export const PINNED_TEXT_SCALE = 1.4;
 
+export const PINNED_LINE = { numberOfLines: 1, maxFontSizeMultiplier: PINNED_TEXT_SCALE };
+
 export const useStyles = themedStyles((palette) => ({
   header: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACE.m },
   hours: { flexShrink: 1 },

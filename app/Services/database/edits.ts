@@ -19,7 +19,17 @@ export async function editRecord<E extends Entity>(
   fields: Unstamped<E>,
   replaces: readonly string[] = [],
 ): Promise<RecordTypes[E]> {
-  const stored = await getRecord(writer, entity, fields.id);
+  return editOver(writer, entity, await getRecord(writer, entity, fields.id), fields, replaces);
+}
+
+/** As `editRecord`, for a caller that has read the record in this transaction already. */
+export async function editOver<E extends Entity>(
+  writer: Writer,
+  entity: E,
+  stored: RecordTypes[E] | undefined,
+  fields: Unstamped<E>,
+  replaces: readonly string[],
+): Promise<RecordTypes[E]> {
   const incoming = checked(entity, fields, stampEdit(writer.now(), stored?.updatedAt));
   const saved = ENTITIES[entity].typedText?.(incoming);
   const replaced = replaces.filter((text) => incoming.deleted || text !== saved);

@@ -1,6 +1,6 @@
 import type { Diary, Writer } from '../database/Diary';
 import { deleteDraft, putDraft } from '../database/drafts';
-import { editRecord, type Unstamped } from '../database/edits';
+import { editOver, type Unstamped } from '../database/edits';
 import { getRecord } from '../database/records';
 import { contentOf, type EntryContent } from '@Core/day';
 import { entryId } from '@Core/ids';
@@ -44,7 +44,7 @@ async function writeEntry(
 ): Promise<EntryWrite> {
   const fields = { ...entryFields(writer.userId, address, content), otherTexts };
   const before = await getRecord(writer, 'DiaryEntry', fields.id);
-  const after = await editRecord(writer, 'DiaryEntry', fields, replaces);
+  const after = await editOver(writer, 'DiaryEntry', before, fields, replaces);
 
   const settled = before?.otherTexts.filter((text) => !after.otherTexts.includes(text)) ?? [];
   return {

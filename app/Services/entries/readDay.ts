@@ -29,6 +29,13 @@ const PLACED = `SELECT data ->> 'taskId' AS id FROM records
 
 const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
 
+/** The tasks dated `date` that are in no slot. */
+export async function readUnplaced(reader: Reader, date: CalendarDate, tasks: DayTask[]) {
+  const dated = tasks.filter((task) => task.date === date);
+  const placed = await selectIds(reader, PLACED, idsOf(dated));
+  return dated.filter(({ id }) => !placed.has(id));
+}
+
 /** Everything that Day and the Slot editor show of a date. It writes nothing. */
 export async function readDay(reader: Reader, date: CalendarDate): Promise<DayView> {
   const { entries, drafts, fills, unvisited } = await readWithFills(reader, date);
@@ -45,14 +52,13 @@ export async function readDay(reader: Reader, date: CalendarDate): Promise<DayVi
   for (const draft of drafts) show(draft.values, { draft });
 
   const dated = await listDayTasks(reader, date);
-  const placed = await selectIds(reader, PLACED, idsOf(dated));
   const linkedElsewhere = entries.flatMap(({ taskId }) =>
     taskId && !idsOf(dated).includes(taskId) ? [taskId] : [],
   );
   return {
     slots,
     tasks: [...dated, ...(await findDayTasks(reader, linkedElsewhere))],
-    unplacedTasks: dated.filter(({ id }) => !placed.has(id)),
+    unplacedTasks: await readUnplaced(reader, date, dated),
     awaitsFills: unvisited.length > 0,
   };
 }

@@ -12,8 +12,8 @@ import { useDay } from '@Hooks/useDay';
 import { useSegment } from '@Hooks/useSegment';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
+import { fillStyle } from '@Utils/cachedStyles';
 import { inkOn, withAlpha } from '@Utils/colours';
-import { fillStyle } from '@Utils/colourStyles';
 import { slotLabel } from '@Utils/dateLabels';
 
 export type PressSlot = (event: GestureResponderEvent, hour: number, slot?: Slot) => void;

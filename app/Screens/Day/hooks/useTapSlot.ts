@@ -14,11 +14,12 @@ export function useTapSlot(): TapSlot {
   const days = useDayStore();
 
   return useCallback(
-    (hour, slot) => {
+    async (hour, slot) => {
       const { date, days: held } = days.state.getState();
-      const slots = held[date]?.slots;
+      // A tap can come before the date has been read, such as during a long download.
+      const slots = held[date]?.slots ?? (await days.readSlots(date));
       const grid = useGridStore.getState();
-      if (!slots) return;
+      if (!slots || date !== days.state.getState().date) return;
       const position = slot ? { hour, slot } : slotToOpen(slots, hour);
       if (grid.held) putDown(days, grid.held, position);
       else if (navigation.isFocused()) navigation.navigate('SlotEditor', { date, ...position });

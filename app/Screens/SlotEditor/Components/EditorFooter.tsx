@@ -7,6 +7,22 @@ import { COMMON } from '@Constants/Wording/common';
 import { EDITOR } from '@Constants/Wording/day';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 
+function SaveAndNext({ session }: EditorPart) {
+  return (
+    <Button
+      label={EDITOR.saveAndNext}
+      icon="return-down-back"
+      tint={useEditorTint(session)}
+      maxTextScale={PINNED_TEXT_SCALE}
+      style={useStyles().saveAndNext}
+      onPress={(event) => {
+        shieldTap(event);
+        session.saveAndNext();
+      }}
+    />
+  );
+}
+
 export function EditorFooter({ session }: EditorPart) {
   const styles = useStyles();
   return (
@@ -21,17 +37,7 @@ export function EditorFooter({ session }: EditorPart) {
           session.save();
         }}
       />
-      <Button
-        label={EDITOR.saveAndNext}
-        icon="return-down-back"
-        tint={useEditorTint(session)}
-        maxTextScale={PINNED_TEXT_SCALE}
-        style={styles.saveAndNext}
-        onPress={(event) => {
-          shieldTap(event);
-          session.saveAndNext();
-        }}
-      />
+      <SaveAndNext session={session} />
     </View>
   );
 }

@@ -26,13 +26,7 @@ function Tool({ icon, label, ...rest }: TouchableProps & { icon: IconName; label
   );
 }
 
-interface EditorToolsProps extends EditorPart {
-  choosingTask: boolean;
-  onTask: () => void;
-}
-
-export function EditorTools({ session, choosingTask, onTask }: EditorToolsProps) {
-  const styles = useStyles();
+function MoveTool({ session }: EditorPart) {
   const navigation = useNavigation();
   const { form } = session;
   const isBlank = useWatch({ control: form.control, compute: ({ text }) => text.trim() === '' });
@@ -46,6 +40,18 @@ export function EditorTools({ session, choosingTask, onTask }: EditorToolsProps)
       navigation.goBack();
     });
   };
+  return <Tool icon="swap-vertical" label={EDITOR.move} disabled={isBlank} onPress={move} />;
+}
+
+interface EditorToolsProps extends EditorPart {
+  choosingTask: boolean;
+  onTask: () => void;
+}
+
+export function EditorTools({ session, choosingTask, onTask }: EditorToolsProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { form } = session;
 
   const makeRoutine = () => {
     const { date, hour, slot } = form.opened.address;
@@ -64,7 +70,7 @@ export function EditorTools({ session, choosingTask, onTask }: EditorToolsProps)
   return (
     <View style={styles.tools}>
       <Tool icon="link-outline" label={EDITOR.task} aria-expanded={choosingTask} onPress={onTask} />
-      <Tool icon="swap-vertical" label={EDITOR.move} disabled={isBlank} onPress={move} />
+      <MoveTool session={session} />
       <Tool icon="repeat" label={EDITOR.makeRoutine} onPress={makeRoutine} />
       <Tool icon="trash-outline" label={EDITOR.clear} onPress={clear} />
     </View>

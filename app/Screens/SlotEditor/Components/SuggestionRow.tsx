@@ -59,8 +59,9 @@ export function SuggestionRow({ session }: EditorPart) {
     return ranked.filter(({ phrase }) => !held.includes(phrase));
   }, [ranked, shown.entry, beside.entry]);
 
-  const chips = narrowPhrases(candidates, typed, MOST_SUGGESTIONS).map((one) => (
-    <SuggestionChip key={one.phrase} session={session} text={one.text} segmentId={one.segmentId} />
+  // Keyed by place, so that a keystroke relabels the chips and mounts none.
+  const chips = narrowPhrases(candidates, typed, MOST_SUGGESTIONS).map((one, place) => (
+    <SuggestionChip key={place} session={session} text={one.text} segmentId={one.segmentId} />
   ));
   if (before) {
     const { text: repeated, segmentId } = before;
@@ -68,7 +69,7 @@ export function SuggestionRow({ session }: EditorPart) {
       typed === '' ? 0 : chips.length,
       0,
       <SuggestionChip
-        key=""
+        key="ditto"
         session={session}
         text={repeated}
         segmentId={segmentId}

@@ -6,20 +6,33 @@ import { Chip } from '@Components/Chip';
 import { EDITOR } from '@Constants/Wording/day';
 import { useDay } from '@Hooks/useDay';
 import { useDiary } from '@Hooks/useDiary';
-import { useSegments } from '@Hooks/useSegments';
+import { useSegment } from '@Hooks/useSegment';
+import type { DayTask } from '@Services/planning/dayTasks';
 import { setTaskDone } from '@Services/planning/tasks';
+
+function LinkChip({ task, ...rest }: { task: DayTask; selected: boolean; onPress: () => void }) {
+  return (
+    <Chip
+      role="checkbox"
+      label={task.title}
+      aria-label={EDITOR.linkTo(task.title)}
+      icon="link-outline"
+      colour={useSegment(task.segmentId)?.colour}
+      style={useStyles().chip}
+      {...rest}
+    />
+  );
+}
 
 interface TaskRowProps extends EditorPart {
   /** Lists all the day's tasks, not just the linked one. */
-  choosing?: boolean;
-  onChosen?: () => void;
+  choosing: boolean;
+  onChosen: () => void;
 }
 
 /** The entry's task link, and the tick that marks that task done. */
 export function TaskRow({ session, choosing, onChosen }: TaskRowProps) {
-  const styles = useStyles();
   const diary = useDiary();
-  const segments = useSegments();
   const { date } = useOpenedSlot(session).address;
   const taskId = useEditorValue(session, 'taskId');
   const tasks = useDay(({ days }) => days[date]?.tasks) ?? [];
@@ -27,7 +40,7 @@ export function TaskRow({ session, choosing, onChosen }: TaskRowProps) {
   if (!choosing && !linked) return null;
 
   return (
-    <ChipRow>
+    <ChipRow subject={String(choosing)}>
       {linked && (
         <Chip
           role="checkbox"
@@ -43,18 +56,13 @@ export function TaskRow({ session, choosing, onChosen }: TaskRowProps) {
       {tasks
         .filter((task) => choosing || task === linked)
         .map((task) => (
-          <Chip
+          <LinkChip
             key={task.id}
-            role="checkbox"
-            label={task.title}
-            aria-label={EDITOR.linkTo(task.title)}
-            icon="link-outline"
-            colour={segments.find(({ id }) => id === task.segmentId)?.colour}
+            task={task}
             selected={task === linked}
-            style={styles.chip}
             onPress={() => {
               session.form.toggleTask(task);
-              onChosen?.();
+              onChosen();
             }}
           />
         ))}

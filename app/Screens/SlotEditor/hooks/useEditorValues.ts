@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { EditorSession } from '../EditorSession';
 import type { EntryValues } from '@Core/day';
 import type { OpenedSlot } from '@Core/slotChanges';
+import type { SlotAddress } from '@Core/slots';
 import { useSegment } from '@Hooks/useSegment';
 
 export interface EditorPart {
@@ -11,6 +12,11 @@ export interface EditorPart {
 
 export function useOpenedSlot({ form }: EditorSession): OpenedSlot {
   return useStore(form.state, (state) => state.opened);
+}
+
+/** Repaints only when the selected part changes. */
+export function useAddressPart<T>({ form }: EditorSession, select: (address: SlotAddress) => T): T {
+  return useStore(form.state, (state) => select(state.opened.address));
 }
 
 export function useEditorValue<Name extends keyof EntryValues>(

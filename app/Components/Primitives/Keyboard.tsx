@@ -1,0 +1,4 @@
+export {
+  KeyboardAvoidingView as KeyboardPadding,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';

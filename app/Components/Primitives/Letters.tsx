@@ -1,0 +1,1 @@
+export { Text as Letters } from 'react-native';
