@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILY, RADIUS, SPACE, TYPE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { stylePer } from '@Utils/cachedStyles';
@@ -19,7 +19,9 @@ export function TextBox({ tint, style, ...rest }: TextBoxProps) {
   return (
     <TextInput
       cursorColor={caret}
-      selectionColor={caret}
+      selectionHandleColor={caret}
+      // Android paints this behind the text as it is. iOS thins it, and uses it for the caret too.
+      selectionColor={Platform.OS === 'android' ? withAlpha(caret, 0.35) : caret}
       placeholderTextColor={palette.muted}
       keyboardAppearance={palette.isDark ? 'dark' : 'light'}
       style={[styles.box, tintStyle(tint), style]}

@@ -1,12 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { addListener } from 'expo-quick-actions';
+import { AccessibilityInfo } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { openNodeDiary } from '../../test/nodeDiary';
 import { AppStack } from './AppStack';
 import { Touchable } from '@Components/Touchable';
 import { listLive } from '@Services/database/records';
 import { useClockStore } from '@Stores/clockStore';
+import { dayStoreOf } from '@Stores/dayStore';
 import { DiaryContext } from '@Stores/diaryStore';
 
 // The real control, behind a spy that counts its renders.
@@ -76,6 +78,24 @@ test('keys that reach the native field before it is emptied go to the next hour'
   const entries = await diary.read((reader) => listLive(reader, 'DiaryEntry'));
   expect(entries.map(({ hour, text }) => `${hour} ${text}`)).toEqual(['9 Gym', '10 Lunch']);
   expect(screen.getByLabelText('10:00 slot A, Lunch', ANYWHERE)).toBeTruthy();
+});
+
+test('VoiceOver hears which hour Return has moved to', async () => {
+  await openDay();
+  fireEvent.press(screen.getByLabelText('09:00 slot A, empty'));
+  pressReturn();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('10:00 slot A');
+});
+
+test('a tap opens a date that is still being read', async () => {
+  const diary = await openDay();
+  let finishDownload;
+  void diary.read(() => new Promise((resolve) => (finishDownload = resolve)));
+  act(() => void dayStoreOf(diary).show('2026-03-02'));
+  fireEvent.press(screen.getByLabelText('09:00 slot A, empty'));
+  await act(async () => {});
+  finishDownload();
+  expect(await screen.findByText('09:00–10:00')).toBeTruthy();
 });
 
 test('the quick action opens the current hour', async () => {

@@ -37,6 +37,7 @@ function TaskChip({ task, drag }: { task: DayTask; drag: GridDrag }) {
         <Chip
           label={task.title}
           aria-pressed={isHeld}
+          accessibilityState={{ selected: isHeld }}
           accessibilityHint={DAY.placeHint}
           colour={colour}
           selected={isHeld}

@@ -1,7 +1,8 @@
-import { useLayoutEffect, useRef } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, type TextInput, type TextInputProps } from 'react-native';
 import type { EditorSession } from '../EditorSession';
 import type { OpenedSlot } from '@Core/slotChanges';
+import { slotLabel } from '@Utils/dateLabels';
 
 const LAG_MS = 1000;
 
@@ -15,6 +16,12 @@ export function useEntryInput(session: EditorSession, opened: OpenedSlot) {
     ref.current?.focus();
     if (length > 0) ref.current?.setSelection(length, length);
   }, [session, opened]);
+
+  // iOS has no live regions, and the focus stays in the field as the hour changes.
+  const place = slotLabel(opened.address);
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(place);
+  }, [place]);
 
   const props: TextInputProps = {
     submitBehavior: 'submit',
