@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { ReadFailure } from './ReadFailure';
 import { Spinner } from './Spinner';
-import { COMMON } from '@Constants/Wording/common';
 import type { QueryResult } from '@Hooks/useDiaryQuery';
 
 interface LoadedProps<T> {
@@ -13,10 +11,5 @@ interface LoadedProps<T> {
 /** Shows a query's loading and error states, and its data once there. */
 export function Loaded<T>({ result, children }: LoadedProps<T>) {
   if (result.status === 'ready') return children(result.data);
-  if (result.status === 'loading') return <Spinner />;
-  return (
-    <EmptyState icon="alert-circle-outline" title={COMMON.readFailed} hint={COMMON.readFailedHint}>
-      <Button label={COMMON.retry} onPress={result.retry} />
-    </EmptyState>
-  );
+  return result.status === 'loading' ? <Spinner /> : <ReadFailure onRetry={result.retry} />;
 }

@@ -30,7 +30,7 @@ export const ACCOUNT = {
   confirmDeletion: 'Delete my data',
 } as const;
 
-export const PLAN = {
+export const SUBSCRIPTION = {
   heading: 'Subscription',
   statuses: {
     active: 'Active',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LeavingRows } from './Components/LeavingRows';
-import { PlanCard } from './Components/PlanCard';
 import { ReminderRow } from './Components/ReminderRow';
+import { SubscriptionCard } from './Components/SubscriptionCard';
 import { TonePicker } from './Components/TonePicker';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
@@ -24,7 +24,7 @@ export function Account() {
 
   return (
     <PlatformPage title={ACCOUNT.title}>
-      <PlanCard />
+      <SubscriptionCard />
       <SubscribeNote />
       <AppText variant="caption" ink="muted">
         {ACCOUNT.paperTone}

@@ -5,13 +5,13 @@ import { DayTitle } from './Components/DayTitle';
 import { DragGhost } from './Components/DragGhost';
 import { HoldingNote } from './Components/HoldingNote';
 import { HourGrid } from './Components/HourGrid';
+import { SyncBanner } from './Components/SyncBanner';
 import { TaskStrip } from './Components/TaskStrip';
 import { WeekdayStrip } from './Components/WeekdayStrip';
 import { useDayUpkeep } from './hooks/useDayUpkeep';
 import { useDrag } from './hooks/useDrag';
 import { useStyles } from './styles';
-import { Loaded } from '@Components/Loaded';
-import { SignInBanner } from '@Components/SignInBanner';
+import { ReadFailure } from '@Components/ReadFailure';
 import { SPACE } from '@Constants/Theme';
 import { useDay, useDayStore } from '@Hooks/useDay';
 
@@ -27,13 +27,11 @@ export function Day() {
   return (
     <View style={[styles.screen, { paddingTop: top + SPACE.s }]}>
       <DayTitle />
-      <SignInBanner />
+      <SyncBanner />
       <WeekdayStrip />
       <DaySummary />
       <TaskStrip drag={drag} />
-      <Loaded result={readFailed ? { status: 'failed', retry } : { status: 'ready', data: drag }}>
-        {() => <HourGrid drag={drag} />}
-      </Loaded>
+      {readFailed ? <ReadFailure onRetry={retry} /> : <HourGrid drag={drag} />}
       <HoldingNote />
       <DragGhost drag={drag} />
     </View>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 import { HEADER_TEXT, useStyles } from '../styles';
+import { SyncBadge } from './SyncBadge';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
-import { SyncBadge } from '@Components/SyncBadge';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
 import { useDay } from '@Hooks/useDay';

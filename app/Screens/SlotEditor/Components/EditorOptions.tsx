@@ -5,7 +5,7 @@ import { useStyles } from '../styles';
 import { EditorNotes } from './EditorNotes';
 import { EditorTools } from './EditorTools';
 import { SuggestionRow } from './SuggestionRow';
-import { TaskRow } from './TaskRow';
+import { TaskLinks } from './TaskLinks';
 import { SEGMENTS_A_ROW, SegmentPicker } from '@Components/SegmentPicker';
 import { SPACE, TARGET } from '@Constants/Theme';
 import { useSegments } from '@Hooks/useSegments';
@@ -33,7 +33,7 @@ export function EditorOptions({ session }: EditorPart) {
     <ScrollView keyboardShouldPersistTaps="always" style={styles.scroller}>
       <View style={styles.options} {...KEEPS_FOCUS}>
         <EditorNotes session={session} />
-        <TaskRow
+        <TaskLinks
           session={session}
           choosing={choosingTask}
           onChosen={() => setChoosingTask(false)}

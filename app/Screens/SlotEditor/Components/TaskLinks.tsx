@@ -24,14 +24,14 @@ function LinkChip({ task, ...rest }: { task: DayTask; selected: boolean; onPress
   );
 }
 
-interface TaskRowProps extends EditorPart {
+interface TaskLinksProps extends EditorPart {
   /** Lists all the day's tasks, not just the linked one. */
   choosing: boolean;
   onChosen: () => void;
 }
 
 /** The entry's task link, and the tick that marks that task done. */
-export function TaskRow({ session, choosing, onChosen }: TaskRowProps) {
+export function TaskLinks({ session, choosing, onChosen }: TaskLinksProps) {
   const diary = useDiary();
   const { date } = useOpenedSlot(session).address;
   const taskId = useEditorValue(session, 'taskId');

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { RADIUS, SPACE } from '@Constants/Theme';
-import { PLAN } from '@Constants/Wording/account';
+import { SUBSCRIPTION } from '@Constants/Wording/account';
 import { COMMON } from '@Constants/Wording/common';
 import type { Subscription } from '@Core/platformData';
 import { useAccount } from '@Hooks/useAccount';
@@ -17,17 +17,17 @@ function Plan({ value: { plan, status, renewsAt }, fetchedAt }: Fetched<Subscrip
   const stale = useIsPlatformDataStale();
   const renews = status !== 'cancelled' && status !== 'none' && renewsAt;
   const details = [
-    renews && PLAN.renews(dateLabel(renews, 'd MMM yyyy')),
-    PLAN.managedOnWeb,
-    stale && PLAN.asOf(momentLabel(fetchedAt)),
+    renews && SUBSCRIPTION.renews(dateLabel(renews, 'd MMM yyyy')),
+    SUBSCRIPTION.managedOnWeb,
+    stale && SUBSCRIPTION.asOf(momentLabel(fetchedAt)),
   ];
   return (
     <>
       <View style={styles.plan}>
-        <AppText style={styles.planName}>{plan || PLAN.heading}</AppText>
+        <AppText style={styles.planName}>{plan || SUBSCRIPTION.heading}</AppText>
         <View style={styles.status}>
           <AppText variant="caption" ink={status === 'past_due' ? 'danger' : 'accentText'}>
-            {PLAN.statuses[status]}
+            {SUBSCRIPTION.statuses[status]}
           </AppText>
         </View>
       </View>
@@ -39,7 +39,7 @@ function Plan({ value: { plan, status, renewsAt }, fetchedAt }: Fetched<Subscrip
 }
 
 /** Who is signed in, and on what plan. */
-export function PlanCard() {
+export function SubscriptionCard() {
   const styles = useStyles();
   const { email, displayName } = useAccount().profile;
   const { subscription, refreshing } = usePlatformStore();
@@ -56,7 +56,7 @@ export function PlanCard() {
       {subscription ? (
         <Plan {...subscription} />
       ) : (
-        <AppText ink="muted">{refreshing ? COMMON.loading : PLAN.notLoaded}</AppText>
+        <AppText ink="muted">{refreshing ? COMMON.loading : SUBSCRIPTION.notLoaded}</AppText>
       )}
     </Card>
   );

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { AppText } from '@Components/AppText';
+import { Icon, type IconName } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
 import { themedStyles, useTheme } from '@Hooks/useTheme';

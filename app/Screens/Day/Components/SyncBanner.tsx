@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Note } from './Note';
+import { Note } from '@Components/Note';
 import { SPACE } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
 import { useSyncStore } from '@Stores/syncStore';
 
 /** Says why Day may be incomplete: the sign-in has expired, or a long download is under way. */
-export function SignInBanner() {
+export function SyncBanner() {
   const navigation = useNavigation();
   const expired = useSyncStore((status) => status.problem === 'signInExpired');
   const download = useSyncStore((status) => status.download);
