@@ -11,6 +11,17 @@ export function calendarDateOf(moment: Date): CalendarDate {
   return lightFormat(moment, 'yyyy-MM-dd');
 }
 
+/** The local date and hour, which is all that the diary's rules need of a clock. */
+export interface LocalTime {
+  today: CalendarDate;
+  hour: number;
+}
+
+export const localTimeOf = (moment: Date): LocalTime => ({
+  today: calendarDateOf(moment),
+  hour: moment.getHours(),
+});
+
 /** The date's local noon, an hour that no daylight saving change skips or repeats. */
 export function noonOf(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);

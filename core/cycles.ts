@@ -1,16 +1,5 @@
-import { calendarDateOf, mondayOf, shiftDate, weekdayOf, type CalendarDate } from './calendar';
+import { mondayOf, shiftDate, weekdayOf, type CalendarDate, type LocalTime } from './calendar';
 import type { Cycle } from './records';
-
-/** The local date and hour, which is all that the rules of a cycle need of a clock. */
-export interface LocalTime {
-  today: CalendarDate;
-  hour: number;
-}
-
-export const localTimeOf = (moment: Date): LocalTime => ({
-  today: calendarDateOf(moment),
-  hour: moment.getHours(),
-});
 
 export type CycleState = Pick<Cycle, 'weekStart' | 'status'>;
 

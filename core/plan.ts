@@ -18,19 +18,23 @@ const byDate = (a: DailyTask, b: DailyTask) =>
   a.title.localeCompare(b.title, undefined, { numeric: true }) ||
   a.id.localeCompare(b.id);
 
+/** Gives each parent's records, in the order that they came in. */
+export function childrenBy<R>(records: readonly R[], parentOf: (record: R) => string) {
+  const children = new Map<string, R[]>();
+  for (const record of records) {
+    children.set(parentOf(record), [...(children.get(parentOf(record)) ?? []), record]);
+  }
+  return (parent: { id: string }) => children.get(parent.id) ?? [];
+}
+
 /** Nests records in the order shown. What has no parent among them is left out. */
 export function arrangePlan(goals: Goal[], actions: Action[], tasks: DailyTask[]): PlannedGoal[] {
-  const withTasks = (action: Action) => ({
-    ...action,
-    tasks: tasks.filter(({ actionId }) => actionId === action.id).sort(byDate),
-  });
-  return [...goals].sort(byOrder).map((goal) => ({
-    ...goal,
-    actions: actions
-      .filter(({ goalId }) => goalId === goal.id)
-      .sort(byOrder)
-      .map(withTasks),
-  }));
+  const actionsUnder = childrenBy(actions, (action) => action.goalId);
+  const tasksUnder = childrenBy(tasks, (task) => task.actionId);
+  const withTasks = (action: Action) => ({ ...action, tasks: tasksUnder(action).sort(byDate) });
+  return [...goals]
+    .sort(byOrder)
+    .map((goal) => ({ ...goal, actions: actionsUnder(goal).sort(byOrder).map(withTasks) }));
 }
 
 export function tasksOf(goals: readonly PlannedGoal[]): DailyTask[] {

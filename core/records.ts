@@ -125,8 +125,3 @@ export type DailyTask = z.infer<typeof dailyTaskSchema>;
 export type Pulse = z.infer<typeof pulseSchema>;
 export type Reflection = z.infer<typeof reflectionSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
-
-export const DEFAULT_SETTINGS: Pick<Settings, 'paperTone' | 'pulseReminder'> = {
-  paperTone: 'cream',
-  pulseReminder: false,
-};

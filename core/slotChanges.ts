@@ -36,7 +36,7 @@ export interface OpenedSlot {
   shown: SlotState;
 }
 
-export function savedValues({ entry }: SlotState): EntryValues {
+function savedValues({ entry }: SlotState): EntryValues {
   const { text = '', segmentId = null, taskId = null } = entry ?? {};
   return { text, segmentId, taskId, segmentFrom: 'entry' };
 }

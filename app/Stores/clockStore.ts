@@ -1,24 +1,16 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { calendarDateOf, type CalendarDate } from '@Core/calendar';
-
-interface Clock {
-  today: CalendarDate;
-  hour: number;
-}
+import { localTimeOf, type LocalTime } from '@Core/calendar';
 
 // Polling, unlike a timer set for the next hour, also follows a change of time or zone.
 const POLL_MS = 5000;
 
-function readClock(): Clock {
-  const now = new Date();
-  return { today: calendarDateOf(now), hour: now.getHours() };
-}
+const readClock = () => localTimeOf(new Date());
 
-export const useClockStore = create<Clock>(readClock);
+export const useClockStore = create(readClock);
 
 /** Brings the store up to the moment, and returns it. */
-export function tickClock(): Clock {
+export function tickClock(): LocalTime {
   useClockStore.setState(readClock());
   return useClockStore.getState();
 }

@@ -1,12 +1,12 @@
 import { create } from 'zustand';
 import { useAccountStore, type AccountState } from './accountStore';
 import { showTone } from './toneStore';
-import { DEFAULT_SETTINGS } from '@Core/records';
+import { DEFAULT_PREFERENCES, type Preferences } from '@Core/preferences';
 import type { Diary } from '@Services/database/Diary';
 import { deviceNotifier } from '@Services/reminders/deviceNotifier';
 import type { NoticePermission } from '@Services/reminders/Notifier';
 import { pulseReminder } from '@Services/reminders/pulseReminder';
-import { readSettings, type Preferences } from '@Services/settings/settings';
+import { readSettings } from '@Services/settings/settings';
 import { watchForeground } from '@Services/sync/deviceEvents';
 
 interface ReminderState {
@@ -51,7 +51,7 @@ export function followSettings(): () => void {
   const follow = (state: AccountState) => {
     stopFollowingDiary?.();
     stopFollowingDiary = state.stage === 'open' ? followDiary(state.account.diary) : undefined;
-    if (state.stage === 'signedOut') apply(DEFAULT_SETTINGS);
+    if (state.stage === 'signedOut') apply(DEFAULT_PREFERENCES);
   };
   follow(useAccountStore.getState());
   const stopFollowingAccount = useAccountStore.subscribe(follow);

@@ -1,14 +1,15 @@
 import { create } from 'zustand';
-import { DEFAULT_SETTINGS, PAPER_TONES, type PaperTone } from '@Core/records';
+import { DEFAULT_PREFERENCES } from '@Core/preferences';
+import { PAPER_TONES, type PaperTone } from '@Core/records';
 import { deviceTone } from '@Services/settings/deviceTone';
 
 function lastShownTone(): PaperTone {
   try {
     const stored = deviceTone.read();
-    return PAPER_TONES.find((tone) => tone === stored) ?? DEFAULT_SETTINGS.paperTone;
+    return PAPER_TONES.find((tone) => tone === stored) ?? DEFAULT_PREFERENCES.paperTone;
   } catch {
     // Storage is blocked or full. The app must still start, in order to say so.
-    return DEFAULT_SETTINGS.paperTone;
+    return DEFAULT_PREFERENCES.paperTone;
   }
 }
 
@@ -18,6 +19,6 @@ export const useToneStore = create<{ tone: PaperTone }>(() => ({ tone: lastShown
 export function showTone(tone: PaperTone): void {
   if (tone === useToneStore.getState().tone) return;
   useToneStore.setState({ tone });
-  if (tone === DEFAULT_SETTINGS.paperTone) deviceTone.forget();
+  if (tone === DEFAULT_PREFERENCES.paperTone) deviceTone.forget();
   else deviceTone.write(tone);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { button, slot } from './phone';
 
-export const TODAY = '2027-01-06';
+const TODAY = '2027-01-06';
 export const YESTERDAY = '2027-01-05';
 
 /** A seed for an entry: today, in slot A, unless `more` says otherwise. */

@@ -2,7 +2,7 @@ import type { Queries } from '../database/database';
 import { unscopedKey } from './recordKeys';
 import type { EntityRecord } from '@Core/entities';
 import { settingsId } from '@Core/ids';
-import { DEFAULT_SETTINGS, type Settings } from '@Core/records';
+import { preferencesIn } from '@Core/preferences';
 
 const recordsOf = (queries: Queries, userId: string) =>
   queries.selectFrom('record').select(['entity', 'body']).where('userId', '=', userId);
@@ -24,7 +24,5 @@ export async function readSettings(queries: Queries, userId: string) {
     .where('key', '=', unscopedKey(settingsId(userId)))
     .where('entity', '=', 'Settings')
     .executeTakeFirst();
-  const saved: Settings | undefined = row && JSON.parse(row.body);
-  const { paperTone, pulseReminder } = saved && !saved.deleted ? saved : DEFAULT_SETTINGS;
-  return { paperTone, pulseReminder };
+  return preferencesIn(row && JSON.parse(row.body));
 }

@@ -11,9 +11,10 @@ import { SubscribeNote } from '@Components/SubscribeNote';
 import { showWriteFailure } from '@Components/Toast/showToast';
 import { ACCOUNT } from '@Constants/Wording/account';
 import { ROUTINES } from '@Constants/Wording/routines';
+import type { Preferences } from '@Core/preferences';
 import { useDiary } from '@Hooks/useDiary';
 import { useTheme } from '@Hooks/useTheme';
-import { changeSettings, type Preferences } from '@Services/settings/settings';
+import { changeSettings } from '@Services/settings/settings';
 
 export function Account() {
   const navigation = useNavigation();

@@ -20,7 +20,6 @@ export const useStyles = themedStyles((palette) => ({
   // Nine targets of 44 need 396 points, so the week overlaps the arrows' edges to fit in 390.
   week: { marginHorizontal: -3 },
   weekdays: { flexGrow: 1 },
-  weekday: { flex: 1, alignItems: 'center', gap: 2 },
 
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.l },
   barTarget: { flex: 1 },

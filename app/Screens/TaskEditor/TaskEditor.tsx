@@ -34,14 +34,7 @@ export function TaskEditor({ route }: StackScreenProps<'TaskEditor'>) {
       onAdd={(fields) => addTask(diary, action.id, fields)}
       onEdit={(id, changes) => editTask(diary, id, changes)}
     >
-      {() => (
-        <DayPicker
-          weekStart={weekStart}
-          today={today}
-          selected={date.value}
-          onPick={date.onChange}
-        />
-      )}
+      {() => <DayPicker weekStart={weekStart} selected={date.value} onPick={date.onChange} />}
     </PlanItemSheet>
   );
 }

@@ -2,6 +2,7 @@ import { migrate } from './migrations';
 import type { SqlConnection } from './SqlConnection';
 import { inTransaction } from './transaction';
 import type { Entity } from '@Core/entities';
+import { oneAtATime } from '@Utils/oneAtATime';
 
 /** What a write can touch. `Outbox` is an item queued; `Rejections` is one refused or retried. */
 export type Topic = Entity | 'Drafts' | 'Outbox' | 'Rejections' | 'Values';
@@ -25,7 +26,7 @@ export interface Writer extends Reader {
 
 /** One account's local database. All access passes through one queue, in the order asked. */
 export class Diary {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = oneAtATime();
   private readonly listeners = new Set<(changes: Changes) => void>();
 
   private constructor(private readonly options: DiaryOptions) {}
@@ -69,11 +70,5 @@ export class Diary {
   close(): Promise<void> {
     this.listeners.clear();
     return this.enqueue(() => this.options.sql.close());
-  }
-
-  private enqueue<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.queue.then(work);
-    this.queue = Promise.allSettled([result]).then(() => undefined);
-    return result;
   }
 }

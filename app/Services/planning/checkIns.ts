@@ -5,14 +5,8 @@ import { getCheckInDraft, removeCheckInDraft, type CheckIn } from './checkInDraf
 import { readCyclePlan } from './cyclePlan';
 import { closeCycle } from './cycles';
 import { refuse, requireLive, requireOpenCycle } from './guards';
-import { calendarDateOf } from '@Core/calendar';
-import {
-  acceptsPulse,
-  acceptsReflection,
-  completionPct,
-  localTimeOf,
-  pulseStage,
-} from '@Core/cycles';
+import { calendarDateOf, localTimeOf } from '@Core/calendar';
+import { acceptsPulse, acceptsReflection, completionPct, pulseStage } from '@Core/cycles';
 import { pulseId, reflectionId } from '@Core/ids';
 import { tasksOf } from '@Core/plan';
 import type { Pulse, Reflection } from '@Core/records';

@@ -1,5 +1,6 @@
 import type { NoticePermission, Notifier } from './Notifier';
 import { calendarDateOf, mondayOf, noonOf, shiftDate } from '@Core/calendar';
+import { oneAtATime } from '@Utils/oneAtATime';
 
 const WEEKS_AHEAD = 12;
 
@@ -19,7 +20,7 @@ export function comingWednesdays(now: Date): Date[] {
  */
 export function pulseReminder(notifier: Notifier, now: () => Date) {
   let wasOn = false;
-  let previous: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
 
   async function apply(on: boolean): Promise<NoticePermission> {
     const cameOn = on && !wasOn;
@@ -30,9 +31,5 @@ export function pulseReminder(notifier: Notifier, now: () => Date) {
     return permission;
   }
 
-  return (on: boolean): Promise<NoticePermission> => {
-    const result = Promise.allSettled([previous]).then(() => apply(on));
-    previous = result;
-    return result;
-  };
+  return (on: boolean) => inTurn(() => apply(on));
 }

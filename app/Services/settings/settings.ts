@@ -2,14 +2,10 @@ import type { Diary, Reader } from '../database/Diary';
 import { editRecord } from '../database/edits';
 import { getRecord } from '../database/records';
 import { settingsId } from '@Core/ids';
-import { DEFAULT_SETTINGS } from '@Core/records';
-
-export type Preferences = typeof DEFAULT_SETTINGS;
+import { preferencesIn, type Preferences } from '@Core/preferences';
 
 export async function readSettings(reader: Reader): Promise<Preferences> {
-  const stored = await getRecord(reader, 'Settings', settingsId(reader.userId));
-  const { paperTone, pulseReminder } = stored && !stored.deleted ? stored : DEFAULT_SETTINGS;
-  return { paperTone, pulseReminder };
+  return preferencesIn(await getRecord(reader, 'Settings', settingsId(reader.userId)));
 }
 
 /** Starts from the stored record, so that a setting just synced from another phone is kept. */

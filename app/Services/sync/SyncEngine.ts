@@ -8,6 +8,7 @@ import { INITIAL_STATUS, problemOf, type SyncStatus } from './syncStatus';
 import { RefusedError } from '@Services/api/failures';
 import type { Clock } from '@Services/api/Network';
 import type { Diary } from '@Services/database/Diary';
+import { oneAtATime } from '@Utils/oneAtATime';
 
 const BACKOFF_MS = [5_000, 30_000, 120_000];
 const LONGEST_WAIT_MS = 600_000;
@@ -19,7 +20,7 @@ const AFTER_WRITE_MS = 150;
 export class SyncEngine {
   readonly status = createStore<SyncStatus>(() => INITIAL_STATUS);
   private readonly link: SyncLink;
-  private turns: Promise<unknown> = Promise.resolve();
+  private readonly takeTurn = oneAtATime();
   private nextRun?: Promise<void>;
   private cancelTimer?: () => void;
   private failures = 0;
@@ -106,12 +107,6 @@ export class SyncEngine {
     // Deferred, so that the screens' reads for this write are ahead in the database's queue.
     void Promise.resolve().then(() => this.report());
     if (this.failures === 0) this.runAfter(AFTER_WRITE_MS);
-  }
-
-  private takeTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.turns.then(work);
-    this.turns = Promise.allSettled([result]).then(() => undefined);
-    return result;
   }
 
   private async run(): Promise<void> {

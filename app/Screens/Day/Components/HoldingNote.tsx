@@ -7,20 +7,16 @@ import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { DAY } from '@Constants/Wording/day';
 import { letGo, useGridStore } from '@Stores/gridStore';
+import { abridge } from '@Utils/abridge';
 
 const SHOWN_LENGTH = 24;
-
-function abridged(text: string): string {
-  const letters = [...text];
-  return letters.length > SHOWN_LENGTH ? `${letters.slice(0, SHOWN_LENGTH).join('')}…` : text;
-}
 
 /** Says what the next tap will place. It lies over the title, so that the grid does not shift. */
 export function HoldingNote() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const text = useGridStore(({ held, dragging }) => (dragging ? undefined : held?.text));
-  const message = text && DAY.tapToMove(abridged(text));
+  const message = text && DAY.tapToMove(abridge(text, SHOWN_LENGTH));
 
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

@@ -1,36 +1,26 @@
 import { memo, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { HEADER_TEXT, useStyles } from '../styles';
-import { AppText } from '@Components/AppText';
-import { DateCircle } from '@Components/DateCircle';
+import { useStyles } from '../styles';
 import { IconButton } from '@Components/IconButton';
-import { Touchable } from '@Components/Touchable';
+import { WeekdayButton } from '@Components/WeekdayButton';
 import { TARGET } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
 import { mondayOf, shiftDate, weekdayOf, weekOf, type CalendarDate } from '@Core/calendar';
 import { useDay, useDayStore } from '@Hooks/useDay';
-import { useClockStore } from '@Stores/clockStore';
-import { dateLabel } from '@Utils/dateLabels';
 
 const FITS_WHOLE_WEEK = 390;
 
 const Weekday = memo(function Weekday({ date }: { date: CalendarDate }) {
   const days = useDayStore();
   const isSelected = useDay((state) => state.date === date);
-  const isToday = useClockStore(({ today }) => today === date);
   return (
-    <Touchable
-      aria-label={dateLabel(date, 'EEEE d MMMM')}
+    <WeekdayButton
+      date={date}
+      isSelected={isSelected}
       aria-current={isSelected ? 'date' : undefined}
       accessibilityState={{ selected: isSelected }}
       onPress={() => void days.show(date)}
-      style={useStyles().weekday}
-    >
-      <AppText variant="small" ink="muted" {...HEADER_TEXT}>
-        {dateLabel(date, 'EEE')}
-      </AppText>
-      <DateCircle date={date} isSelected={isSelected} isToday={isToday} />
-    </Touchable>
+    />
   );
 });
 

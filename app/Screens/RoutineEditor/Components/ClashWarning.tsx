@@ -6,17 +6,11 @@ import type { Routine } from '@Core/records';
 import { clashesOf } from '@Core/routines';
 import { useDiary } from '@Hooks/useDiary';
 import { creationStamp } from '@Services/routines/routines';
+import { abridge } from '@Utils/abridge';
 import { weekdaysLabel } from '@Utils/weekdayLabels';
 
 // The warning sits above Save, where a routine's whole text would crowd out the form.
 const QUOTED_LENGTH = 30;
-
-function shortened(text: string): string {
-  const characters = [...text];
-  return characters.length > QUOTED_LENGTH
-    ? `${characters.slice(0, QUOTED_LENGTH).join('')}…`
-    : text;
-}
 
 interface ClashWarningProps {
   id: string;
@@ -37,7 +31,7 @@ export function ClashWarning({ id, control, routines }: ClashWarningProps) {
   if (!first) return null;
 
   const clash = ROUTINES.clashesWith(
-    shortened(first.other.text),
+    abridge(first.other.text, QUOTED_LENGTH),
     weekdaysLabel(first.weekdays),
     more.length,
   );

@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '@Constants/Theme';
 import { ROUTINES } from '@Constants/Wording/routines';
 import type { Routine } from '@Core/records';
 import type { RoutineClash } from '@Core/routines';
-import { useSegments } from '@Hooks/useSegments';
+import { useSegment } from '@Hooks/useSegment';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
 import { hourLabel } from '@Utils/dateLabels';
@@ -21,7 +21,7 @@ interface RoutineRowProps {
 export function RoutineRow({ routine, clashes, onPress }: RoutineRowProps) {
   const styles = useStyles();
   const palette = useTheme();
-  const segment = useSegments().find(({ id }) => id === routine.segmentId);
+  const segment = useSegment(routine.segmentId);
   const fill = (routine.active ? segment?.colour : undefined) ?? palette.page;
   const hour = hourLabel(routine.hour);
   const slot = ROUTINES.slotName(routine.slot);

@@ -1,66 +1,34 @@
-import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Touchable';
-import { RADIUS, SPACE } from '@Constants/Theme';
+import { StyleSheet, View } from 'react-native';
+import { WeekdayButton } from '@Components/WeekdayButton';
+import { SPACE } from '@Constants/Theme';
 import { PLAN } from '@Constants/Wording/planning';
 import { weekOf, type CalendarDate } from '@Core/calendar';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { dateLabel } from '@Utils/dateLabels';
 
 interface DayPickerProps {
   weekStart: CalendarDate;
-  today: CalendarDate;
   selected: CalendarDate;
   onPick: (date: CalendarDate) => void;
 }
 
 /** Offers the cycle's seven days and no other. */
-export function DayPicker({ weekStart, today, selected, onPick }: DayPickerProps) {
-  const styles = useStyles();
-  const palette = useTheme();
+export function DayPicker({ weekStart, selected, onPick }: DayPickerProps) {
   return (
     <View role="radiogroup" aria-label={PLAN.date} style={styles.days}>
       {weekOf(weekStart).map((date) => (
-        <Touchable
+        <WeekdayButton
           key={date}
+          date={date}
+          isSelected={date === selected}
           role="radio"
-          aria-label={dateLabel(date, 'EEEE d MMMM')}
           aria-checked={date === selected}
           onPress={() => onPick(date)}
-          style={styles.day}
-        >
-          <AppText
-            variant="small"
-            ink={date === today ? 'accentText' : 'muted'}
-            maxFontSizeMultiplier={1.5}
-          >
-            {dateLabel(date, 'EEE')}
-          </AppText>
-          <View style={[styles.circle, date === selected && styles.selected]}>
-            <AppText
-              colour={date === selected ? palette.onAccent : undefined}
-              maxFontSizeMultiplier={1.5}
-            >
-              {dateLabel(date, 'd')}
-            </AppText>
-          </View>
-        </Touchable>
+        />
       ))}
     </View>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  // Seven full-size targets need more than a small phone has between its margins.
+// Seven full-size targets need more than a small phone has between its margins.
+const styles = StyleSheet.create({
   days: { flexDirection: 'row', marginHorizontal: -(SPACE.s + 2) },
-  day: { flex: 1, alignItems: 'center', gap: SPACE.xs },
-  circle: {
-    width: 38,
-    height: 38,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.field,
-  },
-  selected: { backgroundColor: palette.accent },
-}));
+});

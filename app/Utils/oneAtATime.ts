@@ -1,0 +1,9 @@
+/** Makes a queue. Work starts when all given before it has ended, well or not. */
+export function oneAtATime() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <T>(work: () => Promise<T>): Promise<T> => {
+    const result = last.then(work);
+    last = Promise.allSettled([result]).then(() => undefined);
+    return result;
+  };
+}
