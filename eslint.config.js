@@ -29,7 +29,13 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-empty': 'error',
       // TypeScript checks names, and these rules parse all of node_modules to do it again.
       'import/namespace': 'off',

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
-import App from './App';
 import { launch } from '@Stores/accountStore';
+import App from './App';
 
 // The database opens while the fonts load and React starts.
 void launch();

@@ -1,6 +1,6 @@
+import { packAnswers } from '@Core/reflectionText';
 import { button, EMAIL, expect, moveClock, openTab, restart } from './support/fixtures';
 import { doubleTap, field, radio, shown, SUNDAY_AFTERNOON, test, tick } from './support/planning';
-import { packAnswers } from '@Core/reflectionText';
 
 const pulseOf = ({ cycle }, fields) => ({
   entity: 'Pulse',

@@ -1,3 +1,5 @@
+import { shiftDate } from '@Core/calendar';
+import { SYNC_LIMITS } from '@Core/limits';
 import { writeEntry } from './support/diary';
 import {
   badge,
@@ -15,8 +17,6 @@ import {
   test,
 } from './support/fixtures';
 import { rejectPushes } from './support/syncing';
-import { shiftDate } from '@Core/calendar';
-import { SYNC_LIMITS } from '@Core/limits';
 
 const textsOf = (records) => records.map(({ text }) => text).sort();
 

@@ -1,10 +1,10 @@
-import { openNodeDiary } from './nodeDiary';
 import { calendarDateOf } from '@Core/calendar';
 import { getRecord, putRecords } from '@Services/database/records';
 import { startCycle } from '@Services/planning/cycles';
 import { addAction, addGoal } from '@Services/planning/goals';
 import { addTask } from '@Services/planning/tasks';
 import { readWeekView } from '@Services/planning/weekView';
+import { openNodeDiary } from './nodeDiary';
 
 /** A diary on Monday 4 January 2027, with an open cycle that holds a goal, an action and a task. */
 export async function plannedWeek(options = {}) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { StandIn } from './standIn';
 import { ENTITIES, type Entity } from '@Core/entities';
 import { SYNC_LIMITS } from '@Core/limits';
 import { sessionFrom } from '@Services/account/Device';
+import type { StandIn } from './standIn';
 
 /** An entity's name and its fields. The id, owner, stamp and `deleted` may be left out. */
 export type Seed = { entity: Entity } & Record<string, unknown>;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { OAUTH_CLIENT } from '@Core/wire';
 import { emailSchema, setUpAccount } from '../server/accounts/accounts';
 import type { DeletionRequest } from '../server/accounts/deletion';
 import { API_RESOURCE } from '../server/auth/createAuth';
@@ -16,7 +17,6 @@ import { listen } from '../server/listen';
 import { digest, newSecret } from '../server/secrets';
 import { fetchInProcess } from './fetchInProcess';
 import { signInByEmail, type Session } from './signInFlow';
-import { OAUTH_CLIENT } from '@Core/wire';
 
 /** `unauthorized` answers 401 to every route that takes a token, refresh included. */
 export type Mode = 'online' | 'offline' | 'unauthorized';

@@ -1,8 +1,8 @@
 import { StyleSheet, type TextProps } from 'react-native';
-import { Letters } from './Primitives/Letters';
 import { FONT_FAMILY, TYPE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { inkStyle } from '@Utils/cachedStyles';
+import { Letters } from './Primitives/Letters';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;

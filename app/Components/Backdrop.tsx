@@ -1,5 +1,5 @@
-import { Press, type PressProps } from './Primitives/Press';
 import { COMMON } from '@Constants/Wording/common';
+import { Press, type PressProps } from './Primitives/Press';
 
 /** The area around a sheet or dialog, which closes it. */
 export function Backdrop(props: Pick<PressProps, 'onPress' | 'style'>) {

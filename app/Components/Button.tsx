@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable, type TouchableProps } from './Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { fillStyle } from '@Utils/cachedStyles';
 import { inkOn } from '@Utils/colours';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface ButtonProps extends TouchableProps {
   label: string;

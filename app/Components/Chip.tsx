@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Dot } from './Dot';
-import { Icon, type IconName } from './Icon';
-import { Touchable, type TouchableProps } from './Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { fillStyle } from '@Utils/cachedStyles';
 import { inkOn } from '@Utils/colours';
+import { AppText } from './AppText';
+import { Dot } from './Dot';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends TouchableProps {
   label: string;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { AppText } from './AppText';
 import { RADIUS } from '@Constants/Theme';
 import type { CalendarDate } from '@Core/calendar';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { AppText } from './AppText';
 
 interface DateCircleProps {
   date: CalendarDate;

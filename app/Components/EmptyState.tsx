@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@Constants/Theme';
 import { AppText } from './AppText';
 import { LengthNote } from './LengthNote';
 import { TextBox, type TextBoxProps } from './TextBox';
-import { SPACE } from '@Constants/Theme';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends TextBoxProps {
   control: Control<Values, unknown, Output>;

@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { Letters } from './Primitives/Letters';
 import { useTheme } from '@Hooks/useTheme';
 import { inkStyle, stylePer } from '@Utils/cachedStyles';
+import { Letters } from './Primitives/Letters';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

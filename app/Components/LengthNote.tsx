@@ -1,7 +1,7 @@
-import { AppText } from './AppText';
 import { COMMON } from '@Constants/Wording/common';
 import { tooLongMessage } from '@Core/fields';
 import { textLength } from '@Core/text';
+import { AppText } from './AppText';
 
 const NEAR_LIMIT = 40;
 

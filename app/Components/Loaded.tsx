@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import type { QueryResult } from '@Hooks/useDiaryQuery';
 import { ReadFailure } from './ReadFailure';
 import { Spinner } from './Spinner';
-import type { QueryResult } from '@Hooks/useDiaryQuery';
 
 interface LoadedProps<T> {
   result: QueryResult<T>;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import { RADIUS, SPACE, TARGET } from '@Constants/Theme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { RADIUS, SPACE, TARGET } from '@Constants/Theme';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
 
 interface NoteProps {
   icon: IconName;

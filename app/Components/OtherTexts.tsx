@@ -1,5 +1,5 @@
-import { Note } from './Note';
 import { COMMON } from '@Constants/Wording/common';
+import { Note } from './Note';
 
 interface OtherTextsProps {
   texts: readonly string[];

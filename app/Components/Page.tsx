@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE } from '@Constants/Theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { PageHeader } from './PageHeader';
-import { SPACE } from '@Constants/Theme';
 
 interface PageProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { SPACE, TARGET } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 interface PageHeaderProps {
   title: string;

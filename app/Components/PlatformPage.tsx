@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './IconButton';
-import { PageHeader } from './PageHeader';
 import { SPACE, TAB_BAR_CLEARANCE } from '@Constants/Theme';
 import { WHEEL } from '@Constants/Wording/wheel';
 import { useTheme } from '@Hooks/useTheme';
 import { refreshPlatformData } from '@Stores/accountStore';
+import { IconButton } from './IconButton';
+import { PageHeader } from './PageHeader';
 
 interface PlatformPageProps {
   title: string;

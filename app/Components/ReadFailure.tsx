@@ -1,6 +1,6 @@
+import { COMMON } from '@Constants/Wording/common';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { COMMON } from '@Constants/Wording/common';
 
 export function ReadFailure({ onRetry }: { onRetry: () => void }) {
   return (

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from './Chip';
 import { COMMON } from '@Constants/Wording/common';
 import type { Segment } from '@Core/platformData';
 import { useSegments } from '@Hooks/useSegments';
+import { Chip } from './Chip';
 
 export const SEGMENTS_A_ROW = 4;
 

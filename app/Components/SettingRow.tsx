@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Platform, Pressable, Switch, View } from 'react-native';
+import { RADIUS, SPACE, WHITE } from '@Constants/Theme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { RADIUS, SPACE, WHITE } from '@Constants/Theme';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
 
 interface RowWords {
   icon: IconName;

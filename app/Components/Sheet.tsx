@@ -4,12 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { AboveKeyboard } from './AboveKeyboard';
-import { AppText } from './AppText';
-import { Backdrop } from './Backdrop';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useDismiss } from '@Hooks/useDismiss';
 import { themedStyles } from '@Hooks/useTheme';
+import { AboveKeyboard } from './AboveKeyboard';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from './Button';
-import { Note } from './Note';
 import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { SIGN_IN } from '@Constants/Wording/signIn';
 import { SIGN_IN_METHODS } from '@Core/wire';
 import { useSignIn } from '@Hooks/useSignIn';
+import { Button } from './Button';
+import { Note } from './Note';
 
 const LOOKS = {
   email: { kind: 'main', icon: 'mail-outline' },

@@ -1,6 +1,6 @@
-import { Note } from './Note';
 import { SUBSCRIPTION } from '@Constants/Wording/account';
 import { usePlatformStore } from '@Stores/platformStore';
+import { Note } from './Note';
 
 /** Shown only beside the platform's data: the diary itself needs no plan. */
 export function SubscribeNote() {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Press, type PressProps } from './Primitives/Press';
 import { TARGET } from '@Constants/Theme';
+import { Press, type PressProps } from './Primitives/Press';
 
 export type TouchableProps = PressProps;
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from './AppText';
-import { DateCircle } from './DateCircle';
-import { Touchable, type TouchableProps } from './Touchable';
 import type { CalendarDate } from '@Core/calendar';
 import { useClockStore } from '@Stores/clockStore';
 import { dateLabel } from '@Utils/dateLabels';
+import { AppText } from './AppText';
+import { DateCircle } from './DateCircle';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface WeekdayButtonProps extends TouchableProps {
   date: CalendarDate;

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { useDiary } from './useDiary';
 import { dayStoreOf, type DayState, type DayStore } from '@Stores/dayStore';
+import { useDiary } from './useDiary';
 
 export function useDayStore(): DayStore {
   return dayStoreOf(useDiary());

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useDiary } from './useDiary';
 import type { Reader, Topic } from '@Services/database/Diary';
+import { useDiary } from './useDiary';
 
 export type QueryResult<T> =
   | { status: 'loading'; data?: undefined }

@@ -7,9 +7,6 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import { hideMessage } from 'react-native-flash-message';
-import { useDiary } from './useDiary';
-import { useFinalWrite } from './useFinalWrite';
-import { useLeaveGuard } from './useLeaveGuard';
 import { showToast } from '@Components/Toast/showToast';
 import { CHECK_IN } from '@Constants/Wording/planning';
 import { textsOnScreen } from '@Core/merge';
@@ -21,6 +18,9 @@ import {
   type CheckInDraft,
 } from '@Services/planning/checkInDrafts';
 import { writeFailureMessage } from '@Utils/failures';
+import { useDiary } from './useDiary';
+import { useFinalWrite } from './useFinalWrite';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface DraftedFormOptions<Values extends FieldValues> {
   checkIn: CheckIn;

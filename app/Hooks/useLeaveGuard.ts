@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from './useConfirm';
 import { COMMON } from '@Constants/Wording/common';
+import { useConfirm } from './useConfirm';
 
 /** Asks before a form's unsaved changes are dropped. Returns how to leave once they are saved. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {

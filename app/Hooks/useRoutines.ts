@@ -1,5 +1,5 @@
-import { useDiaryQuery } from './useDiaryQuery';
 import { listRoutines } from '@Services/routines/routines';
+import { useDiaryQuery } from './useDiaryQuery';
 
 const TOPICS = ['Routine'] as const;
 

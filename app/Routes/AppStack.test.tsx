@@ -3,13 +3,13 @@ import { impactAsync } from 'expo-haptics';
 import { addListener } from 'expo-quick-actions';
 import { AccessibilityInfo } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { openNodeDiary } from '../../test/nodeDiary';
-import { AppStack } from './AppStack';
 import { Touchable } from '@Components/Touchable';
 import { listLive } from '@Services/database/records';
 import { useClockStore } from '@Stores/clockStore';
 import { dayStoreOf } from '@Stores/dayStore';
 import { DiaryContext } from '@Stores/diaryStore';
+import { openNodeDiary } from '../../test/nodeDiary';
+import { AppStack } from './AppStack';
 
 // The real control, behind a spy that counts its renders.
 jest.mock('@Components/Touchable', () => ({

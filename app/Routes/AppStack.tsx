@@ -5,9 +5,6 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { browserHistory } from './browserHistory';
-import { sceneLayout } from './Components/Scene';
-import { Tabs } from './Tabs';
 import { useTheme } from '@Hooks/useTheme';
 import { ActionEditor } from '@Screens/ActionEditor/ActionEditor';
 import { Confirm } from '@Screens/Confirm/Confirm';
@@ -21,6 +18,9 @@ import { SlotEditor } from '@Screens/SlotEditor/SlotEditor';
 import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
 import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import type { StackRoutes } from '@Types/navigation';
+import { browserHistory } from './browserHistory';
+import { sceneLayout } from './Components/Scene';
+import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

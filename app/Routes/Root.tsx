@@ -1,5 +1,3 @@
-import { AppStack } from './AppStack';
-import { CrashBoundary } from './Components/CrashBoundary';
 import { showToast } from '@Components/Toast/showToast';
 import { BLOCKED } from '@Constants/Wording/blocked';
 import { SYNC } from '@Constants/Wording/sync';
@@ -9,6 +7,8 @@ import { SignIn } from '@Screens/SignIn/SignIn';
 import { AccountContext, signOut, useAccountStore } from '@Stores/accountStore';
 import { DiaryContext } from '@Stores/diaryStore';
 import { useSyncStore } from '@Stores/syncStore';
+import { AppStack } from './AppStack';
+import { CrashBoundary } from './Components/CrashBoundary';
 
 useSyncStore.subscribe((status, before) => {
   if (status.erasures > before.erasures) showToast(SYNC.erased);

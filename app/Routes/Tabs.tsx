@@ -1,11 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { sceneLayout } from './Components/Scene';
-import { TabBar } from './Components/TabBar';
 import { Account } from '@Screens/Account/Account';
 import { Day } from '@Screens/Day/Day';
 import { Week } from '@Screens/Week/Week';
 import { Wheel } from '@Screens/Wheel/Wheel';
 import type { TabRoutes } from '@Types/navigation';
+import { sceneLayout } from './Components/Scene';
+import { TabBar } from './Components/TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

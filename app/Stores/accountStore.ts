@@ -1,8 +1,5 @@
 import { createContext } from 'react';
 import { create } from 'zustand';
-import { dayStoreOf } from './dayStore';
-import { usePlatformStore } from './platformStore';
-import { useSyncStore } from './syncStore';
 import { SIGN_IN } from '@Constants/Wording/signIn';
 import type { SignInMethod } from '@Core/wire';
 import { type Device, type Session } from '@Services/account/Device';
@@ -14,6 +11,9 @@ import { safeApiAddress } from '@Services/api/apiAddress';
 import { NewerDatabaseError } from '@Services/database/migrations';
 import { watchConnection, watchForeground } from '@Services/sync/deviceEvents';
 import { problemOf } from '@Services/sync/syncStatus';
+import { dayStoreOf } from './dayStore';
+import { usePlatformStore } from './platformStore';
+import { useSyncStore } from './syncStore';
 
 export type AccountState =
   | { stage: 'opening' | 'signedOut' | 'otherTab' | 'newerDatabase' }

@@ -1,7 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
-import { useClockStore } from './clockStore';
-import { perDiary } from './diaryStore';
 import { shiftDate, type CalendarDate } from '@Core/calendar';
 import { BLANK_SLOT, slotAt, type DaySlots, type EntryDraft } from '@Core/day';
 import { expectedState, type SlotChange } from '@Core/slotChanges';
@@ -10,6 +8,8 @@ import type { Changes, Diary, Topic } from '@Services/database/Diary';
 import { changeSlots } from '@Services/entries/changeSlots';
 import { readDay, readUnplaced, type DayView } from '@Services/entries/readDay';
 import { keepIfEqual } from '@Utils/keepIfEqual';
+import { useClockStore } from './clockStore';
+import { perDiary } from './diaryStore';
 
 export interface DayState {
   /** The date on show. */

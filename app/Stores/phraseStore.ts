@@ -1,5 +1,4 @@
 import { createStore } from 'zustand';
-import { perDiary } from './diaryStore';
 import type { CalendarDate } from '@Core/calendar';
 import type { EntryContent } from '@Core/day';
 import type { SlotAddress } from '@Core/slots';
@@ -7,6 +6,7 @@ import type { PhraseUse } from '@Core/suggestions';
 import { foldText } from '@Core/text';
 import type { Diary, Reader } from '@Services/database/Diary';
 import { lastUsesStarting, RECENT_USES, recentUses, usesOn } from '@Services/entries/phraseUses';
+import { perDiary } from './diaryStore';
 
 const MOST_DATES_TO_PATCH = 14;
 const MOST_OLDER_PHRASES = 6;

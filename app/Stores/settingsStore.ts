@@ -1,6 +1,4 @@
 import { create } from 'zustand';
-import { useAccountStore, type AccountState } from './accountStore';
-import { showTone } from './toneStore';
 import { DEFAULT_PREFERENCES, type Preferences } from '@Core/preferences';
 import type { Diary } from '@Services/database/Diary';
 import { deviceNotifier } from '@Services/reminders/deviceNotifier';
@@ -8,6 +6,8 @@ import type { NoticePermission } from '@Services/reminders/Notifier';
 import { pulseReminder } from '@Services/reminders/pulseReminder';
 import { readSettings } from '@Services/settings/settings';
 import { watchForeground } from '@Services/sync/deviceEvents';
+import { useAccountStore, type AccountState } from './accountStore';
+import { showTone } from './toneStore';
 
 interface ReminderState {
   on: boolean;

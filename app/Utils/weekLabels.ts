@@ -1,5 +1,5 @@
-import { dateLabel } from './dateLabels';
 import { daysBetween, mondayOf, shiftDate, type CalendarDate } from '@Core/calendar';
+import { dateLabel } from './dateLabels';
 
 /** "4–10 January", or "28 Dec – 3 Jan" across two months. */
 export function weekLabel(weekStart: CalendarDate): string {

@@ -1,5 +1,5 @@
-import { dateLabel } from './dateLabels';
 import { shiftDate } from '@Core/calendar';
+import { dateLabel } from './dateLabels';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

@@ -1,11 +1,11 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its pattern */
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { Entity } from '@Core/entities';
 import { pullRecords, seedRecords, signedInSession, type Seed } from '../../test/serverRecords';
 import { startStandIn, type StandIn } from '../../test/standIn';
 import { DEFAULT_TIME, startClock } from './clock';
 import { watchForFaults } from './faults';
 import { expectSignedIn } from './phone';
-import type { Entity } from '@Core/entities';
 
 export { expect };
 export * from './clock';

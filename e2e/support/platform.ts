@@ -1,6 +1,6 @@
+import { STARTER_SEGMENTS } from '@Core/platformData';
 import type { StandIn } from '../../test/standIn';
 import { EMAIL, expect } from './fixtures';
-import { STARTER_SEGMENTS } from '@Core/platformData';
 
 const SCORES = [7, 8, 5, 9, 6, 10, 0, 4];
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { erasedResponseSchema } from '@Core/wire';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
 import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
-import { erasedResponseSchema } from '@Core/wire';
 
 const NOW = '2027-01-06T12:00:00.000Z';
 const erase = async (phone) => (await phone.call('POST', '/me/deletion-request')).body;

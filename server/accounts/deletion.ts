@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
+import { stampField } from '@Core/fields';
+import { stampEdit, type Stamp } from '@Core/stamps';
 import { endAllSessions } from '../auth/deviceSessions';
 import type { Queries } from '../database/database';
 import type { Services } from '../services';
 import { lockDiary } from '../sync/diaries';
 import { emailSchema } from './accounts';
-import { stampField } from '@Core/fields';
-import { stampEdit, type Stamp } from '@Core/stamps';
 
 /** What the platform is told, and what a restore takes as the deletions to repeat. */
 export const deletionListSchema = z.object({

@@ -1,3 +1,4 @@
+import { deletionResponseSchema, meResponseSchema } from '@Core/wire';
 import type { Api } from '../http/api';
 import { PLATFORM_DATA, readPlatformData, type PlatformKind } from '../platform/platformData';
 import type { Services } from '../services';
@@ -5,7 +6,6 @@ import { readDiary } from '../sync/diaries';
 import { readSettings } from '../sync/findRecords';
 import { findAccount } from './accounts';
 import { requestDeletion } from './deletion';
-import { deletionResponseSchema, meResponseSchema } from '@Core/wire';
 
 const READ_ONLY_ROUTES: [string, PlatformKind][] = [
   ['/wheel/segments', 'segments'],

@@ -1,11 +1,11 @@
 import { oauthProvider } from '@better-auth/oauth-provider';
 import { betterAuth } from 'better-auth';
 import { emailOTP, genericOAuth, jwt } from 'better-auth/plugins';
+import { OAUTH_CLIENT } from '@Core/wire';
 import { openDiary, userIdFor } from '../accounts/accounts';
 import { OperatorError } from '../operatorError';
 import { digest } from '../secrets';
 import type { Surroundings } from '../services';
-import { OAUTH_CLIENT } from '@Core/wire';
 
 export const AUTH_PATH = '/api/auth';
 export const SIGN_IN_PATH = '/sign-in';

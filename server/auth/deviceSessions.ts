@@ -1,10 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { isAPIError } from 'better-auth/api';
+import { OAUTH_CLIENT, type TokensResponse } from '@Core/wire';
 import type { Queries } from '../database/database';
 import { Refusal } from '../http/errors';
 import { digest } from '../secrets';
 import type { Services } from '../services';
-import { OAUTH_CLIENT, type TokensResponse } from '@Core/wire';
 
 // One phone's session is the refresh tokens that descend from one authorization code.
 

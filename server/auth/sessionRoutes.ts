@@ -1,7 +1,7 @@
+import { refreshTokenRequestSchema as body, tokensResponseSchema } from '@Core/wire';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { endSession, refreshSession } from './deviceSessions';
-import { refreshTokenRequestSchema as body, tokensResponseSchema } from '@Core/wire';
 
 export function sessionRoutes(api: Api, services: Services) {
   api.post(

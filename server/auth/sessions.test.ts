@@ -1,9 +1,9 @@
 import { jest } from '@jest/globals';
+import { tokensResponseSchema } from '@Core/wire';
 import { ENGINES, serverOn } from '../../test/engines';
 import { passTime } from '../../test/passTime';
 import { startStandIn } from '../../test/standIn';
 import { sweepExpired } from './deviceSessions';
-import { tokensResponseSchema } from '@Core/wire';
 
 const DAY = 24 * 60;
 

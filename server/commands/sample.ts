@@ -1,9 +1,9 @@
+import { calendarDateOf, shiftDate } from '@Core/calendar';
+import { STARTER_SEGMENTS } from '@Core/platformData';
 import { emailSchema } from '../accounts/accounts';
 import { readConfig } from '../config';
 import { OperatorError } from '../operatorError';
 import type { PlatformKind } from '../platform/platformData';
-import { calendarDateOf, shiftDate } from '@Core/calendar';
-import { STARTER_SEGMENTS } from '@Core/platformData';
 
 const SCORES = [7, 8, 5, 9, 6, 8, 7, 4];
 const EARLIER_SCORES = [5, 7, 4, 8, 6, 7, 5, 5];

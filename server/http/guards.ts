@@ -1,12 +1,12 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import helmet from 'helmet';
+import { OAUTH_CLIENT } from '@Core/wire';
 import { accessTokenReader } from '../auth/accessTokens';
 import { webOriginsOf } from '../auth/createAuth';
 import type { Services } from '../services';
 import type { Api, Caller } from './api';
 import { Refusal } from './errors';
-import { OAUTH_CLIENT } from '@Core/wire';
 
 export const bearerOf = ({ headers }: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';

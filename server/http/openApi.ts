@@ -1,8 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import type { RouteOptions } from 'fastify';
 import * as z from 'zod/mini';
-import type { Api } from './api';
 import { errorResponseSchema } from '@Core/wire';
+import type { Api } from './api';
 
 /** A schema whose parts are checked one by one, and a fuller one to describe it with. */
 export const describedAs = new Map<unknown, z.ZodMiniType>();

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import compress from '@fastify/compress';
 import serveFiles from '@fastify/static';
+import { OAUTH_CLIENT } from '@Core/wire';
 import type { Services } from '../services';
 import type { Api } from './api';
-import { OAUTH_CLIENT } from '@Core/wire';
 
 const HASHED_NAME = /^[^?]*[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import * as z from 'zod/mini';
-import type { Queries } from '../database/database';
 import type { Entity, RecordTypes } from '@Core/entities';
 import { arrangePlan, childrenBy } from '@Core/plan';
 import { actionSchema, cycleSchema, dailyTaskSchema, goalSchema } from '@Core/records';
+import type { Queries } from '../database/database';
 
 const actionWithTasks = z.extend(actionSchema, { tasks: z.array(dailyTaskSchema) });
 const goalWithActions = z.extend(goalSchema, { actions: z.array(actionWithTasks) });

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import type { Queries } from '../database/database';
 import { NO_SUBSCRIPTION, STARTER_SEGMENTS, subscriptionSchema } from '@Core/platformData';
 import { segmentsResponseSchema, snapshotResponseSchema } from '@Core/wire';
+import type { Queries } from '../database/database';
 
 const distinctSegmentsSchema = segmentsResponseSchema.check(
   z.refine(({ segments }) => new Set(segments.map(({ id }) => id)).size === segments.length, {

@@ -1,6 +1,6 @@
+import { NO_SUBSCRIPTION, STARTER_SEGMENTS } from '@Core/platformData';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
 import { itemOf, oneOfEach } from '../../test/pushItems';
-import { NO_SUBSCRIPTION, STARTER_SEGMENTS } from '@Core/platformData';
 
 const NOW = '2027-01-06T12:00:00.000Z';
 const segment = { id: 'rest', name: 'Rest', colour: '#112233', score: 4, scoredAt: '2027-01-01' };

@@ -1,5 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import * as z from 'zod/mini';
+import { stampField, textField } from '@Core/fields';
 import { emailSchema, findAccount, setUpAccount, userIdFor } from '../accounts/accounts';
 import { deletionListSchema, listDeletionRequests } from '../accounts/deletion';
 import type { Api } from '../http/api';
@@ -9,7 +10,6 @@ import { digest } from '../secrets';
 import type { Services } from '../services';
 import { goalsResponseSchema, readGoals } from './goals';
 import { PLATFORM_DATA, writePlatformData } from './platformData';
-import { stampField, textField } from '@Core/fields';
 
 const ACCOUNT = '/platform/accounts/:email';
 const params = z.object({ email: emailSchema });

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
+import type { Stamp } from '@Core/stamps';
 import type { DiaryRow, Queries } from '../database/database';
 import { prepared } from '../database/prepared';
 import { Refusal } from '../http/errors';
-import type { Stamp } from '@Core/stamps';
 
 const noAccount = () => new Refusal(401, 'unauthorized', 'This account does not exist');
 

@@ -1,8 +1,8 @@
-import type { Queries } from '../database/database';
-import { unscopedKey } from './recordKeys';
 import type { EntityRecord } from '@Core/entities';
 import { settingsId } from '@Core/ids';
 import { preferencesIn } from '@Core/preferences';
+import type { Queries } from '../database/database';
+import { unscopedKey } from './recordKeys';
 
 const recordsOf = (queries: Queries, userId: string) =>
   queries.selectFrom('record').select(['entity', 'body']).where('userId', '=', userId);

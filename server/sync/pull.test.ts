@@ -1,7 +1,7 @@
-import { ENGINES, serverOn, signedIn } from '../../test/engines';
-import { entryItem, entryItems, inBatches } from '../../test/pushItems';
 import { SYNC_LIMITS } from '@Core/limits';
 import { pullResponseSchema } from '@Core/wire';
+import { ENGINES, serverOn, signedIn } from '../../test/engines';
+import { entryItem, entryItems, inBatches } from '../../test/pushItems';
 
 describe.each(ENGINES)('pull on %s', (engine) => {
   let clock = '2027-01-07T12:00:00.000Z';

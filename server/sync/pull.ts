@@ -1,9 +1,9 @@
 import { LruMap } from 'toad-cache';
+import { SYNC_LIMITS } from '@Core/limits';
+import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
 import type { DiaryRow, Queries } from '../database/database';
 import type { Services } from '../services';
 import { readDiary, refuseIfErased } from './diaries';
-import { SYNC_LIMITS } from '@Core/limits';
-import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
 
 export function rowsAfter(queries: Queries, userId: string, serverTime: number) {
   return queries

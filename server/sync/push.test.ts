@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { ENGINES, serverOn, signedIn } from '../../test/engines';
-import { entryItem, entryItems, itemOf, oneOfEach } from '../../test/pushItems';
 import { ENTITY_NAMES } from '@Core/entities';
 import { SYNC_LIMITS } from '@Core/limits';
 import { pushResponseSchema } from '@Core/wire';
+import { ENGINES, serverOn, signedIn } from '../../test/engines';
+import { entryItem, entryItems, itemOf, oneOfEach } from '../../test/pushItems';
 
 const at = (minute) => `2027-01-04T10:0${minute}:00.000Z`;
 const statuses = ({ body }) => body.results.map(({ status }) => status);

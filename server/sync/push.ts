@@ -1,12 +1,12 @@
+import { SYNC_LIMITS } from '@Core/limits';
+import { mergeRecord } from '@Core/merge';
+import type { Stamp } from '@Core/stamps';
+import type { PushResponse } from '@Core/wire';
 import type { RecordRow } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Services } from '../services';
 import { lockDiary, refuseIfErased } from './diaries';
 import { checkItem, sentIdOf, type ValidItem } from './pushItems';
-import { SYNC_LIMITS } from '@Core/limits';
-import { mergeRecord } from '@Core/merge';
-import type { Stamp } from '@Core/stamps';
-import type { PushResponse } from '@Core/wire';
 
 /** A record remembers this many of its items: a whole repeated batch, and as many again. */
 const REMEMBERED_ITEMS = 2 * SYNC_LIMITS.pushItems;

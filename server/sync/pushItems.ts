@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { describeIssues } from '../http/errors';
-import { keyOf } from './recordKeys';
 import { ENTITIES, ENTITY_NAMES, type Entity, type EntityRecord } from '@Core/entities';
 import { idField } from '@Core/fields';
+import { describeIssues } from '../http/errors';
+import { keyOf } from './recordKeys';
 
 const itemSchema = z.object({
   id: idField,

@@ -1,5 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
+import { idField } from '@Core/fields';
+import { SYNC_LIMITS } from '@Core/limits';
+import * as wire from '@Core/wire';
 import { JSON_TYPE, type Api } from '../http/api';
 import { Refusal } from '../http/errors';
 import { describedAs } from '../http/openApi';
@@ -8,9 +11,6 @@ import { findChange } from './findRecords';
 import { puller } from './pull';
 import { push } from './push';
 import { wholeItemSchema } from './pushItems';
-import { idField } from '@Core/fields';
-import { SYNC_LIMITS } from '@Core/limits';
-import * as wire from '@Core/wire';
 
 const items = z.array(wholeItemSchema).check(z.maxLength(SYNC_LIMITS.pushItems));
 describedAs.set(wire.pushRequestSchema, z.extend(wire.pushRequestSchema, { items }));

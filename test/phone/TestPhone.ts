@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import Database from 'better-sqlite3';
-import { signedInSession } from '../serverRecords';
-import type { StandIn } from '../standIn';
-import { AppProcess, KilledError } from './AppProcess';
-import type { ManualClock } from './ManualClock';
 import { type Device } from '@Services/account/Device';
 import { OpenAccount } from '@Services/account/OpenAccount';
 import { Diary } from '@Services/database/Diary';
 import { listOutbox } from '@Services/sync/outbox';
+import { signedInSession } from '../serverRecords';
+import type { StandIn } from '../standIn';
+import { AppProcess, KilledError } from './AppProcess';
+import type { ManualClock } from './ManualClock';
 
 /** The app's real account, database and sync engine, on a phone that a test can mistreat. */
 export class TestPhone {

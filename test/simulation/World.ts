@@ -1,11 +1,11 @@
+import { listRejected } from '@Services/sync/outbox';
+import { readSyncState } from '@Services/sync/syncState';
 import { KilledError } from '../phone/AppProcess';
 import { ManualClock, settle } from '../phone/ManualClock';
 import { TestPhone } from '../phone/TestPhone';
 import type { StandIn } from '../standIn';
 import { Ledger } from './Ledger';
 import { Line } from './Line';
-import { listRejected } from '@Services/sync/outbox';
-import { readSyncState } from '@Services/sync/syncState';
 
 export const EMAIL = 'client@example.com';
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { pullRecords } from '../serverRecords';
-import { EMAIL, type World } from './World';
 import { packAnswers } from '@Core/reflectionText';
 import { UNTYPED_STAMP } from '@Core/stamps';
 import { selectData } from '@Services/database/records';
+import { pullRecords } from '../serverRecords';
+import { EMAIL, type World } from './World';
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 const isUnique = (keys: string[]) => new Set(keys).size === keys.length;

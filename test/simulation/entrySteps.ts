@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import type { User, World } from './World';
 import { contentOf, slotAt } from '@Core/day';
 import { entryId } from '@Core/ids';
 import {
@@ -13,6 +12,7 @@ import { listRecords } from '@Services/database/records';
 import { changeSlots } from '@Services/entries/changeSlots';
 import { readDay } from '@Services/entries/readDay';
 import { storeFills } from '@Services/entries/routineFills';
+import type { User, World } from './World';
 
 const TODAY = '2027-01-10';
 /** Its routine fills are shown but not stored. */

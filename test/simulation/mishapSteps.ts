@@ -1,10 +1,10 @@
+import { textsOnScreen } from '@Core/merge';
+import { listRejected } from '@Services/sync/outbox';
 import { settle } from '../phone/ManualClock';
 import { freshSession } from '../serverRecords';
 import { Ledger } from './Ledger';
 import { FAULTS } from './Line';
 import { EMAIL, type User, type World } from './World';
-import { textsOnScreen } from '@Core/merge';
-import { listRejected } from '@Services/sync/outbox';
 
 const MINUTE = 60_000;
 const YEAR = 365 * 24 * 60 * MINUTE;

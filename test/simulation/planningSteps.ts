@@ -1,5 +1,3 @@
-import { POSITIONS } from './entrySteps';
-import type { User, World } from './World';
 import { calendarDateOf } from '@Core/calendar';
 import { textsOnScreen } from '@Core/merge';
 import { tasksOf } from '@Core/plan';
@@ -13,6 +11,8 @@ import { readWeekView } from '@Services/planning/weekView';
 import { deleteRoutine, listRoutines, saveRoutine } from '@Services/routines/routines';
 import { changeSettings } from '@Services/settings/settings';
 import { Refusal } from '@Utils/failures';
+import { POSITIONS } from './entrySteps';
+import type { User, World } from './World';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 

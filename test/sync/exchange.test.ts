@@ -1,6 +1,6 @@
-import { accountPerTest, loseAnswer, pastSlot, refusal } from './phones';
 import { SYNC_LIMITS } from '@Core/limits';
 import { BATCH_ITEMS } from '@Services/sync/push';
+import { accountPerTest, loseAnswer, pastSlot, refusal } from './phones';
 
 const account = accountPerTest();
 const DAY = 24 * 60 * 60 * 1000;

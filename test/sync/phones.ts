@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { ManualClock, settle } from '../phone/ManualClock';
-import { TestPhone } from '../phone/TestPhone';
-import { pullRecords, seedRecords } from '../serverRecords';
-import { startStandIn } from '../standIn';
 import { shiftDate } from '@Core/calendar';
 import { entryId } from '@Core/ids';
 import { textsOnScreen } from '@Core/merge';
 import { editRecord } from '@Services/database/edits';
 import { getRecord, listLive } from '@Services/database/records';
 import { badgeStateOf } from '@Services/sync/syncStatus';
+import { ManualClock, settle } from '../phone/ManualClock';
+import { TestPhone } from '../phone/TestPhone';
+import { pullRecords, seedRecords } from '../serverRecords';
+import { startStandIn } from '../standIn';
 
 const TODAY = '2027-01-06';
 

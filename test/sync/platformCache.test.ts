@@ -1,7 +1,7 @@
-import { accountPerTest, refusal } from './phones';
 import { STARTER_SEGMENTS } from '@Core/platformData';
 import { PlatformCache } from '@Services/platform/PlatformCache';
 import { fixedSubscription } from '@Services/platform/SubscriptionSource';
+import { accountPerTest, refusal } from './phones';
 
 const account = accountPerTest();
 const dataOf = (phone) => phone.account.platform.data.getState();

@@ -1,5 +1,5 @@
-import { accountPerTest, loseAnswer } from './phones';
 import { countDrafts, putDraft } from '@Services/database/drafts';
+import { accountPerTest, loseAnswer } from './phones';
 
 const account = accountPerTest();
 const HOUR = 3600_000;

@@ -1,7 +1,7 @@
-import { settle } from '../phone/ManualClock';
-import { accountPerTest, refusal, wait } from './phones';
 import { entryId } from '@Core/ids';
 import { seedRecord } from '@Services/database/edits';
+import { settle } from '../phone/ManualClock';
+import { accountPerTest, refusal, wait } from './phones';
 
 const account = accountPerTest();
 

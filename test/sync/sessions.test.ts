@@ -1,7 +1,7 @@
-import { settle } from '../phone/ManualClock';
-import { accountPerTest, loseAnswer, refusal, wait } from './phones';
 import { storedSession, storeSession } from '@Services/account/Device';
 import { forgetUnopened } from '@Services/account/OpenAccount';
+import { settle } from '../phone/ManualClock';
+import { accountPerTest, loseAnswer, refusal, wait } from './phones';
 
 const account = accountPerTest();
 const REFRESH = '/auth/session/refresh';

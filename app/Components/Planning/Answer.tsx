@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
 import { SPACE } from '@Constants/Theme';
+import { AppText } from '../AppText';
 
 /** A field of a pulse or reflection that can no longer be edited. Its text can be copied. */
 export function Answer({ label, text, blank }: { label: string; text?: string; blank?: string }) {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '../Button';
-import { Note } from '../Note';
-import { Page } from '../Page';
 import { CHECK_IN, PULSE, REFLECTION } from '@Constants/Wording/planning';
 import type { CheckIn } from '@Services/planning/checkInDrafts';
 import { weekLabel } from '@Utils/weekLabels';
+import { Button } from '../Button';
+import { Note } from '../Note';
+import { Page } from '../Page';
 
 interface CheckInPageProps {
   checkIn: CheckIn;

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { AppText } from '../AppText';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { WEEK } from '@Constants/Wording/planning';
 import { completionPct } from '@Core/cycles';
 import { tasksOf } from '@Core/plan';
 import { themedStyles } from '@Hooks/useTheme';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
+import { AppText } from '../AppText';
 
 /** A cycle's completion: live while it is open, and as submitted once reflected on. */
 export function Completion({ plan: { cycle, goals, reflection } }: { plan: CyclePlan }) {

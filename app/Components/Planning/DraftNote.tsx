@@ -1,10 +1,10 @@
-import { Note } from '../Note';
-import { showWriteFailure } from '../Toast/showToast';
 import { COMMON } from '@Constants/Wording/common';
 import { CHECK_IN } from '@Constants/Wording/planning';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useDiary } from '@Hooks/useDiary';
 import { discardCheckInDraft, type CheckIn } from '@Services/planning/checkInDrafts';
+import { Note } from '../Note';
+import { showWriteFailure } from '../Toast/showToast';
 
 interface DraftNoteProps {
   checkIn: CheckIn;

@@ -1,12 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldPath, UseFormReturn } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FormField } from '../FormField';
-import { Note } from '../Note';
-import { Sheet } from '../Sheet';
-import { showToast, showWriteFailure } from '../Toast/showToast';
 import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { PLAN } from '@Constants/Wording/planning';
@@ -17,6 +11,12 @@ import { useLeaveGuard } from '@Hooks/useLeaveGuard';
 import type { PlanEntity } from '@Services/planning/guards';
 import { deletePlanItem, restorePlanItem } from '@Services/planning/planItems';
 import { changedFields } from '@Utils/changedFields';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { FormField } from '../FormField';
+import { Note } from '../Note';
+import { Sheet } from '../Sheet';
+import { showToast, showWriteFailure } from '../Toast/showToast';
 
 interface PlanItemSheetProps<Input extends { title: string }, Fields extends object> {
   entity: PlanEntity;

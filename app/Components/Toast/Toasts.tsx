@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACE, TARGET } from '@Constants/Theme';
+import { COMMON } from '@Constants/Wording/common';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { shieldTap } from '../TapShield';
 import { Touchable } from '../Touchable';
 import type { ToastMessage } from './showToast';
-import { RADIUS, SPACE, TARGET } from '@Constants/Theme';
-import { COMMON } from '@Constants/Wording/common';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 
 function Toast(props: MessageComponentProps) {
   const { message, type, undo } = props.message as ToastMessage;

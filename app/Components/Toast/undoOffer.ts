@@ -1,9 +1,9 @@
 import { hideMessage } from 'react-native-flash-message';
-import { showFailure, showToast } from './showToast';
 import type { SlotChange } from '@Core/slotChanges';
 import { isSameAddress, type SlotAddress } from '@Core/slots';
 import type { DayStore } from '@Stores/dayStore';
 import { writeFailureMessage } from '@Utils/failures';
+import { showFailure, showToast } from './showToast';
 
 let offered: SlotChange[] = [];
 const listeners = new Set<(address: SlotAddress) => void>();

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useLogThisHour } from '../hooks/useLogThisHour';
 import { Icon } from '@Components/Icon';
 import { shieldTap } from '@Components/TapShield';
 import { Touchable } from '@Components/Touchable';
@@ -7,6 +6,7 @@ import { RADIUS, TAB_BAR } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { onLogThisHour } from '@Services/device/quickAction';
+import { useLogThisHour } from '../hooks/useLogThisHour';
 
 /** The raised "+". The quick action on the app's icon presses it too. */
 export function PlusButton() {

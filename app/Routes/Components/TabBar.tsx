@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { NotchedBar } from './NotchedBar';
-import { PlusButton } from './PlusButton';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { SPACE, TAB_BAR } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import type { TabRoutes } from '@Types/navigation';
+import { NotchedBar } from './NotchedBar';
+import { PlusButton } from './PlusButton';
 
 const ICONS: Record<keyof TabRoutes, { on: IconName; off: IconName }> = {
   Day: { on: 'today', off: 'today-outline' },

@@ -1,13 +1,13 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, RefreshControl } from 'react-native';
-import { openNodeDiary } from '../../../test/nodeDiary';
-import { system } from '../../../test/notifeeModule';
-import { Account } from './Account';
 import { deviceTone } from '@Services/settings/deviceTone';
 import { changeSettings } from '@Services/settings/settings';
 import { AccountContext, refreshPlatformData, useAccountStore } from '@Stores/accountStore';
 import { DiaryContext } from '@Stores/diaryStore';
 import { followSettings } from '@Stores/settingsStore';
+import { openNodeDiary } from '../../../test/nodeDiary';
+import { system } from '../../../test/notifeeModule';
+import { Account } from './Account';
 
 // These two ship only as ES modules, which this Jest project cannot load.
 jest.mock('@react-navigation/native', () => ({ useNavigation: jest.fn() }));

@@ -1,8 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { LeavingRows } from './Components/LeavingRows';
-import { ReminderRow } from './Components/ReminderRow';
-import { SubscriptionCard } from './Components/SubscriptionCard';
-import { TonePicker } from './Components/TonePicker';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { PlatformPage } from '@Components/PlatformPage';
@@ -15,6 +11,10 @@ import type { Preferences } from '@Core/preferences';
 import { useDiary } from '@Hooks/useDiary';
 import { useTheme } from '@Hooks/useTheme';
 import { changeSettings } from '@Services/settings/settings';
+import { LeavingRows } from './Components/LeavingRows';
+import { ReminderRow } from './Components/ReminderRow';
+import { SubscriptionCard } from './Components/SubscriptionCard';
+import { TonePicker } from './Components/TonePicker';
 
 export function Account() {
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
 import { reloadAppAsync } from 'expo';
 import { useState } from 'react';
-import { Blocked } from './Blocked';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Note } from '@Components/Note';
 import { BLOCKED } from '@Constants/Wording/blocked';
 import { COMMON } from '@Constants/Wording/common';
+import { Blocked } from './Blocked';
 
 interface RecoveryProps {
   title: string;

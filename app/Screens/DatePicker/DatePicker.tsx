@@ -2,10 +2,6 @@ import { BlurView } from 'expo-blur';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MonthChoices } from './Components/MonthChoices';
-import { MonthGrid } from './Components/MonthGrid';
-import { YearChoices } from './Components/YearChoices';
-import { useStyles } from './styles';
 import { AppText } from '@Components/AppText';
 import { Backdrop } from '@Components/Backdrop';
 import { Button } from '@Components/Button';
@@ -16,6 +12,10 @@ import { useDayStore } from '@Hooks/useDay';
 import { useDismiss } from '@Hooks/useDismiss';
 import { useClockStore } from '@Stores/clockStore';
 import { dateLabel } from '@Utils/dateLabels';
+import { MonthChoices } from './Components/MonthChoices';
+import { MonthGrid } from './Components/MonthGrid';
+import { YearChoices } from './Components/YearChoices';
+import { useStyles } from './styles';
 
 /** Years, months and days are all on show, so that any date is at most three more taps away. */
 export function DatePicker() {

@@ -1,5 +1,8 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ReadFailure } from '@Components/ReadFailure';
+import { SPACE } from '@Constants/Theme';
+import { useDay, useDayStore } from '@Hooks/useDay';
 import { DaySummary } from './Components/DaySummary';
 import { DayTitle } from './Components/DayTitle';
 import { DragGhost } from './Components/DragGhost';
@@ -11,9 +14,6 @@ import { WeekdayStrip } from './Components/WeekdayStrip';
 import { useDayUpkeep } from './hooks/useDayUpkeep';
 import { useDrag } from './hooks/useDrag';
 import { useStyles } from './styles';
-import { ReadFailure } from '@Components/ReadFailure';
-import { SPACE } from '@Constants/Theme';
-import { useDay, useDayStore } from '@Hooks/useDay';
 
 export function Day() {
   const styles = useStyles();

@@ -1,11 +1,11 @@
 import type { SharedValue } from 'react-native-reanimated';
-import { GridSurface, type Point } from './GridSurface';
-import { putDown } from './putDown';
 import { slotAt } from '@Core/day';
 import { slotKey } from '@Core/slots';
 import { lightTap } from '@Services/device/haptics';
 import type { DayStore } from '@Stores/dayStore';
 import { letGo, useGridStore, type Held } from '@Stores/gridStore';
+import { GridSurface, type Point } from './GridSurface';
+import { putDown } from './putDown';
 
 const TAP_SLOP = 10;
 const CLICK_LAG_MS = 100;

@@ -1,5 +1,3 @@
-import { PulseForm } from './Components/PulseForm';
-import { PulseSummary } from './Components/PulseSummary';
 import { EmptyState } from '@Components/EmptyState';
 import { Loaded } from '@Components/Loaded';
 import { Note } from '@Components/Note';
@@ -13,6 +11,8 @@ import type { CheckIn } from '@Services/planning/checkInDrafts';
 import type { PulseFields } from '@Services/planning/checkIns';
 import { useClockStore } from '@Stores/clockStore';
 import type { StackScreenProps } from '@Types/navigation';
+import { PulseForm } from './Components/PulseForm';
+import { PulseSummary } from './Components/PulseSummary';
 
 export function Pulse({ route }: StackScreenProps<'Pulse'>) {
   const checkIn: CheckIn = { ...route.params, entity: 'Pulse' };

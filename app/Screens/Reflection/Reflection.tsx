@@ -1,5 +1,3 @@
-import { describeAnswers, QUESTIONS } from './answers';
-import { ReflectionForm } from './Components/ReflectionForm';
 import { Card } from '@Components/Card';
 import { EmptyState } from '@Components/EmptyState';
 import { Loaded } from '@Components/Loaded';
@@ -15,6 +13,8 @@ import { useCheckIn } from '@Hooks/useCheckIn';
 import type { CheckIn } from '@Services/planning/checkInDrafts';
 import { useClockStore } from '@Stores/clockStore';
 import type { StackScreenProps } from '@Types/navigation';
+import { describeAnswers, QUESTIONS } from './answers';
+import { ReflectionForm } from './Components/ReflectionForm';
 
 export function Reflection({ route }: StackScreenProps<'Reflection'>) {
   const checkIn: CheckIn = { ...route.params, entity: 'Reflection' };

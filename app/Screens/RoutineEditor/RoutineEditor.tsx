@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { RoutineForm } from './Components/RoutineForm';
 import { EmptyState } from '@Components/EmptyState';
 import { Loaded } from '@Components/Loaded';
 import { Page } from '@Components/Page';
@@ -7,6 +6,7 @@ import { ROUTINES } from '@Constants/Wording/routines';
 import type { Routine } from '@Core/records';
 import { useRoutines } from '@Hooks/useRoutines';
 import type { StackScreenProps } from '@Types/navigation';
+import { RoutineForm } from './Components/RoutineForm';
 
 export function RoutineEditor({ route }: StackScreenProps<'RoutineEditor'>) {
   const { routineId, prefill } = route.params;

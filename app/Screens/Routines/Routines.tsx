@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { RoutineRow } from './Components/RoutineRow';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Loaded } from '@Components/Loaded';
@@ -9,6 +8,7 @@ import { ROUTINES } from '@Constants/Wording/routines';
 import { clashesOf } from '@Core/routines';
 import { useRoutines } from '@Hooks/useRoutines';
 import type { StackScreenProps } from '@Types/navigation';
+import { RoutineRow } from './Components/RoutineRow';
 
 export function Routines({ navigation }: StackScreenProps<'Routines'>) {
   const edit = (routineId?: string) => navigation.navigate('RoutineEditor', { routineId });

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { DaySketch } from './Components/DaySketch';
 import { AppText } from '@Components/AppText';
 import { SignInButtons } from '@Components/SignInButtons';
 import { WholeScreen } from '@Components/WholeScreen';
 import { SPACE } from '@Constants/Theme';
 import { SIGN_IN } from '@Constants/Wording/signIn';
+import { DaySketch } from './Components/DaySketch';
 
 export function SignIn() {
   return (

@@ -1,15 +1,15 @@
 import { memo } from 'react';
+import { Sheet } from '@Components/Sheet';
+import { EDITOR } from '@Constants/Wording/day';
+import type { SlotAddress } from '@Core/slots';
+import type { StackScreenProps } from '@Types/navigation';
+import { slotLabel } from '@Utils/dateLabels';
 import { EditorFooter } from './Components/EditorFooter';
 import { EditorHeader } from './Components/EditorHeader';
 import { EditorOptions } from './Components/EditorOptions';
 import { EntryField } from './Components/EntryField';
 import { useEditorSession } from './hooks/useEditorSession';
 import type { EditorPart } from './hooks/useEditorValues';
-import { Sheet } from '@Components/Sheet';
-import { EDITOR } from '@Constants/Wording/day';
-import type { SlotAddress } from '@Core/slots';
-import type { StackScreenProps } from '@Types/navigation';
-import { slotLabel } from '@Utils/dateLabels';
 
 // Each part follows the session by itself, so moving to another hour repaints only what differs.
 const EditorSheet = memo(function EditorSheet({ session }: EditorPart) {

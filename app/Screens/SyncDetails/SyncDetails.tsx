@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { RejectedItem } from './Components/RejectedItem';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Note } from '@Components/Note';
@@ -14,6 +13,7 @@ import { listRejected } from '@Services/sync/outbox';
 import { badgeStateOf } from '@Services/sync/syncStatus';
 import { useSyncStore } from '@Stores/syncStore';
 import { momentLabel } from '@Utils/dateLabels';
+import { RejectedItem } from './Components/RejectedItem';
 
 const TOPICS = ['Rejections'] as const;
 

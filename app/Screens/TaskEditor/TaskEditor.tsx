@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
-import { DayPicker } from './Components/DayPicker';
 import { PlanItemSheet } from '@Components/Planning/PlanItemSheet';
 import { mondayOf } from '@Core/calendar';
 import { dailyTaskSchema } from '@Core/records';
@@ -9,6 +8,7 @@ import { useDiary } from '@Hooks/useDiary';
 import { addTask, editTask } from '@Services/planning/tasks';
 import { useClockStore } from '@Stores/clockStore';
 import type { StackScreenProps } from '@Types/navigation';
+import { DayPicker } from './Components/DayPicker';
 
 const resolver = zodResolver(z.pick(dailyTaskSchema, { title: true, date: true }));
 

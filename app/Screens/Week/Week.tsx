@@ -1,9 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GoalList } from './Components/GoalList';
-import { NoCycle } from './Components/NoCycle';
-import { WeekNotes } from './Components/WeekNotes';
-import { useWeekView } from './hooks/useWeekView';
 import { IconButton } from '@Components/IconButton';
 import { Loaded } from '@Components/Loaded';
 import { PageHeader } from '@Components/PageHeader';
@@ -12,6 +8,10 @@ import { WEEK } from '@Constants/Wording/planning';
 import { mondayOf } from '@Core/calendar';
 import { useClockStore } from '@Stores/clockStore';
 import { relativeWeekLabel, weekLabel } from '@Utils/weekLabels';
+import { GoalList } from './Components/GoalList';
+import { NoCycle } from './Components/NoCycle';
+import { WeekNotes } from './Components/WeekNotes';
+import { useWeekView } from './hooks/useWeekView';
 
 export function Week() {
   const today = useClockStore((clock) => clock.today);

@@ -1,5 +1,3 @@
-import { Scores } from './Components/Scores';
-import { SnapshotCard } from './Components/SnapshotCard';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Note } from '@Components/Note';
@@ -12,6 +10,8 @@ import { useIsPlatformDataStale } from '@Hooks/useIsPlatformDataStale';
 import { refreshPlatformData } from '@Stores/accountStore';
 import { usePlatformStore } from '@Stores/platformStore';
 import { momentLabel } from '@Utils/dateLabels';
+import { Scores } from './Components/Scores';
+import { SnapshotCard } from './Components/SnapshotCard';
 
 export function Wheel() {
   const { segments, snapshot, refreshing } = usePlatformStore();

@@ -1,10 +1,3 @@
-import {
-  storedSession,
-  storeSession,
-  type AccountProfile,
-  type Device,
-  type Session,
-} from './Device';
 import { deletionResponseSchema } from '@Core/wire';
 import { ApiClient, revoke, type Tokens } from '@Services/api/ApiClient';
 import type { Diary } from '@Services/database/Diary';
@@ -13,6 +6,13 @@ import { PlatformCache } from '@Services/platform/PlatformCache';
 import { summariseOutbox } from '@Services/sync/outbox';
 import { SyncEngine } from '@Services/sync/SyncEngine';
 import { syncState } from '@Services/sync/syncState';
+import {
+  storedSession,
+  storeSession,
+  type AccountProfile,
+  type Device,
+  type Session,
+} from './Device';
 
 export interface UnsavedWork {
   /** Records that the server does not have yet. */

@@ -1,6 +1,6 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { DIARY_LOCK } from './diaryLock';
 import { OAUTH_CLIENT } from '@Core/wire';
+import { DIARY_LOCK } from './diaryLock';
 
 /** After a reload, the page that has gone may hold the lock for a moment longer. */
 const PATIENCE_MS = 700;

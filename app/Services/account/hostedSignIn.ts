@@ -1,7 +1,5 @@
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import * as z from 'zod/mini';
-import { sessionFrom, type Session } from './Device';
-import { redirectUri } from './host';
 import {
   meResponseSchema,
   OAUTH_CLIENT,
@@ -11,6 +9,8 @@ import {
 import { tokensFrom } from '@Services/api/ApiClient';
 import type { Network } from '@Services/api/Network';
 import { request, withTimeout } from '@Services/api/request';
+import { sessionFrom, type Session } from './Device';
+import { redirectUri } from './host';
 
 /** For each wait on the server. The time that the user spends on the hosted page has no limit. */
 const PATIENCE_MS = 15_000;

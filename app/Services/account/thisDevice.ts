@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import type { Device } from './Device';
-import { askToKeepStorage } from './host';
-import { keychain } from './keychain';
 import { systemClock } from '@Services/api/Network';
 import { Diary } from '@Services/database/Diary';
 import { openExpoConnection } from '@Services/database/expoConnection';
+import type { Device } from './Device';
+import { askToKeepStorage } from './host';
+import { keychain } from './keychain';
 
 const fileOf = (userId: string) => `${userId}.db`;
 

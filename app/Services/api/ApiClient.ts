@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
+import { tokensResponseSchema, type TokensResponse } from '@Core/wire';
 import { isRefusal, SignInExpiredError } from './failures';
 import type { Network } from './Network';
 import { request, type Call } from './request';
-import { tokensResponseSchema, type TokensResponse } from '@Core/wire';
 
 const EXPIRY_MARGIN_MS = 30_000;
 

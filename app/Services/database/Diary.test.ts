@@ -1,9 +1,9 @@
 import Database from 'better-sqlite3';
+import { entryId } from '@Core/ids';
 import { nodeConnection, openNodeDiary } from '../../../test/nodeDiary';
 import { editRecord, seedRecord } from './edits';
 import { NewerDatabaseError } from './migrations';
 import { listRecords } from './records';
-import { entryId } from '@Core/ids';
 
 const entry = (text, hour = 9) => {
   const address = { date: '2027-01-06', hour, slot: 'A' };

@@ -1,8 +1,8 @@
-import type { Writer } from './Diary';
-import { getRecord, putRecords } from './records';
 import { ENTITIES, type Entity, type EntityRecord, type RecordTypes } from '@Core/entities';
 import { mergeRecord } from '@Core/merge';
 import { stampEdit, UNTYPED_STAMP, type Stamp } from '@Core/stamps';
+import type { Writer } from './Diary';
+import { getRecord, putRecords } from './records';
 
 /** A record as an operation states it. An ordinary edit gives no `otherTexts`. */
 export type Unstamped<E extends Entity> = Omit<RecordTypes[E], 'updatedAt' | 'otherTexts'> & {

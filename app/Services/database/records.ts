@@ -1,7 +1,7 @@
-import type { Reader, Writer } from './Diary';
-import type { SqlValue } from './SqlConnection';
 import { scopeOf, type Entity, type EntityRecord, type RecordTypes } from '@Core/entities';
 import { foldText } from '@Core/text';
+import type { Reader, Writer } from './Diary';
+import type { SqlValue } from './SqlConnection';
 
 /** Runs a query whose rows have a JSON `data` column. */
 export async function selectData<T>({ sql }: Reader, query: string, ...values: SqlValue[]) {

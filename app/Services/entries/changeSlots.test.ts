@@ -1,10 +1,10 @@
+import { slotAt } from '@Core/day';
+import { draftOf, moveChanges, openingValues, saveChange } from '@Core/slotChanges';
 import { openNodeDiary } from '../../../test/nodeDiary';
 import { editRecord } from '../database/edits';
 import { changeSlots, entryFields } from './changeSlots';
 import { lastUsesStarting, recentUses } from './phraseUses';
 import { readDay } from './readDay';
-import { slotAt } from '@Core/day';
-import { draftOf, moveChanges, openingValues, saveChange } from '@Core/slotChanges';
 
 const date = '2027-01-06';
 const at = (hour, day = date) => ({ date: day, hour, slot: 'A' });

@@ -1,11 +1,11 @@
-import type { Diary, Writer } from '../database/Diary';
-import { deleteDraft, putDraft } from '../database/drafts';
-import { editOver, type Unstamped } from '../database/edits';
-import { getRecord } from '../database/records';
 import { contentOf, type EntryContent } from '@Core/day';
 import { entryId } from '@Core/ids';
 import type { EntryWrite, SlotChange } from '@Core/slotChanges';
 import type { SlotAddress } from '@Core/slots';
+import type { Diary, Writer } from '../database/Diary';
+import { deleteDraft, putDraft } from '../database/drafts';
+import { editOver, type Unstamped } from '../database/edits';
+import { getRecord } from '../database/records';
 
 const NO_CONTENT: EntryContent = { text: '', segmentId: null, taskId: null, fromRoutineId: null };
 

@@ -1,8 +1,8 @@
+import type { CalendarDate } from '@Core/calendar';
+import type { PhraseUse } from '@Core/suggestions';
 import type { Reader } from '../database/Diary';
 import { selectData } from '../database/records';
 import type { SqlValue } from '../database/SqlConnection';
-import type { CalendarDate } from '@Core/calendar';
-import type { PhraseUse } from '@Core/suggestions';
 
 /** How many of the latest entries are ranked in memory: about three months of a full diary. */
 export const RECENT_USES = 1500;

@@ -1,10 +1,10 @@
-import type { Reader } from '../database/Diary';
-import { findDayTasks, listDayTasks, type DayTask } from '../planning/dayTasks';
-import { readWithFills } from './routineFills';
 import type { CalendarDate } from '@Core/calendar';
 import { contentOf, slotAt, type DaySlots, type SlotState } from '@Core/day';
 import { fillContent } from '@Core/routineFill';
 import { slotKey, type SlotPosition } from '@Core/slots';
+import type { Reader } from '../database/Diary';
+import { findDayTasks, listDayTasks, type DayTask } from '../planning/dayTasks';
+import { readWithFills } from './routineFills';
 
 export interface DayView {
   slots: DaySlots;

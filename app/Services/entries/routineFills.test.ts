@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { openingValues, saveChange } from '@Core/slotChanges';
+import { UNTYPED_STAMP } from '@Core/stamps';
 import { openNodeDiary } from '../../../test/nodeDiary';
 import { editRecord } from '../database/edits';
 import { listRecords } from '../database/records';
 import { changeSlots } from './changeSlots';
 import { readDay } from './readDay';
 import { storeFills } from './routineFills';
-import { openingValues, saveChange } from '@Core/slotChanges';
-import { UNTYPED_STAMP } from '@Core/stamps';
 
 const [MONDAY, TUESDAY, NEXT_MONDAY] = ['2027-01-04', '2027-01-05', '2027-01-11'];
 

@@ -1,11 +1,11 @@
+import type { CalendarDate } from '@Core/calendar';
+import type { EntryDraft } from '@Core/day';
+import { dueFills, existedOn, fillContent } from '@Core/routineFill';
 import type { Diary, Reader } from '../database/Diary';
 import { listDrafts } from '../database/drafts';
 import { seedRecord } from '../database/edits';
 import { listLive, listRecords } from '../database/records';
 import { entryFields } from './changeSlots';
-import type { CalendarDate } from '@Core/calendar';
-import type { EntryDraft } from '@Core/day';
-import { dueFills, existedOn, fillContent } from '@Core/routineFill';
 
 async function visitedRoutines({ sql }: Reader, date: CalendarDate) {
   const query = 'SELECT routine_id AS id FROM routine_visits WHERE date = ?';

@@ -1,7 +1,7 @@
-import type { Diary, Reader, Writer } from '../database/Diary';
-import { deleteDraft, getDraft, listDrafts, putDraft, type Draft } from '../database/drafts';
 import type { CalendarDate } from '@Core/calendar';
 import { pulseId, reflectionId } from '@Core/ids';
+import type { Diary, Reader, Writer } from '../database/Diary';
+import { deleteDraft, getDraft, listDrafts, putDraft, type Draft } from '../database/drafts';
 
 /** A cycle's pulse or its reflection. */
 export interface CheckIn {

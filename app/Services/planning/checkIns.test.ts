@@ -1,11 +1,11 @@
+import { REFUSALS } from '@Constants/Wording/planning';
+import { packAnswers } from '@Core/reflectionText';
 import { plannedWeek } from '../../../test/plannedWeek';
 import { discardCheckInDraft, keepCheckInDraft } from './checkInDrafts';
 import { readCheckIn, savePulse, submitReflection } from './checkIns';
 import { addAction } from './goals';
 import { deletePlanItem } from './planItems';
 import { addTask, setTaskDone } from './tasks';
-import { REFUSALS } from '@Constants/Wording/planning';
-import { packAnswers } from '@Core/reflectionText';
 
 const ANSWERS = { wentWell: 'Ran', didnt: 'Slept', change: 'Rest' };
 

@@ -1,3 +1,9 @@
+import { calendarDateOf, localTimeOf } from '@Core/calendar';
+import { acceptsPulse, acceptsReflection, completionPct, pulseStage } from '@Core/cycles';
+import { pulseId, reflectionId } from '@Core/ids';
+import { tasksOf } from '@Core/plan';
+import type { Pulse, Reflection } from '@Core/records';
+import type { ReflectionAnswers } from '@Core/reflectionText';
 import type { Diary, Reader } from '../database/Diary';
 import { editRecord } from '../database/edits';
 import { listLive } from '../database/records';
@@ -5,12 +11,6 @@ import { getCheckInDraft, removeCheckInDraft, type CheckIn } from './checkInDraf
 import { readCyclePlan } from './cyclePlan';
 import { closeCycle } from './cycles';
 import { refuse, requireLive, requireOpenCycle } from './guards';
-import { calendarDateOf, localTimeOf } from '@Core/calendar';
-import { acceptsPulse, acceptsReflection, completionPct, pulseStage } from '@Core/cycles';
-import { pulseId, reflectionId } from '@Core/ids';
-import { tasksOf } from '@Core/plan';
-import type { Pulse, Reflection } from '@Core/records';
-import type { ReflectionAnswers } from '@Core/reflectionText';
 
 export type PulseFields = Pick<Pulse, 'progress' | 'energy' | 'note'>;
 

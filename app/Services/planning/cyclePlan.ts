@@ -1,8 +1,8 @@
-import type { Reader, Topic } from '../database/Diary';
-import { listLive } from '../database/records';
 import { weekOf } from '@Core/calendar';
 import { arrangePlan, type PlannedGoal } from '@Core/plan';
 import type { Cycle, Pulse, Reflection } from '@Core/records';
+import type { Reader, Topic } from '../database/Diary';
+import { listLive } from '../database/records';
 
 /** A cycle with everything in it. */
 export interface CyclePlan {

@@ -1,12 +1,12 @@
 import Database from 'better-sqlite3';
+import { REFUSALS } from '@Constants/Wording/planning';
+import { cycleId } from '@Core/ids';
+import { UNTYPED_STAMP } from '@Core/stamps';
 import { nodeConnection } from '../../../test/nodeDiary';
 import { plannedWeek } from '../../../test/plannedWeek';
 import { submitReflection } from './checkIns';
 import { skipReflection, startCycle } from './cycles';
 import { findDayTasks, listDayTasks } from './dayTasks';
-import { REFUSALS } from '@Constants/Wording/planning';
-import { cycleId } from '@Core/ids';
-import { UNTYPED_STAMP } from '@Core/stamps';
 
 const ANSWERS = { wentWell: 'Ran', didnt: '', change: '' };
 

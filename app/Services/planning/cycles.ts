@@ -1,11 +1,11 @@
-import type { Diary, Reader, Writer } from '../database/Diary';
-import { editRecord, seedRecord } from '../database/edits';
-import { listLive, selectData } from '../database/records';
-import { refuse, requireOpenCycle } from './guards';
 import { calendarDateOf, mondayOf, shiftDate, type CalendarDate } from '@Core/calendar';
 import { cycleStanding, isOverdue, type CycleStanding } from '@Core/cycles';
 import { cycleId } from '@Core/ids';
 import type { Cycle } from '@Core/records';
+import type { Diary, Reader, Writer } from '../database/Diary';
+import { editRecord, seedRecord } from '../database/edits';
+import { listLive, selectData } from '../database/records';
+import { refuse, requireOpenCycle } from './guards';
 
 const EARLIEST_OPEN = `SELECT data FROM records INDEXED BY open_cycles
   WHERE entity = 'Cycle' AND data ->> 'status' = 'open' AND NOT data ->> 'deleted'

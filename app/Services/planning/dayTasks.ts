@@ -1,9 +1,9 @@
-import type { Reader } from '../database/Diary';
-import { listLive, selectData } from '../database/records';
 import type { CalendarDate } from '@Core/calendar';
 import type { Entity, RecordTypes } from '@Core/entities';
 import { arrangePlan, tasksOf } from '@Core/plan';
 import type { DailyTask } from '@Core/records';
+import type { Reader } from '../database/Diary';
+import { listLive, selectData } from '../database/records';
 
 export interface DayTask {
   id: string;

@@ -1,8 +1,8 @@
+import { nextOrder } from '@Core/plan';
+import type { Action, Goal } from '@Core/records';
 import type { Diary } from '../database/Diary';
 import { listRecords } from '../database/records';
 import { changePlanItem, writePlanItem } from './planItems';
-import { nextOrder } from '@Core/plan';
-import type { Action, Goal } from '@Core/records';
 
 export type GoalFields = Pick<Goal, 'title' | 'segmentId' | 'target'>;
 export type ActionFields = Pick<Action, 'title'>;

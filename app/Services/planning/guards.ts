@@ -1,9 +1,9 @@
-import type { Reader } from '../database/Diary';
-import { getRecord } from '../database/records';
 import { REFUSALS } from '@Constants/Wording/planning';
 import type { Entity, RecordTypes } from '@Core/entities';
 import type { Cycle } from '@Core/records';
 import { Refusal } from '@Utils/failures';
+import type { Reader } from '../database/Diary';
+import { getRecord } from '../database/records';
 
 export type PlanEntity = 'Goal' | 'Action' | 'DailyTask';
 

@@ -1,10 +1,10 @@
+import { REFUSALS } from '@Constants/Wording/planning';
+import { tasksOf } from '@Core/plan';
 import { plannedWeek } from '../../../test/plannedWeek';
 import { findDayTasks, listDayTasks } from './dayTasks';
 import { addAction, addGoal, editAction, editGoal } from './goals';
 import { deletePlanItem, restorePlanItem } from './planItems';
 import { addTask, editTask, setTaskDone } from './tasks';
-import { REFUSALS } from '@Constants/Wording/planning';
-import { tasksOf } from '@Core/plan';
 
 const WEDNESDAY = '2027-01-06';
 const dayTasks = (diary) => diary.read((reader) => listDayTasks(reader, WEDNESDAY));

@@ -1,9 +1,9 @@
+import { isInCycle } from '@Core/cycles';
+import type { RecordTypes } from '@Core/entities';
 import type { Diary, Writer } from '../database/Diary';
 import { editRecord, type Unstamped } from '../database/edits';
 import { getRecord } from '../database/records';
 import { refuse, requireLive, requireOpenCycleOver, type PlanEntity } from './guards';
-import { isInCycle } from '@Core/cycles';
-import type { RecordTypes } from '@Core/entities';
 
 type PlanItem = Unstamped<'Goal'> | Unstamped<'Action'> | Unstamped<'DailyTask'>;
 

@@ -1,6 +1,6 @@
+import type { DailyTask } from '@Core/records';
 import type { Diary } from '../database/Diary';
 import { changePlanItem, writePlanItem } from './planItems';
-import type { DailyTask } from '@Core/records';
 
 export type TaskFields = Pick<DailyTask, 'title' | 'date'>;
 

@@ -1,10 +1,10 @@
+import { mondayOf, type CalendarDate } from '@Core/calendar';
+import type { CycleStanding } from '@Core/cycles';
 import type { Reader } from '../database/Diary';
 import { listLive } from '../database/records';
 import { listDraftedCheckIns, type CheckIn } from './checkInDrafts';
 import { readCyclePlan, type CyclePlan } from './cyclePlan';
 import { readStanding } from './cycles';
-import { mondayOf, type CalendarDate } from '@Core/calendar';
-import type { CycleStanding } from '@Core/cycles';
 
 export interface WeekView extends CycleStanding {
   weekStart: CalendarDate;

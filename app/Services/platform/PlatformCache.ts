@@ -1,12 +1,12 @@
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
-import { serverSubscription, type SubscriptionSource } from './SubscriptionSource';
 import type { AnnualSnapshot, Segment, Subscription } from '@Core/platformData';
 import type { Stamp } from '@Core/stamps';
 import { segmentsResponseSchema, snapshotResponseSchema } from '@Core/wire';
 import type { ApiClient } from '@Services/api/ApiClient';
 import type { Diary } from '@Services/database/Diary';
 import { storedValue } from '@Services/database/storedValues';
+import { serverSubscription, type SubscriptionSource } from './SubscriptionSource';
 
 export interface Fetched<T> {
   /** Keeps its identity for as long as the server sends the same. */

@@ -5,8 +5,8 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { Linking } from 'react-native';
-import type { Notifier } from './Notifier';
 import { REMINDER } from '@Constants/Wording/account';
+import type { Notifier } from './Notifier';
 
 const CHANNEL = 'pulse';
 

@@ -1,6 +1,6 @@
-import type { NoticePermission, Notifier } from './Notifier';
 import { calendarDateOf, mondayOf, noonOf, shiftDate } from '@Core/calendar';
 import { oneAtATime } from '@Utils/oneAtATime';
+import type { NoticePermission, Notifier } from './Notifier';
 
 const WEEKS_AHEAD = 12;
 

@@ -1,6 +1,6 @@
+import { routinesByPrecedence } from '@Core/routines';
 import { openNodeDiary } from '../../../test/nodeDiary';
 import { deleteRoutine, listRoutines, saveRoutine } from './routines';
-import { routinesByPrecedence } from '@Core/routines';
 
 const BREAKFAST = {
   text: 'Breakfast',

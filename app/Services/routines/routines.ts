@@ -1,9 +1,9 @@
-import type { Diary, Reader } from '../database/Diary';
-import { editRecord } from '../database/edits';
-import { getRecord, listLive } from '../database/records';
 import type { Routine } from '@Core/records';
 import { routinesByTime } from '@Core/routines';
 import { stampEdit, type Stamp } from '@Core/stamps';
+import type { Diary, Reader } from '../database/Diary';
+import { editRecord } from '../database/edits';
+import { getRecord, listLive } from '../database/records';
 
 export type RoutineFields = Pick<
   Routine,

@@ -1,8 +1,8 @@
+import { settingsId } from '@Core/ids';
+import { preferencesIn, type Preferences } from '@Core/preferences';
 import type { Diary, Reader } from '../database/Diary';
 import { editRecord } from '../database/edits';
 import { getRecord } from '../database/records';
-import { settingsId } from '@Core/ids';
-import { preferencesIn, type Preferences } from '@Core/preferences';
 
 export async function readSettings(reader: Reader): Promise<Preferences> {
   return preferencesIn(await getRecord(reader, 'Settings', settingsId(reader.userId)));

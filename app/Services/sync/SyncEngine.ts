@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
+import { RefusedError } from '@Services/api/failures';
+import type { Clock } from '@Services/api/Network';
+import type { Diary } from '@Services/database/Diary';
+import { oneAtATime } from '@Utils/oneAtATime';
 import { listSendable, postponeItems, summariseOutbox, type OutboxItem } from './outbox';
 import { discardRejected, releaseRejected } from './rejections';
 import type { SyncLink } from './SyncLink';
 import { syncOnce } from './syncOnce';
 import { readSyncState } from './syncState';
 import { INITIAL_STATUS, problemOf, type SyncStatus } from './syncStatus';
-import { RefusedError } from '@Services/api/failures';
-import type { Clock } from '@Services/api/Network';
-import type { Diary } from '@Services/database/Diary';
-import { oneAtATime } from '@Utils/oneAtATime';
 
 const BACKOFF_MS = [5_000, 30_000, 120_000];
 const LONGEST_WAIT_MS = 600_000;

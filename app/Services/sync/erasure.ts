@@ -1,5 +1,3 @@
-import { listOutbox, type OutboxItem } from './outbox';
-import { syncState } from './syncState';
 import { mergeRecord } from '@Core/merge';
 import type { DiaryEntry } from '@Core/records';
 import { UNTYPED_STAMP } from '@Core/stamps';
@@ -7,6 +5,8 @@ import type { ErasedResponse } from '@Core/wire';
 import type { Diary, Topic, Writer } from '@Services/database/Diary';
 import { queueRecord } from '@Services/database/edits';
 import { getRecord, putRecords } from '@Services/database/records';
+import { listOutbox, type OutboxItem } from './outbox';
+import { syncState } from './syncState';
 
 /**
  * Follows a deletion requested on another phone: only unsent entries typed after it stay.

@@ -1,12 +1,12 @@
 import isEqual from 'fast-deep-equal';
-import { waitingAmong } from './outbox';
-import { followEpoch } from './restore';
-import type { SyncLink } from './SyncLink';
-import { readSyncState, syncState, type SyncState } from './syncState';
 import type { EntityRecord, SyncedRecord } from '@Core/entities';
 import { pullResponseSchema } from '@Core/wire';
 import type { Writer } from '@Services/database/Diary';
 import { putRecords, selectData } from '@Services/database/records';
+import { waitingAmong } from './outbox';
+import { followEpoch } from './restore';
+import type { SyncLink } from './SyncLink';
+import { readSyncState, syncState, type SyncState } from './syncState';
 
 function pullPath({ since, deletionRequestedAt }: SyncState): string {
   const query = { ...(since && { since }), ...(deletionRequestedAt && { deletionRequestedAt }) };

@@ -1,3 +1,8 @@
+import { textsOnScreen } from '@Core/merge';
+import { pushResponseSchema, type PushResponse } from '@Core/wire';
+import { isRefusal, UnreachableError } from '@Services/api/failures';
+import type { Writer } from '@Services/database/Diary';
+import { getRecord } from '@Services/database/records';
 import {
   listRejectedBefore,
   listSendable,
@@ -8,11 +13,6 @@ import {
 import { followEpoch } from './restore';
 import type { SyncLink } from './SyncLink';
 import { readSyncState } from './syncState';
-import { textsOnScreen } from '@Core/merge';
-import { pushResponseSchema, type PushResponse } from '@Core/wire';
-import { isRefusal, UnreachableError } from '@Services/api/failures';
-import type { Writer } from '@Services/database/Diary';
-import { getRecord } from '@Services/database/records';
 
 /** Small enough to get through a slow connection before the request times out. */
 export const BATCH_ITEMS = 200;

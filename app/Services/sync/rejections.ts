@@ -1,12 +1,12 @@
-import { listItemsFor, removeItems, setRejection, type OutboxItem } from './outbox';
-import { followEpoch } from './restore';
-import type { SyncLink } from './SyncLink';
-import { readSyncState } from './syncState';
 import { scopeOf, type SyncedRecord } from '@Core/entities';
 import { mergeRecord } from '@Core/merge';
 import { meResponseSchema, recordResponseSchema } from '@Core/wire';
 import type { Diary, Writer } from '@Services/database/Diary';
 import { putRecords } from '@Services/database/records';
+import { listItemsFor, removeItems, setRejection, type OutboxItem } from './outbox';
+import { followEpoch } from './restore';
+import type { SyncLink } from './SyncLink';
+import { readSyncState } from './syncState';
 
 export function releaseRejected(diary: Diary, item: OutboxItem): Promise<void> {
   return diary.write((writer) => setRejection(writer, item.id, null));

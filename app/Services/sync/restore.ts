@@ -1,6 +1,6 @@
-import { readSyncState, syncState } from './syncState';
 import { UNTYPED_STAMP } from '@Core/stamps';
 import type { Writer } from '@Services/database/Diary';
+import { readSyncState, syncState } from './syncState';
 
 /**
  * A new epoch means that the server went back to a backup. Every record is then queued again as it

@@ -1,9 +1,9 @@
+import { erasedResponseSchema } from '@Core/wire';
+import { isRefusal } from '@Services/api/failures';
 import { followErasure } from './erasure';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
 import type { SyncLink } from './SyncLink';
-import { erasedResponseSchema } from '@Core/wire';
-import { isRefusal } from '@Services/api/failures';
 
 /** Pushes, then pulls, starting again after a restore or a deletion. Throws if it cannot finish. */
 export async function syncOnce(link: SyncLink, onErased: () => void): Promise<void> {

@@ -1,7 +1,7 @@
-import type { OutboxSummary } from './outbox';
-import type { Download } from './SyncLink';
 import type { Stamp } from '@Core/stamps';
 import { RefusedError, SignInExpiredError, UnreachableError } from '@Services/api/failures';
+import type { OutboxSummary } from './outbox';
+import type { Download } from './SyncLink';
 
 /** Why the last attempt failed. `server` is an error status; `storage` is this phone's database. */
 export type SyncProblem = 'offline' | 'signInExpired' | 'server' | 'storage';

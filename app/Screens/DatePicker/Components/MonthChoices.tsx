@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useStyles } from '../styles';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
 import { dateLabel } from '@Utils/dateLabels';
+import { useStyles } from '../styles';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
 

@@ -1,10 +1,10 @@
 import { View, type GestureResponderEvent } from 'react-native';
-import { useStyles } from '../styles';
 import { AppText } from '@Components/AppText';
 import { DateCircle } from '@Components/DateCircle';
 import { Touchable } from '@Components/Touchable';
 import { shiftDate, weekOf, type CalendarDate } from '@Core/calendar';
 import { dateLabel } from '@Utils/dateLabels';
+import { useStyles } from '../styles';
 
 // Always six, the most that a month spans, so that the card keeps its height.
 const WEEKS = [0, 1, 2, 3, 4, 5];

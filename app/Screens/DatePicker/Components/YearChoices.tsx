@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useStyles, YEAR_WIDTH } from '../styles';
 import { Chip } from '@Components/Chip';
 import { DAY } from '@Constants/Wording/day';
+import { useStyles, YEAR_WIDTH } from '../styles';
 
 const YEARS_BACK = 15;
 const YEARS_AHEAD = 3;

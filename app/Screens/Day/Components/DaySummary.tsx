@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { useTapSlot } from '../hooks/useTapSlot';
-import { HEADER_TEXT, useStyles } from '../styles';
-import { SegmentBar, SegmentLegend } from './SegmentBar';
 import { Button } from '@Components/Button';
 import { Chip } from '@Components/Chip';
 import { IconButton } from '@Components/IconButton';
@@ -14,6 +11,9 @@ import { useDay, useDayStore } from '@Hooks/useDay';
 import { useTheme } from '@Hooks/useTheme';
 import { tickClock, useClockStore } from '@Stores/clockStore';
 import { revealHour } from '@Stores/gridStore';
+import { useTapSlot } from '../hooks/useTapSlot';
+import { HEADER_TEXT, useStyles } from '../styles';
+import { SegmentBar, SegmentLegend } from './SegmentBar';
 
 function CatchUp() {
   const tapSlot = useTapSlot();

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
-import { HEADER_TEXT, useStyles } from '../styles';
-import { SyncBadge } from './SyncBadge';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
@@ -9,6 +7,8 @@ import { DAY } from '@Constants/Wording/day';
 import { useDay } from '@Hooks/useDay';
 import { useClockStore } from '@Stores/clockStore';
 import { dayLabel, relativeDayLabel } from '@Utils/dateLabels';
+import { HEADER_TEXT, useStyles } from '../styles';
+import { SyncBadge } from './SyncBadge';
 
 const NARROW_SCREEN = 375;
 

@@ -1,13 +1,13 @@
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { GridDrag } from '../GridDrag';
-import { useStyles } from '../styles';
 import { AppText } from '@Components/AppText';
 import { MAX_APP_WIDTH } from '@Constants/Theme';
 import { useSegment } from '@Hooks/useSegment';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore, type Held } from '@Stores/gridStore';
 import { inkOn } from '@Utils/colours';
+import type { GridDrag } from '../GridDrag';
+import { useStyles } from '../styles';
 
 function Ghost({ held, drag: { finger } }: { held: Held; drag: GridDrag }) {
   const styles = useStyles();

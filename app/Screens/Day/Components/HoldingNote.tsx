@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStyles } from '../styles';
 import { Note } from '@Components/Note';
 import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { DAY } from '@Constants/Wording/day';
 import { letGo, useGridStore } from '@Stores/gridStore';
 import { abridge } from '@Utils/abridge';
+import { useStyles } from '../styles';
 
 const SHOWN_LENGTH = 24;
 

@@ -3,17 +3,17 @@ import { memo, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useStat
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shieldTap } from '@Components/TapShield';
+import { TAB_BAR, TAB_BAR_CLEARANCE } from '@Constants/Theme';
+import { HOURS } from '@Core/slots';
+import { useClockStore } from '@Stores/clockStore';
+import { useGridStore } from '@Stores/gridStore';
 import type { GridDrag } from '../GridDrag';
 import { carrying, LONG_PRESS_MS } from '../hooks/useDrag';
 import { useTapSlot } from '../hooks/useTapSlot';
 import { useStyles } from '../styles';
 import { HourRow } from './HourRow';
 import type { PressSlot } from './SlotCell';
-import { shieldTap } from '@Components/TapShield';
-import { TAB_BAR, TAB_BAR_CLEARANCE } from '@Constants/Theme';
-import { HOURS } from '@Core/slots';
-import { useClockStore } from '@Stores/clockStore';
-import { useGridStore } from '@Stores/gridStore';
 
 const LABEL_WIDTH = 60;
 const MOST_LABEL_SCALE = 1.4;

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { SlotCell, type PressSlot } from './SlotCell';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { SPACE } from '@Constants/Theme';
@@ -9,6 +8,7 @@ import { useDay } from '@Hooks/useDay';
 import { themedStyles } from '@Hooks/useTheme';
 import { useClockStore } from '@Stores/clockStore';
 import { hourLabel } from '@Utils/dateLabels';
+import { SlotCell, type PressSlot } from './SlotCell';
 
 interface HourRowProps {
   hour: number;

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useStyles } from '../styles';
 import { AppText } from '@Components/AppText';
 import { Dot } from '@Components/Dot';
 import { Touchable } from '@Components/Touchable';
@@ -9,6 +8,7 @@ import { HOURS } from '@Core/slots';
 import { useDay } from '@Hooks/useDay';
 import { useSegments } from '@Hooks/useSegments';
 import { useTheme } from '@Hooks/useTheme';
+import { useStyles } from '../styles';
 
 function useShares() {
   const palette = useTheme();

@@ -1,9 +1,6 @@
 import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { GridDrag } from '../GridDrag';
-import { carrying, LONG_PRESS_MS } from '../hooks/useDrag';
-import { HEADER_TEXT, useStyles } from '../styles';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { DAY } from '@Constants/Wording/day';
@@ -11,6 +8,9 @@ import { useDay } from '@Hooks/useDay';
 import { useSegment } from '@Hooks/useSegment';
 import type { DayTask } from '@Services/planning/dayTasks';
 import { letGo, useGridStore } from '@Stores/gridStore';
+import type { GridDrag } from '../GridDrag';
+import { carrying, LONG_PRESS_MS } from '../hooks/useDrag';
+import { HEADER_TEXT, useStyles } from '../styles';
 
 function TaskChip({ task, drag }: { task: DayTask; drag: GridDrag }) {
   const styles = useStyles();

@@ -1,12 +1,12 @@
 import { memo, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useStyles } from '../styles';
 import { IconButton } from '@Components/IconButton';
 import { WeekdayButton } from '@Components/WeekdayButton';
 import { TARGET } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
 import { mondayOf, shiftDate, weekdayOf, weekOf, type CalendarDate } from '@Core/calendar';
 import { useDay, useDayStore } from '@Hooks/useDay';
+import { useStyles } from '../styles';
 
 const FITS_WHOLE_WEEK = 390;
 

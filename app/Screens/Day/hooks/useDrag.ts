@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { GridDrag } from '../GridDrag';
-import type { Point } from '../GridSurface';
 import { useDayStore } from '@Hooks/useDay';
 import { useGridStore, type Held } from '@Stores/gridStore';
+import { GridDrag } from '../GridDrag';
+import type { Point } from '../GridSurface';
 
 export const LONG_PRESS_MS = 250;
 

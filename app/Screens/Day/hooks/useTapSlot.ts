@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { putDown } from '../putDown';
 import { slotToOpen } from '@Core/day';
 import type { Slot } from '@Core/slots';
 import { useDayStore } from '@Hooks/useDay';
 import { useGridStore } from '@Stores/gridStore';
+import { putDown } from '../putDown';
 
 export type TapSlot = (hour: number, slot?: Slot) => void;
 

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
-import { Scale } from './Scale';
 import { AppText } from '@Components/AppText';
 import { FormField } from '@Components/FormField';
 import { Note } from '@Components/Note';
@@ -20,6 +19,7 @@ import { useSegments } from '@Hooks/useSegments';
 import type { CheckIn, CheckInDraft } from '@Services/planning/checkInDrafts';
 import { savePulse, type PulseFields } from '@Services/planning/checkIns';
 import { changedFields } from '@Utils/changedFields';
+import { Scale } from './Scale';
 
 const resolver = zodResolver(z.pick(pulseSchema, { progress: true, energy: true, note: true }));
 

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import * as z from 'zod/mini';
-import { describeAnswers, QUESTIONS } from '../answers';
 import { FormField } from '@Components/FormField';
 import { Note } from '@Components/Note';
 import { OtherTexts } from '@Components/OtherTexts';
@@ -18,6 +17,7 @@ import type { CheckIn, CheckInDraft } from '@Services/planning/checkInDrafts';
 import { submitReflection } from '@Services/planning/checkIns';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import { changedFields } from '@Utils/changedFields';
+import { describeAnswers, QUESTIONS } from '../answers';
 
 const resolver = zodResolver(
   z.pick(reflectionSchema, { wentWell: true, didnt: true, change: true }),

@@ -1,5 +1,4 @@
 import { useWatch, type Control } from 'react-hook-form';
-import type { RoutineInput } from '../hooks/useRoutineForm';
 import { Note } from '@Components/Note';
 import { ROUTINES } from '@Constants/Wording/routines';
 import type { Routine } from '@Core/records';
@@ -8,6 +7,7 @@ import { useDiary } from '@Hooks/useDiary';
 import { creationStamp } from '@Services/routines/routines';
 import { abridge } from '@Utils/abridge';
 import { weekdaysLabel } from '@Utils/weekdayLabels';
+import type { RoutineInput } from '../hooks/useRoutineForm';
 
 // The warning sits above Save, where a routine's whole text would crowd out the form.
 const QUOTED_LENGTH = 30;

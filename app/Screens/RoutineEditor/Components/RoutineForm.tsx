@@ -1,8 +1,4 @@
 import { Controller } from 'react-hook-form';
-import { useRoutineForm } from '../hooks/useRoutineForm';
-import { ClashWarning } from './ClashWarning';
-import { Labelled } from './Labelled';
-import { WhenFields } from './WhenFields';
 import { Button } from '@Components/Button';
 import { FormField } from '@Components/FormField';
 import { Page } from '@Components/Page';
@@ -13,6 +9,10 @@ import { ROUTINES } from '@Constants/Wording/routines';
 import { TEXT_LIMITS } from '@Core/limits';
 import type { Routine } from '@Core/records';
 import type { RoutineFields } from '@Services/routines/routines';
+import { useRoutineForm } from '../hooks/useRoutineForm';
+import { ClashWarning } from './ClashWarning';
+import { Labelled } from './Labelled';
+import { WhenFields } from './WhenFields';
 
 interface RoutineFormProps {
   title: string;

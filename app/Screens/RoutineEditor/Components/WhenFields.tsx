@@ -1,13 +1,13 @@
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { RoutineInput } from '../hooks/useRoutineForm';
-import { Labelled } from './Labelled';
 import { Chip } from '@Components/Chip';
 import { SPACE } from '@Constants/Theme';
 import { ROUTINES } from '@Constants/Wording/routines';
 import { HOURS, SLOTS } from '@Core/slots';
 import { hourLabel } from '@Utils/dateLabels';
 import { weekdayLabel, WEEKDAYS } from '@Utils/weekdayLabels';
+import type { RoutineInput } from '../hooks/useRoutineForm';
+import { Labelled } from './Labelled';
 
 // On a narrow phone the weekend moves to a second row as a pair.
 const WEEK_PARTS = [WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)];

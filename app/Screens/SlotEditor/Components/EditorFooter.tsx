@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { useEditorTint, type EditorPart } from '../hooks/useEditorValues';
-import { PINNED_TEXT_SCALE, useStyles } from '../styles';
 import { Button } from '@Components/Button';
 import { shieldTap } from '@Components/TapShield';
 import { COMMON } from '@Constants/Wording/common';
 import { EDITOR } from '@Constants/Wording/day';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
+import { useEditorTint, type EditorPart } from '../hooks/useEditorValues';
+import { PINNED_TEXT_SCALE, useStyles } from '../styles';
 
 function SaveAndNext({ session }: EditorPart) {
   return (

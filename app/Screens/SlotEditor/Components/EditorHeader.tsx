@@ -1,7 +1,4 @@
 import { View } from 'react-native';
-import { useAddressPart, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
-import { PINNED_LINE, useStyles } from '../styles';
-import { SlotSwitch } from './SlotSwitch';
 import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/IconButton';
 import { EDITOR } from '@Constants/Wording/day';
@@ -11,6 +8,9 @@ import { useDay } from '@Hooks/useDay';
 import { useClockStore } from '@Stores/clockStore';
 import { dayLabel, hourLabel } from '@Utils/dateLabels';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
+import { useAddressPart, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
+import { PINNED_LINE, useStyles } from '../styles';
+import { SlotSwitch } from './SlotSwitch';
 
 function HourStep({ session, by }: EditorPart & { by: -1 | 1 }) {
   const isAtEnd = useAddressPart(session, ({ hour }) => !HOURS.includes(hour + by));

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
-import { useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
 import { Note } from '@Components/Note';
 import { OtherTexts } from '@Components/OtherTexts';
 import { COMMON } from '@Constants/Wording/common';
+import { useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
 
 export function EditorNotes({ session }: EditorPart) {
   const { shown } = useOpenedSlot(session);

@@ -1,15 +1,15 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { SEGMENTS_A_ROW, SegmentPicker } from '@Components/SegmentPicker';
+import { SPACE, TARGET } from '@Constants/Theme';
+import { useSegments } from '@Hooks/useSegments';
+import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 import { useEditorValue, type EditorPart } from '../hooks/useEditorValues';
 import { useStyles } from '../styles';
 import { EditorNotes } from './EditorNotes';
 import { EditorTools } from './EditorTools';
 import { SuggestionRow } from './SuggestionRow';
 import { TaskLinks } from './TaskLinks';
-import { SEGMENTS_A_ROW, SegmentPicker } from '@Components/SegmentPicker';
-import { SPACE, TARGET } from '@Constants/Theme';
-import { useSegments } from '@Hooks/useSegments';
-import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 
 function Segments({ session }: EditorPart) {
   const onPick = useCallback((id: string) => session.form.pickSegment(id), [session]);

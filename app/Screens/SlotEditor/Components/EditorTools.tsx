@@ -1,8 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { View, type GestureResponderEvent } from 'react-native';
-import type { EditorPart } from '../hooks/useEditorValues';
-import { useStyles } from '../styles';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { shieldTap } from '@Components/TapShield';
@@ -12,6 +10,8 @@ import { weekdayOf } from '@Core/calendar';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
 import type { StackRoutes } from '@Types/navigation';
+import type { EditorPart } from '../hooks/useEditorValues';
+import { useStyles } from '../styles';
 
 function Tool({ icon, label, ...rest }: TouchableProps & { icon: IconName; label: string }) {
   const palette = useTheme();

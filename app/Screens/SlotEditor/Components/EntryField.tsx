@@ -1,5 +1,9 @@
 import { useFormState } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
+import { LengthNote } from '@Components/LengthNote';
+import { TextBox } from '@Components/TextBox';
+import { EDITOR } from '@Constants/Wording/day';
+import { TEXT_LIMITS } from '@Core/limits';
 import {
   useEditorTint,
   useEditorValue,
@@ -8,10 +12,6 @@ import {
 } from '../hooks/useEditorValues';
 import { useEntryInput } from '../hooks/useEntryInput';
 import { useStyles } from '../styles';
-import { LengthNote } from '@Components/LengthNote';
-import { TextBox } from '@Components/TextBox';
-import { EDITOR } from '@Constants/Wording/day';
-import { TEXT_LIMITS } from '@Core/limits';
 
 const SHORT_SCREEN = 700;
 

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { useAddressPart, type EditorPart } from '../hooks/useEditorValues';
-import { PINNED_LINE, useStyles } from '../styles';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { EDITOR } from '@Constants/Wording/day';
 import { SLOTS } from '@Core/slots';
 import { useTheme } from '@Hooks/useTheme';
+import { useAddressPart, type EditorPart } from '../hooks/useEditorValues';
+import { PINNED_LINE, useStyles } from '../styles';
 
 export function SlotSwitch({ session }: EditorPart) {
   const styles = useStyles();

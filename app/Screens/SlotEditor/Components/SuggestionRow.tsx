@@ -1,8 +1,5 @@
 import { memo, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useEditorValue, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
-import { useStyles } from '../styles';
-import { ChipRow } from './ChipRow';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { shieldTap } from '@Components/TapShield';
@@ -14,6 +11,9 @@ import { foldText } from '@Core/text';
 import { useDay } from '@Hooks/useDay';
 import { useSegment } from '@Hooks/useSegment';
 import { hourLabel } from '@Utils/dateLabels';
+import { useEditorValue, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
+import { useStyles } from '../styles';
+import { ChipRow } from './ChipRow';
 
 const MOST_SUGGESTIONS = 5;
 

@@ -1,6 +1,3 @@
-import { useEditorValue, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
-import { useStyles } from '../styles';
-import { ChipRow } from './ChipRow';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { EDITOR } from '@Constants/Wording/day';
@@ -9,6 +6,9 @@ import { useDiary } from '@Hooks/useDiary';
 import { useSegment } from '@Hooks/useSegment';
 import type { DayTask } from '@Services/planning/dayTasks';
 import { setTaskDone } from '@Services/planning/tasks';
+import { useEditorValue, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
+import { useStyles } from '../styles';
+import { ChipRow } from './ChipRow';
 
 function LinkChip({ task, ...rest }: { task: DayTask; selected: boolean; onPress: () => void }) {
   return (

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { EditorSession, openedSlot } from '../EditorSession';
 import { onUndo } from '@Components/Toast/undoOffer';
 import type { EntryValues } from '@Core/day';
 import { openingValues } from '@Core/slotChanges';
@@ -11,6 +10,7 @@ import { useDismiss } from '@Hooks/useDismiss';
 import { useSegments } from '@Hooks/useSegments';
 import { revealHour } from '@Stores/gridStore';
 import { phraseStoreOf } from '@Stores/phraseStore';
+import { EditorSession, openedSlot } from '../EditorSession';
 
 export function useEditorSession(address: SlotAddress): EditorSession {
   const days = useDayStore();

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
-import type { EditorSession } from '../EditorSession';
 import type { EntryValues } from '@Core/day';
 import type { OpenedSlot } from '@Core/slotChanges';
 import type { SlotAddress } from '@Core/slots';
 import { useSegment } from '@Hooks/useSegment';
+import type { EditorSession } from '../EditorSession';
 
 export interface EditorPart {
   session: EditorSession;

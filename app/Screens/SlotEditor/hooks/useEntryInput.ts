@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, type TextInput, type TextInputProps } from 'react-native';
-import type { EditorSession } from '../EditorSession';
 import type { OpenedSlot } from '@Core/slotChanges';
 import { slotLabel } from '@Utils/dateLabels';
+import type { EditorSession } from '../EditorSession';
 
 const LAG_MS = 1000;
 

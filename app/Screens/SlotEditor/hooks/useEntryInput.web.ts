@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { TextInput, TextInputProps, TextStyle } from 'react-native';
-import type { EditorSession } from '../EditorSession';
 import type { OpenedSlot } from '@Core/slotChanges';
+import type { EditorSession } from '../EditorSession';
 
 // Safari ends a composition before it sends the Return that ended it, marked only by this code.
 const COMPOSING_KEY_CODE = 229;

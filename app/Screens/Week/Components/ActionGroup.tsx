@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { AddLink } from './AddLink';
-import { PlanRow } from './PlanRow';
-import { TaskRow } from './TaskRow';
 import { AppText } from '@Components/AppText';
 import { SPACE } from '@Constants/Theme';
 import { PLAN } from '@Constants/Wording/planning';
 import type { PlannedAction } from '@Core/plan';
 import type { Cycle, Goal } from '@Core/records';
 import { themedStyles } from '@Hooks/useTheme';
+import { AddLink } from './AddLink';
+import { PlanRow } from './PlanRow';
+import { TaskRow } from './TaskRow';
 
 interface ActionGroupProps {
   cycle: Cycle;

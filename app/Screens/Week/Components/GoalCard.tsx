@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { ActionGroup } from './ActionGroup';
-import { AddLink } from './AddLink';
-import { PlanRow } from './PlanRow';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
@@ -13,6 +10,9 @@ import type { Cycle } from '@Core/records';
 import { useSegment } from '@Hooks/useSegment';
 import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
+import { ActionGroup } from './ActionGroup';
+import { AddLink } from './AddLink';
+import { PlanRow } from './PlanRow';
 
 export function GoalCard({ cycle, goal }: { cycle: Cycle; goal: PlannedGoal }) {
   const navigation = useNavigation();

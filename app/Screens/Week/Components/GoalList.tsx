@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { CheckInButtons } from './CheckInButtons';
-import { GoalCard } from './GoalCard';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Completion } from '@Components/Planning/Completion';
@@ -12,6 +10,8 @@ import { PLAN, WEEK } from '@Constants/Wording/planning';
 import { isOverdue } from '@Core/cycles';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import { useClockStore } from '@Stores/clockStore';
+import { CheckInButtons } from './CheckInButtons';
+import { GoalCard } from './GoalCard';
 
 // By default the list would hold a card still as a note appears above it, hiding the note.
 const FROM_THE_TOP = { disabled: true };

@@ -1,9 +1,9 @@
-import { StartButton } from './StartButton';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { WEEK } from '@Constants/Wording/planning';
 import type { CycleStanding } from '@Core/cycles';
 import { weekLabel } from '@Utils/weekLabels';
+import { StartButton } from './StartButton';
 
 interface NoCycleProps {
   standing: CycleStanding;

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { PlanRow } from './PlanRow';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { showWriteFailure } from '@Components/Toast/showToast';
@@ -12,6 +11,7 @@ import { useTheme } from '@Hooks/useTheme';
 import { setTaskDone } from '@Services/planning/tasks';
 import { useClockStore } from '@Stores/clockStore';
 import { dateLabel } from '@Utils/dateLabels';
+import { PlanRow } from './PlanRow';
 
 interface TaskRowProps {
   task: DailyTask;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StartButton } from './StartButton';
 import { Note } from '@Components/Note';
 import { PULSE, REFLECTION, WEEK } from '@Constants/Wording/planning';
 import type { CalendarDate } from '@Core/calendar';
@@ -8,6 +7,7 @@ import type { CheckIn } from '@Services/planning/checkInDrafts';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import type { WeekView } from '@Services/planning/weekView';
 import { weekLabel } from '@Utils/weekLabels';
+import { StartButton } from './StartButton';
 
 const NAMES = { Pulse: PULSE.title, Reflection: REFLECTION.title };
 

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { MOST_NAMED_SEGMENTS } from '../wheelGeometry';
-import { ScoreRow } from './ScoreRow';
-import { WheelChart } from './WheelChart';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { EmptyState } from '@Components/EmptyState';
 import { WHEEL } from '@Constants/Wording/wheel';
 import type { Segment } from '@Core/platformData';
+import { MOST_NAMED_SEGMENTS } from '../wheelGeometry';
+import { ScoreRow } from './ScoreRow';
+import { WheelChart } from './WheelChart';
 
 export function Scores({ segments }: { segments: Segment[] }) {
   if (segments.length === 0) {

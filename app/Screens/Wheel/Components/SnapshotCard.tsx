@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { ScoreRow } from './ScoreRow';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { WHEEL } from '@Constants/Wording/wheel';
 import type { AnnualSnapshot, Segment } from '@Core/platformData';
 import { useTheme } from '@Hooks/useTheme';
 import { momentLabel } from '@Utils/dateLabels';
+import { ScoreRow } from './ScoreRow';
 
 interface SnapshotCardProps {
   snapshot: AnnualSnapshot | null;

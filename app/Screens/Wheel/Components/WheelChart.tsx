@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { MOST_NAMED_SEGMENTS, pointAt, wedgePath, type Point } from '../wheelGeometry';
-import { scoreLabel } from './ScoreRow';
 import { AppText } from '@Components/AppText';
 import { MAX_APP_WIDTH, SPACE, TYPE } from '@Constants/Theme';
 import { WHEEL } from '@Constants/Wording/wheel';
 import type { Segment } from '@Core/platformData';
 import { useTheme } from '@Hooks/useTheme';
+import { MOST_NAMED_SEGMENTS, pointAt, wedgePath, type Point } from '../wheelGeometry';
+import { scoreLabel } from './ScoreRow';
 
 const RINGS = [0.2, 0.4, 0.6, 0.8];
 const NAME_ROOM = 56;
