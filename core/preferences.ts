@@ -1,10 +1,14 @@
-import type { Settings } from './records';
+export const PAPER_TONES = ['cream', 'white', 'dark'] as const;
+export type PaperTone = (typeof PAPER_TONES)[number];
 
-export type Preferences = Pick<Settings, 'paperTone' | 'pulseReminder'>;
+export interface Preferences {
+  paperTone: PaperTone;
+  pulseReminder: boolean;
+}
 
 export const DEFAULT_PREFERENCES: Preferences = { paperTone: 'cream', pulseReminder: false };
 
-export function preferencesIn(settings: Settings | undefined): Preferences {
+export function preferencesIn(settings?: Preferences & { deleted: boolean }): Preferences {
   const { paperTone, pulseReminder } =
     settings && !settings.deleted ? settings : DEFAULT_PREFERENCES;
   return { paperTone, pulseReminder };

@@ -12,9 +12,7 @@ import {
   wholeNumberField,
 } from './fields';
 import { TEXT_LIMITS } from './limits';
-
-export const PAPER_TONES = ['cream', 'white', 'dark'] as const;
-export type PaperTone = (typeof PAPER_TONES)[number];
+import { PAPER_TONES } from './preferences';
 
 const synced = { id: idField, updatedAt: stampField, deleted: z.boolean() };
 const userId = z.string();

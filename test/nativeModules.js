@@ -1,5 +1,6 @@
 // Stand-ins for what only a phone has, for the tests that render screens.
 require('react-native-gesture-handler/jestSetup');
+require('./notifeeModule');
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

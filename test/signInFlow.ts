@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { OAUTH_CLIENT } from '@Core/wire';
+import { OAUTH_CLIENT } from '@Core/oauthClient';
 
 /**
  * The app's and the browser's steps through the hosted sign-in, over any fetch. Each returns the

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { OAUTH_CLIENT } from '@Core/wire';
+import { OAUTH_CLIENT } from '@Core/oauthClient';
 import { emailSchema, setUpAccount } from '../server/accounts/accounts';
 import type { DeletionRequest } from '../server/accounts/deletion';
 import { API_RESOURCE } from '../server/auth/createAuth';

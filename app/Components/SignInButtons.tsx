@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { SIGN_IN } from '@Constants/Wording/signIn';
-import { SIGN_IN_METHODS } from '@Core/wire';
+import { SIGN_IN_METHODS } from '@Core/oauthClient';
 import { useSignIn } from '@Hooks/useSignIn';
 import { Button } from './Button';
 import { Note } from './Note';

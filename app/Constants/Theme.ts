@@ -1,4 +1,4 @@
-import type { PaperTone } from '@Core/records';
+import type { PaperTone } from '@Core/preferences';
 
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';

@@ -16,8 +16,6 @@ jest.mock('@Components/Touchable', () => ({
   Touchable: jest.fn(jest.requireActual('@Components/Touchable').Touchable),
 }));
 
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
-
 const ANYWHERE = { includeHiddenElements: true };
 const field = () => screen.getByLabelText('Entry');
 const settle = (diary) => act(() => diary.read(() => new Promise(setImmediate)));

@@ -19,7 +19,7 @@ import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
 import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import type { StackRoutes } from '@Types/navigation';
 import { browserHistory } from './browserHistory';
-import { sceneLayout } from './Components/Scene';
+import { stackLayout } from './Components/Scene';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -47,7 +47,7 @@ export function AppStack() {
 
   return (
     <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, ...still }} screenLayout={sceneLayout}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...still }} screenLayout={stackLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Pulse" getComponent={() => Pulse} />
         <Stack.Screen name="Reflection" getComponent={() => Reflection} />

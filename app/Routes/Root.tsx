@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { showToast } from '@Components/Toast/showToast';
 import { BLOCKED } from '@Constants/Wording/blocked';
 import { SYNC } from '@Constants/Wording/sync';
@@ -9,6 +10,7 @@ import { DiaryContext } from '@Stores/diaryStore';
 import { useSyncStore } from '@Stores/syncStore';
 import { AppStack } from './AppStack';
 import { CrashBoundary } from './Components/CrashBoundary';
+import { loadAhead } from './loadAhead';
 
 useSyncStore.subscribe((status, before) => {
   if (status.erasures > before.erasures) showToast(SYNC.erased);
@@ -60,6 +62,7 @@ function Stage() {
 }
 
 export function Root() {
+  useEffect(() => void loadAhead(), []);
   return (
     <CrashBoundary>
       <Stage />

@@ -4,20 +4,18 @@ import { Day } from '@Screens/Day/Day';
 import { Week } from '@Screens/Week/Week';
 import { Wheel } from '@Screens/Wheel/Wheel';
 import type { TabRoutes } from '@Types/navigation';
-import { sceneLayout } from './Components/Scene';
+import { tabLayout } from './Components/Scene';
 import { TabBar } from './Components/TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const tabBar = ({ state, navigation }: BottomTabBarProps) => (
+  <TabBar state={state} navigation={navigation} />
+);
 
 export function Tabs() {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={sceneLayout}
-      tabBar={tabBar}
-    >
+    <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={tabLayout} tabBar={tabBar}>
       <Tab.Screen name="Day" component={Day} />
       <Tab.Screen name="Week" getComponent={() => Week} />
       <Tab.Screen name="Wheel" getComponent={() => Wheel} />

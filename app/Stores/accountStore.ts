@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { create } from 'zustand';
 import { SIGN_IN } from '@Constants/Wording/signIn';
-import type { SignInMethod } from '@Core/wire';
+import type { SignInMethod } from '@Core/oauthClient';
 import { type Device, type Session } from '@Services/account/Device';
 import { apiSetting, becomeOnlyCopy } from '@Services/account/host';
 import { hostedSignIn } from '@Services/account/hostedSignIn';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { DEFAULT_PREFERENCES } from '@Core/preferences';
-import { PAPER_TONES, type PaperTone } from '@Core/records';
+import { PAPER_TONES, type PaperTone } from '@Core/preferences';
 import { deviceTone } from '@Services/settings/deviceTone';
 
 function lastShownTone(): PaperTone {

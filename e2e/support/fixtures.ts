@@ -5,7 +5,7 @@ import { pullRecords, seedRecords, signedInSession, type Seed } from '../../test
 import { startStandIn, type StandIn } from '../../test/standIn';
 import { DEFAULT_TIME, startClock } from './clock';
 import { watchForFaults } from './faults';
-import { expectSignedIn } from './phone';
+import { badge, expectSignedIn } from './phone';
 
 export { expect };
 export * from './clock';
@@ -61,6 +61,8 @@ export const test = base.extend<Fixtures>({
       await prepare?.(page);
       await page.goto(server.url);
       if (email) await expectSignedIn(page);
+      // Seeded records are then on screen. A test that prepares the page may be holding them up.
+      if (email && !prepare) await expect(badge(page)).not.toHaveAccessibleName('Sync: syncing');
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -1,7 +1,7 @@
 import { oauthProvider } from '@better-auth/oauth-provider';
 import { betterAuth } from 'better-auth';
 import { emailOTP, genericOAuth, jwt } from 'better-auth/plugins';
-import { OAUTH_CLIENT } from '@Core/wire';
+import { OAUTH_CLIENT } from '@Core/oauthClient';
 import { openDiary, userIdFor } from '../accounts/accounts';
 import { OperatorError } from '../operatorError';
 import { digest } from '../secrets';

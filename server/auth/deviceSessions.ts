@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { isAPIError } from 'better-auth/api';
-import { OAUTH_CLIENT, type TokensResponse } from '@Core/wire';
+import { OAUTH_CLIENT } from '@Core/oauthClient';
+import { type TokensResponse } from '@Core/wire';
 import type { Queries } from '../database/database';
 import { Refusal } from '../http/errors';
 import { digest } from '../secrets';

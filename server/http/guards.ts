@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import helmet from 'helmet';
-import { OAUTH_CLIENT } from '@Core/wire';
+import { OAUTH_CLIENT } from '@Core/oauthClient';
 import { accessTokenReader } from '../auth/accessTokens';
 import { webOriginsOf } from '../auth/createAuth';
 import type { Services } from '../services';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import compress from '@fastify/compress';
 import serveFiles from '@fastify/static';
-import { OAUTH_CLIENT } from '@Core/wire';
+import { OAUTH_CLIENT } from '@Core/oauthClient';
 import type { Services } from '../services';
 import type { Api } from './api';
 

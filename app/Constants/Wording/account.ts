@@ -1,5 +1,5 @@
 import type { Subscription } from '@Core/platformData';
-import type { PaperTone } from '@Core/records';
+import type { PaperTone } from '@Core/preferences';
 
 const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

@@ -1,4 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
-/** Wraps each screen. A phone's navigator needs no help; see the web twin. */
-export const sceneLayout = ({ children }: PropsWithChildren) => <>{children}</>;
+// These wrap each screen. A phone's navigators need no help; see the web twin.
+export const stackLayout = ({ children }: PropsWithChildren) => <>{children}</>;
+
+export const tabLayout = stackLayout;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 
 // Contained, so that a change in one screen lays out no other.
@@ -11,7 +11,7 @@ const FILL = {
 } as const;
 
 /** Keeps the keyboard's focus out of covered screens, and hands it back when they return. */
-function Scene({ children }: PropsWithChildren) {
+function StackScene({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   const scene = useRef<HTMLDivElement>(null);
 
@@ -44,4 +44,15 @@ function Scene({ children }: PropsWithChildren) {
   );
 }
 
-export const sceneLayout = ({ children }: PropsWithChildren) => <Scene>{children}</Scene>;
+const SKIPPED = { ...FILL, contentVisibility: 'hidden' } as const;
+
+/** The navigator only stacks its tabs. This keeps one that is behind from being drawn or focused. */
+function TabScene({ children }: PropsWithChildren) {
+  const { key } = useRoute();
+  const isInFront = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return <div style={isInFront ? FILL : SKIPPED}>{children}</div>;
+}
+
+export const stackLayout = ({ children }: PropsWithChildren) => <StackScene>{children}</StackScene>;
+
+export const tabLayout = ({ children }: PropsWithChildren) => <TabScene>{children}</TabScene>;

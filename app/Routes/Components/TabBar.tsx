@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
@@ -16,8 +18,11 @@ const ICONS: Record<keyof TabRoutes, { on: IconName; off: IconName }> = {
   Account: { on: 'person', off: 'person-outline' },
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+
+export const TabBar = memo(function TabBar({ state, navigation }: TabBarProps) {
   const palette = useTheme();
+  const insets = useSafeAreaInsets();
 
   return (
     <View style={styles.dock}>
@@ -54,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <PlusButton />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The dock holds the raised "+" within its bounds, where Android delivers touches.

@@ -12,13 +12,6 @@ import { Account } from './Account';
 // These two ship only as ES modules, which this Jest project cannot load.
 jest.mock('@react-navigation/native', () => ({ useNavigation: jest.fn() }));
 jest.mock('uuid', () => ({ parse: jest.fn(), v5: () => '05dc2b0a-6c7a-55c2-a33a-c4e53f7fc3d5' }));
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
 jest.mock('@Stores/accountStore', () => ({
   AccountContext: jest.requireActual('react').createContext(null),
   useAccountStore: jest.requireActual('zustand').create(() => ({ stage: 'opening' })),

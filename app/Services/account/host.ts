@@ -1,4 +1,4 @@
-import { OAUTH_CLIENT } from '@Core/wire';
+import { OAUTH_CLIENT } from '@Core/oauthClient';
 
 export const apiSetting: string = process.env.EXPO_PUBLIC_API_URL ?? '';
 

@@ -1,5 +1,5 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { OAUTH_CLIENT } from '@Core/wire';
+import { OAUTH_CLIENT } from '@Core/oauthClient';
 import { DIARY_LOCK } from './diaryLock';
 
 /** After a reload, the page that has gone may hold the lock for a moment longer. */

@@ -1,11 +1,7 @@
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import * as z from 'zod/mini';
-import {
-  meResponseSchema,
-  OAUTH_CLIENT,
-  tokensResponseSchema,
-  type SignInMethod,
-} from '@Core/wire';
+import { OAUTH_CLIENT, type SignInMethod } from '@Core/oauthClient';
+import { meResponseSchema, tokensResponseSchema } from '@Core/wire';
 import { tokensFrom } from '@Services/api/ApiClient';
 import type { Network } from '@Services/api/Network';
 import { request, withTimeout } from '@Services/api/request';

@@ -1,5 +1,5 @@
 import { Storage } from 'expo-sqlite/kv-store';
-import type { PaperTone } from '@Core/records';
+import type { PaperTone } from '@Core/preferences';
 
 const KEY = 'paperTone';
 

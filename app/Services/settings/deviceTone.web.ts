@@ -1,4 +1,4 @@
-import type { PaperTone } from '@Core/records';
+import type { PaperTone } from '@Core/preferences';
 
 const KEY = 'hourly-diary.paperTone';
 

@@ -4,7 +4,7 @@ import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { PALETTES, RADIUS, SPACE } from '@Constants/Theme';
 import { ACCOUNT } from '@Constants/Wording/account';
-import { PAPER_TONES, type PaperTone } from '@Core/records';
+import { PAPER_TONES, type PaperTone } from '@Core/preferences';
 import { useTheme } from '@Hooks/useTheme';
 import { useToneStore } from '@Stores/toneStore';
 
