@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { SYNC_LIMITS } from '@Core/limits';
 import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
@@ -10,6 +11,23 @@ export function rowsAfter(queries: Queries, userId: string, serverTime: number) 
     .selectFrom('record')
     .where('userId', '=', userId)
     .where('serverTime', '>', serverTime);
+}
+
+/** The database joins the rows into one text, since an object for each costs more than reading it. */
+function readPage(queries: Queries, userId: string, start: number) {
+  const rows = rowsAfter(queries, userId, start)
+    .select(['entity', 'serverTime', 'body'])
+    .orderBy('serverTime')
+    .limit(SYNC_LIMITS.pullRows);
+  const change = sql`'{"entity":"' || entity || '","record":' || body || '}'`;
+  return queries
+    .selectFrom(rows.as('page'))
+    .select(({ fn }) => [
+      sql<string | null>`string_agg(${change}, ',')`.as('changes'),
+      fn.countAll<number>().as('count'),
+      fn.max<number | null>('serverTime').as('last'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 /** Returns a function that answers a pull, as JSON text made straight from the stored rows. */
@@ -33,22 +51,17 @@ export function puller({ database: { queries }, now }: Services) {
 
   return async (userId: string, query: { since?: Stamp; deletionRequestedAt?: Stamp }) => {
     const start = Date.parse(query.since ?? UNTYPED_STAMP);
-    const rows = await rowsAfter(queries, userId, start)
-      .select(['entity', 'serverTime', 'body'])
-      .orderBy('serverTime')
-      .limit(SYNC_LIMITS.pullRows)
-      .execute();
+    const { changes, count, last } = await readPage(queries, userId, start);
     // Read after the rows, so that rows from after a restore never go out under the old epoch.
     const diary = await readDiary(queries, userId);
     refuseIfErased(diary, query.deletionRequestedAt, now());
 
-    const end = rows.at(-1)?.serverTime ?? start;
+    const end = last ?? start;
     const page = JSON.stringify({
       syncEpoch: diary.syncEpoch,
       since: new Date(end).toISOString(),
-      remaining: rows.length < SYNC_LIMITS.pullRows ? 0 : await countRemaining(diary, start, end),
+      remaining: count < SYNC_LIMITS.pullRows ? 0 : await countRemaining(diary, start, end),
     });
-    const changes = rows.map(({ entity, body }) => `{"entity":"${entity}","record":${body}}`);
-    return `${page.slice(0, -1)},"changes":[${changes.join(',')}]}`;
+    return `${page.slice(0, -1)},"changes":[${changes ?? ''}]}`;
   };
 }

@@ -110,6 +110,10 @@ test('a new phone shows progress on its first sync and can be typed in meanwhile
   const phone = await account.phone();
   let midway;
   phone.intercept('/sync/pull', async (pass) => {
+    // The second page is asked for before the first has been stored.
+    await new Promise((stored) => {
+      phone.account.sync.status.subscribe(({ download }) => download && stored());
+    });
     midway = [phone.badge, phone.status.download];
     await phone.save(pastSlot(total - 1), 'Typed meanwhile');
     return pass();

@@ -6,6 +6,8 @@ export async function openExpoConnection(fileName: string): Promise<SqlConnectio
   try {
     // A commit then costs one flush. The web build has no shared memory, so WAL needs the lock.
     await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+    // Ids are random, so a long download touches all of their index. 16 MB holds ten years of it.
+    await database.execAsync('PRAGMA cache_size = -16000');
   } catch (error) {
     // A damaged file can be deleted only once it is closed.
     await database.closeAsync();

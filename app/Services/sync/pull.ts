@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { EntityRecord, SyncedRecord } from '@Core/entities';
+import type { Stamp } from '@Core/stamps';
 import { pullResponseSchema } from '@Core/wire';
 import type { Writer } from '@Services/database/Diary';
 import { putRecords, selectData } from '@Services/database/records';
@@ -16,12 +17,14 @@ function pullPath({ since, deletionRequestedAt }: SyncState): string {
 /** Pulls page after page. It stops early after a restore, when the phone must push first. */
 export async function pullChanges(link: SyncLink): Promise<'finished' | 'restored'> {
   const { diary, api } = link;
-  for (let done = 0; ;) {
-    const state = await diary.read(readSyncState);
-    const { syncEpoch, since, remaining, changes } = await api.call({
-      path: pullPath(state),
-      answer: pullResponseSchema,
-    });
+  const state = await diary.read(readSyncState);
+  const askAfter = (since?: Stamp) =>
+    api.call({ path: pullPath({ ...state, since }), answer: pullResponseSchema });
+
+  for (let done = 0, page = askAfter(state.since); ;) {
+    const { syncEpoch, since, remaining, changes } = await page;
+    // The next page downloads while this one is stored. If it fails, that counts at its turn.
+    if (remaining > 0) void Promise.allSettled([(page = askAfter(since))]);
     const restored = await diary.write(async (writer) => {
       if (await followEpoch(writer, syncEpoch)) return true;
       await takeRows(writer, changes);
