@@ -16,6 +16,7 @@ import {
   expectBadge,
   goOffline,
   moveClock,
+  openTab,
   restart,
   slot,
   test,
@@ -33,6 +34,21 @@ test('today opens at the current hour, which follows the clock', async ({ openPh
   await moveClock(page, '2027-01-07T06:10');
   await expect(title(page)).toContainText('TodayThu 7 January');
   await expect(current).toBeInViewport({ ratio: 1 });
+});
+
+test('the grid stays where it was under another tab and a full page', async ({ openPhone }) => {
+  const page = await openPhone({ at: '2027-01-06T20:40' });
+  await expect(slot(page, 20)).toBeInViewport({ ratio: 1 });
+  const before = await slot(page, 20).boundingBox();
+  await openTab(page, 'Account');
+  await button(page, 'Routines').click();
+  await button(page, 'Add routine').click();
+  await expect(button(page, 'Save')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  await button(page, 'Back').click();
+  await openTab(page, 'Day');
+  await expect.poll(() => slot(page, 20).boundingBox()).toEqual(before);
 });
 
 test('an editor left open past midnight saves to the day it was on', async ({ openPhone }) => {

@@ -79,9 +79,10 @@ test('keys that reach the native field before it is emptied go to the next hour'
 });
 
 test('VoiceOver hears which hour Return has moved to', async () => {
-  await openDay();
+  const diary = await openDay();
   fireEvent.press(screen.getByLabelText('09:00 slot A, empty'));
   pressReturn();
+  await settle(diary);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('10:00 slot A');
 });
 

@@ -19,7 +19,7 @@ import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
 import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import type { StackRoutes } from '@Types/navigation';
 import { browserHistory } from './browserHistory';
-import { stackLayout } from './Components/Scene';
+import { pageOptions, STACK_SCENES } from './Components/Scene';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -36,6 +36,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 export function AppStack() {
   const palette = useTheme();
   const still = useReducedMotion() ? ({ animation: 'none' } as const) : {};
+  const page = pageOptions(palette);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -47,7 +48,7 @@ export function AppStack() {
 
   return (
     <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, ...still }} screenLayout={stackLayout}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...page, ...still }} {...STACK_SCENES}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Pulse" getComponent={() => Pulse} />
         <Stack.Screen name="Reflection" getComponent={() => Reflection} />
@@ -56,7 +57,7 @@ export function AppStack() {
         <Stack.Screen
           name="RoutineEditor"
           getComponent={() => RoutineEditor}
-          options={{ presentation: 'fullScreenModal' }}
+          options={{ presentation: 'fullScreenModal', ...page }}
         />
         <Stack.Group screenOptions={{ ...SHEET_OPTIONS, ...still }}>
           <Stack.Screen name="SlotEditor" getComponent={() => SlotEditor} />

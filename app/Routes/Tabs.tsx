@@ -4,7 +4,7 @@ import { Day } from '@Screens/Day/Day';
 import { Week } from '@Screens/Week/Week';
 import { Wheel } from '@Screens/Wheel/Wheel';
 import type { TabRoutes } from '@Types/navigation';
-import { tabLayout } from './Components/Scene';
+import { TAB_SCENES } from './Components/Scene';
 import { TabBar } from './Components/TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -15,7 +15,7 @@ const tabBar = ({ state, navigation }: BottomTabBarProps) => (
 
 export function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={tabLayout} tabBar={tabBar}>
+    <Tab.Navigator screenOptions={{ headerShown: false }} {...TAB_SCENES} tabBar={tabBar}>
       <Tab.Screen name="Day" component={Day} />
       <Tab.Screen name="Week" getComponent={() => Week} />
       <Tab.Screen name="Wheel" getComponent={() => Wheel} />

@@ -1,6 +1,7 @@
-import type { PropsWithChildren } from 'react';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { Palette } from '@Constants/Theme';
 
-// These wrap each screen. A phone's navigators need no help; see the web twin.
-export const stackLayout = ({ children }: PropsWithChildren) => <>{children}</>;
-
-export const tabLayout = stackLayout;
+// What a navigator needs in order to deal with covered screens. On a phone, nothing.
+export const STACK_SCENES = {};
+export const TAB_SCENES = {};
+export const pageOptions = (_palette: Palette): NativeStackNavigationOptions => ({});

@@ -1,5 +1,8 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useNavigation, useRoute, type NavigationState } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { createContext, useContext, useEffect, useRef, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Palette } from '@Constants/Theme';
 
 // Contained, so that a change in one screen lays out no other.
 const FILL = {
@@ -10,9 +13,17 @@ const FILL = {
   flexDirection: 'column',
 } as const;
 
+// Unlike `display: none`, this leaves a list its size, and so its scrolling.
+const UNDRAWN = { ...FILL, contentVisibility: 'hidden' } as const;
+
+/** The routes of the nearest navigator that cannot be seen. */
+const Unseen = createContext<NavigationState['routes']>([]);
+
 /** Keeps the keyboard's focus out of covered screens, and hands it back when they return. */
-function StackScene({ children }: PropsWithChildren) {
+function Scene({ children }: PropsWithChildren) {
   const navigation = useNavigation();
+  const { key } = useRoute();
+  const isUnseen = useContext(Unseen).some((route) => route.key === key);
   const scene = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
@@ -38,21 +49,37 @@ function StackScene({ children }: PropsWithChildren) {
   }, [navigation]);
 
   return (
-    <div ref={scene} style={FILL}>
+    <div ref={scene} style={isUnseen ? UNDRAWN : FILL}>
       {children}
     </div>
   );
 }
 
-const SKIPPED = { ...FILL, contentVisibility: 'hidden' } as const;
-
-/** The navigator only stacks its tabs. This keeps one that is behind from being drawn or focused. */
-function TabScene({ children }: PropsWithChildren) {
-  const { key } = useRoute();
-  const isInFront = useNavigationState(({ routes, index }) => routes[index]?.key === key);
-  return <div style={isInFront ? FILL : SKIPPED}>{children}</div>;
+interface NavigatorParts extends PropsWithChildren {
+  state: NavigationState;
+  descriptors: Record<string, { options: Pick<NativeStackNavigationOptions, 'contentStyle'> }>;
 }
 
-export const stackLayout = ({ children }: PropsWithChildren) => <StackScene>{children}</StackScene>;
+const screenLayout = ({ children }: PropsWithChildren) => <Scene>{children}</Scene>;
 
-export const tabLayout = ({ children }: PropsWithChildren) => <TabScene>{children}</TabScene>;
+export const STACK_SCENES = {
+  screenLayout,
+  layout({ state: { routes }, descriptors, children }: NavigatorParts) {
+    const groundOf = (key: string) =>
+      StyleSheet.flatten(descriptors[key]?.options.contentStyle).backgroundColor;
+    const topPage = routes.findLastIndex(({ key }) => groundOf(key) !== 'transparent');
+    return <Unseen value={routes.slice(0, topPage)}>{children}</Unseen>;
+  },
+};
+
+export const TAB_SCENES = {
+  screenLayout,
+  layout: ({ state: { routes, index }, children }: NavigatorParts) => (
+    <Unseen value={routes.filter((_, place) => place !== index)}>{children}</Unseen>
+  ),
+};
+
+/** A page paints its own ground, or the stack would hide what is beneath with `display: none`. */
+export function pageOptions({ page }: Palette): NativeStackNavigationOptions {
+  return { presentation: 'transparentModal', contentStyle: { backgroundColor: page } };
+}
