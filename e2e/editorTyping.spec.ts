@@ -191,6 +191,24 @@ test('text over the limit is kept whole, and Save says how much to remove', asyn
   await expect(slot(page, 9)).toHaveText('😀'.repeat(280));
 });
 
+test('the field stays put as the choices under it arrive', async ({ openPhone }) => {
+  const page = await openPhone({ viewport: { width: 320, height: 640 } });
+  await openSlot(page, 12);
+  await expect(button(page, 'Clear')).toBeVisible();
+  await closeWith(page, 'Close');
+
+  await page.evaluate(() => {
+    window.tops = new Set();
+    new MutationObserver(() => {
+      const box = document.querySelector('textarea')?.getBoundingClientRect();
+      if (box) window.tops.add(box.top);
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await openSlot(page, 13);
+  await expect(button(page, 'Clear')).toBeVisible();
+  expect(await page.evaluate(() => window.tops.size)).toBe(1);
+});
+
 test('any script is stored and shown as typed', async ({ openPhone, serverRecords }) => {
   const page = await openPhone();
   const texts = ['اجتماع الفريق', '会議 👩‍👩‍👧', '<b>"it\'s"</b> & \\', 'Cafe\u0301'];

@@ -5,8 +5,6 @@ import type { Segment } from '@Core/platformData';
 import { useSegments } from '@Hooks/useSegments';
 import { Chip } from './Chip';
 
-export const SEGMENTS_A_ROW = 4;
-
 interface SegmentPickerProps {
   selectedId: string | null;
   /** Called for the selected segment too, which most forms take to mean none. */
@@ -46,5 +44,5 @@ export function SegmentPicker({ selectedId, onPick }: SegmentPickerProps) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
-  chip: { flexGrow: 1, minWidth: `${88 / SEGMENTS_A_ROW}%` },
+  chip: { flexGrow: 1, minWidth: '22%' },
 });

@@ -26,8 +26,8 @@ function LinkChip({ task, ...rest }: { task: DayTask; selected: boolean; onPress
 
 interface TaskLinksProps extends EditorPart {
   /** Lists all the day's tasks, not just the linked one. */
-  choosing: boolean;
-  onChosen: () => void;
+  choosing?: boolean;
+  onChosen?: () => void;
 }
 
 /** The entry's task link, and the tick that marks that task done. */
@@ -40,7 +40,7 @@ export function TaskLinks({ session, choosing, onChosen }: TaskLinksProps) {
   if (!choosing && !linked) return null;
 
   return (
-    <ChipRow subject={String(choosing)}>
+    <ChipRow>
       {linked && (
         <Chip
           role="checkbox"
@@ -62,7 +62,7 @@ export function TaskLinks({ session, choosing, onChosen }: TaskLinksProps) {
             selected={task === linked}
             onPress={() => {
               session.form.toggleTask(task);
-              onChosen();
+              onChosen?.();
             }}
           />
         ))}
