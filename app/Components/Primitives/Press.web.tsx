@@ -3,7 +3,7 @@ import type { PressProps } from './Press';
 
 /**
  * The browser's own button, which `index.html` dims while it is pressed. `Pressable` does that by
- * rendering again on every hover, focus and press, and costs several times as much to mount.
+ * rendering again on every hover, focus and press, and costs more to mount.
  */
 export function Press(props: PressProps) {
   const { onPress, disabled, style, accessibilityHint, accessibilityState, ...rest } = props;
