@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { NO_SUBSCRIPTION, STARTER_SEGMENTS } from '@Core/platformData';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
 import { itemOf, oneOfEach } from '../../test/pushItems';
@@ -47,6 +48,17 @@ describe.each(ENGINES)("the platform's routes on %s", (engine) => {
     const { status, body } = await put('/segments', { segments });
     expect([status, body.message]).toEqual([400, expect.stringContaining(message)]);
     expect(await phone.get('/wheel/segments')).toEqual({ segments: STARTER_SEGMENTS });
+  });
+
+  test("it lists one day's tasks as the client sees them", async () => {
+    const { Cycle, Goal, Action, DailyTask } = oneOfEach(phone.userId);
+    const tasks = ['Lap 10', 'Lap 2', 'Lap 1'].map((title) =>
+      itemOf('DailyTask', { ...DailyTask.payload, id: randomUUID(), title }),
+    );
+    await phone.push([Cycle, Goal, Action, ...tasks]);
+    const { body } = await server.platform('GET', `/platform/accounts/${phone.email}/goals`);
+    const titles = body.cycles[0].goals[0].actions[0].tasks.map(({ title }) => title);
+    expect(titles).toEqual(['Lap 1', 'Lap 2', 'Lap 10']);
   });
 
   test('it reads goals and nothing else, and nothing under a deleted record', async () => {
