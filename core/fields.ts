@@ -34,8 +34,11 @@ export const hourField = wholeNumberField(FIRST_HOUR, LAST_HOUR);
 export const slotField = z.enum(SLOTS);
 export const segmentIdField = z.string().check(z.minLength(1), z.maxLength(TEXT_LIMITS.segmentId));
 
+// The app sends this form already, and rewriting it would be half the cost of checking a record.
+const STAMP_ENDING = /\.\d{3}Z$/;
+
 /** Any ISO time with a zone, read as a `Stamp`. */
 export const stampField = z.iso.datetime({ offset: true, abort: true }).check(
-  z.overwrite((time) => new Date(time).toISOString()),
+  z.overwrite((time) => (STAMP_ENDING.test(time) ? time : new Date(time).toISOString())),
   z.refine((stamp) => /^\d/.test(stamp), 'The year must have four digits'),
 );

@@ -5,8 +5,11 @@ import type { SlotAddress } from './slots';
 // Part of the stored format: changing the namespace or a name below orphans every record.
 const NAMESPACE = parse('05dc2b0a-6c7a-45c2-a33a-c4e53f7fc3d5');
 
+// `v5` would encode a string by itself, but more slowly, and the server checks every id.
+const utf8 = new TextEncoder();
+
 /** Two offline phones that write the same thing give it the same id. */
-const naturalId = (...key: (string | number)[]) => v5(key.join('/'), NAMESPACE);
+const naturalId = (...key: (string | number)[]) => v5(utf8.encode(key.join('/')), NAMESPACE);
 
 export const entryId = (userId: string, { date, hour, slot }: SlotAddress) =>
   naturalId('entry', userId, date, hour, slot);

@@ -25,14 +25,24 @@ test('only a tombstone may be blank', () => {
   expect(problem({ text: '', deleted: true })).toBeUndefined();
 });
 
-test.each([{ hour: 4 }, { hour: 23 }, { slot: 'C' }, { date: '2027-02-30' }, { updatedAt: 'x' }])(
-  'refuses %j',
-  (changes) => expect(problem(changes)).toEqual(expect.any(String)),
-);
+test.each([
+  { hour: 4 },
+  { hour: 23 },
+  { slot: 'C' },
+  { date: '2027-02-30' },
+  { updatedAt: 'x' },
+  { updatedAt: '2027-02-30T09:00:00.000Z' },
+])('refuses %j', (changes) => expect(problem(changes)).toEqual(expect.any(String)));
 
-test('a time with an offset reads as the same stamp', () => {
-  const parsed = diaryEntrySchema.parse({ ...entry, updatedAt: '2027-01-06T10:00:00+01:00' });
-  expect(parsed.updatedAt).toBe(entry.updatedAt);
+test.each([
+  '2027-01-06T09:00:00.000Z',
+  '2027-01-06T09:00:00Z',
+  '2027-01-06T09:00:00.0Z',
+  '2027-01-06T09:00:00.000123Z',
+  '2027-01-06T10:00:00+01:00',
+  '2027-01-06T09:00:00.000+00:00',
+])('%s reads as the same stamp', (updatedAt) => {
+  expect(diaryEntrySchema.parse({ ...entry, updatedAt }).updatedAt).toBe(entry.updatedAt);
 });
 
 test('a cycle starts on a Monday', () => {

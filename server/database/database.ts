@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Kysely, RawBuilder } from 'kysely';
 import type { Entity } from '@Core/entities';
 import type { Stamp } from '@Core/stamps';
 
@@ -68,6 +68,8 @@ export interface Database {
   snapshot<T>(work: Work<T>): Promise<T>;
   /** Runs start-up work in one instance at a time. */
   setUp<T>(work: () => Promise<T>): Promise<T>;
+  /** Selects a long text that is only to be sent on, as UTF-8 bytes where that is quicker. */
+  undecoded(text: RawBuilder<string | null>): RawBuilder<Uint8Array | string | null>;
   /** Clears what deleted rows have left in the engine's files. */
   scrub(): Promise<void>;
   close(): Promise<void>;

@@ -32,6 +32,8 @@ export function openPostgres(url: string, log: (line: string) => void): Database
         await sql`select pg_advisory_xact_lock(${SET_UP_LOCK})`.execute(transaction);
         return work();
       }),
+    // Bytes would cross the wire in hex.
+    undecoded: (text) => text,
     // Autovacuum reclaims deleted rows.
     scrub: async () => undefined,
     close: () => pool.end(),

@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
 import type { Database, Queries } from './database';
 import { groupCommits } from './groupCommits';
@@ -8,21 +8,23 @@ import { scrubber } from './scrubber';
 /** Opens the embedded database. `:memory:` gives one that lasts until it is closed. */
 export function openSqlite(file: string): Database {
   const sqlite = new Sqlite(file);
+  // Twice the default, for fewer reads and writes in a long sync. An existing file keeps its own.
+  sqlite.pragma('page_size = 8192');
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
 
   const statements = new LruMap<Sqlite.Statement>(100);
-  function prepare(sql: string) {
-    let statement = statements.get(sql);
-    if (!statement) statements.set(sql, (statement = sqlite.prepare(sql)));
+  function prepare(query: string) {
+    let statement = statements.get(query);
+    if (!statement) statements.set(query, (statement = sqlite.prepare(query)));
     return statement;
   }
 
   const queries: Queries = new Kysely({
     dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }),
   });
-  const write = groupCommits(queries, (sql) => prepare(sql).run());
+  const write = groupCommits(queries, (query) => prepare(query).run());
   const { scrub, finish } = scrubber(sqlite, queries, console.error);
 
   return {
@@ -32,6 +34,7 @@ export function openSqlite(file: string): Database {
     writeAlone: (_, work) => write(work),
     snapshot: (work) => queries.transaction().execute(work),
     setUp: (work) => work(),
+    undecoded: (text) => sql`cast(${text} as blob)`,
     scrub: sqlite.memory ? async () => undefined : scrub,
     async close() {
       await finish();

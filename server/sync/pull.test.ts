@@ -46,6 +46,15 @@ describe.each(ENGINES)('pull on %s', (engine) => {
     expect(ids).toEqual(items.map(({ recordId }) => recordId));
   });
 
+  test('text in any script comes back as it was sent', async () => {
+    const phone = await signedIn(server);
+    const texts = ['It’s café time ☕', '読書 📚', 'قراءة', 'a "quote", a \\ and a \u0000'];
+    await phone.push(
+      texts.map((text, index) => entryItem(phone.userId, { hour: 9 + index, text })),
+    );
+    expect(await phone.records()).toMatchObject(texts.map((text) => ({ text })));
+  });
+
   test('a cursor that is not a time is refused by name', async () => {
     const { status, body } = await (await signedIn(server)).pull({ since: 'yesterday' });
     expect([status, body.message]).toEqual([400, expect.stringContaining('since')]);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { SYNC_LIMITS } from '@Core/limits';
 import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
-import type { DiaryRow, Queries } from '../database/database';
+import type { Database, DiaryRow, Queries } from '../database/database';
 import type { Services } from '../services';
 import { readDiary, refuseIfErased } from './diaries';
 
@@ -14,7 +14,7 @@ export function rowsAfter(queries: Queries, userId: string, serverTime: number) 
 }
 
 /** The database joins the rows into one text, since an object for each costs more than reading it. */
-function readPage(queries: Queries, userId: string, start: number) {
+function readPage({ queries, undecoded }: Database, userId: string, start: number) {
   const rows = rowsAfter(queries, userId, start)
     .select(['entity', 'serverTime', 'body'])
     .orderBy('serverTime')
@@ -23,15 +23,16 @@ function readPage(queries: Queries, userId: string, start: number) {
   return queries
     .selectFrom(rows.as('page'))
     .select(({ fn }) => [
-      sql<string | null>`string_agg(${change}, ',')`.as('changes'),
+      undecoded(sql`string_agg(${change}, ',')`).as('changes'),
       fn.countAll<number>().as('count'),
       fn.max<number | null>('serverTime').as('last'),
     ])
     .executeTakeFirstOrThrow();
 }
 
-/** Returns a function that answers a pull, as JSON text made straight from the stored rows. */
-export function puller({ database: { queries }, now }: Services) {
+/** Returns a function that answers a pull, as JSON made straight from the stored rows. */
+export function puller({ database, now }: Services) {
+  const { queries } = database;
   // Counting again for each page would make a first sync quadratic. While a diary is unchanged,
   // one page's count gives the next one's.
   const counts = new LruMap<number>(1000);
@@ -51,7 +52,7 @@ export function puller({ database: { queries }, now }: Services) {
 
   return async (userId: string, query: { since?: Stamp; deletionRequestedAt?: Stamp }) => {
     const start = Date.parse(query.since ?? UNTYPED_STAMP);
-    const { changes, count, last } = await readPage(queries, userId, start);
+    const { changes, count, last } = await readPage(database, userId, start);
     // Read after the rows, so that rows from after a restore never go out under the old epoch.
     const diary = await readDiary(queries, userId);
     refuseIfErased(diary, query.deletionRequestedAt, now());
@@ -62,6 +63,9 @@ export function puller({ database: { queries }, now }: Services) {
       since: new Date(end).toISOString(),
       remaining: count < SYNC_LIMITS.pullRows ? 0 : await countRemaining(diary, start, end),
     });
-    return `${page.slice(0, -1)},"changes":[${changes ?? ''}]}`;
+    const parts = [`${page.slice(0, -1)},"changes":[`, changes ?? '', ']}'];
+    return Buffer.concat(
+      parts.map((part) => (typeof part === 'string' ? Buffer.from(part) : part)),
+    );
   };
 }
