@@ -70,8 +70,9 @@ export function TaskStrip({ drag }: { drag: GridDrag }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.taskChips}
       >
-        {tasks.map((task) => (
-          <TaskChip key={task.id} task={task} drag={drag} />
+        {/* Keyed by place, so that a change of day keeps each chip and its gestures. */}
+        {tasks.map((task, place) => (
+          <TaskChip key={place} task={task} drag={drag} />
         ))}
       </ScrollView>
     </View>
