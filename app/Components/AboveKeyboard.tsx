@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './Primitives/Box';
 import { KeyboardPadding } from './Primitives/Keyboard';
 
 /** Fills the screen down to the keyboard, or to the home bar when the keyboard is down. */
@@ -8,7 +9,7 @@ export function AboveKeyboard({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardPadding behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
-      <View style={[styles.fill, { paddingBottom: bottom }]}>{children}</View>
+      <Box style={[styles.fill, { paddingBottom: bottom }]}>{children}</Box>
     </KeyboardPadding>
   );
 }

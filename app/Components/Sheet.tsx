@@ -10,6 +10,7 @@ import { themedStyles } from '@Hooks/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
+import { Box } from './Primitives/Box';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -44,7 +45,7 @@ export function Sheet({ title, header, children }: SheetProps) {
   );
 
   return (
-    <View style={styles.screen}>
+    <Box style={styles.screen}>
       <AboveKeyboard>
         <Backdrop onPress={dismiss} style={{ flexGrow: 1, minHeight: top + SPACE.s }} />
         <Animated.View
@@ -59,7 +60,7 @@ export function Sheet({ title, header, children }: SheetProps) {
         >
           <GestureDetector gesture={swipe}>
             <View collapsable={false}>
-              <View style={styles.handle} />
+              <Box style={styles.handle} />
               {header ?? (
                 <AppText variant="title" role="heading" style={styles.title}>
                   {title}
@@ -70,7 +71,7 @@ export function Sheet({ title, header, children }: SheetProps) {
           {children}
         </Animated.View>
       </AboveKeyboard>
-    </View>
+    </Box>
   );
 }
 

@@ -1,17 +1,19 @@
 import type { TextProps } from 'react-native';
-import { StyleSheet, unstable_createElement as element } from 'react-native-web';
+import { StyleSheet } from 'react-native-web';
 import { stylePer } from '@Utils/cachedStyles';
+import { styledElement } from './styledElement';
 
 /** One `span`. `Text` also tracks touches, layout and nesting, which ours never need. */
-export function Letters(props: TextProps) {
+export function Letters(props: TextProps & { 'aria-level'?: number }) {
   const { numberOfLines, style, selectable, allowFontScaling, maxFontSizeMultiplier, ...rest } =
     props;
   const clamp = numberOfLines === 1 ? styles.oneLine : numberOfLines && linesStyle(numberOfLines);
-  return element('span', { ...rest, dir: 'auto', style: [styles.text, clamp, style] });
+  const tag = rest.role === 'heading' ? `h${rest['aria-level'] ?? 1}` : 'span';
+  return styledElement(tag, { ...rest, dir: 'auto' }, [styles.text$raw, clamp, style]);
 }
 
 const styles = StyleSheet.create({
-  text: {
+  text$raw: {
     margin: 0,
     fontWeight: 'normal',
     textAlign: 'start',

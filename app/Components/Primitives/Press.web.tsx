@@ -1,5 +1,6 @@
-import { StyleSheet, unstable_createElement as element } from 'react-native-web';
+import { StyleSheet } from 'react-native-web';
 import type { PressProps } from './Press';
+import { styledElement } from './styledElement';
 
 /**
  * The browser's own button, which `index.html` dims while it is pressed. `Pressable` does that by
@@ -7,23 +8,27 @@ import type { PressProps } from './Press';
  */
 export function Press(props: PressProps) {
   const { onPress, disabled, style, accessibilityHint, accessibilityState, ...rest } = props;
-  return element('button', {
-    ...rest,
-    'aria-disabled': disabled,
+  const own = {
+    type: 'button',
+    disabled,
+    'aria-disabled': disabled || undefined,
     onClick: onPress,
-    style: [styles.button, disabled && styles.disabled, style],
-  });
+  };
+  return styledElement('button', { ...rest, ...own }, [
+    styles.button$raw,
+    disabled && styles.disabled,
+    style,
+  ]);
 }
 
 const styles = StyleSheet.create({
-  button: {
+  button$raw: {
     display: 'flex',
     flexDirection: 'column',
     flexShrink: 0,
     alignItems: 'stretch',
     padding: 0,
-    borderWidth: 0,
-    borderStyle: 'solid',
+    border: '0 solid',
     backgroundColor: 'transparent',
     // Dimming would otherwise give it a layer of its own, and lay the screen out again.
     isolation: 'isolate',

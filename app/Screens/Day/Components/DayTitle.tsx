@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
+import { Box } from '@Components/Primitives/Box';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
 import { useDay } from '@Hooks/useDay';
@@ -29,21 +30,21 @@ function DateButton() {
       <AppText variant="caption" ink="muted" {...HEADER_TEXT}>
         {relativeDayLabel(date, today)}
       </AppText>
-      <View style={styles.titleLine}>
+      <Box style={styles.titleLine}>
         <AppText variant="title" style={styles.shrinks} {...HEADER_TEXT}>
           {label}
         </AppText>
         <Icon name="chevron-down" size={16} />
-      </View>
+      </Box>
     </Touchable>
   );
 }
 
 export function DayTitle() {
   return (
-    <View style={useStyles().titleRow}>
+    <Box style={useStyles().titleRow}>
       <DateButton />
       <SyncBadge />
-    </View>
+    </Box>
   );
 }

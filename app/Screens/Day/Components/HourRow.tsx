@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
+import { Box } from '@Components/Primitives/Box';
 import { Touchable } from '@Components/Touchable';
 import { SPACE } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
@@ -25,8 +25,8 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
   const label = hourLabel(hour);
 
   return (
-    <View style={[styles.row, isNow && styles.now]}>
-      {isNow && <View style={styles.nowMark} />}
+    <Box style={[styles.row, isNow && styles.now]}>
+      {isNow && <Box style={styles.nowMark} />}
       <Touchable
         aria-label={isNow ? `${DAY.logHour(label)}, ${DAY.currentHour}` : DAY.logHour(label)}
         onPress={(event) => onPress(event, hour)}
@@ -41,9 +41,9 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
         </AppText>
       </Touchable>
       <SlotCell hour={hour} slot="A" onPress={onPress} />
-      <View style={styles.divider} />
+      <Box style={styles.divider} />
       <SlotCell hour={hour} slot="B" onPress={onPress} />
-    </View>
+    </Box>
   );
 });
 
@@ -55,7 +55,7 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: 1,
     borderColor: palette.rule,
   },
-  now: { backgroundColor: palette.accentWash },
+  now: { position: 'relative', backgroundColor: palette.accentWash },
   nowMark: {
     position: 'absolute',
     top: 0,

@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { IconButton } from '@Components/IconButton';
+import { Box } from '@Components/Primitives/Box';
 import { WeekdayButton } from '@Components/WeekdayButton';
 import { TARGET } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
@@ -44,7 +45,7 @@ export function WeekdayStrip() {
   }, [days, width]);
 
   return (
-    <View style={styles.strip}>
+    <Box style={styles.strip}>
       <IconButton icon="chevron-back" label={DAY.previousDay} onPress={() => step(-1)} />
       <ScrollView
         ref={scroller}
@@ -58,6 +59,6 @@ export function WeekdayStrip() {
         ))}
       </ScrollView>
       <IconButton icon="chevron-forward" label={DAY.nextDay} onPress={() => step(1)} />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/IconButton';
+import { Box } from '@Components/Primitives/Box';
 import { EDITOR } from '@Constants/Wording/day';
 import { entryBefore, slotAt } from '@Core/day';
 import { HOURS, otherSlot } from '@Core/slots';
@@ -70,12 +71,12 @@ function Surroundings({ session }: EditorPart) {
 export function EditorHeader({ session }: EditorPart) {
   return (
     <View {...KEEPS_FOCUS}>
-      <View style={useStyles().header}>
+      <Box style={useStyles().header}>
         <HourStep session={session} by={-1} />
         <Hours session={session} />
         <HourStep session={session} by={1} />
         <SlotSwitch session={session} />
-      </View>
+      </Box>
       <Surroundings session={session} />
     </View>
   );
