@@ -8,7 +8,7 @@ import {
   openSlot,
   seedTasks,
 } from './support/diary';
-import { button, EMAIL, expect, slot, test } from './support/fixtures';
+import { button, EMAIL, expect, moveClock, slot, test } from './support/fixtures';
 
 async function lift(page, target, text) {
   const touch = await finger(page);
@@ -81,6 +81,37 @@ test('a drag scrolls the grid at its edge', async ({ openPhone, seed }) => {
   await touch.moveTo(await centreOf(slot(page, 21)));
   await touch.up();
   await expectSlot(page, 21, 'Book physio, Health');
+});
+
+test('a drag goes on when another phone places the same task', async ({ openPhone, seed }) => {
+  const [task] = await seedTasks(seed, EMAIL, 'Book physio');
+  const page = await openPhone();
+  const touch = await lift(page, button(page, 'Book physio'), 'Book physio');
+  await touch.moveTo(await centreOf(slot(page, 12)));
+  await seed(EMAIL, [entry(9, 'Phone the clinic', null, { taskId: task.id })]);
+  // A connection that comes back starts a sync.
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expectSlot(page, 9, 'Phone the clinic');
+  await touch.moveTo(await centreOf(slot(page, 11)));
+  await touch.up();
+  await expectSlot(page, 11, 'Book physio, Health');
+  await expect(page.getByText("Today's tasks")).toBeHidden();
+});
+
+test('midnight ends a drag, and slots still open', async ({ openPhone, seed }) => {
+  await seedTasks(seed, EMAIL, 'Book physio');
+  const page = await openPhone({ at: '2027-01-06T23:59' });
+  const touch = await lift(page, button(page, 'Book physio'), 'Book physio');
+  await moveClock(page, '2027-01-07T00:01');
+  await expect(page.getByText('Book physio')).toHaveCount(0);
+  await touch.up();
+  // A tap is ignored for a moment after any drag.
+  await expect(() =>
+    slot(page, 9)
+      .click()
+      .then(() => field(page).waitFor({ timeout: 1000 })),
+  ).toPass({ timeout: 10_000 });
 });
 
 test('a swipe that starts on an entry scrolls the grid', async ({ openPhone, seed }) => {

@@ -39,14 +39,19 @@ export class GridDrag {
 
   /** Lets go. Returns true if the finger never moved, which makes it only a slow tap. */
   end(point: Point, completed: boolean): boolean {
-    cancelAnimationFrame(this.frameRequest);
-    setTimeout(() => (this.isBusy = false), CLICK_LAG_MS);
     const { held, dragging } = useGridStore.getState();
     const position = this.surface.slotAt(point);
     const moved = this.noteMovement(point);
     if (dragging && held && completed && moved && position) putDown(this.days, held, position);
-    if (dragging) letGo();
+    this.stop();
     return completed && !moved;
+  }
+
+  /** Call it too if the view under the finger may have gone, since its gesture then never ends. */
+  stop(): void {
+    cancelAnimationFrame(this.frameRequest);
+    setTimeout(() => (this.isBusy = false), CLICK_LAG_MS);
+    if (useGridStore.getState().dragging) letGo();
   }
 
   private entryAt(point: Point): Held | undefined {
@@ -61,6 +66,7 @@ export class GridDrag {
   }
 
   private follow(hasBeenInside: boolean): void {
+    if (!useGridStore.getState().dragging) return this.stop();
     const point = this.finger.get();
     const push = this.surface.edgePush(point);
     // A task comes in through the top edge, which must not scroll away the row it is heading for.

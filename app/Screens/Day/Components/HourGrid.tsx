@@ -50,6 +50,8 @@ export const HourGrid = memo(function HourGrid({ drag }: { drag: GridDrag }) {
     [surface],
   );
 
+  useEffect(() => () => drag.stop(), [drag]);
+
   const pan = useMemo(
     () =>
       carrying(Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS), drag, (point) => {

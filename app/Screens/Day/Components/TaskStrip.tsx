@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@Components/AppText';
@@ -49,10 +49,19 @@ function TaskChip({ task, drag }: { task: DayTask; drag: GridDrag }) {
   );
 }
 
+/** A sync waits for a drag to end, or it could take away the chip that carries the gesture. */
+function useSteadyTasks(): DayTask[] | undefined {
+  const latest = useDay(({ date, days }) => days[date]?.unplacedTasks);
+  const isDragging = useGridStore((grid) => grid.dragging);
+  const [shown, setShown] = useState(latest);
+  if (!isDragging && shown !== latest) setShown(latest);
+  return shown;
+}
+
 /** The date's tasks that are in no slot yet. Drag one to a slot, or tap it and then the slot. */
 export function TaskStrip({ drag }: { drag: GridDrag }) {
   const styles = useStyles();
-  const tasks = useDay(({ date, days }) => days[date]?.unplacedTasks);
+  const tasks = useSteadyTasks();
   if (!tasks?.length) return null;
   return (
     <View role="group" aria-label={DAY.tasks} style={styles.tasks}>
