@@ -1,13 +1,17 @@
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from './SqlConnection';
 
+const SETTINGS = [
+  // A commit then costs one flush. The web build has no shared memory, so WAL needs the lock.
+  'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL',
+  // Ids are random, so a long download touches all of their index. 16 MB holds ten years of it.
+  'PRAGMA cache_size = -16000',
+].join('; ');
+
 export async function openExpoConnection(fileName: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(fileName);
   try {
-    // A commit then costs one flush. The web build has no shared memory, so WAL needs the lock.
-    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
-    // Ids are random, so a long download touches all of their index. 16 MB holds ten years of it.
-    await database.execAsync('PRAGMA cache_size = -16000');
+    await database.execAsync(SETTINGS);
   } catch (error) {
     // A damaged file can be deleted only once it is closed.
     await database.closeAsync();
