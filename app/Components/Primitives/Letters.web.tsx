@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-web';
 import { stylePer } from '@Utils/cachedStyles';
 import { styledElement } from './styledElement';
 
-/** One `span`. `Text` also tracks touches, layout and nesting, which ours never need. */
+/** One `span` or heading. `Text` also tracks touches, layout and nesting, which ours never need. */
 export function Letters(props: TextProps & { 'aria-level'?: number }) {
   const { numberOfLines, style, selectable, allowFontScaling, maxFontSizeMultiplier, ...rest } =
     props;

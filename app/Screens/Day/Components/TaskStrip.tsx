@@ -49,7 +49,7 @@ function TaskChip({ task, drag }: { task: DayTask; drag: GridDrag }) {
   );
 }
 
-/** A sync waits for a drag to end, or it could take away the chip that carries the gesture. */
+/** Unchanged during a drag, or a sync could take away the chip that carries the gesture. */
 function useSteadyTasks(): DayTask[] | undefined {
   const latest = useDay(({ date, days }) => days[date]?.unplacedTasks);
   const isDragging = useGridStore((grid) => grid.dragging);

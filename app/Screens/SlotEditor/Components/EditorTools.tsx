@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
-import { type GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { Box } from '@Components/Primitives/Box';
