@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '@Components/Keyboard';
 import { Overlay } from '@Components/Overlay';
 import { Paper } from '@Components/Paper';
-import { KeyboardProvider } from '@Components/Primitives/Keyboard';
 import { TapShield } from '@Components/TapShield';
 import { Toasts } from '@Components/Toast/Toasts';
 import { Root } from '@Routes/Root';

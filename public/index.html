@@ -20,9 +20,6 @@
       #root {
         display: flex;
       }
-      button:active {
-        opacity: 0.6;
-      }
     </style>
     <script src="/launch.js"></script>
   </head>

@@ -1,15 +1,14 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from './Primitives/Box';
-import { KeyboardPadding } from './Primitives/Keyboard';
+import { KeyboardPadding } from './Keyboard';
 
 /** Fills the screen down to the keyboard, or to the home bar when the keyboard is down. */
 export function AboveKeyboard({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardPadding behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
-      <Box style={[styles.fill, { paddingBottom: bottom }]}>{children}</Box>
+      <View style={[styles.fill, { paddingBottom: bottom }]}>{children}</View>
     </KeyboardPadding>
   );
 }

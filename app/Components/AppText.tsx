@@ -1,8 +1,7 @@
-import { StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT_FAMILY, TYPE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { inkStyle } from '@Utils/cachedStyles';
-import { Letters } from './Primitives/Letters';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -14,7 +13,7 @@ export interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest }: AppTextProps) {
   const palette = useTheme();
   return (
-    <Letters
+    <Text
       style={[styles.font, styles[variant], inkStyle(colour ?? palette[ink]), style]}
       {...rest}
     />

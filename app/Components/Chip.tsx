@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { fillStyle } from '@Utils/cachedStyles';
@@ -6,7 +6,6 @@ import { inkOn } from '@Utils/colours';
 import { AppText } from './AppText';
 import { Dot } from './Dot';
 import { Icon, type IconName } from './Icon';
-import { Box } from './Primitives/Box';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends TouchableProps {
@@ -33,12 +32,12 @@ export function Chip({ label, colour, icon, selected, snug, style, ...rest }: Ch
       style={[styles.target, style]}
       {...rest}
     >
-      <Box style={[styles.pill, snug && styles.snug, fillStyle(fill)]}>
+      <View style={[styles.pill, snug && styles.snug, fillStyle(fill)]}>
         {mark ? <Icon name={mark} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
-      </Box>
+      </View>
     </Touchable>
   );
 }

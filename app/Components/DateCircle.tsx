@@ -1,8 +1,8 @@
+import { View } from 'react-native';
 import { RADIUS } from '@Constants/Theme';
 import type { CalendarDate } from '@Core/calendar';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { AppText } from './AppText';
-import { Box } from './Primitives/Box';
 
 interface DateCircleProps {
   date: CalendarDate;
@@ -15,11 +15,11 @@ export function DateCircle({ date, isSelected, isToday }: DateCircleProps) {
   const styles = useStyles();
   const palette = useTheme();
   return (
-    <Box style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+    <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
       <AppText colour={isSelected ? palette.onAccent : palette.ink} maxFontSizeMultiplier={1.3}>
         {Number(date.slice(-2))}
       </AppText>
-    </Box>
+    </View>
   );
 }
 

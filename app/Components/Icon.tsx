@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
+import { Text } from 'react-native';
 import { useTheme } from '@Hooks/useTheme';
 import { inkStyle, stylePer } from '@Utils/cachedStyles';
-import { Letters } from './Primitives/Letters';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -19,13 +19,13 @@ interface IconProps {
 export const Icon = memo(function Icon({ name, size = 20, colour }: IconProps) {
   const palette = useTheme();
   return (
-    <Letters
+    <Text
       aria-hidden
       allowFontScaling={false}
       style={[glyphStyle(size), inkStyle(colour ?? palette.ink)]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Letters>
+    </Text>
   );
 });
 

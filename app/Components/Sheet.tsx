@@ -10,7 +10,6 @@ import { themedStyles } from '@Hooks/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
-import { Box } from './Primitives/Box';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -45,7 +44,7 @@ export function Sheet({ title, header, children }: SheetProps) {
   );
 
   return (
-    <Box style={styles.screen}>
+    <View style={styles.screen}>
       <AboveKeyboard>
         <Backdrop onPress={dismiss} style={{ flexGrow: 1, minHeight: top + SPACE.s }} />
         <Animated.View
@@ -60,7 +59,7 @@ export function Sheet({ title, header, children }: SheetProps) {
         >
           <GestureDetector gesture={swipe}>
             <View collapsable={false}>
-              <Box style={styles.handle} />
+              <View style={styles.handle} />
               {header ?? (
                 <AppText variant="title" role="heading" style={styles.title}>
                   {title}
@@ -71,7 +70,7 @@ export function Sheet({ title, header, children }: SheetProps) {
           {children}
         </Animated.View>
       </AboveKeyboard>
-    </Box>
+    </View>
   );
 }
 

@@ -1,17 +1,27 @@
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { TARGET } from '@Constants/Theme';
-import { Press, type PressProps } from './Primitives/Press';
 
-export type TouchableProps = PressProps;
+export type TouchableProps = Omit<PressableProps, 'style' | 'children'> &
+  Pick<ViewProps, 'style' | 'children'>;
 
-/** Anything that can be tapped: a button by default, and big enough for a thumb. */
+/** Anything that can be tapped: a button by default, big enough for a thumb, dim while pressed. */
 export function Touchable({ style, role = 'button', ...rest }: TouchableProps) {
   return (
-    <Press role={role} style={[styles.target, style, rest.disabled && styles.disabled]} {...rest} />
+    <Pressable
+      role={role}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

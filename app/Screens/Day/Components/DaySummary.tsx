@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@Components/Button';
 import { Chip } from '@Components/Chip';
 import { IconButton } from '@Components/IconButton';
-import { Box } from '@Components/Primitives/Box';
 import { shieldTap } from '@Components/TapShield';
 import { DAY } from '@Constants/Wording/day';
 import { hoursToCatchUp } from '@Core/day';
@@ -68,11 +68,11 @@ export function DaySummary() {
   const [showsLegend, setShowsLegend] = useState(false);
   return (
     <>
-      <Box style={styles.summary}>
+      <View style={styles.summary}>
         <SegmentBar expanded={showsLegend} onPress={() => setShowsLegend(!showsLegend)} />
         <CatchUp />
         <TodayButton />
-      </Box>
+      </View>
       {showsLegend && <SegmentLegend />}
     </>
   );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
-import { Box } from '@Components/Primitives/Box';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
 import { useDay } from '@Hooks/useDay';
@@ -30,21 +29,21 @@ function DateButton() {
       <AppText variant="caption" ink="muted" {...HEADER_TEXT}>
         {relativeDayLabel(date, today)}
       </AppText>
-      <Box style={styles.titleLine}>
+      <View style={styles.titleLine}>
         <AppText variant="title" style={styles.shrinks} {...HEADER_TEXT}>
           {label}
         </AppText>
         <Icon name="chevron-down" size={16} />
-      </Box>
+      </View>
     </Touchable>
   );
 }
 
 export function DayTitle() {
   return (
-    <Box style={useStyles().titleRow}>
+    <View style={useStyles().titleRow}>
       <DateButton />
       <SyncBadge />
-    </Box>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
-import { Box } from '@Components/Primitives/Box';
 import { Touchable } from '@Components/Touchable';
 import { SPACE } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
@@ -25,8 +25,8 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
   const label = hourLabel(hour);
 
   return (
-    <Box style={[styles.row, isNow && styles.now]}>
-      {isNow && <Box style={styles.nowMark} />}
+    <View style={[styles.row, isNow && styles.now]}>
+      {isNow && <View style={styles.nowMark} />}
       <Touchable
         aria-label={isNow ? `${DAY.logHour(label)}, ${DAY.currentHour}` : DAY.logHour(label)}
         onPress={(event) => onPress(event, hour)}
@@ -41,9 +41,9 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
         </AppText>
       </Touchable>
       <SlotCell hour={hour} slot="A" onPress={onPress} />
-      <Box style={styles.divider} />
+      <View style={styles.divider} />
       <SlotCell hour={hour} slot="B" onPress={onPress} />
-    </Box>
+    </View>
   );
 });
 

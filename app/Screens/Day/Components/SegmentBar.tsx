@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Dot } from '@Components/Dot';
-import { Box } from '@Components/Primitives/Box';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
 import { countBySegment } from '@Core/day';
@@ -32,12 +32,12 @@ export function SegmentBar({ expanded, onPress }: { expanded: boolean; onPress: 
       onPress={onPress}
       style={styles.barTarget}
     >
-      <Box style={styles.bar}>
+      <View style={styles.bar}>
         {shares.map(({ key, colour, count }) => (
-          <Box key={key} style={{ flex: count, backgroundColor: colour }} />
+          <View key={key} style={{ flex: count, backgroundColor: colour }} />
         ))}
-        {unfilled > 0 && <Box style={{ flex: unfilled }} />}
-      </Box>
+        {unfilled > 0 && <View style={{ flex: unfilled }} />}
+      </View>
     </Touchable>
   );
 }
@@ -46,20 +46,20 @@ export function SegmentLegend() {
   const styles = useStyles();
   const shares = useShares();
   return (
-    <Box style={styles.legend}>
+    <View style={styles.legend}>
       {shares.map(({ key, name, colour, count }) => (
-        <Box key={key} style={styles.legendItem}>
+        <View key={key} style={styles.legendItem}>
           <Dot colour={colour} />
           <AppText variant="caption" style={styles.shrinks}>
             {name} {count}
           </AppText>
-        </Box>
+        </View>
       ))}
       {shares.length === 0 && (
         <AppText variant="caption" ink="muted">
           {DAY.nothingLogged}
         </AppText>
       )}
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
-import { Box } from '@Components/Primitives/Box';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
@@ -29,12 +29,12 @@ export function SyncBadge() {
       aria-label={SYNC.badgeName(label)}
       onPress={() => navigation.navigate('SyncDetails')}
     >
-      <Box style={styles.pill}>
+      <View style={styles.pill}>
         <Icon name={icon} size={16} colour={colour} />
         <AppText variant="caption" colour={colour} numberOfLines={1}>
           {label}
         </AppText>
-      </Box>
+      </View>
     </Touchable>
   );
 }

@@ -1,7 +1,6 @@
 import { memo, useEffect, useRef } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@Components/IconButton';
-import { Box } from '@Components/Primitives/Box';
 import { WeekdayButton } from '@Components/WeekdayButton';
 import { TARGET } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
@@ -45,7 +44,7 @@ export function WeekdayStrip() {
   }, [days, width]);
 
   return (
-    <Box style={styles.strip}>
+    <View style={styles.strip}>
       <IconButton icon="chevron-back" label={DAY.previousDay} onPress={() => step(-1)} />
       <ScrollView
         ref={scroller}
@@ -59,6 +58,6 @@ export function WeekdayStrip() {
         ))}
       </ScrollView>
       <IconButton icon="chevron-forward" label={DAY.nextDay} onPress={() => step(1)} />
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/IconButton';
-import { Box } from '@Components/Primitives/Box';
 import { EDITOR } from '@Constants/Wording/day';
 import { entryBefore, slotAt } from '@Core/day';
 import { HOURS, otherSlot } from '@Core/slots';
@@ -71,12 +70,12 @@ function Surroundings({ session }: EditorPart) {
 export function EditorHeader({ session }: EditorPart) {
   return (
     <View {...KEEPS_FOCUS}>
-      <Box style={useStyles().header}>
+      <View style={useStyles().header}>
         <HourStep session={session} by={-1} />
         <Hours session={session} />
         <HourStep session={session} by={1} />
         <SlotSwitch session={session} />
-      </Box>
+      </View>
       <Surroundings session={session} />
     </View>
   );

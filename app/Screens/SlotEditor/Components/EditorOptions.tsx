@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Box } from '@Components/Primitives/Box';
 import { SegmentPicker } from '@Components/SegmentPicker';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 import { useEditorValue, type EditorPart } from '../hooks/useEditorValues';
@@ -31,7 +30,7 @@ export function EditorOptions({ session }: EditorPart) {
           ) : (
             <SuggestionRow session={session} />
           )}
-          <Box style={styles.rule} />
+          <View style={styles.rule} />
           <Segments session={session} />
           <EditorTools
             session={session}

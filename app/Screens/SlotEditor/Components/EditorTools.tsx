@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import type { GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
-import { Box } from '@Components/Primitives/Box';
 import { shieldTap } from '@Components/TapShield';
 import { Touchable, type TouchableProps } from '@Components/Touchable';
 import { EDITOR } from '@Constants/Wording/day';
@@ -69,11 +69,11 @@ export function EditorTools({ session, choosingTask, onTask }: EditorToolsProps)
   };
 
   return (
-    <Box style={styles.tools}>
+    <View style={styles.tools}>
       <Tool icon="link-outline" label={EDITOR.task} aria-expanded={choosingTask} onPress={onTask} />
       <MoveTool session={session} />
       <Tool icon="repeat" label={EDITOR.makeRoutine} onPress={makeRoutine} />
       <Tool icon="trash-outline" label={EDITOR.clear} onPress={clear} />
-    </Box>
+    </View>
   );
 }

@@ -1,1 +1,0 @@
-export { Text as Letters } from 'react-native';
