@@ -1,11 +1,4 @@
-import {
-  BLANK_SLOT,
-  countBySegment,
-  entryBefore,
-  hoursToCatchUp,
-  nextEmptyHour,
-  slotToOpen,
-} from './day';
+import { BLANK_SLOT, entryBefore, nextEmptyHour, slotToOpen } from './day';
 import { nearestRow } from './slots';
 
 const typed = (text, more = {}) => ({
@@ -31,31 +24,6 @@ test('a ditto repeats the same slot of the hour before, or else the other', () =
   expect(entryBefore(slots, { hour: 10, slot: 'B' }).text).toBe('Podcast');
   expect(entryBefore(slots, { hour: 11, slot: 'A' }).text).toBe('Call');
   expect(entryBefore(slots, { hour: 5, slot: 'A' })).toBeNull();
-});
-
-test.each([
-  ['after the last logged hour', { '6A': typed('Run'), '9B': typed('Call') }, 13, [10, 11, 12]],
-  ['around a routine', { '9A': typed('Gym'), '11A': fill }, 13, [10, 12]],
-  ['despite plans', { '10A': typed('Gym'), '13A': typed('Plan') }, 13, [11, 12]],
-  ['from the first routine', { '7A': fill }, 10, [8, 9]],
-  ['from the first row', {}, 7, [5, 6]],
-  ['up to the last row', { '20A': typed('Film') }, 23, [21, 22]],
-  ['nothing before the day starts', {}, 3, []],
-])('catching up counts %s', (_, slots, now, hours) => {
-  expect(hoursToCatchUp(slots, now)).toEqual(hours);
-});
-
-test('a vanished segment counts with none', () => {
-  const slots = {
-    '9A': typed('a', { segmentId: 'gone' }),
-    '10A': typed('b', { segmentId: null }),
-    '11A': typed('c', { segmentId: 'fun' }),
-    '12A': draft,
-  };
-  expect(countBySegment(slots, [{ id: 'health' }, { id: 'fun' }])).toEqual([
-    { segment: { id: 'fun' }, count: 1 },
-    { segment: undefined, count: 2 },
-  ]);
 });
 
 test('outside the diary’s hours the nearest row stands in', () => {

@@ -1,5 +1,5 @@
 import type { DiaryEntry } from './records';
-import { FIRST_HOUR, HOURS, otherSlot, slotKey, SLOTS, type SlotPosition } from './slots';
+import { HOURS, otherSlot, slotKey, SLOTS, type SlotPosition } from './slots';
 
 /** What an entry holds, apart from where it is. */
 export type EntryContent = Pick<DiaryEntry, 'text' | 'segmentId' | 'taskId' | 'fromRoutineId'>;
@@ -41,10 +41,10 @@ export function isFree({ entry, draft }: SlotState): boolean {
   return !entry && !draft;
 }
 
-const statesAt = (slots: DaySlots, hour: number) =>
+export const statesAt = (slots: DaySlots, hour: number) =>
   SLOTS.map((slot) => slotAt(slots, { hour, slot }));
 
-const isEmptyHour = (slots: DaySlots, hour: number) => statesAt(slots, hour).every(isFree);
+export const isEmptyHour = (slots: DaySlots, hour: number) => statesAt(slots, hour).every(isFree);
 
 /** Where tapping an hour leads: its first free slot, or A when both are taken. */
 export function slotToOpen(slots: DaySlots, hour: number): SlotPosition {
@@ -59,29 +59,4 @@ export function nextEmptyHour(slots: DaySlots, after: number): number | undefine
 export function entryBefore(slots: DaySlots, { hour, slot }: SlotPosition): EntryContent | null {
   const before = (side: typeof slot) => slotAt(slots, { hour: hour - 1, slot: side }).entry;
   return before(slot) ?? before(otherSlot(slot));
-}
-
-/**
- * The empty hours that have passed since the last one the user logged. A routine's fill is not
- * logging, but until something is logged the first fill marks the start of the day.
- */
-export function hoursToCatchUp(slots: DaySlots, clockHour: number): number[] {
-  const passed = HOURS.filter((hour) => hour < clockHour);
-  const isLogged = (hour: number) =>
-    statesAt(slots, hour).some(({ entry }) => entry && !entry.fromRoutineId);
-  const start =
-    passed.filter(isLogged).at(-1) ??
-    passed.find((hour) => !isEmptyHour(slots, hour)) ??
-    FIRST_HOUR;
-  return passed.filter((hour) => hour >= start && isEmptyHour(slots, hour));
-}
-
-/** How many slots each segment fills, in the segments' order; then those with no known segment. */
-export function countBySegment<S extends { id: string }>(slots: DaySlots, segments: readonly S[]) {
-  const filled = Object.values(slots).flatMap((state) =>
-    state?.entry ? [segments.find(({ id }) => id === state.entry?.segmentId)] : [],
-  );
-  return [...segments, undefined]
-    .map((segment) => ({ segment, count: filled.filter((found) => found === segment).length }))
-    .filter(({ count }) => count > 0);
 }

@@ -8,7 +8,7 @@ export type TabRoutes = { Day: undefined; Week: undefined; Wheel: undefined; Acc
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  SlotEditor: SlotAddress;
+  SlotEditor: SlotAddress & { hours?: number };
   DatePicker: undefined;
   SyncDetails: undefined;
   Confirm: undefined;

@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { createStore } from 'zustand';
 import { showWriteFailure } from '@Components/Toast/showToast';
 import { offerUndo, withdrawUndo } from '@Components/Toast/undoOffer';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import { nextEmptyHour, slotAt, type EntryValues } from '@Core/day';
 import type { Segment } from '@Core/platformData';
 import { draftOf, saveChange, type OpenedSlot } from '@Core/slotChanges';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Sheet } from '@Components/Sheet';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import type { SlotAddress } from '@Core/slots';
 import type { StackScreenProps } from '@Types/navigation';
 import { slotLabel } from '@Utils/dateLabels';

@@ -6,7 +6,7 @@ import { Chip } from '@Components/Chip';
 import { IconButton } from '@Components/IconButton';
 import { shieldTap } from '@Components/TapShield';
 import { DAY } from '@Constants/Wording/day';
-import { hoursToCatchUp } from '@Core/day';
+import { hoursToCatchUp } from '@Core/daySummary';
 import { useDay, useDayStore } from '@Hooks/useDay';
 import { useTheme } from '@Hooks/useTheme';
 import { tickClock, useClockStore } from '@Stores/clockStore';

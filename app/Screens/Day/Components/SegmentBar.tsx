@@ -3,7 +3,7 @@ import { AppText } from '@Components/AppText';
 import { Dot } from '@Components/Dot';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
-import { countBySegment } from '@Core/day';
+import { countBySegment } from '@Core/daySummary';
 import { HOURS } from '@Core/slots';
 import { useDay } from '@Hooks/useDay';
 import { useSegments } from '@Hooks/useSegments';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Button } from '@Components/Button';
 import { shieldTap } from '@Components/TapShield';
 import { COMMON } from '@Constants/Wording/common';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 import { useEditorTint, type EditorPart } from '../hooks/useEditorValues';
 import { PINNED_TEXT_SCALE, useStyles } from '../styles';

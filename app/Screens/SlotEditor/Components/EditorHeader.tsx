@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/IconButton';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import { entryBefore, slotAt } from '@Core/day';
 import { HOURS, otherSlot } from '@Core/slots';
 import { useDay } from '@Hooks/useDay';

@@ -6,7 +6,7 @@ import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { shieldTap } from '@Components/TapShield';
 import { Touchable, type TouchableProps } from '@Components/Touchable';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import { weekdayOf } from '@Core/calendar';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';

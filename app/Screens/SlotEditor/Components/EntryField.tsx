@@ -2,7 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { LengthNote } from '@Components/LengthNote';
 import { TextBox } from '@Components/TextBox';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import { TEXT_LIMITS } from '@Core/limits';
 import {
   useEditorTint,

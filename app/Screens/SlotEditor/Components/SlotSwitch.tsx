@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import { SLOTS } from '@Core/slots';
 import { useTheme } from '@Hooks/useTheme';
 import { useAddressPart, type EditorPart } from '../hooks/useEditorValues';

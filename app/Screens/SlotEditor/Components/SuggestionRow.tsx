@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { shieldTap } from '@Components/TapShield';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import { entryBefore, slotAt } from '@Core/day';
 import { otherSlot } from '@Core/slots';
 import { narrowPhrases } from '@Core/suggestions';

@@ -1,6 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
-import { EDITOR } from '@Constants/Wording/day';
+import { EDITOR } from '@Constants/Wording/editor';
 import { useDay } from '@Hooks/useDay';
 import { useDiary } from '@Hooks/useDiary';
 import { useSegment } from '@Hooks/useSegment';
