@@ -1,11 +1,12 @@
 import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { accountRoutes } from './accounts/routes';
 import { createAuth } from './auth/createAuth';
 import { oauthRoutes } from './auth/oauthRoutes';
 import { sessionRoutes } from './auth/sessionRoutes';
 import type { Api } from './http/api';
-import { answerErrors, describeIssues, Refusal } from './http/errors';
+import { answerErrors, HttpError } from './http/errors';
 import { guardRequests, requireCaller } from './http/guards';
 import { serveOpenApi } from './http/openApi';
 import { webAppRoutes } from './http/webApp';
@@ -17,22 +18,11 @@ import { syncRoutes } from './sync/routes';
 /** For every route but push, which sets its own. */
 const BODY_BYTES = 64 * 1024;
 
-function validateWithZod(api: Api) {
-  api.setValidatorCompiler<z.ZodMiniType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input);
-    return error
-      ? { error: new Refusal(400, 'invalid_request', describeIssues(error)) }
-      : { value: data };
-  });
-  // Response schemas only describe. What we store was checked on its way in.
-  api.setSerializerCompiler(() => (response) => JSON.stringify(response));
-}
-
 function healthRoutes(api: Api, { database }: Services) {
   const response = { 200: z.object({ status: z.literal('ok') }) };
   api.get('/health', { schema: { summary: 'Whether the server is ready', response } }, async () => {
     await database.queries.selectFrom('diary').select('userId').limit(1).execute();
-    return { status: 'ok' };
+    return { status: 'ok' as const };
   });
 }
 
@@ -53,12 +43,14 @@ export async function createApi(surroundings: Surroundings) {
     routerOptions: { maxParamLength: 1000 },
   }).withTypeProvider();
 
-  validateWithZod(api);
+  api.setValidatorCompiler(validatorCompiler);
+  // Response schemas only describe. Applying them would strip fields that a newer app has stored.
+  api.setSerializerCompiler(() => (response) => JSON.stringify(response));
   api.setErrorHandler(onError);
   await guardRequests(api, services);
-  serveOpenApi(api, services.origin);
+  await serveOpenApi(api, services.origin);
   api.setNotFoundHandler(() => {
-    throw new Refusal(404, 'not_found', 'There is no such route');
+    throw new HttpError(404, 'not_found', 'There is no such route');
   });
   for (const routes of [
     healthRoutes,

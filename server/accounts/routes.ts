@@ -23,7 +23,7 @@ export function accountRoutes(api: Api, services: Services) {
       const { syncEpoch, deletionRequestedAt } = await readDiary(queries, userId);
       const settings = await readSettings(queries, userId);
       const account = await findAccount(queries, userId);
-      return { ...account, ...settings, deletionRequestedAt, syncEpoch };
+      return { ...account!, ...settings, deletionRequestedAt, syncEpoch };
     },
   );
 

@@ -3,7 +3,7 @@ import { isAPIError } from 'better-auth/api';
 import { OAUTH_CLIENT } from '@Core/oauthClient';
 import { type TokensResponse } from '@Core/wire';
 import type { Queries } from '../database/database';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 
@@ -62,11 +62,11 @@ export async function refreshSession(
     } catch (error) {
       // The library refuses the loser of two simultaneous refreshes. Its session is not over.
       if (!isAPIError(error)) throw error;
-      if (attempt === REFRESH_ATTEMPTS) throw new Refusal(503, 'busy', 'Try again in a moment');
+      if (attempt === REFRESH_ATTEMPTS) throw new HttpError(503, 'busy', 'Try again in a moment');
       await pause(Math.random() * 20 * attempt);
     }
   }
-  throw new Refusal(401, 'session_ended', 'This session has ended. Sign in again.');
+  throw new HttpError(401, 'session_ended', 'This session has ended. Sign in again.');
 }
 
 export async function endSession(queries: Queries, refreshToken: string) {

@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import { refreshTokenRequestSchema as body, tokensResponseSchema } from '@Core/wire';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
@@ -18,7 +19,7 @@ export function sessionRoutes(api: Api, services: Services) {
 
   api.post(
     '/auth/signout',
-    { schema: { summary: "End one phone's session", body } },
+    { schema: { summary: "End one phone's session", body, response: { 204: z.undefined() } } },
     async (request, reply) => {
       await endSession(services.database.queries, request.body.refreshToken);
       return reply.code(204).send();

@@ -1,17 +1,11 @@
 import type {
   FastifyBaseLogger,
   FastifyInstance,
-  FastifyTypeProvider,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
 } from 'fastify';
-import type * as z from 'zod/mini';
-
-interface ZodTypes extends FastifyTypeProvider {
-  validator: this['schema'] extends z.ZodMiniType ? z.output<this['schema']> : unknown;
-  serializer: unknown;
-}
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 /** Fastify, with each request typed by its route's zod schemas. */
 export type Api = FastifyInstance<
@@ -19,21 +13,13 @@ export type Api = FastifyInstance<
   RawRequestDefaultExpression,
   RawReplyDefaultExpression,
   FastifyBaseLogger,
-  ZodTypes
+  ZodTypeProvider
 >;
-
-export type Caller = 'accessToken' | 'serviceKey';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** From the bearer token alone. Empty if the request has no valid one. */
     userId: string;
-  }
-  interface FastifySchema {
-    /** Puts the route in the OpenAPI description. */
-    summary?: string;
-    /** Set by `requireCaller`. */
-    caller?: Caller;
   }
 }
 

@@ -5,8 +5,8 @@ import { OAUTH_CLIENT } from '@Core/oauthClient';
 import { accessTokenReader } from '../auth/accessTokens';
 import { webOriginsOf } from '../auth/createAuth';
 import type { Services } from '../services';
-import type { Api, Caller } from './api';
-import { Refusal } from './errors';
+import type { Api } from './api';
+import { HttpError } from './errors';
 
 export const bearerOf = ({ headers }: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
@@ -56,7 +56,7 @@ export async function guardRequests(api: Api, services: Services) {
     timeWindow: 60_000,
     keyGenerator: (request) => request.userId || request.ip,
     errorResponseBuilder: (_, { after }) =>
-      new Refusal(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
+      new HttpError(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
   });
 }
 
@@ -65,11 +65,14 @@ const CREDENTIALS = { accessToken: 'a valid access token', serviceKey: 'the serv
 /** Answers 401 on every route of this scope unless `allowed`, before reading any body. */
 export function requireCaller(
   api: Api,
-  caller: Caller,
+  caller: keyof typeof CREDENTIALS,
   allowed: (request: FastifyRequest) => boolean,
 ) {
-  api.addHook('onRoute', (route) => void (route.schema = { ...route.schema, caller }));
+  const security = [{ [caller]: [] }];
+  api.addHook('onRoute', (route) => void (route.schema = { ...route.schema, security }));
   api.addHook('preParsing', (request, _reply, _payload, done) => {
-    done(allowed(request) ? null : new Refusal(401, 'unauthorized', `Send ${CREDENTIALS[caller]}`));
+    done(
+      allowed(request) ? null : new HttpError(401, 'unauthorized', `Send ${CREDENTIALS[caller]}`),
+    );
   });
 }

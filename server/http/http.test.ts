@@ -99,7 +99,8 @@ describe('the OpenAPI description', () => {
   test('has each route, who may call it, and the shapes that it checks', async () => {
     const { paths } = (await server.call('', 'GET', '/openapi.json')).body;
     expect(Object.keys(paths)).toHaveLength(17);
-    expect(paths['/auth/signout'].post).toMatchObject({ security: [], responses: { 204: {} } });
+    expect(paths['/auth/signout'].post.security).toBeUndefined();
+    expect(Object.keys(paths['/auth/signout'].post.responses)).toEqual(['204', 'default']);
     expect(paths['/platform/accounts/{email}/goals'].get).toMatchObject({
       security: [{ serviceKey: [] }],
       parameters: [{ name: 'email', in: 'path', required: true }],

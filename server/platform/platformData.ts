@@ -26,6 +26,7 @@ export const PLATFORM_DATA = {
 };
 
 export type PlatformKind = keyof typeof PLATFORM_DATA;
+type PlatformValue = z.infer<(typeof PLATFORM_DATA)[PlatformKind]['schema']>;
 
 export async function readPlatformData(queries: Queries, userId: string, kind: PlatformKind) {
   const row = await queries
@@ -34,7 +35,7 @@ export async function readPlatformData(queries: Queries, userId: string, kind: P
     .where('userId', '=', userId)
     .where('kind', '=', kind)
     .executeTakeFirst();
-  return row ? (JSON.parse(row.body) as unknown) : PLATFORM_DATA[kind].unset;
+  return row ? (JSON.parse(row.body) as PlatformValue) : PLATFORM_DATA[kind].unset;
 }
 
 export async function writePlatformData(

@@ -4,7 +4,7 @@ import { stampField, textField } from '@Core/fields';
 import { emailSchema, findAccount, setUpAccount, userIdFor } from '../accounts/accounts';
 import { deletionListSchema, listDeletionRequests } from '../accounts/deletion';
 import type { Api } from '../http/api';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 import { bearerOf, requireCaller } from '../http/guards';
 import { digest } from '../secrets';
 import type { Services } from '../services';
@@ -37,7 +37,7 @@ export function platformRoutes(api: Api, { config: { platformKey }, database }: 
     (request) =>
       database.write(async (queries) => {
         const id = await setUpAccount(queries, request.params.email, request.body?.displayName);
-        return findAccount(queries, id);
+        return (await findAccount(queries, id))!;
       }),
   );
 
@@ -67,7 +67,7 @@ export function platformRoutes(api: Api, { config: { platformKey }, database }: 
     (request) =>
       database.snapshot(async (queries) => {
         const account = await findAccount(queries, userIdFor(request.params.email));
-        if (!account) throw new Refusal(404, 'not_found', 'No account has that address');
+        if (!account) throw new HttpError(404, 'not_found', 'No account has that address');
         return readGoals(queries, account.id);
       }),
   );

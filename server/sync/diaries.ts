@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { Stamp } from '@Core/stamps';
 import type { DiaryRow, Queries } from '../database/database';
 import { prepared } from '../database/prepared';
-import { Refusal } from '../http/errors';
+import { HttpError } from '../http/errors';
 
-const noAccount = () => new Refusal(401, 'unauthorized', 'This account does not exist');
+const noAccount = () => new HttpError(401, 'unauthorized', 'This account does not exist');
 
 export function readDiary(queries: Queries, userId: string): Promise<DiaryRow> {
   return queries
@@ -48,7 +48,7 @@ export async function lockDiary(
 export function refuseIfErased(diary: DiaryRow, lastSeen: Stamp | null | undefined, now: Date) {
   const { deletionRequestedAt, syncEpoch } = diary;
   if (!deletionRequestedAt || (lastSeen && lastSeen >= deletionRequestedAt)) return;
-  throw new Refusal(409, 'account_erased', "This account's data was deleted", {
+  throw new HttpError(409, 'account_erased', "This account's data was deleted", {
     deletionRequestedAt,
     serverNow: now.toISOString(),
     syncEpoch,

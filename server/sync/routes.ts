@@ -4,8 +4,8 @@ import { idField } from '@Core/fields';
 import { SYNC_LIMITS } from '@Core/limits';
 import * as wire from '@Core/wire';
 import { JSON_TYPE, type Api } from '../http/api';
-import { Refusal } from '../http/errors';
-import { describedAs } from '../http/openApi';
+import { HttpError } from '../http/errors';
+import { describeRoute } from '../http/openApi';
 import type { Services } from '../services';
 import { findChange } from './findRecords';
 import { puller } from './pull';
@@ -13,13 +13,13 @@ import { push } from './push';
 import { wholeItemSchema } from './pushItems';
 
 const items = z.array(wholeItemSchema).check(z.maxLength(SYNC_LIMITS.pushItems));
-describedAs.set(wire.pushRequestSchema, z.extend(wire.pushRequestSchema, { items }));
+const wholePushSchema = z.extend(wire.pushRequestSchema, { items });
 
 /** 413 and not the schema's 400, since the sender should split the batch and go on. */
 async function refuseLongBatch({ body }: FastifyRequest) {
   const items = (body as { items?: unknown } | null)?.items;
   if (Array.isArray(items) && items.length > SYNC_LIMITS.pushItems) {
-    throw new Refusal(413, 'too_large', `A push may have at most ${SYNC_LIMITS.pushItems} items`);
+    throw new HttpError(413, 'too_large', `A push may have at most ${SYNC_LIMITS.pushItems} items`);
   }
 }
 
@@ -31,6 +31,7 @@ export function syncRoutes(api: Api, services: Services) {
     {
       bodyLimit: SYNC_LIMITS.pushBytes,
       preValidation: refuseLongBatch,
+      config: { swaggerTransform: describeRoute({ body: wholePushSchema }) },
       schema: {
         summary: 'Merge a batch of outbox items',
         body: wire.pushRequestSchema,
@@ -49,7 +50,9 @@ export function syncRoutes(api: Api, services: Services) {
         response: { 200: wire.pullResponseSchema, 409: wire.erasedResponseSchema },
       },
     },
-    async ({ userId, query }, reply) => reply.type(JSON_TYPE).send(await pull(userId, query)),
+    // The page is already JSON text, which the typed reply would not take.
+    async ({ userId, query }, reply) =>
+      reply.type(JSON_TYPE).send((await pull(userId, query)) as never),
   );
 
   api.get(
