@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurTarget } from '@Components/Blur';
 import { Account } from '@Screens/Account/Account';
 import { Day } from '@Screens/Day/Day';
 import { Week } from '@Screens/Week/Week';
@@ -15,11 +16,13 @@ const tabBar = ({ state, navigation }: BottomTabBarProps) => (
 
 export function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} {...TAB_SCENES} tabBar={tabBar}>
-      <Tab.Screen name="Day" component={Day} />
-      <Tab.Screen name="Week" getComponent={() => Week} />
-      <Tab.Screen name="Wheel" getComponent={() => Wheel} />
-      <Tab.Screen name="Account" getComponent={() => Account} />
-    </Tab.Navigator>
+    <BlurTarget>
+      <Tab.Navigator screenOptions={{ headerShown: false }} {...TAB_SCENES} tabBar={tabBar}>
+        <Tab.Screen name="Day" component={Day} />
+        <Tab.Screen name="Week" getComponent={() => Week} />
+        <Tab.Screen name="Wheel" getComponent={() => Wheel} />
+        <Tab.Screen name="Account" getComponent={() => Account} />
+      </Tab.Navigator>
+    </BlurTarget>
   );
 }

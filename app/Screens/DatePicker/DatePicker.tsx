@@ -1,9 +1,9 @@
-import { BlurView } from 'expo-blur';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@Components/AppText';
 import { Backdrop } from '@Components/Backdrop';
+import { Blur } from '@Components/Blur';
 import { Button } from '@Components/Button';
 import { shieldTap } from '@Components/TapShield';
 import { DAY } from '@Constants/Wording/day';
@@ -36,11 +36,7 @@ export function DatePicker() {
   };
 
   return (
-    <BlurView
-      tint="dark"
-      intensity={40}
-      style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}
-    >
+    <Blur style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
       <Backdrop onPress={dismiss} style={StyleSheet.absoluteFill} />
       <View
         role="dialog"
@@ -60,6 +56,6 @@ export function DatePicker() {
           <MonthGrid first={first} selected={selected} today={today} onPick={pick} />
         </ScrollView>
       </View>
-    </BlurView>
+    </Blur>
   );
 }
