@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import english from 'zod/v4/locales/en.js';
 import { TEXT_LIMITS } from './limits';
 import { FIRST_HOUR, LAST_HOUR, SLOTS } from './slots';
-import { excessLength } from './text';
+import { excessLength, tidyText } from './text';
 
 z.config(english());
 
@@ -22,6 +22,19 @@ export function textField(limit: number) {
 
 export function requiredTextField(limit: number, whenBlank: string) {
   return textField(limit).check(z.minLength(1, whenBlank));
+}
+
+/**
+ * A form's schema, reading blank text as empty. Records are not read this way: phones and backups
+ * may hold one whose text is invisible, and it must still sync and be open to editing.
+ */
+export function asTyped<Output, Input extends object>(form: z.ZodMiniType<Output, Input>) {
+  const tidy = ([name, value]: [string, unknown]) => [
+    name,
+    typeof value === 'string' ? tidyText(value) : value,
+  ];
+  const tidyAll = (values: Input) => Object.fromEntries(Object.entries(values).map(tidy)) as Input;
+  return z.pipe(z.custom<Input>().check(z.overwrite(tidyAll)), form);
 }
 
 export function wholeNumberField(min: number, max: number) {

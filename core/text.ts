@@ -9,17 +9,40 @@ export function excessLength(text: string, limit: number): number {
   return text.length <= limit ? 0 : Math.max(0, textLength(text) - limit);
 }
 
-// Accents on Latin, Greek and Cyrillic letters. Marks in other scripts change the word.
-const ACCENTS = /[\u0300-\u036f]/g;
+// U+2800 is the empty Braille cell, which Unicode counts as a symbol.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
-/** The form in which two phrases are compared: no case, accents or extra spaces. */
-export function foldText(text: string): string {
+/** Whether there is nothing to see: only spaces, or characters such as a zero-width joiner. */
+export function isBlank(text: string): boolean {
+  return !VISIBLE.test(text);
+}
+
+/** Typed text as it is saved: trimmed, and empty if it is blank. */
+export function tidyText(text: string): string {
+  return isBlank(text) ? '' : text.trim();
+}
+
+// Soft hyphens, zero-width spaces, direction marks and emoji styles come along with pasted text.
+// The joiners U+200C and U+200D stay, since they change Persian words and emoji.
+const LAYOUT_HINTS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]|\ufe0e|\ufe0f/g;
+
+/** Two texts are the same phrase when this is equal. It ignores case, spacing and Unicode form. */
+export function phraseOf(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(ACCENTS, '')
+    .replace(LAYOUT_HINTS, '')
     .toUpperCase()
     .toLowerCase()
     .replace(/ς/g, 'σ')
+    .replace(/i\u0307/g, 'i')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+// Accents on Latin, Greek and Cyrillic letters. Marks in other scripts change the word.
+const ACCENTS = /[\u0300-\u036f]/g;
+
+/** The form in which typed text is matched: as `phraseOf`, and without accents. */
+export function foldText(text: string): string {
+  return phraseOf(text.normalize('NFKD').replace(ACCENTS, ''));
 }
