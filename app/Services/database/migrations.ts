@@ -38,6 +38,10 @@ const MIGRATIONS = [
    ) WITHOUT ROWID;
 
    CREATE TABLE stored_values (name TEXT PRIMARY KEY, data TEXT NOT NULL);`,
+
+  `CREATE INDEX records_with_other_texts ON records (scope)
+     WHERE data ->> '$.otherTexts[0]' IS NOT NULL;
+  `,
 ];
 
 /** The database was written by a later release, and has been left untouched. */
