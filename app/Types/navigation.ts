@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate } from '@Core/calendar';
 import type { Action, DailyTask, Goal, Routine } from '@Core/records';
 import type { SlotAddress } from '@Core/slots';
+import type { Span } from '@Core/spans';
 
 export type TabRoutes = { Day: undefined; Week: undefined; Wheel: undefined; Account: undefined };
 
@@ -20,7 +21,7 @@ export type StackRoutes = {
   Routines: undefined;
   RoutineEditor: {
     routineId?: string;
-    prefill?: Pick<Routine, 'text' | 'weekdays' | 'hour' | 'slot' | 'segmentId'>;
+    prefill?: Pick<Routine, 'text' | 'segmentId'> & Span;
   };
 };
 

@@ -7,7 +7,6 @@ import { Icon, type IconName } from '@Components/Icon';
 import { shieldTap } from '@Components/TapShield';
 import { Touchable, type TouchableProps } from '@Components/Touchable';
 import { EDITOR } from '@Constants/Wording/editor';
-import { weekdayOf } from '@Core/calendar';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
 import type { StackRoutes } from '@Types/navigation';
@@ -58,7 +57,7 @@ export function EditorTools({ session, choosingTask, onTask }: EditorToolsProps)
     const { date, hour, slot } = form.opened.address;
     const { text, segmentId } = form.values;
     const params: StackRoutes['RoutineEditor'] = {
-      prefill: { text: text.trim(), weekdays: [weekdayOf(date)], hour, slot, segmentId },
+      prefill: { text: text.trim(), segmentId, date, hour, slot, hours: 1 },
     };
     session.goTo(() => navigation.dispatch(StackActions.replace('RoutineEditor', params)));
   };
