@@ -12,6 +12,7 @@ import type { Config } from '../server/config';
 import { createApi } from '../server/createApi';
 import type { Database } from '../server/database/database';
 import { migrate } from '../server/database/migrations';
+import { hasTablePerDiary, recordTable } from '../server/database/recordTables';
 import { openSqlite } from '../server/database/sqlite';
 import { listen } from '../server/listen';
 import { digest, newSecret } from '../server/secrets';
@@ -149,8 +150,14 @@ export async function startStandIn(options: StandInOptions = {}) {
 
     /** Removes every account, so that backups stay small over many runs. */
     async reset() {
-      for (const table of ['record', 'platformData', 'diary', 'user', 'codeRequest'] as const) {
-        await database.queries.deleteFrom(table).execute();
+      const { queries } = database;
+      for (const { userId } of await queries.selectFrom('diary').select('userId').execute()) {
+        const table = recordTable(queries, userId);
+        if (hasTablePerDiary(queries)) await queries.schema.dropTable(table).execute();
+        else await queries.deleteFrom(table).execute();
+      }
+      for (const table of ['platformData', 'diary', 'user', 'codeRequest'] as const) {
+        await queries.deleteFrom(table).execute();
       }
     },
 

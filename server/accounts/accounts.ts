@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { v5 } from 'uuid';
 import * as z from 'zod/mini';
 import type { Queries } from '../database/database';
+import { prepareRecordTable } from '../database/recordTables';
 
 // Part of the stored format: changing it would part every user from their diary.
 const USER_NAMESPACE = '7b0f4a0e-5d0c-4f0b-9b58-2f6c1f3a8e41';
@@ -28,6 +29,7 @@ export function findAccount(queries: Queries, userId: string) {
 }
 
 export async function openDiary(queries: Queries, userId: string) {
+  await prepareRecordTable(queries, userId);
   await queries
     .insertInto('diary')
     .values({ userId, syncEpoch: randomUUID(), lastServerTime: 0, deletionRequestedAt: null })

@@ -3,6 +3,7 @@ import { stampField } from '@Core/fields';
 import { stampEdit, type Stamp } from '@Core/stamps';
 import { endAllSessions } from '../auth/deviceSessions';
 import type { Queries } from '../database/database';
+import { removeErasedRecords } from '../database/erasedRecords';
 import type { Services } from '../services';
 import { lockDiary } from '../sync/diaries';
 import { emailSchema } from './accounts';
@@ -14,14 +15,16 @@ export const deletionListSchema = z.object({
 
 export type DeletionRequest = z.infer<typeof deletionListSchema>['deletionRequests'][number];
 
-/** Leaves the address and the subscription, so that a paying client can start again. */
+/**
+ * Leaves the address and the subscription, so that a paying client can start again. The records are
+ * only marked: call `removeErasedRecords` once this has committed.
+ */
 export async function eraseUserData(queries: Queries, userId: string, deletionRequestedAt: Stamp) {
   await queries
     .updateTable('diary')
-    .set({ deletionRequestedAt })
+    .set(({ ref }) => ({ deletionRequestedAt, erasedUpTo: ref('lastServerTime') }))
     .where('userId', '=', userId)
     .execute();
-  await queries.deleteFrom('record').where('userId', '=', userId).execute();
   await queries
     .deleteFrom('platformData')
     .where('userId', '=', userId)
@@ -41,8 +44,8 @@ export async function requestDeletion({ database, now }: Services, userId: strin
     await eraseUserData(queries, userId, stamp);
     await endAllSessions(queries, userId);
     return stamp;
-  });
-  await database.scrub();
+  }, userId);
+  await removeErasedRecords(database, userId);
   return requestedAt;
 }
 

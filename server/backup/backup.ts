@@ -1,5 +1,5 @@
 import { ROWS_PER_STATEMENT, type Database, type Queries } from '../database/database';
-import { rowsAfter } from '../sync/pull';
+import { rowsAfter } from '../database/recordPages';
 import { BACKUP_HEADER, type BackupLine, type BackupRow } from './backupFormat';
 
 async function* linesOf(queries: Queries): AsyncGenerator<BackupLine> {

@@ -3,6 +3,8 @@ import { setUpAccount, userIdFor } from '../accounts/accounts';
 import { eraseUserData, listDeletionRequests, type DeletionRequest } from '../accounts/deletion';
 import { endAllSessions } from '../auth/deviceSessions';
 import type { Database, Queries } from '../database/database';
+import { finishDeletions } from '../database/erasedRecords';
+import { recordTable } from '../database/recordTables';
 import { OperatorError } from '../operatorError';
 import { writePlatformData } from '../platform/platformData';
 import { readDiary } from '../sync/diaries';
@@ -68,7 +70,9 @@ export async function restore(database: Database, lines: Lines, listed: Deletion
   const totals = { accounts: 0, records: 0, deletions: 0 };
   await database.writeAlone('diary', async (queries) => {
     const known = await listDeletionRequests(queries);
-    await queries.deleteFrom('record').execute();
+    for (const { userId } of await queries.selectFrom('diary').select('userId').execute()) {
+      await queries.deleteFrom(recordTable(queries, userId)).execute();
+    }
     await queries.deleteFrom('platformData').execute();
 
     for await (const line of readBackup(lines)) {
@@ -78,7 +82,7 @@ export async function restore(database: Database, lines: Lines, listed: Deletion
       } else if (line.type === 'records') {
         const userId = userIdFor(line.email);
         const rows = line.rows.map((row) => ({ userId, ...row }));
-        await queries.insertInto('record').values(rows).execute();
+        await queries.insertInto(recordTable(queries, userId)).values(rows).execute();
         totals.records += rows.length;
       }
     }
@@ -92,6 +96,6 @@ export async function restore(database: Database, lines: Lines, listed: Deletion
     }
     await queries.updateTable('diary').set({ syncEpoch: randomUUID() }).execute();
   });
-  await database.scrub();
+  await finishDeletions(database);
   return totals;
 }

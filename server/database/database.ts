@@ -1,4 +1,4 @@
-import type { Kysely, RawBuilder } from 'kysely';
+import type { Generated, Kysely, RawBuilder } from 'kysely';
 import type { Entity } from '@Core/entities';
 import type { Stamp } from '@Core/stamps';
 
@@ -9,6 +9,8 @@ export interface DiaryRow {
   /** The newest `serverTime` given out. */
   lastServerTime: number;
   deletionRequestedAt: Stamp | null;
+  /** Set while a deletion has yet to remove the records up to this `serverTime`. */
+  erasedUpTo: number | null;
 }
 
 export interface RecordRow {
@@ -26,8 +28,9 @@ export interface RecordRow {
 
 interface Tables {
   diary: DiaryRow;
+  /** Name it with `recordTable`. */
   record: RecordRow;
-  platformData: { userId: string; kind: string; body: string };
+  platformData: { userId: string; kind: string; body: string; updatedAt: Generated<number> };
   codeRequest: { id: string; address: string; client: string; requestedAt: number };
 
   // better-auth owns the tables below. These are the columns that we touch.
@@ -60,8 +63,11 @@ export type Work<T> = (queries: Queries) => Promise<T>;
 export interface Database {
   engine: 'sqlite' | 'postgres';
   queries: Queries;
-  /** A transaction. It resolves once its changes are on disk. */
-  write<T>(work: Work<T>): Promise<T>;
+  /**
+   * A transaction. It resolves once its changes are on disk. Work that locks a user's rows names
+   * them, so that all of their waiting requests take one connection between them.
+   */
+  write<T>(work: Work<T>, userId?: string): Promise<T>;
   /** A transaction that keeps every other writer out of a table. */
   writeAlone<T>(table: keyof Tables, work: Work<T>): Promise<T>;
   /** Reads that all see the same moment. */
@@ -74,6 +80,9 @@ export interface Database {
   scrub(): Promise<void>;
   close(): Promise<void>;
 }
+
+/** How long a write waits for another's lock before it is answered as busy. */
+export const LOCK_WAIT_MS = 3000;
 
 /** Keeps a statement's parameters under both engines' limits. */
 export const ROWS_PER_STATEMENT = 500;

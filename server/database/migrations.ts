@@ -1,11 +1,11 @@
 import { oauthProvider } from '@better-auth/oauth-provider';
 import { getMigrations } from 'better-auth/db/migration';
 import { jwt } from 'better-auth/plugins';
-import { Migrator, sql, type ColumnDefinitionBuilder, type Migration } from 'kysely';
+import { Migrator, sql, type Migration } from 'kysely';
 import { OperatorError } from '../operatorError';
 import type { Database } from './database';
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
+import { liftTimeouts } from './postgres';
+import { createRecordTable, hasTablePerDiary, recordTable, required } from './recordTables';
 
 /** Applied in the order of their names. Once released, a migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -18,27 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
         .addColumn('lastServerTime', 'bigint', required)
         .addColumn('deletionRequestedAt', 'text')
         .execute();
-      await schema
-        .createTable('record')
-        .addColumn('userId', 'text', required)
-        .addColumn('key', 'text', required)
-        .addColumn('entity', 'text', required)
-        .addColumn('serverTime', 'bigint', required)
-        .addColumn('body', 'text', required)
-        .addColumn('appliedItems', 'text', required)
-        .addPrimaryKeyConstraint('record_key', ['userId', 'key'])
-        .execute();
-      await schema
-        .createIndex('record_by_time')
-        .on('record')
-        .columns(['userId', 'serverTime'])
-        .execute();
-      await schema
-        .createIndex('record_by_entity')
-        .on('record')
-        .columns(['userId', 'entity'])
-        .where('entity', '<>', sql.lit('DiaryEntry'))
-        .execute();
+      await createRecordTable(schema, 'record');
       await schema
         .createTable('platformData')
         .addColumn('userId', 'text', required)
@@ -55,7 +35,37 @@ const MIGRATIONS: Record<string, Migration> = {
         .execute();
     },
   },
+  '002-upkeep': {
+    async up(queries) {
+      const { schema } = queries;
+      if (!hasTablePerDiary(queries)) await liftTimeouts(queries);
+      await schema.alterTable('diary').addColumn('erasedUpTo', 'bigint').execute();
+      await schema
+        .alterTable('platformData')
+        .addColumn('updatedAt', 'bigint', (column) => column.notNull().defaultTo(0))
+        .execute();
+    },
+  },
 };
+
+/**
+ * Moves SQLite's diaries out of the table that they once shared. Each moves in a transaction of its
+ * own, so that the next reuses its space and a start that was cut short carries on.
+ */
+async function separateDiaries({ queries, write }: Database) {
+  const shared = await sql`select 1 from sqlite_master where name = 'record'`.execute(queries);
+  if (shared.rows.length === 0) return;
+  for (const { userId } of await queries.selectFrom('diary').select('userId').execute()) {
+    await write(async (transaction) => {
+      const table = recordTable(transaction, userId);
+      const rows = transaction.selectFrom('record').selectAll().where('userId', '=', userId);
+      await createRecordTable(transaction.schema, table);
+      await transaction.insertInto(table).expression(rows.orderBy('serverTime')).execute();
+      await transaction.deleteFrom('record').where('userId', '=', userId).execute();
+    });
+  }
+  await queries.schema.dropTable('record').execute();
+}
 
 async function migrateSignInTables({ queries, engine }: Database) {
   const { runMigrations } = await getMigrations({
@@ -75,5 +85,6 @@ export function migrate(database: Database): Promise<void> {
         `Cannot bring the database up to date. Was it written by a newer release? ${error}`,
       );
     }
+    if (hasTablePerDiary(database.queries)) await separateDiaries(database);
   });
 }

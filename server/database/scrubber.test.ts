@@ -38,9 +38,8 @@ test("a deletion leaves no text in SQLite's free space or write-ahead log", asyn
 
   await phones[0].call('POST', '/me/deletion-request');
   expect(wordsOnDisk()).toEqual(['Personal ', 'Staying ']);
-  // So soon after the first, this one's rewrite waits. Stopping the server does not skip it.
   await phones[1].call('POST', '/me/deletion-request');
-  await server.close();
   expect(wordsOnDisk()).toEqual(['Staying ']);
+  await server.close();
   rmSync(dataDir, { recursive: true });
 });

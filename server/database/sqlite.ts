@@ -1,31 +1,40 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
-import type { Database, Queries } from './database';
+import { LOCK_WAIT_MS, type Database, type Queries } from './database';
 import { groupCommits } from './groupCommits';
 import { scrubber } from './scrubber';
 
+/** Kysely assumes that SQLite cannot undo a schema change, and would leave half a migration. */
+class Dialect extends SqliteDialect {
+  override createAdapter() {
+    return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
+  }
+}
+
 /** Opens the embedded database. `:memory:` gives one that lasts until it is closed. */
 export function openSqlite(file: string): Database {
-  const sqlite = new Sqlite(file);
+  const sqlite = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   // Twice the default, for fewer reads and writes in a long sync. An existing file keeps its own.
   sqlite.pragma('page_size = 8192');
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
+  sqlite.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
 
-  const statements = new LruMap<Sqlite.Statement>(100);
+  // Each active diary has a few short statements of its own. Those for whole batches are large.
+  const [short, long] = [new LruMap<Sqlite.Statement>(1000), new LruMap<Sqlite.Statement>(20)];
   function prepare(query: string) {
+    const statements = query.length < 1000 ? short : long;
     let statement = statements.get(query);
     if (!statement) statements.set(query, (statement = sqlite.prepare(query)));
     return statement;
   }
 
   const queries: Queries = new Kysely({
-    dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }),
+    dialect: new Dialect({ database: { prepare, close: () => sqlite.close() } }),
   });
-  const write = groupCommits(queries, (query) => prepare(query).run());
-  const { scrub, finish } = scrubber(sqlite, queries, console.error);
+  const write = groupCommits(sqlite, queries, (query) => prepare(query).run());
 
   return {
     engine: 'sqlite',
@@ -35,10 +44,7 @@ export function openSqlite(file: string): Database {
     snapshot: (work) => queries.transaction().execute(work),
     setUp: (work) => work(),
     undecoded: (text) => sql`cast(${text} as blob)`,
-    scrub: sqlite.memory ? async () => undefined : scrub,
-    async close() {
-      await finish();
-      sqlite.close();
-    },
+    scrub: scrubber(sqlite, queries, console.error),
+    close: () => queries.connection().execute(async () => void sqlite.close()),
   };
 }

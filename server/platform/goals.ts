@@ -4,6 +4,7 @@ import type { Entity, RecordTypes } from '@Core/entities';
 import { arrangePlan, childrenBy } from '@Core/plan';
 import { actionSchema, cycleSchema, dailyTaskSchema, goalSchema } from '@Core/records';
 import type { Queries } from '../database/database';
+import { recordTable } from '../database/recordTables';
 
 const actionWithTasks = z.extend(actionSchema, { tasks: z.array(dailyTaskSchema) });
 const goalWithActions = z.extend(goalSchema, { actions: z.array(actionWithTasks) });
@@ -13,7 +14,7 @@ export const goalsResponseSchema = z.object({
 
 async function liveRecords<E extends Entity>(queries: Queries, userId: string, entity: E) {
   const rows = await queries
-    .selectFrom('record')
+    .selectFrom(recordTable(queries, userId))
     .select('body')
     .where('userId', '=', userId)
     .where('entity', '=', entity as Entity)

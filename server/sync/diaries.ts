@@ -47,10 +47,14 @@ export async function lockDiary(
 /** Stops a phone that has not heard of a deletion from bringing the data back. */
 export function refuseIfErased(diary: DiaryRow, lastSeen: Stamp | null | undefined, now: Date) {
   const { deletionRequestedAt, syncEpoch } = diary;
-  if (!deletionRequestedAt || (lastSeen && lastSeen >= deletionRequestedAt)) return;
-  throw new HttpError(409, 'account_erased', "This account's data was deleted", {
-    deletionRequestedAt,
-    serverNow: now.toISOString(),
-    syncEpoch,
-  });
+  if (deletionRequestedAt && (lastSeen ?? '') < deletionRequestedAt) {
+    throw new HttpError(409, 'account_erased', "This account's data was deleted", {
+      deletionRequestedAt,
+      serverNow: now.toISOString(),
+      syncEpoch,
+    });
+  }
+  if (diary.erasedUpTo !== null) {
+    throw new HttpError(503, 'busy', 'The deleted diary is still being removed. Try again.');
+  }
 }

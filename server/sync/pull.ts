@@ -2,16 +2,10 @@ import { sql } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { SYNC_LIMITS } from '@Core/limits';
 import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
-import type { Database, DiaryRow, Queries } from '../database/database';
+import type { Database, DiaryRow } from '../database/database';
+import { rowsAfter } from '../database/recordPages';
 import type { Services } from '../services';
 import { readDiary, refuseIfErased } from './diaries';
-
-export function rowsAfter(queries: Queries, userId: string, serverTime: number) {
-  return queries
-    .selectFrom('record')
-    .where('userId', '=', userId)
-    .where('serverTime', '>', serverTime);
-}
 
 /** The database joins the rows into one text, since an object for each costs more than reading it. */
 function readPage({ queries, undecoded }: Database, userId: string, start: number) {

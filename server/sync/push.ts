@@ -83,5 +83,5 @@ export function push(
 
     await saveRows(queries, [...rows.values()]);
     return { syncEpoch: diary.syncEpoch, results };
-  });
+  }, userId);
 }
