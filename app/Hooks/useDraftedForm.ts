@@ -7,7 +7,6 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import { hideMessage } from 'react-native-flash-message';
-import { showToast } from '@Components/Toast/showToast';
 import { CHECK_IN } from '@Constants/Wording/planning';
 import { textsOnScreen } from '@Core/merge';
 import type { Pulse, Reflection } from '@Core/records';
@@ -18,6 +17,7 @@ import {
   type CheckInDraft,
 } from '@Services/planning/checkInDrafts';
 import { writeFailureMessage } from '@Utils/failures';
+import { showToast } from '@Utils/toasts';
 import { useDiary } from './useDiary';
 import { useFinalWrite } from './useFinalWrite';
 import { useLeaveGuard } from './useLeaveGuard';

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { showToast } from '@Components/Toast/showToast';
 import { SIGN_IN } from '@Constants/Wording/signIn';
 import type { SignInMethod } from '@Core/oauthClient';
 import { TimedOutError, UnreachableError } from '@Services/api/failures';
 import { watchConnection } from '@Services/sync/deviceEvents';
 import { currentAccount, signIn } from '@Stores/accountStore';
+import { showToast } from '@Utils/toasts';
 
 interface Attempt {
   method: SignInMethod;

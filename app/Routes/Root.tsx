@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { showToast } from '@Components/Toast/showToast';
 import { BLOCKED } from '@Constants/Wording/blocked';
 import { SYNC } from '@Constants/Wording/sync';
 import { Blocked } from '@Screens/Blocked/Blocked';
@@ -8,6 +7,7 @@ import { SignIn } from '@Screens/SignIn/SignIn';
 import { AccountContext, signOut, useAccountStore } from '@Stores/accountStore';
 import { DiaryContext } from '@Stores/diaryStore';
 import { useSyncStore } from '@Stores/syncStore';
+import { showToast } from '@Utils/toasts';
 import { AppStack } from './AppStack';
 import { CrashBoundary } from './Components/CrashBoundary';
 import { loadAhead } from './loadAhead';

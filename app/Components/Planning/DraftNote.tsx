@@ -3,8 +3,8 @@ import { CHECK_IN } from '@Constants/Wording/planning';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useDiary } from '@Hooks/useDiary';
 import { discardCheckInDraft, type CheckIn } from '@Services/planning/checkInDrafts';
+import { showWriteFailure } from '@Utils/toasts';
 import { Note } from '../Note';
-import { showWriteFailure } from '../Toast/showToast';
 
 interface DraftNoteProps {
   checkIn: CheckIn;

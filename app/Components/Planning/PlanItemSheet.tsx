@@ -11,12 +11,12 @@ import { useLeaveGuard } from '@Hooks/useLeaveGuard';
 import type { PlanEntity } from '@Services/planning/guards';
 import { deletePlanItem, restorePlanItem } from '@Services/planning/planItems';
 import { changedFields } from '@Utils/changedFields';
+import { showToast, showWriteFailure } from '@Utils/toasts';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { Note } from '../Note';
 import { Sheet } from '../Sheet';
-import { showToast, showWriteFailure } from '../Toast/showToast';
 
 interface PlanItemSheetProps<Input extends { title: string }, Fields extends object> {
   entity: PlanEntity;

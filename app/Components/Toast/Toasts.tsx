@@ -5,12 +5,12 @@ import { RADIUS, SPACE, TARGET } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
+import type { ToastMessage } from '@Utils/toasts';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { shieldTap } from '../TapShield';
 import { Touchable } from '../Touchable';
-import type { ToastMessage } from './showToast';
 
 function Toast(props: MessageComponentProps) {
   const { message, type, undo } = props.message as ToastMessage;

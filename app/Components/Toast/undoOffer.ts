@@ -3,7 +3,7 @@ import type { SlotChange } from '@Core/slotChanges';
 import { isSameAddress, type SlotAddress } from '@Core/slots';
 import type { DayStore } from '@Stores/dayStore';
 import { writeFailureMessage } from '@Utils/failures';
-import { showFailure, showToast } from './showToast';
+import { showFailure, showToast } from '@Utils/toasts';
 
 let offered: SlotChange[] = [];
 const listeners = new Set<(address: SlotAddress) => void>();

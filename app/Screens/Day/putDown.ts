@@ -1,4 +1,3 @@
-import { showToast, showWriteFailure } from '@Components/Toast/showToast';
 import { offerUndo } from '@Components/Toast/undoOffer';
 import { DAY } from '@Constants/Wording/day';
 import { slotAt } from '@Core/day';
@@ -8,6 +7,7 @@ import { lightTap } from '@Services/device/haptics';
 import type { DayStore } from '@Stores/dayStore';
 import { letGo, type Held } from '@Stores/gridStore';
 import { hourLabel, slotLabel } from '@Utils/dateLabels';
+import { showToast, showWriteFailure } from '@Utils/toasts';
 
 function store(days: DayStore, changes: SlotChange[], message: string) {
   letGo();

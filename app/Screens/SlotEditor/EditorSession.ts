@@ -1,6 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { createStore } from 'zustand';
-import { showWriteFailure } from '@Components/Toast/showToast';
 import { offerUndo, withdrawUndo } from '@Components/Toast/undoOffer';
 import { EDITOR } from '@Constants/Wording/editor';
 import { nextEmptyHour, slotAt, type EntryValues } from '@Core/day';
@@ -13,6 +12,7 @@ import type { DayStore } from '@Stores/dayStore';
 import type { PhraseStore } from '@Stores/phraseStore';
 import { hourLabel, slotLabel } from '@Utils/dateLabels';
 import { writeFailureMessage } from '@Utils/failures';
+import { showWriteFailure } from '@Utils/toasts';
 import { EditorForm } from './EditorForm';
 
 interface SessionSources {

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { ButtonRow } from '@Components/SettingRow';
-import { showFailure, showToast } from '@Components/Toast/showToast';
 import { ACCOUNT } from '@Constants/Wording/account';
 import { useConfirm } from '@Hooks/useConfirm';
 import { requestDeletion, signOut, unsavedWork } from '@Stores/accountStore';
+import { showFailure, showToast } from '@Utils/toasts';
 
 /** What signing out now would lose, or undefined if nothing. */
 function lossWarning(): Promise<string | undefined> {

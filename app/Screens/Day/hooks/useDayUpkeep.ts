@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { showWriteFailure } from '@Components/Toast/showToast';
 import { withdrawUndo } from '@Components/Toast/undoOffer';
 import { useDayStore } from '@Hooks/useDay';
 import { useDiary } from '@Hooks/useDiary';
@@ -8,6 +7,7 @@ import { storeFills } from '@Services/entries/routineFills';
 import { useClockStore } from '@Stores/clockStore';
 import { letGo, revealHour } from '@Stores/gridStore';
 import { phraseStoreOf } from '@Stores/phraseStore';
+import { showWriteFailure } from '@Utils/toasts';
 
 const SUGGESTIONS_DELAY_MS = 200;
 

@@ -8,7 +8,6 @@ import { Note } from '@Components/Note';
 import { OtherTexts } from '@Components/OtherTexts';
 import { CheckInPage } from '@Components/Planning/CheckInPage';
 import { DraftNote } from '@Components/Planning/DraftNote';
-import { showToast } from '@Components/Toast/showToast';
 import { SPACE } from '@Constants/Theme';
 import { PULSE } from '@Constants/Wording/planning';
 import { TEXT_LIMITS } from '@Core/limits';
@@ -19,6 +18,7 @@ import { useSegments } from '@Hooks/useSegments';
 import type { CheckIn, CheckInDraft } from '@Services/planning/checkInDrafts';
 import { savePulse, type PulseFields } from '@Services/planning/checkIns';
 import { changedFields } from '@Utils/changedFields';
+import { showToast } from '@Utils/toasts';
 import { Scale } from './Scale';
 
 const resolver = zodResolver(z.pick(pulseSchema, { progress: true, energy: true, note: true }));

@@ -6,7 +6,6 @@ import { OtherTexts } from '@Components/OtherTexts';
 import { CheckInPage } from '@Components/Planning/CheckInPage';
 import { Completion } from '@Components/Planning/Completion';
 import { DraftNote } from '@Components/Planning/DraftNote';
-import { showToast } from '@Components/Toast/showToast';
 import { REFLECTION } from '@Constants/Wording/planning';
 import { TEXT_LIMITS } from '@Core/limits';
 import { reflectionSchema } from '@Core/records';
@@ -17,6 +16,7 @@ import type { CheckIn, CheckInDraft } from '@Services/planning/checkInDrafts';
 import { submitReflection } from '@Services/planning/checkIns';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import { changedFields } from '@Utils/changedFields';
+import { showToast } from '@Utils/toasts';
 import { describeAnswers, QUESTIONS } from '../answers';
 
 const resolver = zodResolver(

@@ -3,12 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
-import { showToast, showWriteFailure } from '@Components/Toast/showToast';
 import { ROUTINES } from '@Constants/Wording/routines';
 import { routineSchema, type Routine } from '@Core/records';
 import { useDiary } from '@Hooks/useDiary';
 import { useLeaveGuard } from '@Hooks/useLeaveGuard';
 import { deleteRoutine, saveRoutine, type RoutineFields } from '@Services/routines/routines';
+import { showToast, showWriteFailure } from '@Utils/toasts';
 
 const formSchema = z.pick(routineSchema, {
   text: true,

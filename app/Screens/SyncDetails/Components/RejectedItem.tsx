@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
-import { showToast, showWriteFailure } from '@Components/Toast/showToast';
 import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { SYNC } from '@Constants/Wording/sync';
@@ -12,6 +11,7 @@ import { useAccount } from '@Hooks/useAccount';
 import { useConfirm } from '@Hooks/useConfirm';
 import type { OutboxItem } from '@Services/sync/outbox';
 import { dateLabel, hourLabel } from '@Utils/dateLabels';
+import { showToast, showWriteFailure } from '@Utils/toasts';
 
 function placeOf({ entity, payload }: OutboxItem): string {
   const date = 'date' in payload ? dateLabel(payload.date, 'EEE d MMM yyyy') : '';

@@ -3,7 +3,6 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
-import { showWriteFailure } from '@Components/Toast/showToast';
 import { SPACE } from '@Constants/Theme';
 import { PULSE, REFLECTION } from '@Constants/Wording/planning';
 import { acceptsPulse, acceptsReflection, isOverdue, pulseStage } from '@Core/cycles';
@@ -12,6 +11,7 @@ import { useDiary } from '@Hooks/useDiary';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import { skipReflection } from '@Services/planning/cycles';
 import { useClockStore } from '@Stores/clockStore';
+import { showWriteFailure } from '@Utils/toasts';
 
 export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: CyclePlan }) {
   const navigation = useNavigation();

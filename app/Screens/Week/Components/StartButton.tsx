@@ -1,10 +1,10 @@
 import { Button } from '@Components/Button';
-import { showWriteFailure } from '@Components/Toast/showToast';
 import { WEEK } from '@Constants/Wording/planning';
 import type { CalendarDate } from '@Core/calendar';
 import { useDiary } from '@Hooks/useDiary';
 import { startCycle } from '@Services/planning/cycles';
 import { useClockStore } from '@Stores/clockStore';
+import { showWriteFailure } from '@Utils/toasts';
 
 export function StartButton({ week, onStarted }: { week: CalendarDate; onStarted: () => void }) {
   const diary = useDiary();

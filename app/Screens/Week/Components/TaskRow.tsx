@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
-import { showWriteFailure } from '@Components/Toast/showToast';
 import { Touchable } from '@Components/Touchable';
 import { SPACE } from '@Constants/Theme';
 import { PLAN } from '@Constants/Wording/planning';
@@ -11,6 +10,7 @@ import { useTheme } from '@Hooks/useTheme';
 import { setTaskDone } from '@Services/planning/tasks';
 import { useClockStore } from '@Stores/clockStore';
 import { dateLabel } from '@Utils/dateLabels';
+import { showWriteFailure } from '@Utils/toasts';
 import { PlanRow } from './PlanRow';
 
 interface TaskRowProps {

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
-import { showMessage, type MessageOptions } from 'react-native-flash-message';
-import { writeFailureMessage } from '@Utils/failures';
+import { hideMessage, showMessage, type MessageOptions } from 'react-native-flash-message';
+import { writeFailureMessage } from './failures';
 
 export interface ToastMessage extends MessageOptions {
   undo?: () => void;
@@ -24,4 +24,8 @@ export function showFailure(message: string, undo?: () => void): void {
 
 export function showWriteFailure(error: unknown): void {
   showFailure(writeFailureMessage(error));
+}
+
+export function hideToast(): void {
+  hideMessage();
 }
