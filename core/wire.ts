@@ -24,6 +24,8 @@ export const meResponseSchema = z.object({
   pulseReminder: z.boolean(),
   deletionRequestedAt: z.nullable(stampField),
   syncEpoch: z.string(),
+  /** Sent with a deletion, so that the phone can place it on its own clock. */
+  serverNow: z.optional(stampField),
 });
 
 export const deletionResponseSchema = z.object({ deletionRequestedAt: stampField });

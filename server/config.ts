@@ -21,6 +21,7 @@ export interface Config {
   openSignUp: boolean;
   mail?: { smtpUrl: string; from: string };
   google?: { clientId: string; clientSecret: string; discoveryUrl: string };
+  privacyPolicyUrl?: string;
   trustProxy?: string;
   requestsPerMinute: number;
 }
@@ -59,6 +60,7 @@ const settingsSchema = z.object({
   GOOGLE_CLIENT_ID: text,
   GOOGLE_CLIENT_SECRET: text,
   GOOGLE_DISCOVERY_URL: url(/^https?$/, GOOGLE_DISCOVERY),
+  PRIVACY_POLICY_URL: url(/^https?$/, 'https://example.com/privacy'),
   TRUST_PROXY: z.optional(
     z
       .string()
@@ -130,6 +132,7 @@ export function readConfig(environment: Environment): Config {
       GOOGLE_CLIENT_ID && GOOGLE_CLIENT_SECRET
         ? { clientId: GOOGLE_CLIENT_ID, clientSecret: GOOGLE_CLIENT_SECRET, discoveryUrl }
         : undefined,
+    privacyPolicyUrl: settings.PRIVACY_POLICY_URL,
     trustProxy: settings.TRUST_PROXY,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
   };

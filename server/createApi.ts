@@ -4,14 +4,16 @@ import * as z from 'zod/mini';
 import { accountRoutes } from './accounts/routes';
 import { createAuth } from './auth/createAuth';
 import { oauthRoutes } from './auth/oauthRoutes';
+import { requireSession } from './auth/requireSession';
 import { sessionRoutes } from './auth/sessionRoutes';
+import type { Dependencies } from './dependencies';
 import type { Api } from './http/api';
 import { answerErrors, HttpError } from './http/errors';
-import { guardRequests, requireCaller } from './http/guards';
+import { guardRequests } from './http/guards';
 import { serveOpenApi } from './http/openApi';
 import { webAppRoutes } from './http/webApp';
 import { platformRoutes } from './platform/routes';
-import type { Services, Surroundings } from './services';
+import type { Services } from './services';
 import { signInPageRoutes } from './signInPage/routes';
 import { syncRoutes } from './sync/routes';
 
@@ -27,14 +29,14 @@ function healthRoutes(api: Api, { database }: Services) {
 }
 
 function signedInRoutes(api: Api, services: Services) {
-  requireCaller(api, 'accessToken', (request) => request.userId !== '');
+  requireSession(api, services);
   accountRoutes(api, services);
   syncRoutes(api, services);
 }
 
 /** The whole backend, ready for requests. The caller owns the socket and the database. */
-export async function createApi(surroundings: Surroundings) {
-  const services = { ...surroundings, auth: await createAuth(surroundings) };
+export async function createApi(dependencies: Dependencies) {
+  const services = { ...dependencies, auth: await createAuth(dependencies) };
   const onError = answerErrors(services.log);
   const api: Api = Fastify({
     bodyLimit: BODY_BYTES,

@@ -1,24 +1,7 @@
 import type { Auth } from './auth/createAuth';
-import type { Config } from './config';
-import type { Database } from './database/database';
+import type { Dependencies } from './dependencies';
 
-/** What the server takes from outside. Tests give their own. */
-export interface Surroundings {
-  config: Config;
-  database: Database;
-  /** The address that users reach, with no trailing slash. */
-  origin: string;
-  /** Stamps records and deletions. Tokens and codes expire by the machine's own clock. */
-  now: () => Date;
-  sendCode: (email: string, code: string) => Promise<void>;
-  /** Never given a request's body, query or path, which may hold a user's text or address. */
-  log: (line: string) => void;
-  /** The web app's files. The folder need not exist. */
-  webDir: string;
-  /** A folder from which our npm dependencies resolve. */
-  installDir: string;
-}
-
-export interface Services extends Surroundings {
+/** What routes work with: the server's dependencies, and the sign-in library built on them. */
+export interface Services extends Dependencies {
   auth: Auth;
 }

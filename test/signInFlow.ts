@@ -39,6 +39,7 @@ export function signInFlow(url: string, send: typeof fetch = fetch) {
       return response;
     },
     sendCode: (email: string) => post('/sign-in/email', { flow, email }),
+    resendCode: (email: string) => post('/sign-in/email', { flow, email, resend: 'yes' }),
     enterCode: (email: string, code: string) => post('/sign-in/code', { flow, email, code }),
     /** Takes the address that the page sent the browser back to. */
     exchange: (redirect: string, overrides: Record<string, string> = {}) =>

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { OAUTH_CLIENT } from '@Core/oauthClient';
 import { emailSchema, setUpAccount } from '../server/accounts/accounts';
 import type { DeletionRequest } from '../server/accounts/deletion';
-import { API_RESOURCE } from '../server/auth/createAuth';
-import { refreshSession } from '../server/auth/deviceSessions';
+import { signAccessToken } from '../server/auth/accessTokens';
+import { saveSession } from '../server/auth/deviceSessions';
 import { codeSender } from '../server/auth/mail';
 import { backUp } from '../server/backup/backup';
 import { restore } from '../server/backup/restore';
@@ -15,7 +14,7 @@ import { migrate } from '../server/database/migrations';
 import { hasTablePerDiary, recordTable } from '../server/database/recordTables';
 import { openSqlite } from '../server/database/sqlite';
 import { listen } from '../server/listen';
-import { digest, newSecret } from '../server/secrets';
+import { newSecret } from '../server/secrets';
 import { fetchInProcess } from './fetchInProcess';
 import { signInByEmail, type Session } from './signInFlow';
 
@@ -115,22 +114,10 @@ export async function startStandIn(options: StandInOptions = {}) {
     /** A real session that skips the page, for tests that need thousands. */
     async quickSignIn(email = `${randomUUID()}@example.com`): Promise<Session> {
       const userId = await setUpAccount(database.queries, emailSchema.parse(email));
-      const seed = newSecret();
-      const { adapter } = await services.auth.$context;
-      await adapter.create({
-        model: 'oauthRefreshToken',
-        data: {
-          token: digest(seed),
-          clientId: OAUTH_CLIENT.id,
-          userId,
-          authorizationCodeId: randomUUID(),
-          scopes: ['offline_access'],
-          resources: [API_RESOURCE],
-          createdAt: new Date(),
-          expiresAt: new Date(Date.now() + 60_000),
-        },
-      });
-      const { accessToken, refreshToken } = await refreshSession(services, seed);
+      const session = { id: randomUUID(), userId };
+      const refreshToken = newSecret();
+      await saveSession(database.queries, session, refreshToken);
+      const accessToken = await signAccessToken(services.auth, session);
       return { userId, accessToken, refreshToken };
     },
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { erasedResponseSchema } from '@Core/wire';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
 import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
+import { signInFlow } from '../../test/signInFlow';
 
 const NOW = '2027-01-06T12:00:00.000Z';
 const erase = async (phone) => (await phone.call('POST', '/me/deletion-request')).body;
@@ -16,6 +17,11 @@ async function everyTable({ queries }) {
 
 describe.each(ENGINES)('deletion on %s', (engine) => {
   const server = serverOn(engine, { now: () => new Date(NOW) });
+  async function recordsOf({ email }) {
+    const phone = await signedIn(server, email);
+    const { deletionRequestedAt } = await phone.get('/me');
+    return phone.records({ deletionRequestedAt });
+  }
 
   test("leaves none of the user's text in any table or log", async () => {
     const phone = await signedIn(server);
@@ -33,7 +39,9 @@ describe.each(ENGINES)('deletion on %s', (engine) => {
 
     expect(await erase(phone)).toEqual({ deletionRequestedAt: NOW });
     expect((await everyTable(server.database)) + server.logs).not.toContain('Private');
-    expect(await phone.get('/subscription')).toMatchObject({ plan: 'Annual' });
+    expect(await (await signedIn(server, phone.email)).get('/subscription')).toMatchObject({
+      plan: 'Annual',
+    });
   });
 
   test('signs out every phone, and a new sign-in has the same id and an empty diary', async () => {
@@ -46,13 +54,13 @@ describe.each(ENGINES)('deletion on %s', (engine) => {
     const again = await server.signIn(first.email);
     const me = (await server.call(again.accessToken, 'GET', '/me')).body;
     expect(me).toMatchObject({ id: first.userId, deletionRequestedAt: NOW });
-    expect(await first.records({ deletionRequestedAt: NOW })).toEqual([]);
+    expect(await recordsOf(first)).toEqual([]);
   });
 
   test('a phone that has not heard of it is told, and nothing is applied', async () => {
     const phone = await signedIn(server);
     const earlier = await erase(phone);
-    const latest = await erase(phone);
+    const latest = await erase(await signedIn(server, phone.email));
     expect(latest.deletionRequestedAt > earlier.deletionRequestedAt).toBe(true);
 
     const items = [entryItem(phone.userId)];
@@ -62,9 +70,32 @@ describe.each(ENGINES)('deletion on %s', (engine) => {
         expect(erasedResponseSchema.parse(body)).toMatchObject({ ...latest, serverNow: NOW });
       }
     }
-    expect(await phone.records(latest)).toEqual([]);
-    await phone.push(items, latest);
-    expect(await phone.records(latest)).toHaveLength(1);
+    expect(await recordsOf(phone)).toEqual([]);
+  });
+
+  test('a phone that has heard of it can neither read nor write until it signs in', async () => {
+    const phone = await signedIn(server);
+    const seen = await erase(phone);
+    const answers = [
+      await phone.push([entryItem(phone.userId)], seen),
+      await phone.pull(seen),
+      await phone.call('GET', `/sync/records/${phone.userId}`),
+      await phone.call('GET', '/me'),
+      await phone.call('GET', '/subscription'),
+      await phone.call('POST', '/me/deletion-request'),
+    ];
+    expect(answers.map(({ status }) => status)).toEqual(Array(6).fill(401));
+    expect(await recordsOf(phone)).toEqual([]);
+  });
+
+  test('a sign-in whose code was not yet exchanged ends too', async () => {
+    const phone = await signedIn(server);
+    const flow = signInFlow(server.url, server.fetch);
+    await flow.open();
+    await flow.sendCode(phone.email);
+    const page = await flow.enterCode(phone.email, server.lastCode(phone.email));
+    await erase(phone);
+    expect((await flow.exchange(page.headers.get('location'))).status).toBe(400);
   });
 
   test('pushes that race with it leave nothing behind', async () => {
@@ -72,6 +103,6 @@ describe.each(ENGINES)('deletion on %s', (engine) => {
     const pushes = entryItems(phone.userId, 20).map((item) => () => phone.push([item]));
     const steps = [...pushes.slice(0, 10), () => erase(phone), ...pushes.slice(10)];
     await Promise.all(steps.map((step) => step()));
-    expect(await phone.records({ deletionRequestedAt: NOW })).toEqual([]);
+    expect(await recordsOf(phone)).toEqual([]);
   });
 });

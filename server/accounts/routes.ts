@@ -4,7 +4,7 @@ import { PLATFORM_DATA, readPlatformData, type PlatformKind } from '../platform/
 import type { Services } from '../services';
 import { readDiary } from '../sync/diaries';
 import { readSettings } from '../sync/findRecords';
-import { findAccount } from './accounts';
+import { findAccount, readableEmail } from './accounts';
 import { requestDeletion } from './deletion';
 
 const READ_ONLY_ROUTES: [string, PlatformKind][] = [
@@ -22,8 +22,10 @@ export function accountRoutes(api: Api, services: Services) {
     async ({ userId }) => {
       const { syncEpoch, deletionRequestedAt } = await readDiary(queries, userId);
       const settings = await readSettings(queries, userId);
-      const account = await findAccount(queries, userId);
-      return { ...account!, ...settings, deletionRequestedAt, syncEpoch };
+      const account = (await findAccount(queries, userId))!;
+      const email = readableEmail(account.email);
+      const serverNow = deletionRequestedAt ? services.now().toISOString() : undefined;
+      return { ...account, email, ...settings, deletionRequestedAt, syncEpoch, serverNow };
     },
   );
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { normalizeIP } from '@fastify/rate-limit';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 
@@ -6,13 +7,13 @@ import type { Services } from '../services';
 const WINDOW_MS = 60 * 60 * 1000;
 export const UNUSED_CODE_LIMITS = { address: 10, client: 60 } as const;
 
-/** Counts a request for a code. Returns 0 if it may be sent, or else the seconds to wait. */
+/** Counts a request for a code. Gives its id if the code may be sent, or else how long to wait. */
 export function admitCodeRequest(
   { database, now }: Services,
   email: string,
   clientAddress: string,
-): Promise<number> {
-  const keys = { address: digest(email), client: digest(clientAddress) };
+): Promise<{ id: string } | { waitSeconds: number }> {
+  const keys = { address: digest(email), client: digest(normalizeIP(clientAddress)) };
   const requestedAt = now().getTime();
   const windowStart = requestedAt - WINDOW_MS;
 
@@ -27,14 +28,22 @@ export function admitCodeRequest(
         .limit(1)
         .offset(UNUSED_CODE_LIMITS[by] - 1)
         .executeTakeFirst();
-      if (oldestAllowed) return Math.ceil((oldestAllowed.requestedAt - windowStart) / 1000);
+      if (oldestAllowed) {
+        return { waitSeconds: Math.ceil((oldestAllowed.requestedAt - windowStart) / 1000) };
+      }
     }
+    const id = randomUUID();
     await queries
       .insertInto('codeRequest')
-      .values({ id: randomUUID(), ...keys, requestedAt })
+      .values({ id, ...keys, requestedAt })
       .execute();
-    return 0;
+    return { id };
   });
+}
+
+/** A code that could not be sent gives nobody a guess, so it does not count. */
+export async function cancelCodeRequest({ database }: Services, id: string) {
+  await database.queries.deleteFrom('codeRequest').where('id', '=', id).execute();
 }
 
 /** Signing in shows that the codes were wanted, so they stop counting. */

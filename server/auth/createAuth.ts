@@ -1,35 +1,36 @@
 import { oauthProvider } from '@better-auth/oauth-provider';
 import { betterAuth } from 'better-auth';
-import { emailOTP, genericOAuth, jwt } from 'better-auth/plugins';
+import { emailOTP, genericOAuth, jwt, type GenericOAuthConfig } from 'better-auth/plugins';
 import { OAUTH_CLIENT } from '@Core/oauthClient';
-import { openDiary, userIdFor } from '../accounts/accounts';
+import { emailSchema, openDiary, userIdFor } from '../accounts/accounts';
+import type { Config } from '../config';
+import type { Dependencies } from '../dependencies';
 import { OperatorError } from '../operatorError';
 import { digest } from '../secrets';
-import type { Surroundings } from '../services';
 
 export const AUTH_PATH = '/api/auth';
 export const SIGN_IN_PATH = '/sign-in';
 export const CODE_MINUTES = 10;
+export const CODE_TRIES = 3;
 
 /** The audience of access tokens. It names no host, so sessions survive a change of address. */
 export const API_RESOURCE = 'urn:hourly-diary:api';
 
 const HOUR = 60 * 60;
-const ACCESS_TOKEN_SECONDS = 15 * 60;
-const REFRESH_TOKEN_SECONDS = 90 * 24 * HOUR;
+export const ACCESS_TOKEN_SECONDS = 15 * 60;
 
 /** Where the web app can be open. On loopback that is under either name. */
-export function webOriginsOf({ config, origin }: Surroundings): string[] {
+export function webOriginsOf({ config, origin }: Dependencies): string[] {
   if (config.deployed) return [origin];
   const { port } = new URL(origin);
   const aliases = ['localhost', '127.0.0.1'].map((host) => new URL(`http://${host}:${port}`));
   return [...new Set([origin, ...aliases.map((alias) => alias.origin)])];
 }
 
-function authorizationServer(surroundings: Surroundings) {
+function authorizationServer(dependencies: Dependencies) {
   const redirects = new Set([
     OAUTH_CLIENT.phoneRedirectUri,
-    ...webOriginsOf(surroundings).map((origin) => origin + OAUTH_CLIENT.webRedirectPath),
+    ...webOriginsOf(dependencies).map((origin) => origin + OAUTH_CLIENT.webRedirectPath),
   ]);
   return oauthProvider({
     loginPage: SIGN_IN_PATH,
@@ -43,22 +44,29 @@ function authorizationServer(surroundings: Surroundings) {
     validateRedirectUri: (uri) => redirects.has(uri),
     storeTokens: { hash: digest },
     accessTokenExpiresIn: ACCESS_TOKEN_SECONDS,
-    refreshTokenExpiresIn: REFRESH_TOKEN_SECONDS,
-    // Past this interval the library answers a reused token by signing out all of the user's
-    // phones. deviceSessions.ts retires old tokens instead, one phone at a time.
-    refreshTokenReuseInterval: REFRESH_TOKEN_SECONDS,
   });
 }
 
-function configure(surroundings: Surroundings) {
-  const { config, database, origin, log } = surroundings;
-  const google = config.google && {
-    ...config.google,
+function googleSignIn({ google }: Config) {
+  const providers = (google ? [google] : []).map((settings): GenericOAuthConfig => ({
+    ...settings,
     providerId: 'google',
     scopes: ['openid', 'email', 'profile'],
-    prompt: 'select_account' as const,
+    prompt: 'select_account',
     requireIdTokenVerification: true,
+    mapProfileToUser: ({ email }) => ({ email: emailSchema.safeParse(email).data }),
+  }));
+  // The plugin's own `init` waits for Google without a limit. Listed as pending, Google is looked up
+  // when someone first chooses it, for at most 10 s, and again after a failure.
+  const genericOAuthPendingDiscovery = new Map(providers.map((one) => [one.providerId, one]));
+  return {
+    ...genericOAuth({ config: providers }),
+    init: () => ({ context: { genericOAuthPendingDiscovery } }),
   };
+}
+
+function configure(dependencies: Dependencies) {
+  const { config, database, origin, log } = dependencies;
   return betterAuth({
     baseURL: origin,
     basePath: AUTH_PATH,
@@ -89,11 +97,15 @@ function configure(surroundings: Surroundings) {
       jwt({ disableSettingJwtHeader: true }),
       emailOTP({
         expiresIn: CODE_MINUTES * 60,
+        allowedAttempts: CODE_TRIES,
+        disableSignUp: !config.openSignUp,
         storeOTP: 'encrypted',
-        sendVerificationOTP: ({ email, otp }) => surroundings.sendCode(email, otp),
+        // A code is mailed before it is stored, so `storeCode` brings its own.
+        generateOTP: (_, context) => context?.headers?.get('code') ?? undefined,
+        sendVerificationOTP: ({ email, otp }) => dependencies.sendCode(email, otp),
       }),
-      genericOAuth({ config: google ? [google] : [] }),
-      authorizationServer(surroundings),
+      googleSignIn(config),
+      authorizationServer(dependencies),
     ],
   });
 }
@@ -131,9 +143,9 @@ async function prepareSigningKey(auth: Auth) {
   }
 }
 
-export function createAuth(surroundings: Surroundings): Promise<Auth> {
-  return surroundings.database.setUp(async () => {
-    const auth = configure(surroundings);
+export function createAuth(dependencies: Dependencies): Promise<Auth> {
+  return dependencies.database.setUp(async () => {
+    const auth = configure(dependencies);
     await registerApp(auth);
     await prepareSigningKey(auth);
     return auth;

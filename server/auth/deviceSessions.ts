@@ -1,90 +1,138 @@
-import { setTimeout as pause } from 'node:timers/promises';
-import { isAPIError } from 'better-auth/api';
-import { OAUTH_CLIENT } from '@Core/oauthClient';
-import { type TokensResponse } from '@Core/wire';
+import { createHmac } from 'node:crypto';
+import type { TokensResponse } from '@Core/wire';
 import type { Queries } from '../database/database';
 import { HttpError } from '../http/errors';
 import { digest } from '../secrets';
 import type { Services } from '../services';
+import { lockDiary, readDiary } from '../sync/diaries';
+import { signAccessToken, type DeviceSession } from './accessTokens';
+import { ACCESS_TOKEN_SECONDS } from './createAuth';
 
-// One phone's session is the refresh tokens that descend from one authorization code.
+// One phone's session is one row, which only a sign-in creates. Every token is checked against that
+// row, so nothing that races with a sign-out or a deletion can outlive it.
 
-const REFRESH_ATTEMPTS = 10;
+const REFRESH_TOKEN_MS = 90 * 24 * 60 * 60 * 1000;
 
 function findToken(queries: Queries, refreshToken: string) {
   return queries
-    .selectFrom('oauthRefreshToken')
-    .select(['id', 'authorizationCodeId'])
-    .where('token', '=', digest(refreshToken))
-    .where('expiresAt', '>', new Date().toISOString())
+    .selectFrom('refreshToken')
+    .innerJoin('deviceSession', 'deviceSession.id', 'refreshToken.sessionId')
+    .select(['id', 'userId', 'erased', 'spent', 'expiresAt'])
+    .where('digest', '=', digest(refreshToken))
     .executeTakeFirst();
 }
 
-/**
- * A token works until one issued after it has been used, which proves that the phone got the
- * answer. So a lost answer can be asked for again, however much later.
- */
-async function admitToken(queries: Queries, refreshToken: string): Promise<boolean> {
-  const token = await findToken(queries, refreshToken);
-  if (!token) return false;
+async function saveToken(queries: Queries, sessionId: string, refreshToken: string) {
+  const fresh = { spent: 0 as const, expiresAt: Date.now() + REFRESH_TOKEN_MS };
   await queries
-    .updateTable('oauthRefreshToken')
-    .set({ revoked: null })
-    .where('id', '=', token.id)
+    .insertInto('refreshToken')
+    .values({ digest: digest(refreshToken), sessionId, ...fresh })
+    .onConflict((conflict) => conflict.column('digest').doUpdateSet(fresh))
     .execute();
-  await queries
-    .deleteFrom('oauthRefreshToken')
-    .where('authorizationCodeId', '=', token.authorizationCodeId)
-    .where('revoked', 'is not', null)
-    .where('id', '<>', token.id)
-    .execute();
-  return true;
 }
 
+export async function saveSession(queries: Queries, session: DeviceSession, refreshToken?: string) {
+  await queries
+    .insertInto('deviceSession')
+    .values({ ...session, erased: 0 })
+    .execute();
+  if (refreshToken) await saveToken(queries, session.id, refreshToken);
+}
+
+/** Takes a finished sign-in over from better-auth, unless a deletion has cancelled it meanwhile. */
+export function startSession(
+  { database, now }: Services,
+  session: DeviceSession,
+  refreshToken?: string,
+) {
+  return database.write(async (queries) => {
+    await lockDiary(queries, session.userId, now());
+    await queries.deleteFrom('oauthRefreshToken').where('sessionId', '=', session.id).execute();
+    await queries
+      .deleteFrom('session')
+      .where('id', '=', session.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new HttpError(400, 'invalid_grant', 'Sign in again'));
+    await saveSession(queries, session, refreshToken);
+  }, session.userId);
+}
+
+function sessionEnded(details = {}) {
+  return new HttpError(401, 'session_ended', 'This session has ended. Sign in again.', details);
+}
+
+async function requireUsable(queries: Queries, refreshToken: string, now: Date) {
+  const token = await findToken(queries, refreshToken);
+  if (token?.erased) {
+    const { deletionRequestedAt, syncEpoch } = await readDiary(queries, token.userId);
+    const serverNow = now.toISOString();
+    throw sessionEnded({ reason: 'account_erased', deletionRequestedAt, serverNow, syncEpoch });
+  }
+  if (!token || token.spent || token.expiresAt <= Date.now()) throw sessionEnded();
+  return token;
+}
+
+/**
+ * A token has exactly one successor, and works until that has been used, which proves that the
+ * phone got it. So a lost answer can be asked for again, and a session can never fork.
+ */
 export async function refreshSession(
-  { auth, database }: Services,
+  { auth, config, database, now }: Services,
   refreshToken: string,
 ): Promise<TokensResponse> {
-  for (let attempt = 1; await database.write((tx) => admitToken(tx, refreshToken)); attempt++) {
-    try {
-      const tokens = await auth.api.oauth2Token({
-        body: {
-          grant_type: 'refresh_token',
-          client_id: OAUTH_CLIENT.id,
-          refresh_token: refreshToken,
-        },
-      });
-      return {
-        accessToken: tokens.access_token,
-        refreshToken: tokens.refresh_token ?? refreshToken,
-        expiresIn: tokens.expires_in,
-      };
-    } catch (error) {
-      // The library refuses the loser of two simultaneous refreshes. Its session is not over.
-      if (!isAPIError(error)) throw error;
-      if (attempt === REFRESH_ATTEMPTS) throw new HttpError(503, 'busy', 'Try again in a moment');
-      await pause(Math.random() * 20 * attempt);
-    }
-  }
-  throw new HttpError(401, 'session_ended', 'This session has ended. Sign in again.');
+  const session = await requireUsable(database.queries, refreshToken, now());
+  const successor = createHmac('sha256', config.authSecret)
+    .update(`refresh token after ${refreshToken}`)
+    .digest('base64url');
+
+  await database.write(async (queries) => {
+    const { id, userId } = session;
+    // Locks the session, so that the second look at its token holds until the commit.
+    await queries.updateTable('deviceSession').set({ userId }).where('id', '=', id).execute();
+    await requireUsable(queries, refreshToken, now());
+    await queries
+      .updateTable('refreshToken')
+      .set({ spent: 1 })
+      .where('sessionId', '=', id)
+      .where('spent', '=', 0)
+      .where('digest', '<>', digest(refreshToken))
+      .execute();
+    await saveToken(queries, id, successor);
+  }, session.userId);
+
+  const accessToken = await signAccessToken(auth, session);
+  return { accessToken, refreshToken: successor, expiresIn: ACCESS_TOKEN_SECONDS };
 }
 
-export async function endSession(queries: Queries, refreshToken: string) {
-  const token = await findToken(queries, refreshToken);
-  if (!token) return;
-  await queries
-    .deleteFrom('oauthRefreshToken')
-    .where('authorizationCodeId', '=', token.authorizationCodeId)
-    .execute();
+/** Any of the session's refresh tokens will do, spent or not. */
+export async function endSession({ database }: Services, refreshToken: string) {
+  const session = await findToken(database.queries, refreshToken);
+  if (!session) return;
+  await database.write(
+    (queries) => queries.deleteFrom('deviceSession').where('id', '=', session.id).execute(),
+    session.userId,
+  );
 }
 
+/** For a deletion. The sessions stay on record, so that each phone can be told why it ended. */
 export async function endAllSessions(queries: Queries, userId: string) {
+  await queries
+    .updateTable('deviceSession')
+    .set({ erased: 1 })
+    .where('userId', '=', userId)
+    .execute();
   for (const table of ['oauthRefreshToken', 'session', 'account'] as const) {
     await queries.deleteFrom(table).where('userId', '=', userId).execute();
   }
 }
 
+/** A session's last tokens stay after they expire: a phone idle for years must hear of a deletion. */
 export async function sweepExpired(queries: Queries) {
+  await queries
+    .deleteFrom('refreshToken')
+    .where('spent', '=', 1)
+    .where('expiresAt', '<', Date.now())
+    .execute();
   for (const table of ['oauthRefreshToken', 'session', 'verification'] as const) {
     await queries.deleteFrom(table).where('expiresAt', '<', new Date().toISOString()).execute();
   }

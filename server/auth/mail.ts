@@ -1,12 +1,12 @@
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
-import type { Surroundings } from '../services';
+import type { Dependencies } from '../dependencies';
 import { CODE_MINUTES } from './createAuth';
 
 const TIMEOUT_MS = 10_000;
 
 /** Sends codes by mail. With no mail server, which only loopback allows, it prints them. */
-export function codeSender({ mail }: Config): Surroundings['sendCode'] {
+export function codeSender({ mail }: Config): Dependencies['sendCode'] {
   if (!mail) return async (email, code) => console.log(`Sign-in code for ${email}: ${code}`);
 
   const transport = createTransport({

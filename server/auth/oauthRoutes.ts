@@ -1,9 +1,12 @@
 import formBody from '@fastify/formbody';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { decodeJwt } from 'jose';
 import * as z from 'zod/mini';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
+import type { AccessClaims } from './accessTokens';
 import { API_RESOURCE, AUTH_PATH } from './createAuth';
+import { startSession } from './deviceSessions';
 
 // Refresh tokens go to /auth/session/refresh, which keeps each phone's session apart.
 const codeExchangeSchema = z.object({
@@ -12,6 +15,11 @@ const codeExchangeSchema = z.object({
   code: z.string(),
   code_verifier: z.string(),
   redirect_uri: z.string(),
+});
+
+const grantSchema = z.looseObject({
+  access_token: z.string(),
+  refresh_token: z.optional(z.string()),
 });
 
 /**
@@ -26,7 +34,8 @@ async function relay(response: Response, reply: FastifyReply) {
 }
 
 /** The only routes of better-auth that can be reached from outside. */
-export async function oauthRoutes(api: Api, { auth, origin, config }: Services) {
+export async function oauthRoutes(api: Api, services: Services) {
+  const { auth, origin, config } = services;
   await api.register(formBody);
   const urlOf = (request: FastifyRequest) => new URL(request.url, origin);
 
@@ -41,7 +50,12 @@ export async function oauthRoutes(api: Api, { auth, origin, config }: Services) 
     { schema: { body: codeExchangeSchema } },
     async (request, reply) => {
       const exchange = { method: 'POST', body: new URLSearchParams(request.body) };
-      return relay(await auth.handler(new Request(urlOf(request), exchange)), reply);
+      const response = await auth.handler(new Request(urlOf(request), exchange));
+      if (!response.ok) return relay(response, reply);
+      const grant = grantSchema.parse(await response.json());
+      const { sid, sub } = decodeJwt<AccessClaims>(grant.access_token);
+      await startSession(services, { id: sid, userId: sub }, grant.refresh_token);
+      return grant;
     },
   );
 

@@ -21,7 +21,7 @@ export function sessionRoutes(api: Api, services: Services) {
     '/auth/signout',
     { schema: { summary: "End one phone's session", body, response: { 204: z.undefined() } } },
     async (request, reply) => {
-      await endSession(services.database.queries, request.body.refreshToken);
+      await endSession(services, request.body.refreshToken);
       return reply.code(204).send();
     },
   );

@@ -3,6 +3,7 @@ import { tokensResponseSchema } from '@Core/wire';
 import { ENGINES, serverOn } from '../../test/engines';
 import { passTime } from '../../test/passTime';
 import { startStandIn } from '../../test/standIn';
+import { createApi } from '../createApi';
 import { sweepExpired } from './deviceSessions';
 
 const DAY = 24 * 60;
@@ -13,6 +14,7 @@ describe.each(ENGINES)('sessions on %s', (engine) => {
     server.call('', 'POST', '/auth/session/refresh', { refreshToken });
   const signOut = ({ refreshToken }) => server.call('', 'POST', '/auth/signout', { refreshToken });
   const meStatus = async ({ accessToken }) => (await server.call(accessToken, 'GET', '/me')).status;
+  const erase = ({ accessToken }) => server.call(accessToken, 'POST', '/me/deletion-request');
   const signIn = () => server.signIn('client@example.com');
   afterEach(() => jest.useRealTimers());
 
@@ -59,14 +61,77 @@ describe.each(ENGINES)('sessions on %s', (engine) => {
     expect((await refresh(tablet)).status).toBe(200);
   });
 
-  test('a session ends after 90 days unused, and is swept away', async () => {
+  test('refreshing one token twice gives one chain', async () => {
+    const phone = await signIn();
+    const [first, second] = [(await refresh(phone)).body, (await refresh(phone)).body];
+    expect(second.refreshToken).toBe(first.refreshToken);
+    await refresh((await refresh(first)).body);
+    expect((await refresh(second)).status).toBe(401);
+  });
+
+  test('signing out stops the access tokens at once, even with a spent refresh token', async () => {
+    const phone = await signIn();
+    const latest = (await refresh((await refresh(phone)).body)).body;
+    expect([await meStatus(phone), await meStatus(latest)]).toEqual([200, 200]);
+    await signOut(phone);
+    expect([await meStatus(phone), await meStatus(latest)]).toEqual([401, 401]);
+    expect((await erase(latest)).status).toBe(401);
+    expect((await refresh(latest)).body).toEqual({
+      error: 'session_ended',
+      message: expect.any(String),
+    });
+  });
+
+  test('a sign-out holds on another instance that has seen the token', async () => {
+    const { api } = await createApi(server.services);
+    const phone = await signIn();
+    const headers = { authorization: `Bearer ${phone.accessToken}` };
+    const askOther = async () => (await api.inject({ url: '/me', headers })).statusCode;
+    expect(await askOther()).toBe(200);
+    await signOut(phone);
+    expect(await askOther()).toBe(401);
+    await api.close();
+  });
+
+  test.each([
+    ['a sign-out', signOut],
+    ['a deletion', erase],
+  ])('a refresh that races with %s leaves no live session', async (_, end) => {
+    for (let round = 0; round < 40; round++) {
+      const phone = await server.quickSignIn();
+      const answers = await Promise.all([refresh(phone), end(phone), refresh(phone)]);
+      for (const tokens of [phone, ...answers.map(({ body }) => body)]) {
+        if (!tokens?.accessToken) continue;
+        expect([await meStatus(tokens), (await refresh(tokens)).status]).toEqual([401, 401]);
+      }
+    }
+  });
+
+  test('a session ends after 90 days unused, and still hears of a deletion years later', async () => {
     const phone = await signIn();
     passTime(91 * DAY);
-    expect((await refresh(phone)).status).toBe(401);
+    await sweepExpired(server.database.queries);
+    expect((await refresh(phone)).body).toEqual({
+      error: 'session_ended',
+      message: expect.any(String),
+    });
+    const deletion = (await erase(await signIn())).body;
+    passTime(900 * DAY);
+    await sweepExpired(server.database.queries);
+    expect(await refresh(phone)).toMatchObject({
+      status: 401,
+      body: { error: 'session_ended', reason: 'account_erased', ...deletion },
+    });
+  });
+
+  test('spent tokens are swept away once they have expired', async () => {
+    await refresh((await refresh(await signIn())).body);
     const { queries } = server.database;
+    const spent = queries.selectFrom('refreshToken').select('digest').where('spent', '=', 1);
+    expect(await spent.execute()).not.toEqual([]);
+    passTime(91 * DAY);
     await sweepExpired(queries);
-    const left = queries.selectFrom('oauthRefreshToken').select('id');
-    expect(await left.where('expiresAt', '<', new Date().toISOString()).execute()).toEqual([]);
+    expect(await spent.execute()).toEqual([]);
   });
 
   test('only our own access tokens open the API', async () => {

@@ -32,6 +32,9 @@ interface Tables {
   record: RecordRow;
   platformData: { userId: string; kind: string; body: string; updatedAt: Generated<number> };
   codeRequest: { id: string; address: string; client: string; requestedAt: number };
+  /** One phone's sign-in. `erased` marks one that a deletion ended. */
+  deviceSession: { id: string; userId: string; erased: 0 | 1 };
+  refreshToken: { digest: string; sessionId: string; spent: 0 | 1; expiresAt: number };
 
   // better-auth owns the tables below. These are the columns that we touch.
   user: {
@@ -44,16 +47,9 @@ interface Tables {
     updatedAt: Stamp;
   };
   account: { userId: string };
-  session: { userId: string; expiresAt: Stamp };
+  session: { id: string; userId: string; expiresAt: Stamp };
   verification: { expiresAt: Stamp };
-  oauthRefreshToken: {
-    id: string;
-    token: string;
-    userId: string;
-    authorizationCodeId: string;
-    expiresAt: Stamp;
-    revoked: Stamp | null;
-  };
+  oauthRefreshToken: { userId: string; sessionId: string | null; expiresAt: Stamp };
 }
 
 export type Queries = Kysely<Tables>;

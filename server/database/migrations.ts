@@ -6,6 +6,7 @@ import { OperatorError } from '../operatorError';
 import type { Database } from './database';
 import { liftTimeouts } from './postgres';
 import { createRecordTable, hasTablePerDiary, recordTable, required } from './recordTables';
+import { createSessionTables } from './sessionTables';
 
 /** Applied in the order of their names. Once released, a migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -44,6 +45,7 @@ const MIGRATIONS: Record<string, Migration> = {
         .alterTable('platformData')
         .addColumn('updatedAt', 'bigint', (column) => column.notNull().defaultTo(0))
         .execute();
+      await createSessionTables(queries);
     },
   },
 };

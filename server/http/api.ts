@@ -20,6 +20,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** From the bearer token alone. Empty if the request has no valid one. */
     userId: string;
+    /** A deletion ended the token's session, so `requireSession` lets it reach no handler. */
+    isErased: boolean;
   }
 }
 

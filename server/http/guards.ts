@@ -45,10 +45,13 @@ export async function guardRequests(api: Api, services: Services) {
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
-  const userOf = accessTokenReader(services.auth);
+  const sessionOf = accessTokenReader(services);
   api.decorateRequest('userId', '');
+  api.decorateRequest('isErased', false);
   api.addHook('onRequest', async (request) => {
-    request.userId = await userOf(bearerOf(request));
+    const session = await sessionOf(bearerOf(request));
+    request.userId = session?.userId ?? '';
+    request.isErased = session?.erased === 1;
   });
 
   await api.register(rateLimit, {

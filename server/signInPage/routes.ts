@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import formBody from '@fastify/formbody';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod/mini';
-import { emailSchema } from '../accounts/accounts';
-import { admitCodeRequest } from '../auth/codeRequests';
+import { aboutResponseSchema } from '@Core/oauthClient';
+import { emailSchema, readableEmail } from '../accounts/accounts';
+import { admitCodeRequest, cancelCodeRequest } from '../auth/codeRequests';
 import { SIGN_IN_PATH } from '../auth/createAuth';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
@@ -18,7 +19,14 @@ import { LIBRARY_PROBLEMS, PROBLEMS } from './wording';
 const FONT_FILE = '@expo-google-fonts/space-grotesk/500Medium/SpaceGrotesk_500Medium.ttf';
 
 const field = z.catch(z.string(), '');
-const fields = z.object({ flow: field, email: field, code: field, error: field, method: field });
+const fields = z.object({
+  flow: field,
+  email: field,
+  code: field,
+  error: field,
+  method: field,
+  resend: field,
+});
 const queryRoute = { schema: { querystring: fields } };
 const formRoute = { schema: { body: fields } };
 
@@ -39,7 +47,16 @@ export async function signInPageRoutes(api: Api, services: Services) {
     problem,
     googleUrl: config.google && googleUrl(flow),
     openSignUp: config.openSignUp,
+    privacyPolicyUrl: config.privacyPolicyUrl,
   });
+
+  api.get(
+    '/about',
+    {
+      schema: { summary: "The operator's privacy policy", response: { 200: aboutResponseSchema } },
+    },
+    async () => ({ privacyPolicyUrl: config.privacyPolicyUrl ?? null }),
+  );
 
   api.get(SIGN_IN_PATH, queryRoute, async (request, reply) => {
     const { email, error, method } = request.query;
@@ -61,17 +78,23 @@ export async function signInPageRoutes(api: Api, services: Services) {
   api.post(STEP_PATHS.sendCode, formRoute, async ({ body, ip }, reply) => {
     const { flow } = body;
     if (!(await isLiveFlow(services, flow))) return show(reply, 400, expiredPage());
+    // After a failed resend the user stays where the earlier code can be typed.
     const askAgain = (status: number, problem: string) =>
-      show(reply, status, emailPage(state(flow, body.email, problem)));
+      body.resend
+        ? show(reply, status, codePage({ ...state(flow, body.email), notice: problem }))
+        : show(reply, status, emailPage(state(flow, body.email, problem)));
 
     const email = emailSchema.safeParse(body.email).data;
     if (!email) return askAgain(200, PROBLEMS.badAddress);
-    const wait = await admitCodeRequest(services, email, ip);
-    if (wait > 0) {
-      reply.header('retry-after', wait);
-      return askAgain(429, PROBLEMS.tooManyCodes(wait));
+    const admission = await admitCodeRequest(services, email, ip);
+    if ('waitSeconds' in admission) {
+      reply.header('retry-after', admission.waitSeconds);
+      return askAgain(429, PROBLEMS.tooManyCodes(admission.waitSeconds));
     }
-    if (!(await sendSignInCode(services, email))) return askAgain(503, PROBLEMS.mailFailed);
+    if (!(await sendSignInCode(services, email))) {
+      await cancelCodeRequest(services, admission.id);
+      return askAgain(503, PROBLEMS.mailFailed);
+    }
     // A page of its own, so that reloading it on return from the mail app sends no second code.
     return reply.redirect(`${STEP_PATHS.enterCode}?${new URLSearchParams({ flow, email })}`, 303);
   });
@@ -79,14 +102,14 @@ export async function signInPageRoutes(api: Api, services: Services) {
   api.get(STEP_PATHS.enterCode, queryRoute, async ({ query }, reply) => {
     const email = emailSchema.safeParse(query.email).data;
     if (!email || !(await isLiveFlow(services, query.flow))) return show(reply, 400, expiredPage());
-    return show(reply, 200, codePage(state(query.flow, email)));
+    return show(reply, 200, codePage(state(query.flow, readableEmail(email))));
   });
 
   api.post(STEP_PATHS.enterCode, formRoute, async ({ body }, reply) => {
     const email = emailSchema.safeParse(body.email).data;
     if (!email || !(await isLiveFlow(services, body.flow))) return show(reply, 400, expiredPage());
     const askAgain = (problem: string) =>
-      show(reply, 200, codePage(state(body.flow, email, problem)));
+      show(reply, 200, codePage(state(body.flow, readableEmail(email), problem)));
 
     const digits = body.code.normalize('NFKC').replace(/\D/g, '');
     if (digits.length !== 6) return askAgain(PROBLEMS.badCode);

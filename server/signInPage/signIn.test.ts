@@ -53,8 +53,40 @@ describe.each(ENGINES)('signing in by email on %s', (engine) => {
 
   test('three wrong tries spend a code', async () => {
     const flow = await withCodeSent();
-    for (let tries = 0; tries < 3; tries++) await flow.enter(wrongCode());
-    expect(await (await flow.enter()).text()).toContain('Too many wrong tries');
+    for (let tries = 0; tries < 2; tries++) await flow.enter(wrongCode());
+    expect(await (await flow.enter(wrongCode())).text()).toContain('Too many wrong tries');
+    for (let tries = 0; tries < 3; tries++) {
+      expect(await (await flow.enter()).text()).toContain('Send a new code');
+    }
+  });
+
+  test.each([
+    ['r&d@example.com', 'R&D@example.com'],
+    ['josé@example.com', 'JOSE\u0301@example.com'],
+    ['anna@bücher.example', 'anna@xn--bcher-kva.example'],
+    ['用户@例子.测试', '用户＠例子。测试'],
+  ])('%s signs in, and is the same account as %s', async (address, variant) => {
+    const { accessToken, userId } = await server.signIn(variant);
+    expect((await server.signIn(address)).userId).toBe(userId);
+    expect((await server.call(accessToken, 'GET', '/me')).body.email).toBe(address);
+    const path = `/platform/accounts/${encodeURIComponent(address)}`;
+    expect((await server.platform('PUT', path)).body.id).toBe(userId);
+  });
+
+  test('what is not exactly one address is refused', async () => {
+    const flow = await opened(server);
+    for (const address of [
+      'a@example.com,b@example.com',
+      'a@example.com\r\nBcc: b@example.com',
+      'Ann <a@example.com>',
+      'a@bücher.example/path',
+      'a..b@example.com',
+      'a\u202eb@example.com',
+      'a@example',
+      `${'a'.repeat(250)}@example.com`,
+    ]) {
+      expect(await (await flow.sendCode(address)).text()).toContain('Enter an email address like');
+    }
   });
 
   test('a code expires after 10 minutes, and the page after an hour', async () => {
@@ -133,6 +165,29 @@ describe.each([
   });
 });
 
+describe('behind a proxy', () => {
+  const server = serverOn('sqlite', { trustProxy: 'loopback' });
+
+  test('one IPv6 network is one client', async () => {
+    const sendFrom = async (client) => (await opened(server, { client })).sendCode(EMAIL);
+    const flow = await opened(server, { client: '2001:db8::1' });
+    for (let n = 0; n < UNUSED_CODE_LIMITS.client; n++) await flow.sendCode(`${n}@example.com`);
+    expect((await sendFrom('2001:db8::2')).status).toBe(429);
+    expect((await sendFrom('2001:db8:1::2')).status).toBe(303);
+  });
+});
+
+describe.each([['https://example.com/privacy'], [undefined]])('a privacy policy at %s', (url) => {
+  const server = serverOn('sqlite', { privacyPolicyUrl: url });
+
+  test('is what the page links to and the app is told', async () => {
+    const flow = await opened(server);
+    const page = await (await flow.get(locationOf(flow.first))).text();
+    expect(/href="(.*?)".*>Privacy policy</.exec(page)?.[1]).toBe(url);
+    expect(await (await flow.get('/about')).json()).toEqual({ privacyPolicyUrl: url ?? null });
+  });
+});
+
 describe.each(ENGINES)('a deployed server on %s', (engine) => {
   const server = serverOn(engine, {
     deployed: true,
@@ -145,6 +200,23 @@ describe.each(ENGINES)('a deployed server on %s', (engine) => {
     expect(server.lastCode(EMAIL)).toBe('');
     const { body } = await server.platform('PUT', `/platform/accounts/${EMAIL}`);
     expect((await server.signIn(EMAIL)).userId).toBe(body.id);
+  });
+
+  test('answers wrong codes alike, whether or not the address has an account', async () => {
+    await server.platform('PUT', '/platform/accounts/known@example.com');
+    async function answersFor(email) {
+      const flow = await opened(server);
+      await flow.sendCode(email);
+      const wrong = server.lastCode(email) === '000000' ? '111111' : '000000';
+      const answers = [];
+      for (let tries = 0; tries < 5; tries++) {
+        answers.push(
+          /role="alert">(.*)</.exec(await (await flow.enterCode(email, wrong)).text())[1],
+        );
+      }
+      return answers;
+    }
+    expect(await answersFor('unknown@example.com')).toEqual(await answersFor('known@example.com'));
   });
 
   test('returns to its own address, and not to loopback', async () => {

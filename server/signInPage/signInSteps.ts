@@ -1,8 +1,9 @@
+import { randomInt } from 'node:crypto';
 import { verifyOAuthQueryParams } from '@better-auth/oauth-provider';
 import * as z from 'zod/mini';
 import { findAccount, userIdFor } from '../accounts/accounts';
 import { forgetCodeRequests, UNUSED_CODE_LIMITS } from '../auth/codeRequests';
-import { AUTH_PATH, SIGN_IN_PATH } from '../auth/createAuth';
+import { AUTH_PATH, CODE_TRIES, SIGN_IN_PATH } from '../auth/createAuth';
 import type { Services } from '../services';
 
 // `flow` is the app's authorization request, as the signed query that better-auth gives the page.
@@ -26,36 +27,53 @@ export function isLiveFlow({ config }: Services, flow: string): Promise<boolean>
 }
 
 /** The library fails when another request for the address replaces its code half-way. */
-async function issueCode({ auth }: Services, email: string): Promise<string> {
+async function storeCode({ auth }: Services, email: string, code: string) {
+  const request = { body: { email, type: 'sign-in' as const }, headers: { code } };
   for (let attempt = 1; ; attempt++) {
     try {
-      return await auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } });
+      return await auth.api.createVerificationOTP(request);
     } catch (error) {
       if (attempt === UNUSED_CODE_LIMITS.address) throw error;
     }
   }
 }
 
-/** Returns false if the mail server would not take it. An address with no account gets none. */
+/**
+ * Returns false if the mail server would not take it, and the last code then still works. An address
+ * with no account has a code too, never sent, so that the page's answers do not give it away.
+ */
 export async function sendSignInCode(services: Services, email: string): Promise<boolean> {
   const { config, database, log } = services;
-  if (!config.openSignUp && !(await findAccount(database.queries, userIdFor(email)))) return true;
-
-  const code = await issueCode(services, email);
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const maySignIn = config.openSignUp || (await findAccount(database.queries, userIdFor(email)));
   try {
-    await services.sendCode(email, code);
-    return true;
+    if (maySignIn) await services.sendCode(email, code);
   } catch (error) {
-    log(`Could not send a sign-in code: ${String(error).replaceAll(email, '<address>')}`);
+    log(`Could not send a sign-in code: ${String(error).replace(/\S+@\S+/g, '<address>')}`);
     return false;
   }
+  await storeCode(services, email, code);
+  return true;
 }
 
-/** Gives the `url` that returns to the app, or the library's `code` for what was wrong. */
+/** The library calls a code wrong even when no code could work any more. */
+async function explainWrongCode({ auth }: Services, email: string) {
+  const { internalAdapter } = await auth.$context;
+  const stored = await internalAdapter.findVerificationValue(`sign-in-otp-${email}`);
+  if (!stored) return 'NO_CODE';
+  const wrongTries = Number(stored.value.split(':').at(-1));
+  return wrongTries < CODE_TRIES ? 'INVALID_OTP' : 'TOO_MANY_ATTEMPTS';
+}
+
+/** Gives the `url` that returns to the app, or the `code` for what was wrong. */
 export async function signInWithCode(services: Services, flow: string, email: string, otp: string) {
-  const outcome = await post(services, '/sign-in/email-otp', { email, otp, oauth_query: flow });
-  if (outcome.url) await forgetCodeRequests(services, email);
-  return outcome;
+  const { url, code } = await post(services, '/sign-in/email-otp', {
+    email,
+    otp,
+    oauth_query: flow,
+  });
+  if (url) await forgetCodeRequests(services, email);
+  return { url, code: code === 'INVALID_OTP' ? await explainWrongCode(services, email) : code };
 }
 
 /** Gives Google's `url`, and the cookie that ties its answer to this browser. */

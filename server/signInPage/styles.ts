@@ -32,6 +32,7 @@ button, a {
 }
 button:active, a:active { opacity: .7 }
 .main { min-height: 3.25rem; margin: 1.25rem 0 .75rem; background: var(--accent); color: #FFF; font-size: 1.125rem }
+.policy { margin-top: 1rem; color: var(--muted); font-size: .875rem; text-decoration: underline }
 .problem { margin-top: .5rem; color: var(--problem); font-size: .875rem }
 .notice { margin-top: 1.25rem; padding: .875rem 1rem; border-radius: 15px; background: var(--field); color: var(--ink) }
 `;

@@ -14,9 +14,10 @@ export interface PageState {
   email: string;
   openSignUp: boolean;
   googleUrl?: string;
+  privacyPolicyUrl?: string;
   /** What is wrong with the field. */
   problem?: string;
-  /** Why the user is here and not at Google. */
+  /** What went wrong elsewhere: at Google, or with the mail. */
   notice?: string;
 }
 
@@ -55,21 +56,36 @@ const field = (label: string, attributes: string, problem?: string) => {
     ${problem ? `<p id="problem" class="problem" role="alert">${escape(problem)}</p>` : ''}`;
 };
 
-export function emailPage({ flow, email, googleUrl, problem, notice }: PageState): string {
+const noticeOf = ({ notice }: PageState) =>
+  notice ? `<p class="notice" role="alert">${escape(notice)}</p>` : '';
+
+const privacyLinkOf = ({ privacyPolicyUrl: url }: PageState) =>
+  url
+    ? `<a class="policy" href="${escape(url)}" target="_blank" rel="noreferrer">Privacy policy</a>`
+    : '';
+
+// Browsers rewrite some international domains in a `type="email"` field: straße.de to strasse.de.
+const EMAIL_INPUT =
+  'inputmode="email" autocomplete="email" autocapitalize="none" autocorrect="off" spellcheck="false"';
+
+export function emailPage(state: PageState): string {
+  const { flow, email, googleUrl, problem } = state;
   return page(
     'Open your diary',
     `<p>Use the address of your coaching account. We will send it a 6-digit code.</p>
-    ${notice ? `<p class="notice" role="alert">${escape(notice)}</p>` : ''}
+    ${noticeOf(state)}
     <form method="post" action="${STEP_PATHS.sendCode}" novalidate>
       ${hidden('flow', flow)}
-      ${field('Email', `type="email" autocomplete="email" value="${escape(email)}"`, problem)}
+      ${field('Email', `${EMAIL_INPUT} value="${escape(email)}"`, problem)}
       <button class="main">Send code</button>
     </form>
-    ${googleUrl ? `<a href="${escape(googleUrl)}">Continue with Google</a>` : ''}`,
+    ${googleUrl ? `<a href="${escape(googleUrl)}">Continue with Google</a>` : ''}
+    ${privacyLinkOf(state)}`,
   );
 }
 
-export function codePage({ flow, email, openSignUp, problem }: PageState): string {
+export function codePage(state: PageState): string {
+  const { flow, email, openSignUp, problem } = state;
   const address = `<strong>${escape(email)}</strong>`;
   const sent = openSignUp
     ? `We sent 6 digits to ${address}.`
@@ -79,13 +95,18 @@ export function codePage({ flow, email, openSignUp, problem }: PageState): strin
   return page(
     'Check your inbox',
     `<p>${sent} They work for ${CODE_MINUTES} minutes.</p>
+    ${noticeOf(state)}
     <form method="post" action="${STEP_PATHS.enterCode}" novalidate>
       ${known}
       ${field('Code', 'inputmode="numeric" autocomplete="one-time-code"', problem)}
       <button class="main">Sign in</button>
     </form>
-    <form method="post" action="${STEP_PATHS.sendCode}">${known}<button>Send a new one</button></form>
-    <a href="${escape(back)}">Use another address</a>`,
+    <form method="post" action="${STEP_PATHS.sendCode}">
+      ${known}${hidden('resend', 'yes')}
+      <button>Send a new one</button>
+    </form>
+    <a href="${escape(back)}">Use another address</a>
+    ${privacyLinkOf(state)}`,
   );
 }
 

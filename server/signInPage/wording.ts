@@ -18,6 +18,7 @@ const UNVERIFIED = 'Google has not verified that address. Sign in with an emaile
 export const LIBRARY_PROBLEMS = new Map<string | undefined, string>([
   ['OTP_EXPIRED', 'That code has expired. Send a new one.'],
   ['TOO_MANY_ATTEMPTS', 'Too many wrong tries. Send a new code.'],
+  ['NO_CODE', 'That code no longer works. Send a new code.'],
   ['access_denied', 'Google sign-in was cancelled. Try again, or use your email.'],
   ['account_not_linked', UNVERIFIED],
   ['email_not_verified', UNVERIFIED],
