@@ -2,10 +2,8 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardProvider } from '@Components/Keyboard';
-import { Overlay } from '@Components/Overlay';
 import { Paper } from '@Components/Paper';
 import { TapShield } from '@Components/TapShield';
-import { Toasts } from '@Components/Toast/Toasts';
 import { Root } from '@Routes/Root';
 import { followClock } from '@Stores/clockStore';
 import { followSettings } from '@Stores/settingsStore';
@@ -17,15 +15,11 @@ export default function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <Paper>
-            <Root />
-            <Overlay>
-              <Toasts />
-            </Overlay>
-          </Paper>
-          <Overlay>
-            <TapShield />
-          </Overlay>
+          <TapShield>
+            <Paper>
+              <Root />
+            </Paper>
+          </TapShield>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '@Constants/Theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { PageHeader } from './PageHeader';
+import { ScreenToast } from './Toast';
 
 interface PageProps {
   title: string;
@@ -22,6 +23,7 @@ export function Page({ title, caption, footer, children }: PageProps) {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
+      <ScreenToast />
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </AboveKeyboard>
   );

@@ -10,6 +10,7 @@ import { themedStyles } from '@Hooks/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
+import { ScreenToast } from './Toast';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -47,6 +48,7 @@ export function Sheet({ title, header, children }: SheetProps) {
     <View style={styles.screen}>
       <AboveKeyboard>
         <Backdrop onPress={dismiss} style={{ flexGrow: 1, minHeight: top + SPACE.s }} />
+        <ScreenToast />
         <Animated.View
           role="dialog"
           aria-label={title}

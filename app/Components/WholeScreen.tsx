@@ -1,15 +1,21 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@Constants/Theme';
+import { Toast } from './Toast';
 
 /** A screen outside the navigator. It stays clear of the system bars, and scrolls if it must. */
 export function WholeScreen({ children }: PropsWithChildren) {
   const { top, bottom } = useSafeAreaInsets();
-  const clearance = { paddingTop: top + SPACE.l, paddingBottom: bottom + SPACE.xl };
-  return <ScrollView contentContainerStyle={[styles.content, clearance]}>{children}</ScrollView>;
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <Toast />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.l, paddingHorizontal: SPACE.l },
+  screen: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingBottom: SPACE.xl },
 });

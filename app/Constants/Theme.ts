@@ -66,8 +66,10 @@ export const TARGET = 44;
 
 export const TAB_BAR = { height: 60, plusSize: 58, plusRise: 26 } as const;
 
-/** Room to leave under a tab's content, above the safe area, so that it scrolls clear. */
-export const TAB_BAR_CLEARANCE = TAB_BAR.height + TAB_BAR.plusRise + SPACE.s;
+export const TOAST_HEIGHT = 48;
+
+/** Room under a tab's content, so that its last row scrolls clear of the bar and of a toast. */
+export const TAB_BAR_CLEARANCE = TAB_BAR.height + TAB_BAR.plusRise + TOAST_HEIGHT + SPACE.l;
 
 /** In a wide window the app stays a phone-sized column. */
 export const MAX_APP_WIDTH = 520;

@@ -6,7 +6,6 @@ import {
   type FieldValues,
   type Resolver,
 } from 'react-hook-form';
-import { hideMessage } from 'react-native-flash-message';
 import { CHECK_IN } from '@Constants/Wording/planning';
 import { textsOnScreen } from '@Core/merge';
 import type { Pulse, Reflection } from '@Core/records';
@@ -17,7 +16,7 @@ import {
   type CheckInDraft,
 } from '@Services/planning/checkInDrafts';
 import { writeFailureMessage } from '@Utils/failures';
-import { showToast } from '@Utils/toasts';
+import { latestToast, showToast, withdrawToast, type ToastMessage } from '@Utils/toasts';
 import { useDiary } from './useDiary';
 import { useFinalWrite } from './useFinalWrite';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -74,8 +73,8 @@ export function useDraftedForm<Values extends FieldValues>(options: DraftedFormO
   useEffect(() => () => void Promise.allSettled([announceDrafts(diary)]), [diary]);
 
   // The Undo of `adopt` can do nothing once the form has gone.
-  const offeredUndo = useRef(false);
-  useEffect(() => () => void (offeredUndo.current && hideMessage()), []);
+  const offeredUndo = useRef<ToastMessage>(null);
+  useEffect(() => () => withdrawToast(offeredUndo.current), []);
 
   return {
     control: form.control,
@@ -86,8 +85,8 @@ export function useDraftedForm<Values extends FieldValues>(options: DraftedFormO
     adopt(texts: Partial<Values>) {
       const before = form.getValues();
       form.reset({ ...before, ...texts });
-      offeredUndo.current = true;
       showToast(CHECK_IN.textReplaced, () => form.reset(before));
+      offeredUndo.current = latestToast.getState();
     },
     startOver() {
       setRestored(undefined);

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { shieldTap } from '@Components/TapShield';
 import { useTheme } from '@Hooks/useTheme';
 import { ActionEditor } from '@Screens/ActionEditor/ActionEditor';
 import { Confirm } from '@Screens/Confirm/Confirm';
@@ -18,6 +19,7 @@ import { SlotEditor } from '@Screens/SlotEditor/SlotEditor';
 import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
 import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import type { StackRoutes } from '@Types/navigation';
+import { hideToast } from '@Utils/toasts';
 import { browserHistory } from './browserHistory';
 import { pageOptions, STACK_SCENES } from './Components/Scene';
 import { Tabs } from './Tabs';
@@ -47,7 +49,12 @@ export function AppStack() {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={browserHistory}
+      documentTitle={{ enabled: false }}
+      onStateChange={shieldTap}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, ...page, ...still }} {...STACK_SCENES}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Pulse" getComponent={() => Pulse} />
@@ -60,7 +67,11 @@ export function AppStack() {
           options={{ presentation: 'fullScreenModal', ...page }}
         />
         <Stack.Group screenOptions={{ ...SHEET_OPTIONS, ...still }}>
-          <Stack.Screen name="SlotEditor" getComponent={() => SlotEditor} />
+          <Stack.Screen
+            name="SlotEditor"
+            getComponent={() => SlotEditor}
+            listeners={{ focus: hideToast }}
+          />
           <Stack.Screen name="DatePicker" getComponent={() => DatePicker} />
           <Stack.Screen name="SyncDetails" getComponent={() => SyncDetails} />
           <Stack.Screen name="GoalEditor" getComponent={() => GoalEditor} />

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { shieldTap } from '@Components/TapShield';
 import { BLOCKED } from '@Constants/Wording/blocked';
 import { SYNC } from '@Constants/Wording/sync';
 import { Blocked } from '@Screens/Blocked/Blocked';
@@ -18,6 +19,7 @@ useSyncStore.subscribe((status, before) => {
 
 function Stage() {
   const state = useAccountStore();
+  useEffect(() => shieldTap(), [state.stage]);
   switch (state.stage) {
     case 'opening':
       return null;

@@ -4,6 +4,5 @@ import { COMMON } from '@Constants/Wording/common';
 export class Refusal extends Error {}
 
 export function writeFailureMessage(error: unknown): string {
-  if (error instanceof Refusal) return error.message;
-  return COMMON.writeFailed(error instanceof Error ? error.message : String(error));
+  return error instanceof Refusal ? error.message : COMMON.writeFailed;
 }

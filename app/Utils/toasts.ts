@@ -1,31 +1,50 @@
 import { AccessibilityInfo } from 'react-native';
-import { hideMessage, showMessage, type MessageOptions } from 'react-native-flash-message';
+import { createStore } from 'zustand/vanilla';
+import { COMMON } from '@Constants/Wording/common';
 import { writeFailureMessage } from './failures';
 
-export interface ToastMessage extends MessageOptions {
-  undo?: () => void;
+export interface ToastMessage {
+  message: string;
+  isFailure?: boolean;
+  action?: { label: string; run: () => void };
+  /** When it goes, in milliseconds since 1970. */
+  until: number;
 }
 
 const NOTICE_MS = 3000;
 const TIME_TO_ACT_MS = 8000;
+const READING_MS_PER_CHARACTER = 70;
 
-function show(toast: ToastMessage) {
-  showMessage(toast);
+/** Held apart from the screen that draws it, so that a toast outlives the form that raised it. */
+export const latestToast = createStore<ToastMessage | null>(() => null);
+
+/** Takes away whichever toast is on show. */
+export function hideToast(): void {
+  latestToast.setState(null);
+}
+
+/** Takes this toast away, but never one that has come since. */
+export function withdrawToast(toast: ToastMessage | null): void {
+  if (latestToast.getState() === toast) hideToast();
+}
+
+function show(content: Omit<ToastMessage, 'until'>): ToastMessage {
+  const least = content.action || content.isFailure ? TIME_TO_ACT_MS : NOTICE_MS;
+  const duration = Math.max(least, content.message.length * READING_MS_PER_CHARACTER);
+  const toast = { ...content, until: Date.now() + duration };
+  latestToast.setState(toast, true);
   AccessibilityInfo.announceForAccessibility(toast.message);
+  return toast;
 }
 
-export function showToast(message: string, undo?: () => void): void {
-  show({ message, undo, duration: undo ? TIME_TO_ACT_MS : NOTICE_MS });
+export function showToast(message: string, run?: () => void, label: string = COMMON.undo): void {
+  show({ message, action: run && { label, run } });
 }
 
-export function showFailure(message: string, undo?: () => void): void {
-  show({ message, undo, type: 'danger', duration: TIME_TO_ACT_MS });
+export function showFailure(message: string, run?: () => void, label: string = COMMON.undo): void {
+  show({ message, isFailure: true, action: run && { label, run } });
 }
 
 export function showWriteFailure(error: unknown): void {
   showFailure(writeFailureMessage(error));
-}
-
-export function hideToast(): void {
-  hideMessage();
 }

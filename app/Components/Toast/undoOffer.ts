@@ -1,9 +1,8 @@
-import { hideMessage } from 'react-native-flash-message';
 import type { SlotChange } from '@Core/slotChanges';
 import { isSameAddress, type SlotAddress } from '@Core/slots';
 import type { DayStore } from '@Stores/dayStore';
 import { writeFailureMessage } from '@Utils/failures';
-import { showFailure, showToast } from '@Utils/toasts';
+import { hideToast as hideMessage, showFailure, showToast } from '@Utils/toasts';
 
 let offered: SlotChange[] = [];
 const listeners = new Set<(address: SlotAddress) => void>();

@@ -11,8 +11,7 @@ export const COMMON = {
   segment: 'Segment',
   readFailed: 'This could not be read',
   readFailedHint: 'Nothing has been changed. Try again, or restart the app.',
-  writeFailed: (cause: string) =>
-    `Not saved: this phone could not store it (${cause}). Free some space and try again.`,
+  writeFailed: 'Not saved: this phone could not store it. Free some space and try again.',
   charactersLeft: (count: number) => `${count} left`,
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you typed here has not been saved.',

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { Icon } from '@Components/Icon';
-import { shieldTap } from '@Components/TapShield';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, TAB_BAR } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
@@ -18,10 +17,7 @@ export function PlusButton() {
     <Touchable
       aria-label={COMMON.logAnHour}
       style={useStyles().plus}
-      onPress={(event) => {
-        shieldTap(event);
-        void logThisHour();
-      }}
+      onPress={() => void logThisHour()}
     >
       <Icon name="add" size={32} colour={palette.onAccent} />
     </Touchable>

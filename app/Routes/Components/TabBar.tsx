@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
+import { ScreenToast } from '@Components/Toast';
 import { Touchable } from '@Components/Touchable';
 import { SPACE, TAB_BAR } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
@@ -25,52 +26,49 @@ export const TabBar = memo(function TabBar({ state, navigation }: TabBarProps) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={styles.dock}>
-      <View style={{ paddingBottom: insets.bottom }}>
-        <NotchedBar />
-        <View role="tablist" style={styles.tabs}>
-          {state.routes.map(({ key, name }, index) => {
-            const selected = index === state.index;
-            const icons = ICONS[name as keyof TabRoutes];
-            const colour = selected ? palette.onBar : palette.onBarMuted;
-            return (
-              <Touchable
-                key={key}
-                role="tab"
-                aria-label={name}
-                aria-selected={selected}
-                onPress={() => navigation.navigate(name)}
-                style={[styles.tab, index === state.routes.length / 2 && styles.afterNotch]}
-              >
-                <Icon name={selected ? icons.on : icons.off} size={22} colour={colour} />
-                <AppText
-                  variant="small"
-                  colour={colour}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
+    <View style={styles.foot}>
+      <ScreenToast />
+      <View style={styles.dock}>
+        <View style={{ paddingBottom: insets.bottom }}>
+          <NotchedBar />
+          <View role="tablist" style={styles.tabs}>
+            {state.routes.map(({ key, name }, index) => {
+              const selected = index === state.index;
+              const icons = ICONS[name as keyof TabRoutes];
+              const colour = selected ? palette.onBar : palette.onBarMuted;
+              return (
+                <Touchable
+                  key={key}
+                  role="tab"
+                  aria-label={name}
+                  aria-selected={selected}
+                  onPress={() => navigation.navigate(name)}
+                  style={[styles.tab, index === state.routes.length / 2 && styles.afterNotch]}
                 >
-                  {name}
-                </AppText>
-              </Touchable>
-            );
-          })}
+                  <Icon name={selected ? icons.on : icons.off} size={22} colour={colour} />
+                  <AppText
+                    variant="small"
+                    colour={colour}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.3}
+                  >
+                    {name}
+                  </AppText>
+                </Touchable>
+              );
+            })}
+          </View>
         </View>
+        <PlusButton />
       </View>
-      <PlusButton />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   // The dock holds the raised "+" within its bounds, where Android delivers touches.
-  dock: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    paddingTop: TAB_BAR.plusRise,
-    pointerEvents: 'box-none',
-  },
+  dock: { paddingTop: TAB_BAR.plusRise, pointerEvents: 'box-none' },
   tabs: { height: TAB_BAR.height, flexDirection: 'row', paddingHorizontal: SPACE.s },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
   afterNotch: { marginLeft: TAB_BAR.plusSize + SPACE.xl },
