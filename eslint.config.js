@@ -59,6 +59,6 @@ module.exports = defineConfig([
     files: ['core/**', 'app/Services/**'],
     rules: { 'no-restricted-imports': ['error', 'react'] },
   },
-  { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
-  { files: ['test/*.js'], languageOptions: { globals: globals.jest } },
+  { files: ['*.js', '**/*.mjs', 'plugins/**'], languageOptions: { globals: globals.node } },
+  { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
 ]);

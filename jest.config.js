@@ -7,6 +7,30 @@ const aliases = Object.fromEntries(
   ]),
 );
 
+/** The phone's code, resolved and compiled for one platform. */
+const screensOn = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/native/environment.mjs',
+  testMatch: ['<rootDir>/{app,test}/**/*.test.tsx', `<rootDir>/test/**/*.test.${platform}.tsx`],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/test/native/setup.js'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./test/native/babel.config.js'),
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
+    ],
+  },
+  // React Native's packages ship code that Node cannot run as it is.
+  transformIgnorePatterns: [
+    '/node_modules/(?!.*(react-native|expo|navigation|flash-list|tanstack|uuid|zod))',
+  ],
+  moduleNameMapper: aliases,
+});
+
 module.exports = {
   testTimeout: 180_000,
   projects: [
@@ -21,17 +45,7 @@ module.exports = {
         '\\.ts$': ['babel-jest', { configFile: false, presets: ['@babel/preset-typescript'] }],
       },
     },
-    {
-      displayName: 'screens',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/app/**/*.test.tsx'],
-      resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['<rootDir>/test/nativeModules.js'],
-      // React Native's packages ship code that Node cannot run as it is.
-      transformIgnorePatterns: [
-        '/node_modules/(?!.*(react-native|expo|navigation|flash-list|uuid|zod))',
-      ],
-      moduleNameMapper: { ...aliases, '^expo-sqlite/kv-store$': '<rootDir>/test/kvStore.ts' },
-    },
+    screensOn('ios'),
+    screensOn('android'),
   ],
 };
