@@ -1,5 +1,5 @@
-import { BLANK_SLOT, entryBefore, nextEmptyHour, slotToOpen } from './day';
-import { nearestRow } from './slots';
+import { BLANK_SLOT, entryBefore, nextFreeSlot, slotToOpen } from './day';
+import { nearestRow, slotKey } from './slots';
 
 const typed = (text, more = {}) => ({
   ...BLANK_SLOT,
@@ -14,9 +14,22 @@ test('an hour opens its first free slot, and a draft is not free', () => {
   expect(slotToOpen({ '9A': typed('Gym'), '9B': typed('Podcast') }, 9).slot).toBe('A');
 });
 
-test('the next empty hour has nothing in either slot', () => {
-  expect(nextEmptyHour({ '10B': typed('Call'), '11A': draft, '12A': fill }, 9)).toBe(13);
-  expect(nextEmptyHour({ '22A': typed('Sleep') }, 21)).toBeUndefined();
+test.each([
+  [
+    'past entries, drafts and fills',
+    { '10A': typed('Call'), '11A': draft, '12A': fill },
+    'A',
+    '13A',
+  ],
+  ['into an hour with only B filled', { '10B': typed('Call') }, 'A', '10A'],
+  ['from B to its own empty A', {}, 'B', '9A'],
+  ['on in B', { '9A': typed('Bus'), '10B': typed('Call') }, 'B', '11B'],
+])('logging goes %s', (_, slots, slot, next) => {
+  expect(slotKey(nextFreeSlot(slots, { hour: 9, slot }))).toBe(next);
+});
+
+test('logging ends with the day', () => {
+  expect(nextFreeSlot({ '22A': typed('Sleep') }, { hour: 21, slot: 'A' })).toBeUndefined();
 });
 
 test('a ditto repeats the same slot of the hour before, or else the other', () => {

@@ -18,6 +18,8 @@ export interface EntryDraft {
 export interface SlotState {
   entry: EntryContent | null;
   otherTexts: string[];
+  /** The segment that each of the other texts was written with. */
+  otherSegments?: Partial<Record<string, string | null>>;
   draft: EntryDraft | null;
   /** The server refused a change to this slot. */
   rejected: boolean;
@@ -30,6 +32,17 @@ export const BLANK_SLOT: SlotState = { entry: null, otherTexts: [], draft: null,
 
 export function contentOf({ text, segmentId, taskId, fromRoutineId }: EntryContent): EntryContent {
   return { text, segmentId, taskId, fromRoutineId };
+}
+
+type Compared = Pick<EntryContent, 'text' | 'segmentId' | 'taskId'> | null;
+
+/** Whether two entries are the same in all that a user can choose. */
+export function isSameContent(one: Compared, other: Compared): boolean {
+  return (
+    one?.text === other?.text &&
+    one?.segmentId === other?.segmentId &&
+    one?.taskId === other?.taskId
+  );
 }
 
 export function slotAt(slots: DaySlots | undefined, position: SlotPosition): SlotState {
@@ -51,8 +64,19 @@ export function slotToOpen(slots: DaySlots, hour: number): SlotPosition {
   return { hour, slot: SLOTS.find((slot) => isFree(slotAt(slots, { hour, slot }))) ?? 'A' };
 }
 
-export function nextEmptyHour(slots: DaySlots, after: number): number | undefined {
-  return HOURS.find((hour) => hour > after && isEmptyHour(slots, hour));
+/** Where logging goes on: A in these hours if B came first, or else the next free slot below. */
+export function nextFreeSlot(
+  slots: DaySlots,
+  { hour, slot }: SlotPosition,
+  hours = 1,
+): SlotPosition | undefined {
+  const logged = HOURS.filter((one) => one >= hour && one < hour + hours);
+  const beside = slot === 'B' ? logged.map((one): SlotPosition => ({ hour: one, slot: 'A' })) : [];
+  const below = HOURS.filter((later) => later >= hour + hours).map((later) => ({
+    hour: later,
+    slot,
+  }));
+  return [...beside, ...below].find((position) => isFree(slotAt(slots, position)));
 }
 
 /** What a ditto mark would repeat: the hour before, in the same slot if that is filled. */

@@ -7,6 +7,7 @@ import { Wheel } from '@Screens/Wheel/Wheel';
 import type { TabRoutes } from '@Types/navigation';
 import { TAB_SCENES } from './Components/Scene';
 import { TabBar } from './Components/TabBar';
+import { useEditorRoute } from './hooks/useEditorRoute';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -15,6 +16,7 @@ const tabBar = ({ state, navigation }: BottomTabBarProps) => (
 );
 
 export function Tabs() {
+  useEditorRoute();
   return (
     <BlurTarget>
       <Tab.Navigator screenOptions={{ headerShown: false }} {...TAB_SCENES} tabBar={tabBar}>

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
 import { shiftDate, type CalendarDate } from '@Core/calendar';
-import { BLANK_SLOT, slotAt, type DaySlots, type EntryDraft } from '@Core/day';
-import { expectedState, type SlotChange } from '@Core/slotChanges';
+import { BLANK_SLOT, type DaySlots } from '@Core/day';
+import { slotsAfter, type SlotChange } from '@Core/slotChanges';
 import { slotKey, type SlotAddress } from '@Core/slots';
 import type { Changes, Diary, Topic } from '@Services/database/Diary';
 import { changeSlots } from '@Services/entries/changeSlots';
@@ -23,6 +23,8 @@ const ANY_DAY_TOPICS: Topic[] = ['Routine', 'Cycle', 'Goal', 'Action', 'DailyTas
 
 const addressKey = (address: SlotAddress) => `${address.date} ${slotKey(address)}`;
 
+const datesOf = (changes: SlotChange[]) => [...new Set(changes.map(({ address }) => address.date))];
+
 /** The days in memory. A change shows at once, and the database's answer then replaces it. */
 export class DayStore {
   readonly state = createStore<DayState>(() => ({
@@ -35,10 +37,12 @@ export class DayStore {
   readonly opened: Promise<void>;
 
   private changesMade = 0;
+  private kept?: CalendarDate;
+  private readonly readListeners: (() => void)[] = [];
   /** Drafts that the database has not taken yet, or has refused. They outlive any read. */
   private readonly unstoredDrafts = new Map<string, SlotChange>();
 
-  constructor(private readonly diary: Diary) {
+  constructor(readonly diary: Diary) {
     diary.subscribe((changes) => this.refresh(changes));
     this.opened = this.show(this.state.getState().date);
   }
@@ -53,44 +57,55 @@ export class DayStore {
     return this.state.getState().days[date]?.slots;
   }
 
-  /** Turns to a date, and resolves once it can be shown. `keep` stays in memory too. */
-  async show(date: CalendarDate, keep = useClockStore.getState().today): Promise<void> {
-    const near = [date, shiftDate(date, -1), shiftDate(date, 1), keep];
+  /** Turns to a date, and resolves once it can be shown. */
+  async show(date: CalendarDate): Promise<void> {
+    const near = [date, shiftDate(date, -1), shiftDate(date, 1), useClockStore.getState().today];
     const days = Object.fromEntries(
-      Object.entries(this.state.getState().days).filter(([held]) => near.includes(held)),
+      Object.entries(this.state.getState().days).filter(
+        ([held]) => near.includes(held) || held === this.kept,
+      ),
     );
     this.state.setState({ date, days, readFailed: false });
     if (!days[date]) await this.load(date);
     for (const other of new Set(near)) if (other !== date && !days[other]) void this.load(other);
   }
 
-  /** Stores an operation, and resolves to the changes that undo it. */
-  async change(changes: SlotChange[]): Promise<SlotChange[]> {
-    for (const change of changes) {
-      if (change.draft !== undefined) this.unstoredDrafts.delete(addressKey(change.address));
-    }
-    this.preview(changes);
+  /** Holds a date whatever is on show, as an editor that is open past midnight needs. */
+  keepInMemory(date: CalendarDate | undefined): void {
+    this.kept = date;
+  }
+
+  onRead(listener: () => void): void {
+    this.readListeners.push(listener);
+  }
+
+  /** Shows changes and stores them. Typing is stored `unseen`, so that it repaints no slot. */
+  async change(changes: SlotChange[], { unseen = false } = {}): Promise<void> {
+    const drafts = changes.flatMap(({ address, draft }) =>
+      draft === undefined ? [] : [{ address, draft }],
+    );
+    for (const draft of drafts) this.unstoredDrafts.set(addressKey(draft.address), draft);
+    const forgetDrafts = () => {
+      for (const [key, draft] of this.unstoredDrafts) {
+        if (drafts.some((own) => own === draft)) this.unstoredDrafts.delete(key);
+      }
+    };
+    if (!unseen) this.preview(changes);
     try {
-      return await changeSlots(this.diary, changes);
+      await changeSlots(this.diary, changes, { unseen });
+      forgetDrafts();
     } catch (error) {
-      await Promise.all(changes.map(({ address }) => this.load(address.date)));
+      if (changes.some(({ entry }) => entry)) {
+        forgetDrafts();
+        await Promise.all(datesOf(changes).map((date) => this.load(date)));
+      }
       throw error;
     }
   }
 
-  /** Stores what is being typed without repainting anything; `preview` it when typing ends. */
-  async keepDraft(address: SlotAddress, draft: EntryDraft | null): Promise<void> {
-    const change = { address, draft };
-    this.unstoredDrafts.set(addressKey(address), change);
-    await changeSlots(this.diary, [change]);
-    if (this.unstoredDrafts.get(addressKey(address)) === change) {
-      this.unstoredDrafts.delete(addressKey(address));
-    }
-  }
-
-  preview(changes: SlotChange[]): void {
+  private preview(changes: SlotChange[]): void {
     this.changesMade += 1;
-    for (const date of new Set(changes.map(({ address }) => address.date))) {
+    for (const date of datesOf(changes)) {
       const day = this.state.getState().days[date];
       if (day) this.put(date, day, changes);
     }
@@ -100,7 +115,7 @@ export class DayStore {
     const anyDay = ANY_DAY_TOPICS.some((topic) => changes.has(topic));
     const dates = changes.get('DiaryEntry');
     for (const [date, day] of Object.entries(this.state.getState().days)) {
-      if (anyDay || dates?.has(date) || changes.has('Drafts')) void this.load(date);
+      if (anyDay || dates?.has(date) || changes.get('Drafts')?.has(date)) void this.load(date);
       else if (dates && day?.tasks.length) void this.checkPlacing(date, day);
     }
   }
@@ -123,16 +138,14 @@ export class DayStore {
     } catch {
       if (date === this.state.getState().date) this.state.setState({ readFailed: true });
     }
+    for (const listener of this.readListeners) listener();
   }
 
   /** Keeps each part that is unchanged, so that only the slots that differ repaint. */
   private put(date: CalendarDate, day: DayView, changes: SlotChange[]): void {
     const { days } = this.state.getState();
     const held = days[date];
-    const slots = { ...day.slots };
-    for (const change of changes.filter(({ address }) => address.date === date)) {
-      slots[slotKey(change.address)] = expectedState(slotAt(slots, change.address), change);
-    }
+    const slots = slotsAfter(date, day.slots, changes);
     for (const [key, state] of Object.entries(slots)) {
       slots[key] = keepIfEqual(held?.slots[key] ?? BLANK_SLOT, state);
     }

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
-import type { SlotPosition } from '@Core/slots';
+import type { Span } from '@Core/spans';
 import type { DayTask } from '@Services/planning/dayTasks';
 
 /** What the user has picked up and not yet put in a slot. */
 export type Held = { text: string; segmentId: string | null } & (
-  { from: SlotPosition; task?: undefined } | { task: DayTask; from?: undefined }
+  { from: Span; task?: undefined } | { task: DayTask; from?: undefined }
 );
 
 interface GridState {

@@ -2,14 +2,13 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate } from '@Core/calendar';
 import type { Action, DailyTask, Goal, Routine } from '@Core/records';
-import type { SlotAddress } from '@Core/slots';
 import type { Span } from '@Core/spans';
 
 export type TabRoutes = { Day: undefined; Week: undefined; Wheel: undefined; Account: undefined };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  SlotEditor: SlotAddress & { hours?: number };
+  SlotEditor: undefined;
   DatePicker: undefined;
   SyncDetails: undefined;
   Confirm: undefined;

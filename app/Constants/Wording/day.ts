@@ -23,10 +23,5 @@ export const DAY = {
   rejected: 'The server refused this change',
   placeHint: 'Then choose a slot for it',
   tapToMove: (text: string) => `Tap a slot for “${text}”`,
-  moved: (to: string) => `Moved to ${to}`,
-  swapped: (to: string) => `Swapped with ${to}`,
-  placed: (at: string) => `Placed at ${at}`,
-  draftInTheWay: 'A draft is in the way. Save or discard it first.',
-  hourFull: (hour: string) => `Both slots at ${hour} are taken. Try another hour.`,
   quickAction: 'Log this hour',
 } as const;

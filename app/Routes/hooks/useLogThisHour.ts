@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { slotToOpen } from '@Core/day';
 import { nearestRow } from '@Core/slots';
 import { useDayStore } from '@Hooks/useDay';
+import { useEditor } from '@Hooks/useEditor';
 import { tickClock } from '@Stores/clockStore';
 import { letGo } from '@Stores/gridStore';
 
@@ -10,6 +11,7 @@ import { letGo } from '@Stores/gridStore';
 export function useLogThisHour(): () => Promise<void> {
   const navigation = useNavigation();
   const days = useDayStore();
+  const send = useEditor();
 
   return useCallback(async () => {
     const { today, hour } = tickClock();
@@ -18,7 +20,6 @@ export function useLogThisHour(): () => Promise<void> {
     if (navigation.isFocused()) navigation.navigate('Tabs', { screen: 'Day' });
     await days.show(today);
     const slots = days.state.getState().days[today]?.slots;
-    if (slots)
-      navigation.navigate('SlotEditor', { date: today, ...slotToOpen(slots, nearestRow(hour)) });
-  }, [days, navigation]);
+    if (slots) send({ type: 'open', at: { date: today, ...slotToOpen(slots, nearestRow(hour)) } });
+  }, [days, navigation, send]);
 }

@@ -57,8 +57,11 @@ export class GridDrag {
   private entryAt(point: Point): Held | undefined {
     const from = this.surface.slotAt(point);
     if (!from || this.surface.isOnLabel(point) || useGridStore.getState().held) return undefined;
-    const { entry, draft } = slotAt(this.days.slotsOn(this.days.state.getState().date), from);
-    return entry && !draft ? { from, text: entry.text, segmentId: entry.segmentId } : undefined;
+    const { date } = this.days.state.getState();
+    const { entry, draft } = slotAt(this.days.slotsOn(date), from);
+    return entry && !draft
+      ? { from: { ...from, date, hours: 1 }, text: entry.text, segmentId: entry.segmentId }
+      : undefined;
   }
 
   private noteMovement({ x, y }: Point): boolean {

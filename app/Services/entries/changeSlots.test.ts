@@ -1,28 +1,27 @@
-import { slotAt } from '@Core/day';
-import { draftOf, moveChanges, openingValues, saveChange } from '@Core/slotChanges';
+import { reduceEditor } from '@Core/editor/reduceEditor';
+import { driveEditor } from '../../../test/driveEditor';
 import { openNodeDiary } from '../../../test/nodeDiary';
 import { editRecord } from '../database/edits';
 import { changeSlots, entryFields } from './changeSlots';
 import { lastUsesStarting, recentUses } from './phraseUses';
-import { readDay } from './readDay';
 
 const date = '2027-01-06';
 const at = (hour, day = date) => ({ date: day, hour, slot: 'A' });
 
-let diary;
+let diary, editor;
 beforeEach(async () => {
   diary = await openNodeDiary();
+  editor = driveEditor(diary);
 });
 
-const slots = async (day = date) => (await diary.read((reader) => readDay(reader, day))).slots;
-const open = async (address) => ({ address, shown: slotAt(await slots(address.date), address) });
-const typed = (opened, text) => ({ ...openingValues(opened.shown), text });
-const saveFrom = (opened, text) =>
-  changeSlots(diary, [saveChange(opened, typed(opened, text), true)]);
-const save = async (address, text) => saveFrom(await open(address), text);
+const save = (address, text) => editor.save(address, text);
+
+/** The changes for an event, as a screen that is about to go stale works them out. */
+const planned = async (event) =>
+  reduceEditor(editor.state, event, { [date]: await editor.day(date) }).changes;
 
 async function texts(address) {
-  const { entry, otherTexts } = slotAt(await slots(), address);
+  const { entry, otherTexts } = await editor.slot(address);
   return [entry?.text, ...otherTexts];
 }
 
@@ -35,38 +34,67 @@ async function arrives(address, text, otherTexts = []) {
 
 test('a restored draft replaces only what it began with', async () => {
   await save(at(9), 'Gym');
-  const opened = await open(at(9));
-  await changeSlots(diary, [{ address: at(9), draft: draftOf(opened, typed(opened, 'Sauna')) }]);
+  await editor.send(
+    { type: 'open', at: at(9) },
+    { type: 'type', text: 'Sauna' },
+    { type: 'close' },
+  );
   await arrives(at(9), 'Dentist');
   await save(at(9), 'Sauna');
   expect(await texts(at(9))).toEqual(['Sauna', 'Dentist']);
-  expect(slotAt(await slots(), at(9)).draft).toBeNull();
+  expect((await editor.slot(at(9))).draft).toBeNull();
 });
 
 test('a swap keeps text that arrived after the grid was drawn', async () => {
   await save(at(9), 'Gym');
   await save(at(10), 'Call');
-  const changes = moveChanges(date, await slots(), at(9), at(10));
+  const changes = await planned({ type: 'move', from: { ...at(9), hours: 1 }, to: at(10) });
   await arrives(at(10), 'Dentist');
   await changeSlots(diary, changes);
   expect([await texts(at(9)), await texts(at(10))]).toEqual([['Call'], ['Gym', 'Dentist']]);
 });
 
-test('Undo keeps text that arrived after its action', async () => {
+test('Undo leaves text that arrived after its action, however late', async () => {
   await save(at(9), 'Gym');
-  const undo = await save(at(9), '');
+  await save(at(9), '');
+  const undo = await planned({ type: 'undo' });
   await arrives(at(9), 'Dentist');
-  await changeSlots(diary, undo);
-  expect(await texts(at(9))).toEqual(['Gym', 'Dentist']);
+  await expect(changeSlots(diary, undo)).rejects.toThrow('another device');
+  expect((await editor.send({ type: 'undo' })).report.type).toBe('changedElsewhere');
+  expect(await texts(at(9))).toEqual(['Dentist']);
 });
 
-test.each(['', 'Run', 'Swim'])('Undo of saving %j puts back the texts it settled', async (text) => {
-  await arrives(at(9), 'Gym', ['Swim']);
-  const undo = await save(at(9), text);
-  expect(await texts(at(9))).toEqual([text || undefined]);
-  await changeSlots(diary, undo);
-  expect(await texts(at(9))).toEqual(['Gym', 'Swim']);
+test('Undo of a span takes back the hours that another phone has left alone', async () => {
+  await editor.send(
+    { type: 'open', at: at(9), hours: 2 },
+    { type: 'type', text: 'Work' },
+    { type: 'save' },
+  );
+  await arrives(at(10), 'Dentist');
+  await editor.send({ type: 'undo' });
+  expect([await texts(at(9)), await texts(at(10))]).toEqual([[undefined], ['Dentist']]);
 });
+
+test('Undo of a move is all or nothing', async () => {
+  await save(at(9), 'Gym');
+  await editor.send({ type: 'move', from: { ...at(9), hours: 1 }, to: at(10) });
+  await arrives(at(9), 'Dentist');
+  await editor.send({ type: 'undo' });
+  expect([await texts(at(9)), await texts(at(10))]).toEqual([['Dentist'], ['Gym']]);
+});
+
+test.each(['', 'Run', 'Swim'])(
+  'Undo of saving %j puts back the other texts, and Redo takes them',
+  async (text) => {
+    await arrives(at(9), 'Gym', ['Swim']);
+    await save(at(9), text);
+    expect(await texts(at(9))).toEqual([text || undefined]);
+    await editor.send({ type: 'undo' });
+    expect(await texts(at(9))).toEqual(['Gym', 'Swim']);
+    await editor.send({ type: 'redo' });
+    expect(await texts(at(9))).toEqual([text || undefined]);
+  },
+);
 
 test('a cleared entry leaves no text in its record or the suggestions', async () => {
   await save(at(9), 'Secret');

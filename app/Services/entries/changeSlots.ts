@@ -1,7 +1,9 @@
-import { contentOf, type EntryContent } from '@Core/day';
+import { CHANGES } from '@Constants/Wording/editor';
+import type { EntryContent } from '@Core/day';
 import { entryId } from '@Core/ids';
 import type { EntryWrite, SlotChange } from '@Core/slotChanges';
 import type { SlotAddress } from '@Core/slots';
+import { Refusal } from '@Utils/failures';
 import type { Diary, Writer } from '../database/Diary';
 import { deleteDraft, putDraft } from '../database/drafts';
 import { editOver, type Unstamped } from '../database/edits';
@@ -19,16 +21,19 @@ export function entryFields(
   return { id, userId, ...address, ...(content ?? NO_CONTENT), deleted: !content };
 }
 
-/** Stores an operation in one transaction, and returns the changes that undo it. */
-export function changeSlots(diary: Diary, changes: readonly SlotChange[]): Promise<SlotChange[]> {
+/** Stores an operation in one transaction. No subscriber hears of a draft that is `unseen`. */
+export function changeSlots(
+  diary: Diary,
+  changes: readonly SlotChange[],
+  { unseen = false } = {},
+): Promise<void> {
   return diary.write(async (writer) => {
-    const undo: SlotChange[] = [];
-    for (const { address, entry, draft, draftOnUndo } of changes) {
-      const entryUndo = entry && (await writeEntry(writer, address, entry));
-      if (draft !== undefined) await writeDraft(writer, address, draft);
-      undo.unshift({ address, entry: entryUndo, draft: draftOnUndo });
+    for (const { address, entry, draft } of changes) {
+      if (entry) await writeEntry(writer, address, entry);
+      if (draft === undefined) continue;
+      await writeDraft(writer, address, draft);
+      if (!unseen && !entry) writer.touch('Drafts', address.date);
     }
-    return undo;
   });
 }
 
@@ -40,17 +45,13 @@ function writeDraft(writer: Writer, address: SlotAddress, draft: SlotChange['dra
 async function writeEntry(
   writer: Writer,
   address: SlotAddress,
-  { content, replaces, otherTexts, shown = null }: EntryWrite,
-): Promise<EntryWrite> {
+  { content, replaces, otherTexts, shown, isUndo }: EntryWrite,
+) {
   const fields = { ...entryFields(writer.userId, address, content), otherTexts };
-  const before = await getRecord(writer, 'DiaryEntry', fields.id);
-  const after = await editOver(writer, 'DiaryEntry', before, fields, replaces);
-
-  const settled = before?.otherTexts.filter((text) => !after.otherTexts.includes(text)) ?? [];
-  return {
-    content: before ? (before.deleted ? null : contentOf(before)) : shown,
-    // Text that the action took from `otherTexts` goes back there, so Undo does not name it.
-    replaces: after.deleted || settled.includes(after.text) ? [] : [after.text],
-    otherTexts: settled,
-  };
+  const stored = await getRecord(writer, 'DiaryEntry', fields.id);
+  // A pull can land between the tap on Undo and this transaction.
+  const isUnseen =
+    stored && !stored.deleted && !stored.fromRoutineId && stored.text !== shown?.text;
+  if (isUndo && isUnseen) throw new Refusal(CHANGES.justChanged);
+  await editOver(writer, 'DiaryEntry', stored, fields, replaces);
 }

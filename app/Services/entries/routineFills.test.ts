@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { openingValues, saveChange } from '@Core/slotChanges';
 import { UNTYPED_STAMP } from '@Core/stamps';
+import { driveEditor } from '../../../test/driveEditor';
 import { openNodeDiary } from '../../../test/nodeDiary';
 import { editRecord } from '../database/edits';
 import { listRecords } from '../database/records';
@@ -10,9 +10,10 @@ import { storeFills } from './routineFills';
 
 const [MONDAY, TUESDAY, NEXT_MONDAY] = ['2027-01-04', '2027-01-05', '2027-01-11'];
 
-let diary;
+let diary, editor;
 beforeEach(async () => {
   diary = await openNodeDiary();
+  editor = driveEditor(diary);
 });
 
 const putRoutine = (fields = {}) =>
@@ -38,10 +39,7 @@ async function shown(date) {
   return all.flatMap(([key, { entry }]) => (entry ? [`${key} ${entry.text}`] : []));
 }
 
-async function save(date, text) {
-  const opened = { address: { date, hour: 7, slot: 'A' }, shown: (await slots(date))['7A'] };
-  return changeSlots(diary, [saveChange(opened, { ...openingValues(opened.shown), text }, true)]);
-}
+const save = (date, text) => editor.save({ date, hour: 7, slot: 'A' }, text);
 
 test('an opened date stores its fill once, stamped so that any edit beats it', async () => {
   const { id } = await putRoutine();
@@ -96,9 +94,9 @@ test('a future fill is stored only when edited or cleared, and Undo brings it ba
   const { id } = await putRoutine();
   await save(NEXT_MONDAY, 'Breakfast');
   expect(await stored()).toEqual([]);
-  const undo = await save(NEXT_MONDAY, '');
+  await save(NEXT_MONDAY, '');
   expect(await shown(NEXT_MONDAY)).toEqual([]);
-  await changeSlots(diary, undo);
+  await editor.send({ type: 'undo' });
   expect(await stored()).toMatchObject([{ text: 'Breakfast', fromRoutineId: id }]);
   await save(NEXT_MONDAY, 'Brunch');
   expect(await stored()).toMatchObject([{ text: 'Brunch', fromRoutineId: null, otherTexts: [] }]);

@@ -1,13 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { withdrawUndo } from '@Components/Toast/undoOffer';
 import { useDayStore } from '@Hooks/useDay';
 import { useDiary } from '@Hooks/useDiary';
 import { storeFills } from '@Services/entries/routineFills';
 import { useClockStore } from '@Stores/clockStore';
 import { letGo, revealHour } from '@Stores/gridStore';
 import { phraseStoreOf } from '@Stores/phraseStore';
-import { showWriteFailure } from '@Utils/toasts';
+import { hideToast, showWriteFailure } from '@Utils/toasts';
 
 const SUGGESTIONS_DELAY_MS = 200;
 
@@ -38,14 +37,13 @@ export function useDayUpkeep(): void {
       days.state.subscribe((now, before) => now.date !== before.date && letGo()),
       useClockStore.subscribe(({ today, hour }, before) => {
         if (days.state.getState().date !== before.today) return;
-        // An editor that is open past midnight still needs the day it is on.
-        if (today !== before.today) void days.show(today, before.today);
+        if (today !== before.today) void days.show(today);
         // More than one hour at a step means that the app was away.
         if (today !== before.today || hour - before.hour > 1) revealHour(hour);
       }),
       () => clearTimeout(timer),
       letGo,
-      withdrawUndo,
+      hideToast,
     ];
     return () => stops.forEach((stop) => stop());
   }, [days, diary]);

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { slotToOpen } from '@Core/day';
 import type { Slot } from '@Core/slots';
 import { useDayStore } from '@Hooks/useDay';
+import { useEditor } from '@Hooks/useEditor';
 import { useGridStore } from '@Stores/gridStore';
 import { putDown } from '../putDown';
 
@@ -12,6 +13,7 @@ export type TapSlot = (hour: number, slot?: Slot) => void;
 export function useTapSlot(): TapSlot {
   const navigation = useNavigation();
   const days = useDayStore();
+  const send = useEditor();
 
   return useCallback(
     async (hour, slot) => {
@@ -22,8 +24,8 @@ export function useTapSlot(): TapSlot {
       if (!slots || date !== days.state.getState().date) return;
       const position = slot ? { hour, slot } : slotToOpen(slots, hour);
       if (grid.held) putDown(days, grid.held, position);
-      else if (navigation.isFocused()) navigation.navigate('SlotEditor', { date, ...position });
+      else if (navigation.isFocused()) send({ type: 'open', at: { date, ...position } });
     },
-    [days, navigation],
+    [days, navigation, send],
   );
 }

@@ -1,21 +1,21 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
+import { useEditorStore } from '@Hooks/useEditor';
 import { useStyles } from '../styles';
 
-interface ChipRowProps {
-  /** When this changes, the row returns to its first chip. */
-  subject?: string;
-  children: ReactNode;
-}
-
-export function ChipRow({ subject, children }: ChipRowProps) {
+/** A line that scrolls sideways. Unless it `collapses`, it keeps its room while it is empty. */
+export function ChipRow({ collapses, children }: PropsWithChildren<{ collapses: boolean }>) {
   const styles = useStyles();
+  const { view } = useEditorStore();
   const row = useRef<ScrollView>(null);
   const scrolled = useRef(false);
 
-  useEffect(() => {
-    if (scrolled.current) row.current?.scrollTo({ x: 0, animated: false });
-  }, [subject]);
+  // Whatever an event brings is at the start.
+  useEffect(
+    () =>
+      view.subscribe(() => scrolled.current && row.current?.scrollTo({ x: 0, animated: false })),
+    [view],
+  );
 
   return (
     <ScrollView
@@ -26,7 +26,7 @@ export function ChipRow({ subject, children }: ChipRowProps) {
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.x !== 0)}
       style={styles.chipRow}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, !collapses && styles.roomForChips]}
     >
       {children}
     </ScrollView>

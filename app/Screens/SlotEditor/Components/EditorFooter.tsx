@@ -3,41 +3,47 @@ import { Button } from '@Components/Button';
 import { shieldTap } from '@Components/TapShield';
 import { COMMON } from '@Constants/Wording/common';
 import { EDITOR } from '@Constants/Wording/editor';
+import { useEditor } from '@Hooks/useEditor';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
-import { useEditorTint, type EditorPart } from '../hooks/useEditorValues';
+import { useTint, useVisit } from '../hooks/useVisit';
 import { PINNED_TEXT_SCALE, useStyles } from '../styles';
 
-function SaveAndNext({ session }: EditorPart) {
+function Save() {
+  const send = useEditor();
+  const hours = useVisit(({ span }) => span.hours);
+  return (
+    <Button
+      kind="plain"
+      label={hours > 1 ? EDITOR.saveHours(hours) : COMMON.save}
+      maxTextScale={PINNED_TEXT_SCALE}
+      style={useStyles().save}
+      onPress={() => send({ type: 'save' })}
+    />
+  );
+}
+
+function SaveAndNext() {
+  const send = useEditor();
   return (
     <Button
       label={EDITOR.saveAndNext}
       icon="return-down-back"
-      tint={useEditorTint(session)}
+      tint={useTint()}
       maxTextScale={PINNED_TEXT_SCALE}
       style={useStyles().saveAndNext}
-      onPress={(event) => {
-        shieldTap(event);
-        session.saveAndNext();
+      onPress={() => {
+        shieldTap();
+        send({ type: 'saveAndNext' });
       }}
     />
   );
 }
 
-export function EditorFooter({ session }: EditorPart) {
-  const styles = useStyles();
+export function EditorFooter() {
   return (
-    <View style={styles.footer} {...KEEPS_FOCUS}>
-      <Button
-        kind="plain"
-        label={COMMON.save}
-        maxTextScale={PINNED_TEXT_SCALE}
-        style={styles.save}
-        onPress={(event) => {
-          shieldTap(event);
-          session.save();
-        }}
-      />
-      <SaveAndNext session={session} />
+    <View style={useStyles().footer} {...KEEPS_FOCUS}>
+      <Save />
+      <SaveAndNext />
     </View>
   );
 }

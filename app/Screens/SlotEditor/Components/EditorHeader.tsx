@@ -1,82 +1,90 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/IconButton';
+import { Touchable } from '@Components/Touchable';
+import { COMMON } from '@Constants/Wording/common';
 import { EDITOR } from '@Constants/Wording/editor';
-import { entryBefore, slotAt } from '@Core/day';
-import { HOURS, otherSlot } from '@Core/slots';
-import { useDay } from '@Hooks/useDay';
+import { useEditor, useEditorView } from '@Hooks/useEditor';
+import { useTheme } from '@Hooks/useTheme';
 import { useClockStore } from '@Stores/clockStore';
-import { dayLabel, hourLabel } from '@Utils/dateLabels';
+import { spanLabel } from '@Utils/changeLabels';
+import { dayLabel } from '@Utils/dateLabels';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
-import { useAddressPart, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
-import { PINNED_LINE, useStyles } from '../styles';
+import { useVisit } from '../hooks/useVisit';
+import { PINNED_LINE, PINNED_TEXT_SCALE, useStyles } from '../styles';
+import { HourStrip } from './HourStrip';
 import { SlotSwitch } from './SlotSwitch';
 
-function HourStep({ session, by }: EditorPart & { by: -1 | 1 }) {
-  const isAtEnd = useAddressPart(session, ({ hour }) => !HOURS.includes(hour + by));
-  const step = () => {
-    const { hour, slot } = session.form.opened.address;
-    session.goTo({ hour: hour + by, slot });
-  };
+const NARROW_SCREEN = 380;
+/** The room that "09:00–10:00" needs, at each size of type. */
+const HOURS_WIDTH = { body: 98, heading: 118 };
+
+function When() {
+  const { width, fontScale } = useWindowDimensions();
+  const today = useClockStore((clock) => clock.today);
+  const span = useVisit((visit) => visit.span);
+  const isNarrow = width < NARROW_SCREEN;
+  const variant = isNarrow ? 'body' : 'heading';
+  // With large text the controls go below, since the hours must never be cut.
+  const flexBasis = HOURS_WIDTH[variant] * Math.min(fontScale, PINNED_TEXT_SCALE);
+  return (
+    <View style={[useStyles().when, { flexBasis }]}>
+      <AppText variant={variant} role="heading" aria-live="polite" {...PINNED_LINE}>
+        {spanLabel(span)}
+      </AppText>
+      <AppText variant="small" ink="muted" {...PINNED_LINE}>
+        {dayLabel(span.date, today, isNarrow)}
+        {span.hours > 1 && !isNarrow && ` · ${EDITOR.hours(span.hours)}`}
+      </AppText>
+    </View>
+  );
+}
+
+function UntilButton() {
+  const styles = useStyles();
+  const palette = useTheme();
+  const send = useEditor();
+  const isOn = useVisit((visit) => visit.choosingEnd);
+  return (
+    <Touchable
+      aria-label={EDITOR.until}
+      aria-expanded={isOn}
+      style={[styles.until, isOn && styles.chosen]}
+      onPress={() => send({ type: 'toggleUntil' })}
+    >
+      <AppText variant="caption" colour={isOn ? palette.onAccent : palette.ink} {...PINNED_LINE}>
+        {EDITOR.until}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function UndoButton() {
+  const send = useEditor();
+  const isSpent = useEditorView(({ editor }) => editor.done.length === 0);
   return (
     <IconButton
-      icon={by < 0 ? 'chevron-up' : 'chevron-down'}
-      label={by < 0 ? EDITOR.earlier : EDITOR.later}
-      disabled={isAtEnd}
-      onPress={step}
+      icon="arrow-undo-outline"
+      label={COMMON.undo}
+      disabled={isSpent}
+      onPress={() => send({ type: 'undo' })}
     />
   );
 }
 
-function Hours({ session }: EditorPart) {
-  const hour = useAddressPart(session, (address) => address.hour);
-  return (
-    <AppText
-      variant="heading"
-      role="heading"
-      aria-live="polite"
-      style={useStyles().hours}
-      {...PINNED_LINE}
-    >
-      {`${hourLabel(hour)}–${hourLabel(hour + 1)}`}
-    </AppText>
-  );
-}
-
-/** The date, and what the hour before and the other slot hold. */
-function Surroundings({ session }: EditorPart) {
-  const today = useClockStore((clock) => clock.today);
-  const { address } = useOpenedSlot(session);
-  const { date, hour, slot } = address;
-  const beside = { hour, slot: otherSlot(slot) };
-  const before = useDay(({ days }) => entryBefore(days[date]?.slots ?? {}, address)?.text);
-  const besideText = useDay(({ days }) => slotAt(days[date]?.slots, beside).entry?.text);
-
-  return (
-    <>
-      <AppText variant="caption" ink="muted" {...PINNED_LINE}>
-        {dayLabel(date, today)}
-        {before !== undefined && ` · ${EDITOR.hourWas(hourLabel(hour - 1), before)}`}
-      </AppText>
-      {besideText !== undefined && (
-        <AppText variant="caption" ink="muted" {...PINNED_LINE}>
-          {EDITOR.otherSlot(beside.slot, besideText)}
-        </AppText>
-      )}
-    </>
-  );
-}
-
-export function EditorHeader({ session }: EditorPart) {
+export function EditorHeader() {
+  const styles = useStyles();
   return (
     <View {...KEEPS_FOCUS}>
-      <View style={useStyles().header}>
-        <HourStep session={session} by={-1} />
-        <Hours session={session} />
-        <HourStep session={session} by={1} />
-        <SlotSwitch session={session} />
+      <View style={styles.header}>
+        <When />
+        <View style={styles.controls}>
+          <UntilButton />
+          <UndoButton />
+          <SlotSwitch />
+        </View>
       </View>
-      <Surroundings session={session} />
+      <HourStrip />
     </View>
   );
 }

@@ -1,16 +1,17 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useWatch } from 'react-hook-form';
-import type { GestureResponderEvent } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
-import { shieldTap } from '@Components/TapShield';
 import { Touchable, type TouchableProps } from '@Components/Touchable';
 import { EDITOR } from '@Constants/Wording/editor';
+import { slotAt } from '@Core/day';
+import { addressesOf } from '@Core/spans';
+import { isBlank, tidyText } from '@Core/text';
+import { useDayStore } from '@Hooks/useDay';
+import { useEditor, useEditorStore } from '@Hooks/useEditor';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
-import type { StackRoutes } from '@Types/navigation';
-import type { EditorPart } from '../hooks/useEditorValues';
+import { useVisit } from '../hooks/useVisit';
 import { useStyles } from '../styles';
 
 function Tool({ icon, label, ...rest }: TouchableProps & { icon: IconName; label: string }) {
@@ -26,53 +27,63 @@ function Tool({ icon, label, ...rest }: TouchableProps & { icon: IconName; label
   );
 }
 
-function MoveTool({ session }: EditorPart) {
-  const navigation = useNavigation();
-  const { form } = session;
-  const isBlank = useWatch({ control: form.control, compute: ({ text }) => text.trim() === '' });
-
-  const move = (event: GestureResponderEvent) => {
-    const { text, segmentId } = form.values;
-    const held = { from: form.opened.address, text: text.trim(), segmentId };
-    shieldTap(event);
-    session.goTo(() => {
-      useGridStore.setState({ held });
-      navigation.goBack();
-    });
+/** Leaves the editor for another tool. Returns the visit that ended, unless that was refused. */
+function useHandOver(to: 'move' | 'routine') {
+  const { view, send } = useEditorStore();
+  return () => {
+    const { visit } = view.getState().editor;
+    send({ type: 'handOver', to });
+    return view.getState().editor.visit ? null : visit;
   };
-  return <Tool icon="swap-vertical" label={EDITOR.move} disabled={isBlank} onPress={move} />;
 }
 
-interface EditorToolsProps extends EditorPart {
-  choosingTask: boolean;
-  onTask: () => void;
+function MoveTool() {
+  const days = useDayStore();
+  const handOver = useHandOver('move');
+  const isEmpty = useVisit(({ values, span }) => span.hours === 1 && isBlank(values.text));
+
+  const pickUp = () => {
+    const from = handOver()?.span;
+    const entry =
+      from &&
+      addressesOf(from)
+        .map((at) => slotAt(days.slotsOn(at.date), at).entry)
+        .find(Boolean);
+    if (entry)
+      useGridStore.setState({ held: { from, text: entry.text, segmentId: entry.segmentId } });
+  };
+  return <Tool icon="swap-vertical" label={EDITOR.move} disabled={isEmpty} onPress={pickUp} />;
 }
 
-export function EditorTools({ session, choosingTask, onTask }: EditorToolsProps) {
-  const styles = useStyles();
+function RoutineTool() {
   const navigation = useNavigation();
-  const { form } = session;
+  const handOver = useHandOver('routine');
 
   const makeRoutine = () => {
-    const { date, hour, slot } = form.opened.address;
-    const { text, segmentId } = form.values;
-    const params: StackRoutes['RoutineEditor'] = {
-      prefill: { text: text.trim(), segmentId, date, hour, slot, hours: 1 },
-    };
-    session.goTo(() => navigation.dispatch(StackActions.replace('RoutineEditor', params)));
+    const visit = handOver();
+    if (!visit) return;
+    const { text, segmentId } = visit.values;
+    navigation.navigate('RoutineEditor', {
+      prefill: { ...visit.span, text: tidyText(text), segmentId },
+    });
   };
+  return <Tool icon="repeat" label={EDITOR.makeRoutine} onPress={makeRoutine} />;
+}
 
-  const clear = (event: GestureResponderEvent) => {
-    shieldTap(event);
-    session.clear();
-  };
-
+export function EditorTools({
+  choosingTask,
+  onTask,
+}: {
+  choosingTask: boolean;
+  onTask: () => void;
+}) {
+  const send = useEditor();
   return (
-    <View style={styles.tools}>
+    <View style={useStyles().tools}>
       <Tool icon="link-outline" label={EDITOR.task} aria-expanded={choosingTask} onPress={onTask} />
-      <MoveTool session={session} />
-      <Tool icon="repeat" label={EDITOR.makeRoutine} onPress={makeRoutine} />
-      <Tool icon="trash-outline" label={EDITOR.clear} onPress={clear} />
+      <MoveTool />
+      <RoutineTool />
+      <Tool icon="trash-outline" label={EDITOR.clear} onPress={() => send({ type: 'clear' })} />
     </View>
   );
 }

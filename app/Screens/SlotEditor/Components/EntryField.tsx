@@ -1,41 +1,97 @@
-import { useFormState } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { use } from 'react';
+import { useWindowDimensions, View, type StyleProp, type TextStyle } from 'react-native';
+import { IconButton } from '@Components/IconButton';
 import { LengthNote } from '@Components/LengthNote';
 import { TextBox } from '@Components/TextBox';
+import { TARGET, TYPE } from '@Constants/Theme';
 import { EDITOR } from '@Constants/Wording/editor';
 import { TEXT_LIMITS } from '@Core/limits';
-import {
-  useEditorTint,
-  useEditorValue,
-  useOpenedSlot,
-  type EditorPart,
-} from '../hooks/useEditorValues';
+import { useEditor } from '@Hooks/useEditor';
+import { useTheme } from '@Hooks/useTheme';
+import { withAlpha } from '@Utils/colours';
+import { KEEPS_FOCUS } from '@Utils/keepsFocus';
+import { useEntryError } from '../hooks/useEntryError';
 import { useEntryInput } from '../hooks/useEntryInput';
-import { useStyles } from '../styles';
+import { useInputs, type InputEvents } from '../hooks/useInputs';
+import { BodyHeight } from '../hooks/useSteadyHeight';
+import { useTint, useVisit } from '../hooks/useVisit';
+import { FIELD_FRAME, useStyles } from '../styles';
 
-const SHORT_SCREEN = 700;
+/** Past this, smaller type lets the longest entry show whole above the keyboard. */
+const LONG_TEXT = 120;
 
-export function EntryField({ session }: EditorPart) {
+interface InputProps {
+  visitId: number;
+  text: string;
+  /** Its visit is over, and it is waiting for the keyboard to let go of it. */
+  isLeft: boolean;
+  events: InputEvents;
+  tint?: string;
+  style: StyleProp<TextStyle>;
+}
+
+function Input({ visitId, text, isLeft, events, tint, style }: InputProps) {
   const styles = useStyles();
-  const text = useEditorValue(session, 'text');
-  const { errors } = useFormState({ control: session.form.control, name: 'text' });
-  const { ref, props } = useEntryInput(session, useOpenedSlot(session));
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const { ref, props } = useEntryInput(visitId, text, events);
+  return (
+    <TextBox
+      ref={ref}
+      multiline
+      aria-label={isLeft ? undefined : EDITOR.field}
+      aria-hidden={isLeft}
+      placeholder={EDITOR.placeholder}
+      tint={tint}
+      value={text}
+      onChangeText={(changed) => events.change(visitId, changed)}
+      onBlur={() => events.blur(visitId)}
+      {...props}
+      style={[styles.input, style, props.style, isLeft && styles.leftInput]}
+    />
+  );
+}
+
+/** The type, and as many whole lines as leave a row of the options in reach. */
+function useLines(text: string): TextStyle {
+  const room = use(BodyHeight);
+  const { fontScale } = useWindowDimensions();
+  const type = text.length > LONG_TEXT ? TYPE.body : TYPE.heading;
+  if (room === undefined) return type;
+  const line = type.lineHeight * fontScale;
+  return {
+    ...type,
+    maxHeight: line * Math.max(1, Math.floor((room - FIELD_FRAME - TARGET) / line)),
+  };
+}
+
+export function EntryField() {
+  const styles = useStyles();
+  const palette = useTheme();
+  const send = useEditor();
+  const text = useVisit(({ values }) => values.text);
+  const tint = useTint();
+  const { inputs, events } = useInputs();
+  const style = [useLines(text), text !== '' && styles.besideEmptyButton];
 
   return (
     <>
-      <TextBox
-        ref={ref}
-        autoFocus
-        multiline
-        aria-label={EDITOR.field}
-        placeholder={EDITOR.placeholder}
-        tint={useEditorTint(session)}
-        value={text}
-        {...props}
-        style={[isShort ? styles.fieldOnShortScreen : styles.field, props.style]}
-      />
-      <LengthNote text={text} limit={TEXT_LIMITS.entry} error={errors.text?.message} />
+      <View
+        style={[styles.field, tint && { borderColor: tint, backgroundColor: withAlpha(tint, 0.2) }]}
+      >
+        {inputs.map((input) => (
+          <Input key={input.visitId} {...input} events={events} tint={tint} style={style} />
+        ))}
+        {text !== '' && (
+          <View style={styles.emptyButton} {...KEEPS_FOCUS}>
+            <IconButton
+              icon="close-circle"
+              label={EDITOR.emptyField}
+              colour={palette.muted}
+              onPress={() => send({ type: 'emptyField' })}
+            />
+          </View>
+        )}
+      </View>
+      <LengthNote text={text} limit={TEXT_LIMITS.entry} error={useEntryError()} />
     </>
   );
 }

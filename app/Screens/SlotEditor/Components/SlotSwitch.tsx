@@ -2,15 +2,22 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { EDITOR } from '@Constants/Wording/editor';
-import { SLOTS } from '@Core/slots';
+import { SLOTS, type Slot } from '@Core/slots';
+import { useEditorStore } from '@Hooks/useEditor';
 import { useTheme } from '@Hooks/useTheme';
-import { useAddressPart, type EditorPart } from '../hooks/useEditorValues';
+import { useVisit } from '../hooks/useVisit';
 import { PINNED_LINE, useStyles } from '../styles';
 
-export function SlotSwitch({ session }: EditorPart) {
+export function SlotSwitch() {
   const styles = useStyles();
   const palette = useTheme();
-  const chosen = useAddressPart(session, (address) => address.slot);
+  const { view, send } = useEditorStore();
+  const chosen = useVisit(({ at }) => at.slot);
+
+  const switchTo = (slot: Slot) => {
+    const at = view.getState().editor.visit?.at;
+    if (at && slot !== at.slot) send({ type: 'goTo', position: { hour: at.hour, slot } });
+  };
 
   return (
     <View role="radiogroup" aria-label={EDITOR.slots} style={styles.slotSwitch}>
@@ -20,10 +27,8 @@ export function SlotSwitch({ session }: EditorPart) {
           role="radio"
           aria-label={EDITOR.slot(slot)}
           aria-checked={slot === chosen}
-          onPress={() =>
-            slot !== chosen && session.goTo({ hour: session.form.opened.address.hour, slot })
-          }
-          style={[styles.slotChoice, slot === chosen && styles.slotChosen]}
+          onPress={() => switchTo(slot)}
+          style={[styles.slotChoice, slot === chosen && styles.chosen]}
         >
           <AppText colour={slot === chosen ? palette.onAccent : palette.ink} {...PINNED_LINE}>
             {slot}

@@ -3,12 +3,13 @@ import { Chip } from '@Components/Chip';
 import { EDITOR } from '@Constants/Wording/editor';
 import { useDay } from '@Hooks/useDay';
 import { useDiary } from '@Hooks/useDiary';
+import { useEditorStore } from '@Hooks/useEditor';
 import { useSegment } from '@Hooks/useSegment';
 import type { DayTask } from '@Services/planning/dayTasks';
 import { setTaskDone } from '@Services/planning/tasks';
-import { useEditorValue, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
+import { writeFailureMessage } from '@Utils/failures';
+import { useVisit } from '../hooks/useVisit';
 import { useStyles } from '../styles';
-import { ChipRow } from './ChipRow';
 
 function LinkChip({ task, ...rest }: { task: DayTask; selected: boolean; onPress: () => void }) {
   return (
@@ -24,23 +25,23 @@ function LinkChip({ task, ...rest }: { task: DayTask; selected: boolean; onPress
   );
 }
 
-interface TaskLinksProps extends EditorPart {
+interface TaskLinksProps {
   /** Lists all the day's tasks, not just the linked one. */
-  choosing?: boolean;
-  onChosen?: () => void;
+  choosing: boolean;
+  onChosen: () => void;
 }
 
 /** The entry's task link, and the tick that marks that task done. */
-export function TaskLinks({ session, choosing, onChosen }: TaskLinksProps) {
+export function TaskLinks({ choosing, onChosen }: TaskLinksProps) {
   const diary = useDiary();
-  const { date } = useOpenedSlot(session).address;
-  const taskId = useEditorValue(session, 'taskId');
+  const { send, complain } = useEditorStore();
+  const date = useVisit(({ at }) => at.date);
+  const taskId = useVisit(({ values }) => values.taskId);
   const tasks = useDay(({ days }) => days[date]?.tasks) ?? [];
   const linked = tasks.find(({ id }) => id === taskId);
-  if (!choosing && !linked) return null;
 
   return (
-    <ChipRow>
+    <>
       {linked && (
         <Chip
           role="checkbox"
@@ -49,7 +50,9 @@ export function TaskLinks({ session, choosing, onChosen }: TaskLinksProps) {
           selected={linked.done}
           disabled={linked.readOnly}
           onPress={() =>
-            setTaskDone(diary, linked.id, !linked.done).catch((error) => session.report(error))
+            setTaskDone(diary, linked.id, !linked.done).catch((error) =>
+              complain(writeFailureMessage(error)),
+            )
           }
         />
       )}
@@ -61,16 +64,16 @@ export function TaskLinks({ session, choosing, onChosen }: TaskLinksProps) {
             task={task}
             selected={task === linked}
             onPress={() => {
-              session.form.toggleTask(task);
-              onChosen?.();
+              send({ type: 'toggleTask', task });
+              onChosen();
             }}
           />
         ))}
-      {tasks.length === 0 && (
+      {choosing && tasks.length === 0 && (
         <AppText variant="caption" ink="muted">
           {EDITOR.noTasks}
         </AppText>
       )}
-    </ChipRow>
+    </>
   );
 }

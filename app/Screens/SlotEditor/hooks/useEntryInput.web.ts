@@ -1,33 +1,31 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { TextInput, TextInputProps, TextStyle } from 'react-native';
-import type { OpenedSlot } from '@Core/slotChanges';
-import type { EditorSession } from '../EditorSession';
+import type { InputEvents } from './useInputs';
 
 // Safari ends a composition before it sends the Return that ended it, marked only by this code.
 const COMPOSING_KEY_CODE = 229;
 
 const GROWS_WITH_TEXT = { fieldSizing: 'content' } as TextStyle;
 
-/** The field's keyboard handling in a browser: Return saves and moves on, and the focus stays. */
-export function useEntryInput(session: EditorSession, opened: OpenedSlot) {
+/** An input's keyboard handling in a browser: Return saves and moves on, and the focus stays. */
+export function useEntryInput(visitId: number, _text: string, events: InputEvents) {
   const ref = useRef<TextInput>(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const field = ref.current as unknown as HTMLTextAreaElement | null;
     field?.focus({ preventScroll: true });
     field?.setSelectionRange(field.value.length, field.value.length);
-  }, [opened]);
+  }, []);
 
   const props: TextInputProps = {
     enterKeyHint: 'next',
     style: GROWS_WITH_TEXT,
-    onChangeText: (text) => session.form.type(text),
     onKeyPress(event) {
       const key = event.nativeEvent as unknown as KeyboardEvent;
       const composing = key.isComposing || key.keyCode === COMPOSING_KEY_CODE;
       if (key.key !== 'Enter' || key.shiftKey || composing) return;
       event.preventDefault();
-      if (!key.repeat) session.saveAndNext();
+      if (!key.repeat) events.submit(visitId);
     },
   };
   return { ref, props };

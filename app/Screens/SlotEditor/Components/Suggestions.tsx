@@ -5,19 +5,27 @@ import { Chip } from '@Components/Chip';
 import { shieldTap } from '@Components/TapShield';
 import { EDITOR } from '@Constants/Wording/editor';
 import { entryBefore, slotAt } from '@Core/day';
+import type { Offer } from '@Core/editor/types';
 import { otherSlot } from '@Core/slots';
-import { narrowPhrases } from '@Core/suggestions';
+import type { Span } from '@Core/spans';
+import { narrowPhrases, rankPhrases } from '@Core/suggestions';
 import { foldText } from '@Core/text';
 import { useDay } from '@Hooks/useDay';
+import { useDiary } from '@Hooks/useDiary';
 import { useSegment } from '@Hooks/useSegment';
+import { phraseStoreOf } from '@Stores/phraseStore';
 import { hourLabel } from '@Utils/dateLabels';
-import { useEditorValue, useOpenedSlot, type EditorPart } from '../hooks/useEditorValues';
 import { useStyles } from '../styles';
-import { ChipRow } from './ChipRow';
 
 const MOST_SUGGESTIONS = 5;
 
-interface SuggestionChipProps extends EditorPart {
+interface SuggestionsProps {
+  span: Span;
+  typed: string;
+  onTake: (offer: Offer) => void;
+}
+
+interface SuggestionChipProps extends Pick<SuggestionsProps, 'onTake'> {
   text: string;
   segmentId: string | null;
   /** Set on the ditto chip: the hour that it repeats. */
@@ -25,7 +33,7 @@ interface SuggestionChipProps extends EditorPart {
 }
 
 const SuggestionChip = memo(function SuggestionChip(props: SuggestionChipProps) {
-  const { session, text, segmentId, sameAs } = props;
+  const { onTake, text, segmentId, sameAs } = props;
   const styles = useStyles();
   const colour = useSegment(segmentId)?.colour;
   const ditto = sameAs === undefined ? undefined : EDITOR.sameAs(hourLabel(sameAs));
@@ -36,24 +44,23 @@ const SuggestionChip = memo(function SuggestionChip(props: SuggestionChipProps) 
       icon={ditto ? 'copy-outline' : undefined}
       colour={colour}
       style={styles.chip}
-      onPress={(event) => {
-        shieldTap(event);
-        session.takeSuggestion({ text, segmentId });
+      onPress={() => {
+        shieldTap();
+        onTake({ text, segmentId });
       }}
     />
   );
 });
 
-export function SuggestionRow({ session }: EditorPart) {
-  const { address, shown } = useOpenedSlot(session);
+export function Suggestions({ span: address, typed, onTake }: SuggestionsProps) {
   const { date, hour, slot } = address;
-  const ranked = useStore(session.form.state, (state) => state.ranked);
-  const text = useEditorValue(session, 'text');
+  const uses = useStore(phraseStoreOf(useDiary()).state, (state) => state.uses);
+  const ranked = useMemo(() => rankPhrases(uses, address), [uses, address]);
+  const shown = useDay(({ days }) => slotAt(days[date]?.slots, address));
   const before = useDay(({ days }) => entryBefore(days[date]?.slots ?? {}, address));
   const beside = useDay(({ days }) => slotAt(days[date]?.slots, { hour, slot: otherSlot(slot) }));
 
-  // An entry's own text is not a search, and what this hour already holds is no suggestion.
-  const typed = text === shown.entry?.text ? '' : text.trim();
+  // What this hour already holds is no suggestion.
   const candidates = useMemo(() => {
     const held = [shown.entry, beside.entry].map((entry) => entry && foldText(entry.text));
     return ranked.filter(({ phrase }) => !held.includes(phrase));
@@ -61,7 +68,7 @@ export function SuggestionRow({ session }: EditorPart) {
 
   // Keyed by place, so that a keystroke relabels the chips and mounts none.
   const chips = narrowPhrases(candidates, typed, MOST_SUGGESTIONS).map((one, place) => (
-    <SuggestionChip key={place} session={session} text={one.text} segmentId={one.segmentId} />
+    <SuggestionChip key={place} onTake={onTake} text={one.text} segmentId={one.segmentId} />
   ));
   if (before) {
     const { text: repeated, segmentId } = before;
@@ -70,7 +77,7 @@ export function SuggestionRow({ session }: EditorPart) {
       0,
       <SuggestionChip
         key="ditto"
-        session={session}
+        onTake={onTake}
         text={repeated}
         segmentId={segmentId}
         sameAs={hour - 1}
@@ -79,13 +86,13 @@ export function SuggestionRow({ session }: EditorPart) {
   }
 
   return (
-    <ChipRow subject={`${hour}${slot}${typed}`}>
+    <>
       {chips}
       {ranked.length === 0 && !before && (
         <AppText variant="caption" ink="muted">
           {EDITOR.noSuggestionsYet}
         </AppText>
       )}
-    </ChipRow>
+    </>
   );
 }

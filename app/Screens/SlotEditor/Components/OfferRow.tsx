@@ -1,0 +1,77 @@
+import { useCallback } from 'react';
+import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
+import { EDITOR } from '@Constants/Wording/editor';
+import type { Offer } from '@Core/editor/types';
+import { tidyText } from '@Core/text';
+import { useEditor, useEditorView } from '@Hooks/useEditor';
+import { useVisit } from '../hooks/useVisit';
+import { useStyles } from '../styles';
+import { ChipRow } from './ChipRow';
+import { SpanRemark, WholeRunChip } from './SpanOffers';
+import { Suggestions } from './Suggestions';
+import { TaskLinks } from './TaskLinks';
+
+/** Text that is longer is a note, which nothing completes, so it gets the suggestions' room. */
+const LONGEST_PHRASE = 60;
+
+function UndoNotice() {
+  const styles = useStyles();
+  const send = useEditor();
+  const notice = useEditorView((view) => view.notice);
+  if (!notice) return null;
+  return (
+    <>
+      <AppText
+        variant="small"
+        ink="muted"
+        aria-live="polite"
+        numberOfLines={3}
+        style={styles.remark}
+      >
+        {notice.text}
+      </AppText>
+      {notice.canRedo && (
+        <Chip
+          label={EDITOR.redo}
+          icon="arrow-redo-outline"
+          onPress={() => send({ type: 'redo' })}
+        />
+      )}
+    </>
+  );
+}
+
+function PhraseChips() {
+  const send = useEditor();
+  const at = useVisit((visit) => visit.span);
+  // An entry's own text is not a search.
+  const typed = useVisit(({ values: { text }, saved }) =>
+    text === saved?.text ? '' : tidyText(text),
+  );
+  const take = useCallback((offer: Offer) => send({ type: 'takeOffer', offer }), [send]);
+  return <Suggestions span={at} typed={typed} onTake={take} />;
+}
+
+interface OfferRowProps {
+  choosingTask: boolean;
+  onTaskChosen: () => void;
+}
+
+/** The one line under the field: what just happened or is about to, and then the chips. */
+export function OfferRow({ choosingTask, onTaskChosen }: OfferRowProps) {
+  const hasNotice = useEditorView(({ notice }) => notice !== null);
+  const isNote = useVisit(({ values }) => values.text.length > LONGEST_PHRASE);
+  const isLinked = useVisit(({ values }) => values.taskId !== null);
+  const isSaved = useVisit(({ saved }) => saved !== null);
+  const choosingEnd = useVisit((visit) => visit.choosingEnd);
+
+  return (
+    <ChipRow collapses={isNote && !choosingEnd}>
+      {hasNotice && <UndoNotice />}
+      {!choosingTask && (choosingEnd ? <SpanRemark /> : isSaved && <WholeRunChip />)}
+      {(choosingTask || isLinked) && <TaskLinks choosing={choosingTask} onChosen={onTaskChosen} />}
+      {!choosingTask && !isNote && <PhraseChips />}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,31 @@
+import { slotAt } from '@Core/day';
+import { CLOSED_EDITOR, datesNeeded, reduceEditor } from '@Core/editor/reduceEditor';
+import { changeSlots } from '@Services/entries/changeSlots';
+import { readDay } from '@Services/entries/readDay';
+
+/** The editor's reducer over a real diary, with no screen. Each event sees what is stored. */
+export function driveEditor(diary) {
+  const day = (date) => diary.read((reader) => readDay(reader, date));
+  const editor = {
+    state: CLOSED_EDITOR,
+    day,
+    slot: async (address) => slotAt((await day(address.date)).slots, address),
+    /** Resolves to the outcome of the last event. */
+    async send(...events) {
+      let outcome;
+      for (const event of events) {
+        const { visit, correctable } = editor.state;
+        const dates = [visit?.at.date, correctable?.at.date, ...datesNeeded(editor.state, event)];
+        const days = {};
+        for (const date of new Set(dates.filter(Boolean))) days[date] = await day(date);
+        const { state } = reduceEditor(editor.state, { type: 'refresh' }, days);
+        outcome = reduceEditor(state, event, days);
+        editor.state = outcome.state;
+        await changeSlots(diary, outcome.changes);
+      }
+      return outcome;
+    },
+    save: (at, text) => editor.send({ type: 'open', at }, { type: 'type', text }, { type: 'save' }),
+  };
+  return editor;
+}
