@@ -1,9 +1,3 @@
-import { useContext } from 'react';
-import type { Diary } from '@Services/database/Diary';
-import { DiaryContext } from '@Stores/diaryStore';
+import { useAccount } from './useAccount';
 
-export function useDiary(): Diary {
-  const diary = useContext(DiaryContext);
-  if (!diary) throw new Error('useDiary needs a signed-in account');
-  return diary;
-}
+export const useDiary = () => useAccount().diary;

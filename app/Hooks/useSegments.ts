@@ -1,7 +1,5 @@
-import { STARTER_SEGMENTS, type Segment } from '@Core/platformData';
-import { usePlatformStore } from '@Stores/platformStore';
+import { STARTER_SEGMENTS } from '@Core/platformData';
+import { usePlatform } from './usePlatform';
 
 /** The account's segments. The array keeps its identity until they change. */
-export function useSegments(): Segment[] {
-  return usePlatformStore((data) => data.segments?.value ?? STARTER_SEGMENTS);
-}
+export const useSegments = () => usePlatform((data) => data.segments?.value ?? STARTER_SEGMENTS);

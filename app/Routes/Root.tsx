@@ -1,21 +1,13 @@
 import { useEffect } from 'react';
 import { shieldTap } from '@Components/TapShield';
 import { BLOCKED } from '@Constants/Wording/blocked';
-import { SYNC } from '@Constants/Wording/sync';
 import { Blocked } from '@Screens/Blocked/Blocked';
 import { Recovery } from '@Screens/Blocked/Recovery';
 import { SignIn } from '@Screens/SignIn/SignIn';
 import { AccountContext, signOut, useAccountStore } from '@Stores/accountStore';
-import { DiaryContext } from '@Stores/diaryStore';
-import { useSyncStore } from '@Stores/syncStore';
-import { showToast } from '@Utils/toasts';
 import { AppStack } from './AppStack';
 import { CrashBoundary } from './Components/CrashBoundary';
 import { loadAhead } from './loadAhead';
-
-useSyncStore.subscribe((status, before) => {
-  if (status.erasures > before.erasures) showToast(SYNC.erased);
-});
 
 function Stage() {
   const state = useAccountStore();
@@ -28,9 +20,7 @@ function Stage() {
     case 'open':
       return (
         <AccountContext key={state.account.profile.id} value={state.account}>
-          <DiaryContext value={state.account.diary}>
-            <AppStack />
-          </DiaryContext>
+          <AppStack />
         </AccountContext>
       );
     case 'otherTab':

@@ -12,8 +12,7 @@ import { NewerDatabaseError } from '@Services/database/migrations';
 import { watchConnection, watchForeground } from '@Services/sync/deviceEvents';
 import { problemOf } from '@Services/sync/syncStatus';
 import { dayStoreOf } from './dayStore';
-import { usePlatformStore } from './platformStore';
-import { useSyncStore } from './syncStore';
+import { followPlatform, refreshPlatform } from './queries';
 
 export type AccountState =
   | { stage: 'opening' | 'signedOut' | 'otherTab' | 'newerDatabase' }
@@ -40,23 +39,20 @@ export function currentAccount(): OpenAccount | undefined {
 async function enter(account: OpenAccount): Promise<void> {
   // Day is then drawn once, with its entries, and not first as an empty grid.
   await dayStoreOf(account.diary).opened;
-  const { sync, platform } = account;
-  useSyncStore.setState(sync.status.getState(), true);
-  usePlatformStore.setState(platform.data.getState(), true);
+  const { sync } = account;
   stopFollowing = [
-    sync.status.subscribe((status) => useSyncStore.setState(status)),
-    platform.data.subscribe((data) => usePlatformStore.setState(data, true)),
+    followPlatform(account),
     watchConnection((connected) => {
       sync.connectionChanged(connected);
-      if (connected) void platform.refresh();
+      if (connected) void refreshPlatform(account);
     }),
     watchForeground((inFront) => {
       sync.foregroundChanged(inFront);
-      if (inFront) void platform.refresh();
+      if (inFront) void refreshPlatform(account);
     }),
   ];
   show({ stage: 'open', account });
-  void account.catchUp();
+  void sync.syncNow();
 }
 
 /** Takes the screens away, does `work`, and shows the account that it gives, or sign-in. */
@@ -88,6 +84,7 @@ export async function signIn(method: SignInMethod): Promise<Session | null> {
   const previous = currentAccount();
   if (previous?.profile.id === session.account.id) {
     await previous.renew(session.tokens);
+    void refreshPlatform(previous);
   } else {
     await switchAccount(async () => {
       await previous?.close();
@@ -115,9 +112,4 @@ export async function requestDeletion(): Promise<void> {
       throw new Error(SIGN_IN.deletionFailed[problemOf(cause)], { cause });
     });
   await signOut();
-}
-
-/** Never rejects: the outcome is in `usePlatformStore`. */
-export async function refreshPlatformData(): Promise<void> {
-  await currentAccount()?.platform.refresh();
 }

@@ -1,8 +1,4 @@
-import { createContext } from 'react';
 import type { Diary } from '@Services/database/Diary';
-
-/** The signed-in account's diary. Screens under it unmount before another account's opens. */
-export const DiaryContext = createContext<Diary | null>(null);
 
 /** Makes one value for each open diary, so that nothing cached outlives its account. */
 export function perDiary<T>(make: (diary: Diary) => T): (diary: Diary) => T {

@@ -40,8 +40,10 @@ export const SUBSCRIPTION = {
     none: 'Not subscribed',
   } satisfies Record<Subscription['status'], string>,
   renews: (date: string) => `Renews ${date}.`,
+  paymentDue: (date: string, isAhead: boolean) => `Payment ${isAhead ? 'is' : 'was'} due ${date}.`,
   managedOnWeb: 'Managed on the web.',
   subscribe: 'To start a plan, subscribe on the web. Your diary works without one.',
+  signInToLoad: 'Sign in to load your plan',
   notLoaded: 'Connect to load your plan',
   asOf: (moment: string) => `Shown as of ${moment}.`,
 } as const;

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
-import { PlatformPage } from '@Components/PlatformPage';
+import { PlatformPage, SubscribeNote } from '@Components/PlatformPage';
 import { ButtonRow } from '@Components/SettingRow';
-import { SubscribeNote } from '@Components/SubscribeNote';
 import { ACCOUNT } from '@Constants/Wording/account';
 import { ROUTINES } from '@Constants/Wording/routines';
 import type { Preferences } from '@Core/preferences';

@@ -7,21 +7,18 @@ import { Sheet } from '@Components/Sheet';
 import { SignInButtons } from '@Components/SignInButtons';
 import { SPACE } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
-import { useAccount } from '@Hooks/useAccount';
+import { useAccount, useSyncStatus } from '@Hooks/useAccount';
 import { useDiaryQuery } from '@Hooks/useDiaryQuery';
 import { listRejected } from '@Services/sync/outbox';
 import { badgeStateOf } from '@Services/sync/syncStatus';
-import { useSyncStore } from '@Stores/syncStore';
 import { momentLabel } from '@Utils/dateLabels';
 import { RejectedItem } from './Components/RejectedItem';
 
-const TOPICS = ['Rejections'] as const;
-
 export function SyncDetails() {
   const { sync, profile } = useAccount();
-  const status = useSyncStore();
+  const status = useSyncStatus((whole) => whole);
   const { pending, problem, lastSyncedAt, nextTryAt } = status;
-  const rejected = useDiaryQuery(listRejected, TOPICS).data ?? [];
+  const rejected = useDiaryQuery(['rejected'], ['Rejections'], listRejected).data ?? [];
   const [asked, setAsked] = useState(false);
   const expired = problem === 'signInExpired';
 

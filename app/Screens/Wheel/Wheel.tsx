@@ -1,42 +1,37 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Note } from '@Components/Note';
-import { PlatformPage } from '@Components/PlatformPage';
+import { PlatformPage, SubscribeNote } from '@Components/PlatformPage';
 import { Spinner } from '@Components/Spinner';
-import { SubscribeNote } from '@Components/SubscribeNote';
 import { COMMON } from '@Constants/Wording/common';
 import { WHEEL } from '@Constants/Wording/wheel';
-import { useIsPlatformDataStale } from '@Hooks/useIsPlatformDataStale';
-import { refreshPlatformData } from '@Stores/accountStore';
-import { usePlatformStore } from '@Stores/platformStore';
+import { usePlatform, usePlatformRefresh } from '@Hooks/usePlatform';
 import { momentLabel } from '@Utils/dateLabels';
 import { Scores } from './Components/Scores';
 import { SnapshotCard } from './Components/SnapshotCard';
 
 export function Wheel() {
-  const { segments, snapshot, refreshing } = usePlatformStore();
-  const stale = useIsPlatformDataStale();
+  const { segments, snapshot } = usePlatform((data) => data);
+  const { isFetching, isStale, needsSignIn, refresh } = usePlatformRefresh();
 
   if (!segments) {
     return (
       <PlatformPage title={WHEEL.title}>
-        {refreshing ? (
-          <Spinner />
-        ) : (
+        {isFetching && <Spinner />}
+        {!isFetching && !needsSignIn && (
           <EmptyState icon="cloud-offline-outline" title={WHEEL.connect} hint={WHEEL.connectHint}>
-            <Button label={COMMON.retry} onPress={() => void refreshPlatformData()} />
+            <Button label={COMMON.retry} onPress={refresh} />
           </EmptyState>
         )}
       </PlatformPage>
     );
   }
 
-  const fetched = momentLabel(segments.fetchedAt);
   // When only one part could be fetched, the page is as old as the other.
   const oldest = snapshot && snapshot.fetchedAt < segments.fetchedAt ? snapshot : segments;
   return (
-    <PlatformPage title={WHEEL.title} caption={WHEEL.fetched(fetched)}>
-      {stale && (
+    <PlatformPage title={WHEEL.title} caption={WHEEL.fetched(momentLabel(segments.fetchedAt))}>
+      {isStale && !needsSignIn && (
         <Note icon="cloud-offline-outline" text={WHEEL.asOf(momentLabel(oldest.fetchedAt))} />
       )}
       <SubscribeNote />

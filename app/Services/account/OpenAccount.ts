@@ -37,9 +37,6 @@ export class OpenAccount {
     this.api = new ApiClient(device, session.tokens, (tokens) => this.storeTokens(tokens));
     this.sync = new SyncEngine(diary, this.api, device.clock);
     this.platform = new PlatformCache(diary, this.api);
-    this.sync.status.subscribe((status, before) => {
-      if (status.erasures > before.erasures) void this.platform.startOver();
-    });
   }
 
   /** The session is stored first, so that a restart or a reset always concerns this account. */
@@ -61,16 +58,11 @@ export class OpenAccount {
     return isSignedIn ? account : account.signOut().then(() => null);
   }
 
-  async catchUp(): Promise<void> {
-    await Promise.all([this.sync.syncNow(), this.platform.refresh()]);
-  }
-
   /** Takes the tokens of a new sign-in by the same user. */
   async renew(tokens: Tokens): Promise<void> {
     await this.storeTokens(tokens);
     this.api.tokens = tokens;
     void this.sync.signedInAgain();
-    void this.platform.refresh();
   }
 
   unsavedWork(): Promise<UnsavedWork> {

@@ -1,12 +1,26 @@
-import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
-import type { AnnualSnapshot, Segment, Subscription } from '@Core/platformData';
+import {
+  STARTER_SEGMENTS,
+  subscriptionSchema,
+  type AnnualSnapshot,
+  type Segment,
+  type Subscription,
+} from '@Core/platformData';
 import type { Stamp } from '@Core/stamps';
-import { segmentsResponseSchema, snapshotResponseSchema } from '@Core/wire';
+import { meResponseSchema, segmentsResponseSchema, snapshotResponseSchema } from '@Core/wire';
 import type { ApiClient } from '@Services/api/ApiClient';
 import type { Diary } from '@Services/database/Diary';
 import { storedValue } from '@Services/database/storedValues';
-import { serverSubscription, type SubscriptionSource } from './SubscriptionSource';
+import { keepIfEqual } from '@Utils/keepIfEqual';
+
+/** Where the plan comes from. It is managed on the web, so the app only reads it. */
+export interface SubscriptionSource {
+  read(): Promise<Subscription>;
+}
+
+export const fixedSubscription = (plan: Subscription): SubscriptionSource => ({
+  read: async () => plan,
+});
 
 export interface Fetched<T> {
   /** Keeps its identity for as long as the server sends the same. */
@@ -14,78 +28,73 @@ export interface Fetched<T> {
   fetchedAt: Stamp;
 }
 
-/** A part is undefined until it has been fetched once. */
 interface Parts {
-  segments?: Fetched<Segment[]>;
-  snapshot?: Fetched<AnnualSnapshot | null>;
-  subscription?: Fetched<Subscription>;
+  segments: Segment[];
+  snapshot: AnnualSnapshot | null;
+  subscription: Subscription;
+  displayName: string;
 }
 
-export interface PlatformData extends Parts {
-  refreshing: boolean;
-  /** Whether any part of the last refresh failed. */
-  refreshFailed: boolean;
-}
+/** A part is undefined until it has been fetched once. */
+export type PlatformData = { [Part in keyof Parts]?: Fetched<Parts[Part]> } & {
+  /** Every segment that this phone has known, by id: a snapshot may score one that has gone. */
+  segmentNames: Record<string, string>;
+};
 
-export const NO_PLATFORM_DATA: PlatformData = { refreshing: false, refreshFailed: false };
+const stored = storedValue<Partial<PlatformData>>('platform');
 
-const storedParts = storedValue<Parts>('platform');
+const namesOf = (segments: Segment[]) =>
+  Object.fromEntries(segments.map(({ id, name }) => [id, name]));
 
 /** The coaching platform's read-only data, kept in the diary so that it shows offline. */
 export class PlatformCache {
-  readonly data = createStore<PlatformData>(() => NO_PLATFORM_DATA);
-  private refreshing?: Promise<void>;
+  readonly data = createStore<PlatformData>(() => ({ segmentNames: namesOf(STARTER_SEGMENTS) }));
 
   constructor(
     private readonly diary: Diary,
     private readonly api: Pick<ApiClient, 'call'>,
-    private readonly subscriptions: SubscriptionSource = serverSubscription(api),
+    private readonly subscriptions: SubscriptionSource = {
+      read: () => api.call({ path: '/subscription', answer: subscriptionSchema }),
+    },
   ) {}
 
   async load(): Promise<void> {
-    this.data.setState((await this.diary.read(storedParts.get)) ?? {});
+    this.data.setState((await this.diary.read(stored.get)) ?? {});
   }
 
-  /** After a deletion, which takes the scores too. */
-  startOver(): Promise<void> {
-    this.data.setState(NO_PLATFORM_DATA, true);
-    return this.refresh();
-  }
-
-  /** Never rejects: a part that cannot be fetched stays as it was. */
-  refresh(): Promise<void> {
-    this.refreshing ??= this.fetchParts().finally(() => (this.refreshing = undefined));
-    return this.refreshing;
-  }
-
-  private async fetchParts(): Promise<void> {
-    this.data.setState({ refreshing: true });
+  /** A part that cannot be fetched stays as it was. Rejects after keeping the others. */
+  async refresh(): Promise<PlatformData> {
+    const { api, data } = this;
     const answers = await Promise.allSettled([
-      this.api
+      api
         .call({ path: '/wheel/segments', answer: segmentsResponseSchema })
-        .then(({ segments }) => segments),
-      this.api
+        .then(({ segments }) => ({
+          ...this.fetched('segments', segments),
+          segmentNames: { ...data.getState().segmentNames, ...namesOf(segments) },
+        })),
+      api
         .call({ path: '/wheel/annual-snapshot', answer: snapshotResponseSchema })
-        .then(({ snapshot }) => snapshot),
-      this.subscriptions.read(),
+        .then(({ snapshot }) => this.fetched('snapshot', snapshot)),
+      api
+        .call({ path: '/me', answer: meResponseSchema })
+        .then(({ displayName }) => this.fetched('displayName', displayName)),
+      this.subscriptions.read().then((plan) => this.fetched('subscription', plan)),
     ]);
-    const before = this.data.getState();
-    const parts: Parts = {
-      segments: this.renewed(before.segments, answers[0]),
-      snapshot: this.renewed(before.snapshot, answers[1]),
-      subscription: this.renewed(before.subscription, answers[2]),
-    };
-    const failures = answers.filter(({ status }) => status === 'rejected').length;
-    if (failures < answers.length) {
+    const parts = answers.flatMap((answer) => (answer.status === 'fulfilled' ? answer.value : []));
+    if (parts.length > 0) {
+      const next: PlatformData = Object.assign({}, data.getState(), ...parts);
       // What was fetched is still shown if it cannot be stored.
-      await Promise.allSettled([this.diary.write((writer) => storedParts.set(writer, parts))]);
+      await this.diary.write((writer) => stored.set(writer, next)).catch(() => undefined);
+      data.setState(next);
     }
-    this.data.setState({ ...parts, refreshing: false, refreshFailed: failures > 0 });
+    for (const answer of answers) if (answer.status === 'rejected') throw answer.reason;
+    return data.getState();
   }
 
-  private renewed<T>(before: Fetched<T> | undefined, answer: PromiseSettledResult<T>) {
-    if (answer.status === 'rejected') return before;
-    const value = before && isEqual(before.value, answer.value) ? before.value : answer.value;
-    return { value, fetchedAt: this.diary.now().toISOString() };
+  private fetched<Part extends keyof Parts>(part: Part, value: Parts[Part]): Partial<PlatformData> {
+    const held: unknown = this.data.getState()[part]?.value;
+    return {
+      [part]: { value: keepIfEqual(held, value), fetchedAt: this.diary.now().toISOString() },
+    };
   }
 }

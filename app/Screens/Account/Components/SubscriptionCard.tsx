@@ -1,25 +1,27 @@
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
-import { RADIUS, SPACE } from '@Constants/Theme';
 import { SUBSCRIPTION } from '@Constants/Wording/account';
 import { COMMON } from '@Constants/Wording/common';
 import type { Subscription } from '@Core/platformData';
 import { useAccount } from '@Hooks/useAccount';
-import { useIsPlatformDataStale } from '@Hooks/useIsPlatformDataStale';
-import { themedStyles } from '@Hooks/useTheme';
+import { usePlatform, usePlatformRefresh } from '@Hooks/usePlatform';
 import type { Fetched } from '@Services/platform/PlatformCache';
-import { usePlatformStore } from '@Stores/platformStore';
+import { useClockStore } from '@Stores/clockStore';
 import { dateLabel, momentLabel } from '@Utils/dateLabels';
+import { useStyles } from '../styles';
 
 function Plan({ value: { plan, status, renewsAt }, fetchedAt }: Fetched<Subscription>) {
   const styles = useStyles();
-  const stale = useIsPlatformDataStale();
-  const renews = status !== 'cancelled' && status !== 'none' && renewsAt;
+  const { isStale } = usePlatformRefresh();
+  const today = useClockStore((clock) => clock.today);
+  const date = renewsAt && dateLabel(renewsAt, 'd MMM yyyy');
+  const isAhead = renewsAt !== null && renewsAt >= today;
   const details = [
-    renews && SUBSCRIPTION.renews(dateLabel(renews, 'd MMM yyyy')),
+    date && isAhead && (status === 'active' || status === 'trialing') && SUBSCRIPTION.renews(date),
+    date && status === 'past_due' && SUBSCRIPTION.paymentDue(date, isAhead),
     SUBSCRIPTION.managedOnWeb,
-    stale && SUBSCRIPTION.asOf(momentLabel(fetchedAt)),
+    isStale && SUBSCRIPTION.asOf(momentLabel(fetchedAt)),
   ];
   return (
     <>
@@ -41,35 +43,26 @@ function Plan({ value: { plan, status, renewsAt }, fetchedAt }: Fetched<Subscrip
 /** Who is signed in, and on what plan. */
 export function SubscriptionCard() {
   const styles = useStyles();
-  const { email, displayName } = useAccount().profile;
-  const { subscription, refreshing } = usePlatformStore();
+  const { profile } = useAccount();
+  const { subscription, displayName } = usePlatform((data) => data);
+  const { isFetching, needsSignIn } = usePlatformRefresh();
+  const name = (displayName?.value ?? profile.displayName) || profile.email;
+  const notLoaded = needsSignIn ? SUBSCRIPTION.signInToLoad : SUBSCRIPTION.notLoaded;
   return (
     <Card>
       <View style={styles.person}>
-        <AppText variant="heading">{displayName || email}</AppText>
-        {displayName && displayName !== email ? (
+        <AppText variant="heading">{name}</AppText>
+        {name !== profile.email && (
           <AppText variant="caption" ink="muted">
-            {email}
+            {profile.email}
           </AppText>
-        ) : null}
+        )}
       </View>
       {subscription ? (
         <Plan {...subscription} />
       ) : (
-        <AppText ink="muted">{refreshing ? COMMON.loading : SUBSCRIPTION.notLoaded}</AppText>
+        <AppText ink="muted">{isFetching ? COMMON.loading : notLoaded}</AppText>
       )}
     </Card>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  person: { paddingBottom: SPACE.m, borderBottomWidth: 1, borderBottomColor: palette.rule },
-  plan: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  planName: { flex: 1 },
-  status: {
-    paddingHorizontal: SPACE.m,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.accentWash,
-  },
-}));

@@ -5,9 +5,9 @@ import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
+import { useSyncStatus } from '@Hooks/useAccount';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { badgeStateOf, type SyncStatus } from '@Services/sync/syncStatus';
-import { useSyncStore } from '@Stores/syncStore';
 
 function iconOf(status: SyncStatus): IconName {
   if (status.rejected > 0) return 'alert-circle-outline';
@@ -20,9 +20,9 @@ export function SyncBadge() {
   const styles = useStyles();
   const palette = useTheme();
   const navigation = useNavigation();
-  const label = useSyncStore((status) => SYNC.badge[badgeStateOf(status)](status.pending));
-  const icon = useSyncStore(iconOf);
-  const colour = useSyncStore((status) => status.rejected > 0) ? palette.danger : palette.ink;
+  const label = useSyncStatus((status) => SYNC.badge[badgeStateOf(status)](status.pending));
+  const icon = useSyncStatus(iconOf);
+  const colour = useSyncStatus((status) => status.rejected > 0) ? palette.danger : palette.ink;
 
   return (
     <Touchable

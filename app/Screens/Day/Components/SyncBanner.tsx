@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Note } from '@Components/Note';
 import { SPACE } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
-import { useSyncStore } from '@Stores/syncStore';
+import { useSyncStatus } from '@Hooks/useAccount';
 
 /** Says why Day may be incomplete: the sign-in has expired, or a long download is under way. */
 export function SyncBanner() {
   const navigation = useNavigation();
-  const expired = useSyncStore((status) => status.problem === 'signInExpired');
-  const download = useSyncStore((status) => status.download);
+  const expired = useSyncStatus((status) => status.problem === 'signInExpired');
+  const download = useSyncStatus((status) => status.download);
 
   if (expired) {
     const action = { label: SYNC.signIn, onPress: () => navigation.navigate('SyncDetails') };

@@ -1,11 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Dot } from '@Components/Dot';
-import { SPACE } from '@Constants/Theme';
 import { WHEEL } from '@Constants/Wording/wheel';
-
-export const scoreLabel = (score: number | null) =>
-  score === null ? WHEEL.notScored : WHEEL.outOfTen(score);
+import { useStyles } from '../styles';
 
 interface ScoreRowProps {
   name: string;
@@ -14,15 +11,11 @@ interface ScoreRowProps {
 }
 
 export function ScoreRow({ name, colour, score }: ScoreRowProps) {
+  const styles = useStyles();
   return (
-    <View
-      accessible
-      role="listitem"
-      aria-label={`${name}: ${scoreLabel(score)}`}
-      style={styles.row}
-    >
+    <View accessible role="listitem" aria-label={WHEEL.scoreOf(name, score)} style={styles.score}>
       <Dot colour={colour} />
-      <AppText style={styles.name}>{name}</AppText>
+      <AppText style={styles.scoreName}>{name}</AppText>
       {score === null ? (
         <AppText variant="caption" ink="muted">
           {WHEEL.notScored}
@@ -38,8 +31,3 @@ export function ScoreRow({ name, colour, score }: ScoreRowProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.xs },
-  name: { flex: 1 },
-});

@@ -3,6 +3,7 @@ import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { WHEEL } from '@Constants/Wording/wheel';
 import type { AnnualSnapshot, Segment } from '@Core/platformData';
+import { usePlatform } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { momentLabel } from '@Utils/dateLabels';
 import { ScoreRow } from './ScoreRow';
@@ -14,17 +15,15 @@ interface SnapshotCardProps {
 
 export function SnapshotCard({ snapshot, segments }: SnapshotCardProps) {
   const palette = useTheme();
+  const names = new Map(Object.entries(usePlatform((data) => data.segmentNames)));
   const scores = new Map(Object.entries(snapshot?.segmentScores ?? {}));
   // The wheel's own order first, then any segment that has since left the wheel.
   const rows = [...new Set([...segments.map(({ id }) => id), ...scores.keys()])].flatMap((id) => {
     const score = scores.get(id);
-    const { name = WHEEL.formerSegment, colour = palette.muted } =
+    const { name = names.get(id), colour = palette.muted } =
       segments.find((segment) => segment.id === id) ?? {};
-    return score === undefined ? (
-      []
-    ) : (
-      <ScoreRow key={id} name={name} colour={colour} score={score} />
-    );
+    if (score === undefined || !name) return [];
+    return <ScoreRow key={id} name={name} colour={colour} score={score} />;
   });
 
   return (
@@ -39,6 +38,7 @@ export function SnapshotCard({ snapshot, segments }: SnapshotCardProps) {
         </View>
       )}
       <AppText variant="caption" ink="muted">
+        {scores.size > rows.length && `${WHEEL.unnamedScores(scores.size - rows.length)}\n`}
         {snapshot ? WHEEL.updated(momentLabel(snapshot.updatedAt)) : WHEEL.noSnapshot}
       </AppText>
     </Card>

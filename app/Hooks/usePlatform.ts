@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import type { PlatformData } from '@Services/platform/PlatformCache';
+import { platformQuery, queriesOf } from '@Stores/queries';
+import { useAccount, useSyncStatus } from './useAccount';
+
+/** Part of the coaching platform's data, as last fetched. */
+export function usePlatform<T>(select: (data: PlatformData) => T): T {
+  return useStore(useAccount().platform.data, select);
+}
+
+/** How the fetching of that data is going. */
+export function usePlatformRefresh() {
+  const account = useAccount();
+  const query = useQuery({ ...platformQuery(account), enabled: false }, queriesOf(account.diary));
+  const problem = useSyncStatus((status) => status.problem);
+  const [isAskedFor, setAskedFor] = useState(false);
+  return {
+    isFetching: query.isFetching,
+    isAskedFor,
+    isStale: query.isError || problem === 'offline' || problem === 'signInExpired',
+    needsSignIn: problem === 'signInExpired',
+    async refresh() {
+      setAskedFor(true);
+      if (problem) void account.sync.syncNow();
+      await query.refetch({ cancelRefetch: false });
+      setAskedFor(false);
+    },
+  };
+}
