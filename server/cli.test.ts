@@ -123,10 +123,25 @@ describe.each(ENGINES)('the command on %s', (engine) => {
         output: expect.stringContaining('Cannot read'),
       });
       expect(await pullInto(server, session)).toEqual(idsOf([...kept, ...later]));
-      expect((await run('restore', file)).output).toContain('Accounts: 1, records: 3');
-      expect(await pullInto(server, session)).toEqual(idsOf(kept));
+      const { output } = await run('restore', file);
+      expect(output).toContain('Accounts: 1, records: 0');
+      expect(await pullInto(server, session)).toEqual(idsOf([...kept, ...later]));
       expect(await call(server, session, '/subscription')).toMatchObject({ status: 'active' });
       expect((await call(server, session, '/wheel/segments')).segments[0].score).toBe(7);
+      expect(await run('restore', file, '--safety-copy', join(folder, 'missing/copy.gz'))).toEqual({
+        status: 1,
+        output: expect.stringContaining('Nothing was restored'),
+      });
+
+      const safetyCopy = /as it was to (.+)/.exec(output)[1];
+      const empty = await newStorage(engine);
+      expect(await bundle.run(['restore', safetyCopy], empty)).toEqual({
+        status: 1,
+        output: expect.stringContaining('--no-deletions'),
+      });
+      expect((await bundle.run(['restore', safetyCopy, '--no-deletions'], empty)).output).toContain(
+        'records: 6',
+      );
 
       const deletionRequests = [{ email: EMAIL, deletionRequestedAt: '2027-01-06T12:00:00Z' }];
       writeFileSync(`${file}.json`, JSON.stringify({ deletionRequests }));

@@ -11,8 +11,10 @@ const USAGE = `Usage:
   hourly-diary                   Serve the API and the web app
   hourly-diary sample <email>    Give a local account sample scores, a snapshot and a plan
   hourly-diary backup <file>     Write every diary to a new file
-  hourly-diary restore <file>    Replace every diary with those in a backup
-      --deletions <file>         Also repeat the deletion requests listed in this file
+  hourly-diary restore <file>    Bring back what a backup has and the database lacks
+      --deletions <file>         The deletion requests, which a new database cannot know
+      --no-deletions             Say that there have been none since the backup
+      --safety-copy <file>       Where to back the database up first (beside the backup)
 
 Settings come from the environment:
   PORT           The port to listen on (3000)
@@ -25,7 +27,12 @@ docs/deploying.md lists the rest.`;
 async function run() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { help: { type: 'boolean', short: 'h' }, deletions: { type: 'string' } },
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      deletions: { type: 'string' },
+      'no-deletions': { type: 'boolean' },
+      'safety-copy': { type: 'string' },
+    },
   });
   const [command, argument, ...extra] = positionals;
   if (values.help) return console.log(USAGE);
@@ -33,7 +40,7 @@ async function run() {
   if (argument && extra.length === 0) {
     if (command === 'sample') return sample(argument);
     if (command === 'backup') return backUpToFile(argument);
-    if (command === 'restore') return restoreFromFile(argument, values.deletions);
+    if (command === 'restore') return restoreFromFile(argument, values);
   }
   throw new OperatorError(USAGE);
 }

@@ -1,6 +1,5 @@
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import * as z from 'zod/mini';
 import { accountRoutes } from './accounts/routes';
 import { createAuth } from './auth/createAuth';
 import { oauthRoutes } from './auth/oauthRoutes';
@@ -10,6 +9,8 @@ import type { Dependencies } from './dependencies';
 import type { Api } from './http/api';
 import { answerErrors, HttpError } from './http/errors';
 import { guardRequests } from './http/guards';
+import { serveHealth } from './http/health';
+import { parseJsonBodies } from './http/jsonBodies';
 import { serveOpenApi } from './http/openApi';
 import { webAppRoutes } from './http/webApp';
 import { platformRoutes } from './platform/routes';
@@ -19,14 +20,6 @@ import { syncRoutes } from './sync/routes';
 
 /** For every route but push, which sets its own. */
 const BODY_BYTES = 64 * 1024;
-
-function healthRoutes(api: Api, { database }: Services) {
-  const response = { 200: z.object({ status: z.literal('ok') }) };
-  api.get('/health', { schema: { summary: 'Whether the server is ready', response } }, async () => {
-    await database.queries.selectFrom('diary').select('userId').limit(1).execute();
-    return { status: 'ok' as const };
-  });
-}
 
 function signedInRoutes(api: Api, services: Services) {
   requireSession(api, services);
@@ -45,17 +38,18 @@ export async function createApi(dependencies: Dependencies) {
     routerOptions: { maxParamLength: 1000 },
   }).withTypeProvider();
 
+  parseJsonBodies(api);
   api.setValidatorCompiler(validatorCompiler);
   // Response schemas only describe. Applying them would strip fields that a newer app has stored.
   api.setSerializerCompiler(() => (response) => JSON.stringify(response));
   api.setErrorHandler(onError);
   await guardRequests(api, services);
   await serveOpenApi(api, services.origin);
+  serveHealth(api, services);
   api.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'There is no such route');
   });
   for (const routes of [
-    healthRoutes,
     oauthRoutes,
     signInPageRoutes,
     sessionRoutes,

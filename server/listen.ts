@@ -2,8 +2,6 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-const SHUTDOWN_GRACE_MS = 10_000;
-
 /**
  * Takes the port before the API is built, because sign-in must know its own address and port 0 is
  * chosen by the system. Requests wait until `serve` is called.
@@ -18,8 +16,8 @@ export async function listen(host: string, port: number) {
   );
   await once(server.listen(port, host), 'listening');
 
-  /** Lets the requests under way finish, then frees the port. */
-  async function close(graceMs = SHUTDOWN_GRACE_MS) {
+  /** Gives the requests under way `graceMs` to finish, then frees the port. */
+  async function close(graceMs = 0) {
     const sweep = setInterval(() => server.closeIdleConnections(), 20);
     const deadline = setTimeout(() => server.closeAllConnections(), graceMs);
     await once(server.close(), 'close');

@@ -11,7 +11,7 @@ import type { Config } from '../server/config';
 import { createApi } from '../server/createApi';
 import type { Database } from '../server/database/database';
 import { migrate } from '../server/database/migrations';
-import { hasTablePerDiary, recordTable } from '../server/database/recordTables';
+import { hasTablePerDiary, platformTable, recordTable } from '../server/database/recordTables';
 import { openSqlite } from '../server/database/sqlite';
 import { listen } from '../server/listen';
 import { newSecret } from '../server/secrets';
@@ -94,6 +94,17 @@ export async function startStandIn(options: StandInOptions = {}) {
     return { status: response.statusCode, headers: response.headers, body: json };
   }
 
+  async function diaryTables() {
+    const { queries } = database;
+    const diaries = await queries.selectFrom('diary').select('userId').execute();
+    return new Set(
+      diaries.flatMap(({ userId }) => [
+        recordTable(queries, userId),
+        platformTable(queries, userId),
+      ]),
+    );
+  }
+
   const lastCode = (email: string) => codes.get(emailSchema.parse(email)) ?? '';
 
   return {
@@ -131,19 +142,20 @@ export async function startStandIn(options: StandInOptions = {}) {
         for await (const line of lines) kept.push(line);
         return kept;
       }),
-    /** Takes what `backup` returned. Phones stay signed in, and see a new `syncEpoch`. */
-    restore: (backup: string[], deletions?: DeletionRequest[]) =>
-      restore(database, backup, deletions),
+    /** Loses every diary, then restores. Phones stay signed in, and see a new `syncEpoch`. */
+    async restore(backup: string[], deletions?: DeletionRequest[]) {
+      for (const table of await diaryTables()) await database.queries.deleteFrom(table).execute();
+      return restore(database, backup, deletions);
+    },
 
     /** Removes every account, so that backups stay small over many runs. */
     async reset() {
       const { queries } = database;
-      for (const { userId } of await queries.selectFrom('diary').select('userId').execute()) {
-        const table = recordTable(queries, userId);
+      for (const table of await diaryTables()) {
         if (hasTablePerDiary(queries)) await queries.schema.dropTable(table).execute();
         else await queries.deleteFrom(table).execute();
       }
-      for (const table of ['platformData', 'diary', 'user', 'codeRequest'] as const) {
+      for (const table of ['diary', 'user', 'codeRequest'] as const) {
         await queries.deleteFrom(table).execute();
       }
     },

@@ -1,30 +1,34 @@
-import { ROWS_PER_STATEMENT, type Database, type Queries } from '../database/database';
-import { rowsAfter } from '../database/recordPages';
-import { BACKUP_HEADER, type BackupLine, type BackupRow } from './backupFormat';
+import type { Database, Queries } from '../database/database';
+import { recordPages } from '../database/recordPages';
+import { platformTable } from '../database/recordTables';
+import { FORMAT, type BackupLine } from './backupFormat';
 
 async function* linesOf(queries: Queries): AsyncGenerator<BackupLine> {
   const accounts = await queries
     .selectFrom('user')
     .innerJoin('diary', 'diary.userId', 'user.id')
-    .select(['id', 'email', 'name as displayName', 'lastServerTime', 'deletionRequestedAt'])
+    .select(['id', 'email', 'name as displayName', 'createdAt'])
+    .select(['lastServerTime', 'deletionRequestedAt'])
     .execute();
 
   for (const { id, ...account } of accounts) {
     const platformData = await queries
-      .selectFrom('platformData')
-      .select(['kind', 'body'])
+      .selectFrom(platformTable(queries, id))
+      .select(['kind', 'body', 'updatedAt'])
       .where('userId', '=', id)
       .execute();
-    yield { type: 'account', ...account, platformData };
+    const sessions = await queries
+      .selectFrom('deviceSession')
+      .innerJoin('refreshToken', 'refreshToken.sessionId', 'deviceSession.id')
+      .select(['id', 'erased', 'digest'])
+      .where('userId', '=', id)
+      .where('spent', '=', 0)
+      .execute();
+    const createdAt = new Date(account.createdAt).getTime();
+    yield { type: 'account', ...account, createdAt, platformData, sessions };
 
-    for (let cursor: number | undefined = 0; cursor !== undefined;) {
-      const rows: BackupRow[] = await rowsAfter(queries, id, cursor)
-        .select(['key', 'entity', 'serverTime', 'body', 'appliedItems'])
-        .orderBy('serverTime')
-        .limit(ROWS_PER_STATEMENT)
-        .execute();
-      if (rows.length > 0) yield { type: 'records', email: account.email, rows };
-      cursor = rows.at(-1)?.serverTime;
+    for await (const rows of recordPages(queries, id)) {
+      yield { type: 'records', email: account.email, rows };
     }
   }
   yield { type: 'end' };
@@ -36,7 +40,7 @@ export function backUp<T>(
   save: (lines: AsyncIterable<string>) => Promise<T>,
 ): Promise<T> {
   async function* textOf(queries: Queries) {
-    yield `${BACKUP_HEADER}\n`;
+    yield `${JSON.stringify(FORMAT)}\n`;
     for await (const line of linesOf(queries)) yield `${JSON.stringify(line)}\n`;
   }
   return database.snapshot((queries) => save(textOf(queries)));

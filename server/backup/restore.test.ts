@@ -1,5 +1,13 @@
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
 import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
+import { PAGE } from '../database/recordPages';
+import { examineBackup, restore } from './restore';
+
+const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
+const erase = async (phone) => (await phone.call('POST', '/me/deletion-request')).body;
+const setStatus = (server, { email }, status) =>
+  server.platform('PUT', `/platform/accounts/${email}/subscription`, { plan: 'Annual', status });
+const textsOf = async (phone, seen) => (await phone.records(seen)).map(({ text }) => text).sort();
 
 const pairs = ENGINES.flatMap((from) => ENGINES.map((to) => [from, to]));
 
@@ -10,38 +18,81 @@ describe.each(ENGINES)('a restore over a live %s database', (engine) => {
     await server.reset();
     phone = await signedIn(server);
     await phone.push([entryItem(phone.userId, { text: 'Before' })]);
+    await setStatus(server, phone, 'active');
     backup = await server.backup();
   });
 
-  test('goes back to the backup under a new epoch, and phones stay signed in', async () => {
-    const later = entryItem(phone.userId, { hour: 10, text: 'After' });
-    const { syncEpoch } = (await phone.push([later])).body;
+  test('keeps every edit, account, cancellation and sign-out made since the backup', async () => {
+    const leaver = await signedIn(server, phone.email);
+    backup = await server.backup();
+    await leaver.call('POST', '/auth/signout', { refreshToken: leaver.refreshToken });
+    await phone.push([
+      entryItem(phone.userId, {
+        text: 'Corrected',
+        replaces: ['Before'],
+        updatedAt: '2027-01-05T09:00:00.000Z',
+      }),
+      entryItem(phone.userId, { text: 'After', hour: 10 }),
+    ]);
+    await setStatus(server, phone, 'cancelled');
     const newcomer = await signedIn(server);
     await newcomer.push([entryItem(newcomer.userId)]);
-    const newcomerEpoch = (await newcomer.get('/me')).syncEpoch;
+    await setStatus(server, newcomer, 'trialing');
+    const records = await phone.records();
 
-    expect(await server.restore(backup)).toEqual({ accounts: 1, records: 1, deletions: 0 });
-    expect(await phone.records()).toMatchObject([{ text: 'Before' }]);
-    expect((await newcomer.pull()).body).toMatchObject({
-      changes: [],
-      syncEpoch: expect.not.stringMatching(newcomerEpoch),
+    expect(await examineBackup(server.database, backup)).toEqual({ knowsDeletions: true });
+    expect(await restore(server.database, backup)).toEqual({
+      accounts: 1,
+      records: 0,
+      deletions: 0,
     });
-    expect((await phone.refresh()).status).toBe(200);
-    // The same item again, since the restore forgot that it had been applied.
-    expect((await phone.push([later])).body.syncEpoch).not.toBe(syncEpoch);
-    expect(await phone.records()).toMatchObject([{ text: 'Before' }, { text: 'After' }]);
+    expect(await phone.records()).toEqual(records);
+    expect(await phone.get('/subscription')).toMatchObject({ status: 'cancelled' });
+    expect(await textsOf(newcomer)).toEqual(['Gym']);
+    expect(await newcomer.get('/subscription')).toMatchObject({ status: 'trialing' });
+    expect((await leaver.pull()).status).toBe(401);
   });
 
-  test('repeats a deletion made since, but not one that the backup already follows', async () => {
-    const seen = (await phone.call('POST', '/me/deletion-request')).body;
-    await phone.push([entryItem(phone.userId, { text: 'Fresh start' })], seen);
+  test('brings back what was lost under a new epoch, and phones stay signed in', async () => {
+    const after = entryItem(phone.userId, { hour: 10, text: 'After' });
+    const { syncEpoch } = (await phone.push([after])).body;
+
+    expect(await server.restore(backup)).toEqual({ accounts: 1, records: 1, deletions: 0 });
+    expect(await textsOf(phone)).toEqual(['Before']);
+    expect(await phone.get('/subscription')).toMatchObject({ status: 'active' });
+    expect((await phone.refresh()).status).toBe(200);
+    // The same item again, since the record of having applied it was lost too.
+    expect((await phone.push([after])).body.syncEpoch).not.toBe(syncEpoch);
+    expect(await textsOf(phone)).toEqual(['After', 'Before']);
+  });
+
+  test('leaves out a diary deleted since, and keeps what the user wrote after that', async () => {
+    const seen = await erase(phone);
+    const again = await signedIn(server, phone.email);
+    await again.push([entryItem(phone.userId, { text: 'Fresh start', hour: 10 })], seen);
     const newer = await server.backup();
 
-    expect(await server.restore(backup)).toMatchObject({ deletions: 1 });
-    expect(await phone.records(seen)).toEqual([]);
-    expect((await phone.pull()).status).toBe(409);
+    expect(await restore(server.database, backup)).toMatchObject({ deletions: 1 });
+    expect(await textsOf(again, seen)).toEqual(['Fresh start']);
     expect(await server.restore(newer)).toMatchObject({ deletions: 0 });
-    expect(await phone.records(seen)).toMatchObject([{ text: 'Fresh start' }]);
+    expect(await textsOf(again, seen)).toEqual(['Fresh start']);
+  });
+
+  test('lets users push meanwhile, and heeds a deletion that comes part-way', async () => {
+    await phone.push(entryItems(phone.userId, PAGE.rows, 100));
+    backup = await server.backup();
+    const other = await signedIn(server);
+    let seen;
+    async function* interrupted() {
+      yield* backup.slice(0, -2);
+      await other.push([entryItem(other.userId)]);
+      seen = await erase(phone);
+      yield* backup.slice(-2);
+    }
+
+    await server.restore(interrupted());
+    expect(await textsOf(await signedIn(server, phone.email), seen)).toEqual([]);
+    expect(await textsOf(other)).toEqual(['Gym']);
   });
 
   test.each([
@@ -50,13 +101,10 @@ describe.each(ENGINES)('a restore over a live %s database', (engine) => {
     ['is damaged', () => backup.map((line, index) => (index === 2 ? line.slice(9) : line))],
     [
       'not a backup that this release can read',
-      () => [backup[0].replace(':1', ':2'), ...backup.slice(1)],
+      () => [backup[0].replace(':2', ':3'), ...backup.slice(1)],
     ],
-  ])('changes nothing if the file %s', async (message, spoil) => {
-    await phone.push([entryItem(phone.userId, { hour: 10 })]);
-    const before = (await phone.pull()).body;
-    await expect(server.restore(spoil())).rejects.toThrow(message);
-    expect((await phone.pull()).body).toEqual(before);
+  ])('first finds out if the file %s', async (message, spoil) => {
+    await expect(examineBackup(server.database, spoil())).rejects.toThrow(message);
   });
 });
 
@@ -67,6 +115,9 @@ describe.each(pairs)('a %s backup in a new %s database', (from, to) => {
     await phone.get('/subscription'),
     { ...(await phone.get('/me')), syncEpoch: '' },
   ];
+
+  const refreshOnFresh = ({ refreshToken }) =>
+    fresh.call('', 'POST', '/auth/session/refresh', { refreshToken });
 
   test('has every record, name and plan, and no credential', async () => {
     const phone = await signedIn(lost);
@@ -79,7 +130,8 @@ describe.each(pairs)('a %s backup in a new %s database', (from, to) => {
 
     await fresh.restore(backup);
     expect(await everything(await signedIn(fresh, phone.email))).toEqual(await everything(phone));
-    expect(backup.join()).not.toMatch(/token|privateKey/i);
+    expect(backup.join()).not.toMatch(new RegExp(`privateKey|${phone.refreshToken}`));
+    expect((await refreshOnFresh(phone)).status).toBe(401);
   });
 
   test("repeats the deletions on the operator's list", async () => {
@@ -93,6 +145,41 @@ describe.each(pairs)('a %s backup in a new %s database', (from, to) => {
     const again = await signedIn(fresh, phone.email);
     expect(await again.get('/me')).toMatchObject(seen);
     expect(await again.records(seen)).toEqual([]);
+    expect((await refreshOnFresh(phone)).body).toMatchObject({ reason: 'account_erased', ...seen });
+  });
+
+  test('is merged with what users sent there first, and still asks for the deletions', async () => {
+    await lost.reset();
+    const phone = await signedIn(lost);
+    await phone.push([
+      entryItem(phone.userId, { text: 'Backed up', updatedAt: '2027-01-05T09:00:00.000Z' }),
+    ]);
+    await setStatus(lost, phone, 'active');
+    const backup = await lost.backup();
+    const early = await signedIn(fresh, phone.email);
+    await early.push([entryItem(phone.userId, { text: 'From another phone' })]);
+    await setStatus(fresh, phone, 'cancelled');
+
+    expect(await examineBackup(fresh.database, backup)).toEqual({ knowsDeletions: false });
+    await restore(fresh.database, backup);
+    expect(await early.records()).toMatchObject([
+      { text: 'Backed up', otherTexts: ['From another phone'] },
+    ]);
+    expect(await early.get('/subscription')).toMatchObject({ status: 'cancelled' });
+    expect(await restore(fresh.database, backup)).toMatchObject({ records: 0 });
+  });
+
+  test('repeats a deletion on old writing that arrived there first, and spares the new', async () => {
+    const phone = await signedIn(lost);
+    const seen = await erase(phone);
+    const early = await signedIn(fresh, phone.email);
+    await early.push([
+      entryItem(phone.userId, { text: 'Old', updatedAt: inDays(-1) }),
+      entryItem(phone.userId, { text: 'New', updatedAt: inDays(1), hour: 10 }),
+    ]);
+
+    await restore(fresh.database, await lost.backup());
+    expect(await textsOf(await signedIn(fresh, phone.email), seen)).toEqual(['New']);
   });
 
   test('gives an account that the backup lacks its old id, so its phone can upload', async () => {

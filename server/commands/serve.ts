@@ -4,10 +4,20 @@ import { sweepExpired } from '../auth/deviceSessions';
 import { codeSender } from '../auth/mail';
 import { readConfig, readStorage } from '../config';
 import { createApi } from '../createApi';
+import { finishDeletions } from '../database/erasedRecords';
 import { openDatabase } from '../database/openDatabase';
 import { listen } from '../listen';
 
-const SWEEP_MS = 60 * 60 * 1000;
+const MINUTE = 60 * 1000;
+/** Within the ten seconds that Docker allows between SIGTERM and SIGKILL. */
+const STOP_MS = { requests: 9000, process: 9500 };
+
+/** Runs a chore now and then at intervals. */
+async function repeat(intervalMs: number, chore: () => Promise<void>) {
+  const run = () => chore().catch((error) => console.error(`Tidying up failed: ${error}`));
+  await run();
+  return setInterval(run, intervalMs);
+}
 
 /** Serves until SIGINT or SIGTERM, then finishes the requests under way. */
 export async function serve(installDir: string) {
@@ -27,10 +37,12 @@ export async function serve(installDir: string) {
     webDir: join(installDir, '..', 'web'),
     installDir,
   });
-  const sweep = () =>
-    sweepExpired(database.queries).catch((error) => console.error(`Sweep failed: ${error}`));
-  const sweeper = setInterval(sweep, SWEEP_MS);
-  await sweep();
+  const chores = [
+    await repeat(MINUTE, () => finishDeletions(database)),
+    await repeat(60 * MINUTE, () => sweepExpired(database.queries)),
+  ];
+  // The last run may have stopped between a deletion and its scrub.
+  await database.scrub();
 
   // `on` and not `once`: npm passes Ctrl-C on, so the signal can come twice.
   const stopped = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
@@ -38,12 +50,19 @@ export async function serve(installDir: string) {
   if (config.deployed && !config.trustProxy) {
     console.error('TRUST_PROXY is not set, so everyone behind the proxy shares one sign-in limit.');
   }
+  if (config.deployed && !config.privacyPolicyUrl) {
+    console.error(
+      'PRIVACY_POLICY_URL is not set, so the app shows no privacy policy. The app stores require one.',
+    );
+  }
   const local = config.publicUrl ? ` (listening on ${config.host}:${socket.port})` : '';
   console.log(`Hourly Diary is running at ${origin}${local}`);
 
   await stopped;
-  clearInterval(sweeper);
-  await socket.close();
+  chores.forEach(clearInterval);
+  // A database that no longer answers would keep the process alive. It undoes what is unfinished.
+  setTimeout(() => process.exit(), STOP_MS.process).unref();
+  await socket.close(STOP_MS.requests);
   await api.close();
   await database.close();
 }

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
-import { entryItem } from '../../test/pushItems';
+import { entryItem, entryItems } from '../../test/pushItems';
 import { startStandIn } from '../../test/standIn';
+import { eraseUserData } from '../accounts/deletion';
+import { finishDeletions } from './erasedRecords';
 import { migrate } from './migrations';
 
 describe.each(ENGINES)('on %s', (engine) => {
@@ -10,19 +12,34 @@ describe.each(ENGINES)('on %s', (engine) => {
   test('of transactions that arrive together, one that fails is undone alone', async () => {
     const { write, queries } = server.database;
     const outcomes = await Promise.allSettled(
-      ['a', 'fails', 'b'].map((kind) =>
+      ['a', 'fails', 'b'].map((id) =>
         write(async (transaction) => {
           await transaction
-            .insertInto('platformData')
-            .values({ userId: 'u', kind, body: '' })
+            .insertInto('codeRequest')
+            .values({ id, address: '', client: '', requestedAt: 0 })
             .execute();
-          if (kind === 'fails') throw new Error('Refused');
+          if (id === 'fails') throw new Error('Refused');
         }),
       ),
     );
     expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
-    const rows = await queries.selectFrom('platformData').select('kind').orderBy('kind').execute();
-    expect(rows).toEqual([{ kind: 'a' }, { kind: 'b' }]);
+    const rows = await queries.selectFrom('codeRequest').select('id').orderBy('id').execute();
+    expect(rows).toEqual([{ id: 'a' }, { id: 'b' }]);
+  });
+
+  test('a deletion that was cut short shows no record, and is then finished', async () => {
+    const phone = await signedIn(server);
+    for (const first of [0, 400]) await phone.push(entryItems(phone.userId, 400, first));
+    const seen = { deletionRequestedAt: new Date().toISOString() };
+    await server.database.write((queries) =>
+      eraseUserData(queries, phone.userId, seen.deletionRequestedAt),
+    );
+
+    expect([(await phone.pull(seen)).status, (await phone.push([], seen)).status]).toEqual([
+      503, 503,
+    ]);
+    await finishDeletions(server.database);
+    expect(await phone.records(seen)).toEqual([]);
   });
 
   test('another secret is refused at start, saying what to do', async () => {

@@ -1,4 +1,4 @@
-import type { Generated, Kysely, RawBuilder } from 'kysely';
+import type { Kysely, RawBuilder } from 'kysely';
 import type { Entity } from '@Core/entities';
 import type { Stamp } from '@Core/stamps';
 
@@ -30,7 +30,8 @@ interface Tables {
   diary: DiaryRow;
   /** Name it with `recordTable`. */
   record: RecordRow;
-  platformData: { userId: string; kind: string; body: string; updatedAt: Generated<number> };
+  /** Name it with `platformTable`. */
+  platformData: { userId: string; kind: string; body: string; updatedAt: number };
   codeRequest: { id: string; address: string; client: string; requestedAt: number };
   /** One phone's sign-in. `erased` marks one that a deletion ended. */
   deviceSession: { id: string; userId: string; erased: 0 | 1 };
@@ -74,11 +75,10 @@ export interface Database {
   undecoded(text: RawBuilder<string | null>): RawBuilder<Uint8Array | string | null>;
   /** Clears what deleted rows have left in the engine's files. */
   scrub(): Promise<void>;
+  /** Throws unless the database answers and, as far as can be seen from here, has room. */
+  check(): Promise<void>;
   close(): Promise<void>;
 }
 
 /** How long a write waits for another's lock before it is answered as busy. */
 export const LOCK_WAIT_MS = 3000;
-
-/** Keeps a statement's parameters under both engines' limits. */
-export const ROWS_PER_STATEMENT = 500;

@@ -36,5 +36,4 @@ export async function finishDeletions(database: Database) {
     .where('erasedUpTo', 'is not', null)
     .execute();
   for (const { userId } of unfinished) await removeErasedRecords(database, userId);
-  await database.scrub();
 }

@@ -5,7 +5,14 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { OperatorError } from '../operatorError';
 import type { Database } from './database';
 import { liftTimeouts } from './postgres';
-import { createRecordTable, hasTablePerDiary, recordTable, required } from './recordTables';
+import {
+  createRecordTable,
+  hasTablePerDiary,
+  platformTable,
+  prepareRecordTable,
+  recordTable,
+  required,
+} from './recordTables';
 import { createSessionTables } from './sessionTables';
 
 /** Applied in the order of their names. Once released, a migration is never edited. */
@@ -51,7 +58,7 @@ const MIGRATIONS: Record<string, Migration> = {
 };
 
 /**
- * Moves SQLite's diaries out of the table that they once shared. Each moves in a transaction of its
+ * Moves SQLite's diaries out of the tables that they once shared. Each moves in a transaction of its
  * own, so that the next reuses its space and a start that was cut short carries on.
  */
 async function separateDiaries({ queries, write }: Database) {
@@ -59,14 +66,21 @@ async function separateDiaries({ queries, write }: Database) {
   if (shared.rows.length === 0) return;
   for (const { userId } of await queries.selectFrom('diary').select('userId').execute()) {
     await write(async (transaction) => {
-      const table = recordTable(transaction, userId);
-      const rows = transaction.selectFrom('record').selectAll().where('userId', '=', userId);
-      await createRecordTable(transaction.schema, table);
-      await transaction.insertInto(table).expression(rows.orderBy('serverTime')).execute();
-      await transaction.deleteFrom('record').where('userId', '=', userId).execute();
+      await prepareRecordTable(transaction, userId);
+      for (const [from, to] of [
+        ['record', recordTable(transaction, userId)],
+        ['platformData', platformTable(transaction, userId)],
+      ] as const) {
+        const rows = transaction.selectFrom(from).selectAll().where('userId', '=', userId);
+        await transaction.insertInto(to).expression(rows).execute();
+        await transaction.deleteFrom(from).where('userId', '=', userId).execute();
+      }
     });
   }
-  await queries.schema.dropTable('record').execute();
+  await write(async ({ schema }) => {
+    await schema.dropTable('record').execute();
+    await schema.dropTable('platformData').execute();
+  });
 }
 
 async function migrateSignInTables({ queries, engine }: Database) {

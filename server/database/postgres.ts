@@ -76,6 +76,7 @@ export function openPostgres(url: string, log: (line: string) => void): Database
     undecoded: (text) => text,
     // Autovacuum reclaims deleted rows.
     scrub: async () => undefined,
+    check: async () => void (await sql`select 1`.execute(queries)),
     close: () => pool.end(),
   };
 }

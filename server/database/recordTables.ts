@@ -2,21 +2,23 @@ import { sql, SqliteIntrospector, type ColumnDefinitionBuilder, type SchemaModul
 import type { Queries } from './database';
 
 // SQLite leaves copies of rows in the pages that they have moved out of. A page belongs to one
-// table, so each diary gets a table of its own: emptying it frees, and so zeroes, every page that
-// can hold its text, and touches nobody else's. PostgreSQL keeps all diaries in `record`.
+// table, so each diary gets tables of its own: emptying them frees, and so zeroes, every page that
+// can hold its text, and touches nobody else's. On PostgreSQL all diaries share each table.
 
 export const hasTablePerDiary = (queries: Queries) =>
   queries.introspection instanceof SqliteIntrospector;
 
-/** The table that holds a user's records. */
-export function recordTable(queries: Queries, userId: string) {
-  const name = hasTablePerDiary(queries) ? `record_${userId.replace(/\W/g, '')}` : 'record';
-  return name as 'record';
-}
+const tableNamed =
+  <Name extends string>(name: Name) =>
+  (queries: Queries, userId: string) =>
+    (hasTablePerDiary(queries) ? `${name}_${userId.replace(/\W/g, '')}` : name) as Name;
+
+export const recordTable = tableNamed('record');
+export const platformTable = tableNamed('platformData');
 
 export const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
-/** Does nothing if the table exists. Released migrations use it, so its columns are fixed. */
+/** The first migration uses this too, so give it a copy before changing the columns. */
 export async function createRecordTable(schema: SchemaModule, name: string) {
   await schema
     .createTable(name)
@@ -37,7 +39,22 @@ export async function createRecordTable(schema: SchemaModule, name: string) {
     .execute();
 }
 
+async function createPlatformTable(schema: SchemaModule, name: string) {
+  await schema
+    .createTable(name)
+    .ifNotExists()
+    .addColumn('userId', 'text', required)
+    .addColumn('kind', 'text', required)
+    .addColumn('body', 'text', required)
+    .addColumn('updatedAt', 'bigint', required)
+    .addPrimaryKeyConstraint(`${name}_key`, ['userId', 'kind'])
+    .modifyEnd(sql`without rowid`)
+    .execute();
+}
+
+/** Gives a diary its tables, if it needs its own and has none yet. */
 export async function prepareRecordTable(queries: Queries, userId: string) {
   if (!hasTablePerDiary(queries)) return;
   await createRecordTable(queries.schema, recordTable(queries, userId));
+  await createPlatformTable(queries.schema, platformTable(queries, userId));
 }

@@ -1,9 +1,19 @@
+import { statfs } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { LOCK_WAIT_MS, type Database, type Queries } from './database';
 import { groupCommits } from './groupCommits';
 import { scrubber } from './scrubber';
+
+/** The size that the write-ahead log shrinks back to, and so the room that it must be left. */
+const LOG_BYTES = 16 * 1024 * 1024;
+
+async function checkRoom(file: string) {
+  const { bavail, bsize } = await statfs(file);
+  if (bavail * bsize >= LOG_BYTES) return;
+  throw new Sqlite.SqliteError(`The disk is full: ${bavail * bsize} bytes are free`, 'SQLITE_FULL');
+}
 
 /** Kysely assumes that SQLite cannot undo a schema change, and would leave half a migration. */
 class Dialect extends SqliteDialect {
@@ -20,7 +30,8 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
-  sqlite.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
+  sqlite.pragma('temp_store = MEMORY');
+  sqlite.pragma(`journal_size_limit = ${LOG_BYTES}`);
 
   // Each active diary has a few short statements of its own. Those for whole batches are large.
   const [short, long] = [new LruMap<Sqlite.Statement>(1000), new LruMap<Sqlite.Statement>(20)];
@@ -44,7 +55,8 @@ export function openSqlite(file: string): Database {
     snapshot: (work) => queries.transaction().execute(work),
     setUp: (work) => work(),
     undecoded: (text) => sql`cast(${text} as blob)`,
-    scrub: scrubber(sqlite, queries, console.error),
+    scrub: sqlite.memory ? async () => undefined : scrubber(sqlite, queries, console.error),
+    check: async () => (sqlite.memory ? undefined : checkRoom(file)),
     close: () => queries.connection().execute(async () => void sqlite.close()),
   };
 }

@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { cannotStore, isBusy } from '../database/outages';
 
 /** A request that we turn down. It is answered as `{error, message}`, with any details. */
 export class HttpError extends Error {
@@ -45,13 +46,21 @@ function httpErrorFor(error: FastifyError, request: FastifyRequest): HttpError |
   return new HttpError(statusCode, name ?? 'bad_request', error.message);
 }
 
+function serverErrorFor(error: unknown) {
+  if (isBusy(error)) return new HttpError(503, 'busy', 'Try again in a moment');
+  if (cannotStore(error)) {
+    return new HttpError(503, 'cannot_store', "The server's disk is full or cannot be written");
+  }
+  return new HttpError(500, 'server_error', 'Something went wrong on the server. Try again.');
+}
+
 export function answerErrors(log: (line: string) => void) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     let answer = httpErrorFor(error, request);
     if (!answer) {
       // The stack alone: a database error's other fields can quote the row.
       log(`${request.method} ${request.routeOptions.url} failed: ${error.stack}`);
-      answer = new HttpError(500, 'server_error', 'Something went wrong on the server. Try again.');
+      answer = serverErrorFor(error);
     }
     // Fastify would hang up mid-upload, which a proxy reports as 502 in place of this answer.
     if (answer.statusCode === 413) reply.removeHeader('connection');

@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 import { OAUTH_CLIENT } from '@Core/oauthClient';
@@ -57,7 +57,7 @@ export async function guardRequests(api: Api, services: Services) {
   await api.register(rateLimit, {
     max: config.requestsPerMinute,
     timeWindow: 60_000,
-    keyGenerator: (request) => request.userId || request.ip,
+    keyGenerator: (request) => request.userId || normalizeIP(request.ip),
     errorResponseBuilder: (_, { after }) =>
       new HttpError(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
   });

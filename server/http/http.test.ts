@@ -57,6 +57,7 @@ describe('a deployed server with no web build', () => {
     publicUrl: 'https://diary.example.com',
     webDir: join(webDir, 'missing'),
     requestsPerMinute: 3,
+    trustProxy: 'loopback',
   });
 
   test('is healthy, sends HSTS and lets nothing be cached', async () => {
@@ -64,6 +65,15 @@ describe('a deployed server with no web build', () => {
       status: 200,
       headers: { 'strict-transport-security': 'max-age=31536000', 'cache-control': 'no-store' },
     });
+  });
+
+  test('counts the addresses of one IPv6 network as one client', async () => {
+    const statuses = [];
+    for (const address of ['1::1', '1::2', '1:ffff::3', '1::4', '2::1']) {
+      const headers = { 'x-forwarded-for': `2001:db8:0:${address}` };
+      statuses.push((await server.fetch('/health', { headers })).status);
+    }
+    expect(statuses).toEqual([200, 200, 200, 429, 200]);
   });
 
   test('limits each user on their own, across routes, and says how long to wait', async () => {
@@ -98,7 +108,7 @@ describe('the OpenAPI description', () => {
 
   test('has each route, who may call it, and the shapes that it checks', async () => {
     const { paths } = (await server.call('', 'GET', '/openapi.json')).body;
-    expect(Object.keys(paths)).toHaveLength(17);
+    expect(Object.keys(paths)).toHaveLength(18);
     expect(paths['/auth/signout'].post.security).toBeUndefined();
     expect(Object.keys(paths['/auth/signout'].post.responses)).toEqual(['204', 'default']);
     expect(paths['/platform/accounts/{email}/goals'].get).toMatchObject({

@@ -1,28 +1,30 @@
-import * as z from 'zod/mini';
+import type * as z from 'zod/mini';
 import { NO_SUBSCRIPTION, STARTER_SEGMENTS, subscriptionSchema } from '@Core/platformData';
 import { segmentsResponseSchema, snapshotResponseSchema } from '@Core/wire';
 import type { Queries } from '../database/database';
+import { platformTable } from '../database/recordTables';
+import { segmentsInput, snapshotInput, subscriptionInput } from './inputs';
 
-const distinctSegmentsSchema = segmentsResponseSchema.check(
-  z.refine(({ segments }) => new Set(segments.map(({ id }) => id)).size === segments.length, {
-    path: ['segments'],
-    error: 'Two segments have the same id',
-  }),
-);
-
-/** What the platform sets and the app reads, in the same shape. */
+/** What the platform sets, as `input`, and the app reads, as `schema`. */
 export const PLATFORM_DATA = {
   segments: {
     name: 'Wheel of Life segments',
-    schema: distinctSegmentsSchema,
+    input: segmentsInput,
+    schema: segmentsResponseSchema,
     unset: { segments: STARTER_SEGMENTS },
   },
   'annual-snapshot': {
     name: 'annual snapshot',
+    input: snapshotInput,
     schema: snapshotResponseSchema,
     unset: { snapshot: null },
   },
-  subscription: { name: 'subscription', schema: subscriptionSchema, unset: NO_SUBSCRIPTION },
+  subscription: {
+    name: 'subscription',
+    input: subscriptionInput,
+    schema: subscriptionSchema,
+    unset: NO_SUBSCRIPTION,
+  },
 };
 
 export type PlatformKind = keyof typeof PLATFORM_DATA;
@@ -30,7 +32,7 @@ type PlatformValue = z.infer<(typeof PLATFORM_DATA)[PlatformKind]['schema']>;
 
 export async function readPlatformData(queries: Queries, userId: string, kind: PlatformKind) {
   const row = await queries
-    .selectFrom('platformData')
+    .selectFrom(platformTable(queries, userId))
     .select('body')
     .where('userId', '=', userId)
     .where('kind', '=', kind)
@@ -44,10 +46,10 @@ export async function writePlatformData(
   kind: string,
   value: unknown,
 ) {
-  const body = JSON.stringify(value);
+  const content = { body: JSON.stringify(value), updatedAt: Date.now() };
   await queries
-    .insertInto('platformData')
-    .values({ userId, kind, body })
-    .onConflict((conflict) => conflict.columns(['userId', 'kind']).doUpdateSet({ body }))
+    .insertInto(platformTable(queries, userId))
+    .values({ userId, kind, ...content })
+    .onConflict((conflict) => conflict.columns(['userId', 'kind']).doUpdateSet(content))
     .execute();
 }

@@ -6,6 +6,16 @@ import { itemOf, oneOfEach } from '../../test/pushItems';
 const NOW = '2027-01-06T12:00:00.000Z';
 const segment = { id: 'rest', name: 'Rest', colour: '#112233', score: 4, scoredAt: '2027-01-01' };
 const snapshot = { year: 2026, summary: 'Steady', segmentScores: { rest: 3 }, updatedAt: NOW };
+const BODIES = {
+  '/segments': (fields) => ({ segments: [{ ...segment, ...fields }] }),
+  '/annual-snapshot': (fields) => ({ snapshot: { ...snapshot, ...fields } }),
+  '/subscription': (fields) => ({
+    plan: 'Annual',
+    status: 'active',
+    renewsAt: '2028-01-01',
+    ...fields,
+  }),
+};
 
 describe.each(ENGINES)("the platform's routes on %s", (engine) => {
   const server = serverOn(engine, { now: () => new Date(NOW) });
@@ -43,11 +53,76 @@ describe.each(ENGINES)("the platform's routes on %s", (engine) => {
   test.each([
     [[{ ...segment, score: 11 }], 'segments.0.score'],
     [[{ ...segment, colour: 'green' }], 'Use the form #RRGGBB'],
+    [
+      [{ ...segment, scoredAt: undefined, scored_at: '2027-01-01' }],
+      'segments.0: Unknown field "scored_at" sent without "scoredAt"',
+    ],
+    [Array(20_000).fill(0), 'segments: There may be at most 100 segments'],
+    [
+      [
+        { ...segment, id: 7 },
+        { ...segment, id: '7' },
+      ],
+      'Two segments have the same id',
+    ],
     [[segment, segment], 'Two segments have the same id'],
   ])('bad segments %# are refused by name and change nothing', async (segments, message) => {
     const { status, body } = await put('/segments', { segments });
     expect([status, body.message]).toEqual([400, expect.stringContaining(message)]);
     expect(await phone.get('/wheel/segments')).toEqual({ segments: STARTER_SEGMENTS });
+  });
+
+  test.each([
+    ['/subscription', { status: 'canceled' }, { status: 'cancelled' }],
+    ['/subscription', { status: ' Active' }, { status: 'active' }],
+    ['/subscription', { status: 'Past due' }, { status: 'past_due' }],
+    ['/subscription', { plan: null }, { plan: '' }],
+    ['/subscription', { renewsAt: undefined }, { renewsAt: null }],
+    ['/subscription', { customer: 12 }, {}],
+    ['/segments', { colour: '#7d9' }, { colour: '#77dd99' }],
+    ['/segments', { id: 7, score: '8' }, { id: '7', score: 8 }],
+    ['/annual-snapshot', { summary: null }, { summary: '' }],
+    ['/annual-snapshot', { updatedAt: '2027-01-06T12:00:00+0000' }, {}],
+    ['/annual-snapshot', { updatedAt: '2027-01-06T17:30:00+05:30' }, {}],
+    ['/annual-snapshot', { updatedAt: '2027-01-06 07:00:00-05' }, {}],
+  ])('%s reads %j as %j', async (path, sent, read) => {
+    const { status, body } = await put(path, BODIES[path](sent));
+    expect([status, body]).toEqual([200, BODIES[path](read)]);
+  });
+
+  test('a null name clears the name', async () => {
+    await put('', { displayName: 'Client' });
+    expect((await put('', { displayName: null })).body.displayName).toBe('');
+  });
+
+  test.each([
+    [
+      '/subscription',
+      { plan: 'Annual', status: 'active', renews_at: '2028-01-01' },
+      '"renews_at" sent without "renewsAt"',
+    ],
+    ['', { display_name: 'Client' }, '"display_name" sent without "displayName"'],
+  ])('%s refuses the misnamed field in %j', async (path, sent, message) => {
+    const { status, body } = await put(path, sent);
+    expect([status, body.message]).toEqual([400, expect.stringContaining(message)]);
+  });
+
+  test('a body must be UTF-8, with or without a byte-order mark', async () => {
+    const json = JSON.stringify({ plan: 'Année', status: 'active' });
+    const send = (body) =>
+      server.fetch(`/platform/accounts/${phone.email}/subscription`, {
+        method: 'PUT',
+        headers: {
+          authorization: `Bearer ${server.config.platformKey}`,
+          'content-type': 'application/json',
+        },
+        body,
+      });
+    const refused = await send(Buffer.from(json, 'latin1'));
+    expect([refused.status, await refused.text()]).toEqual([400, expect.stringContaining('UTF-8')]);
+    expect(await phone.get('/subscription')).toEqual(NO_SUBSCRIPTION);
+    await send(`\ufeff${json}`);
+    expect(await phone.get('/subscription')).toMatchObject({ plan: 'Année' });
   });
 
   test("it lists one day's tasks as the client sees them", async () => {

@@ -1,6 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
 import * as z from 'zod/mini';
-import { stampField, textField } from '@Core/fields';
 import { emailSchema, findAccount, setUpAccount, userIdFor } from '../accounts/accounts';
 import { deletionListSchema, listDeletionRequests } from '../accounts/deletion';
 import type { Api } from '../http/api';
@@ -9,11 +8,11 @@ import { bearerOf, requireCaller } from '../http/guards';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { goalsResponseSchema, readGoals } from './goals';
+import { accountInput, timeInput } from './inputs';
 import { PLATFORM_DATA, writePlatformData } from './platformData';
 
 const ACCOUNT = '/platform/accounts/:email';
 const params = z.object({ email: emailSchema });
-const displayName = textField(120).check(z.regex(/^\P{Cc}*$/u, 'Must be one line of text'));
 const accountSchema = z.object({ id: z.string(), email: z.string(), displayName: z.string() });
 
 const sameKey = (a: string, b: string) =>
@@ -30,7 +29,7 @@ export function platformRoutes(api: Api, { config: { platformKey }, database }: 
       schema: {
         summary: 'Set up an account, so that its address can sign in',
         params,
-        body: z.nullish(z.object({ displayName: z.optional(displayName) })),
+        body: z.nullish(accountInput),
         response: { 200: accountSchema },
       },
     },
@@ -38,20 +37,20 @@ export function platformRoutes(api: Api, { config: { platformKey }, database }: 
       database.write(async (queries) => {
         const id = await setUpAccount(queries, request.params.email, request.body?.displayName);
         return (await findAccount(queries, id))!;
-      }),
+      }, userIdFor(request.params.email)),
   );
 
-  for (const [kind, { name, schema }] of Object.entries(PLATFORM_DATA)) {
+  for (const [kind, { name, input, schema }] of Object.entries(PLATFORM_DATA)) {
     const summary = `Replace an account's ${name}, setting the account up if it is new`;
     api.put(
       `${ACCOUNT}/${kind}`,
-      { schema: { summary, params, body: schema, response: { 200: schema } } },
+      { schema: { summary, params, body: input, response: { 200: schema } } },
       (request) =>
         database.write(async (queries) => {
           const id = await setUpAccount(queries, request.params.email);
           await writePlatformData(queries, id, kind, request.body);
           return request.body;
-        }),
+        }, userIdFor(request.params.email)),
     );
   }
 
@@ -77,7 +76,7 @@ export function platformRoutes(api: Api, { config: { platformKey }, database }: 
     {
       schema: {
         summary: 'The accounts that asked for deletion, oldest request first',
-        querystring: z.object({ since: z.optional(stampField) }),
+        querystring: z.object({ since: z.optional(timeInput) }),
         response: { 200: deletionListSchema },
       },
     },

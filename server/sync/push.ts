@@ -28,7 +28,7 @@ function applyItem(
   };
 }
 
-const findRows = prepared((queries, wanted: [RowKey, ...RowKey[]]) =>
+export const findRows = prepared((queries, wanted: [RowKey, ...RowKey[]]) =>
   queries
     .selectFrom('record')
     .selectAll()
@@ -40,7 +40,7 @@ const findRows = prepared((queries, wanted: [RowKey, ...RowKey[]]) =>
     ),
 );
 
-const saveRows = prepared((queries, rows: [RecordRow, ...RecordRow[]]) =>
+export const saveRows = prepared((queries, rows: [RecordRow, ...RecordRow[]]) =>
   queries
     .insertInto('record')
     .values(rows)

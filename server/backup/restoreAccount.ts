@@ -1,0 +1,79 @@
+import { setUpAccount, userIdFor } from '../accounts/accounts';
+import type { DiaryRow, Queries } from '../database/database';
+import { platformTable } from '../database/recordTables';
+import { lockDiary } from '../sync/diaries';
+import type { BackupAccount } from './backupFormat';
+
+export const isErasedSince = (diary: DiaryRow, account: BackupAccount) =>
+  (diary.deletionRequestedAt ?? '') > (account.deletionRequestedAt ?? '');
+
+/** Whether this database held the account when the backup was made, and so saw what followed. */
+export async function hasFollowed(queries: Queries, account: BackupAccount): Promise<boolean> {
+  const user = await queries
+    .selectFrom('user')
+    .select('createdAt')
+    .where('id', '=', userIdFor(account.email))
+    .executeTakeFirst();
+  if (!user) return false;
+  const createdAt = new Date(user.createdAt).getTime();
+  if (account.createdAt !== undefined) return createdAt === account.createdAt;
+  // Version 1 dates an account only by its last push, if it has made one.
+  return createdAt <= (account.lastServerTime || Infinity);
+}
+
+async function keepNewer(queries: Queries, userId: string, data: BackupAccount['platformData'][0]) {
+  const table = platformTable(queries, userId);
+  await queries
+    .insertInto(table)
+    .values({ userId, ...data })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'kind'])
+        .doUpdateSet(data)
+        .where(`${table}.updatedAt`, '<', data.updatedAt),
+    )
+    .execute();
+}
+
+/** The token comes back expired, so all that its phone can learn is why it must sign in. */
+async function recordSession(
+  queries: Queries,
+  userId: string,
+  { id, erased, digest }: BackupAccount['sessions'][0],
+) {
+  await queries
+    .insertInto('deviceSession')
+    .values({ id, userId, erased })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await queries
+    .insertInto('refreshToken')
+    .values({ digest, sessionId: id, spent: 0, expiresAt: 0 })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Restores all but the records. Returns whether the diary has been deleted since the backup. */
+export async function restoreAccount(queries: Queries, account: BackupAccount): Promise<boolean> {
+  const followed = await hasFollowed(queries, account);
+  const userId = await setUpAccount(queries, account.email);
+  const erased = isErasedSince(await lockDiary(queries, userId, new Date()), account);
+  for (const data of account.platformData) {
+    if (!erased || data.kind === 'subscription') await keepNewer(queries, userId, data);
+  }
+  // A name or a session that is gone from the backup's own database was removed on purpose.
+  if (followed) return erased;
+
+  for (const session of account.sessions) {
+    await recordSession(queries, userId, erased ? { ...session, erased: 1 } : session);
+  }
+  if (!erased) {
+    await queries
+      .updateTable('user')
+      .set({ name: account.displayName })
+      .where('id', '=', userId)
+      .where('name', '=', '')
+      .execute();
+  }
+  return erased;
+}

@@ -1,0 +1,113 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { askPostgres, ENGINES, newPostgresUrl, signedIn } from '../../test/engines';
+import { entryItem, entryItems } from '../../test/pushItems';
+import { startStandIn } from '../../test/standIn';
+import { lockDiary } from '../sync/diaries';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+
+const folder = mkdtempSync(join(tmpdir(), 'outages-'));
+const open = [];
+afterEach(() => Promise.all(open.splice(0).map((part) => part.close())));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function start(database) {
+  const server = await startStandIn({ database });
+  open.push(server);
+  const health = async () => (await server.call('', 'GET', '/health')).status;
+  return { server, health, phone: await signedIn(server) };
+}
+
+const pushOne = async (phone) => (await phone.push([entryItem(phone.userId)])).status;
+
+/** Plays another process that stops in the middle of a push. Returns a function that wakes it. */
+async function freezeMidPush(database, { userId }) {
+  open.push(database);
+  let ended;
+  const wake = await new Promise((locked) => {
+    ended = database.write(async (queries) => {
+      await lockDiary(queries, userId, new Date());
+      await new Promise(locked);
+    });
+  });
+  return () => (wake(), ended);
+}
+
+describe('SQLite', () => {
+  test('with no room, it names the cause and is unhealthy until there is room again', async () => {
+    const { server, phone, health } = await start(openSqlite(join(folder, 'full.sqlite')));
+    const limitPages = (count) =>
+      sql.raw(`pragma max_page_count = ${count}`).execute(server.database.queries);
+    const items = entryItems(phone.userId, 100);
+
+    await limitPages(1);
+    const answers = await Promise.all(items.map((item) => phone.push([item])));
+    expect(answers.at(-1)).toMatchObject({ status: 503, body: { error: 'cannot_store' } });
+    expect(server.logs.filter((line) => !line.includes('disk is full'))).toEqual([]);
+    expect(await phone.records()).toHaveLength(
+      answers.filter(({ status }) => status === 200).length,
+    );
+    expect([await health(), await health()]).toEqual([503, 503]);
+
+    await limitPages(1e6);
+    expect([await health(), (await phone.push(items)).status]).toEqual([200, 200]);
+  });
+
+  test('while another process writes, reads are answered and pushes wait', async () => {
+    const file = join(folder, 'shared.sqlite');
+    const { phone, health } = await start(openSqlite(file));
+    const wake = await freezeMidPush(openSqlite(file), phone);
+
+    expect(await phone.push([])).toMatchObject({ status: 503, body: { error: 'busy' } });
+    const waiting = pushOne(phone);
+    expect([await health(), (await phone.pull()).status]).toEqual([200, 200]);
+    await wake();
+    expect(await waiting).toBe(200);
+  });
+});
+
+(ENGINES.includes('postgres') ? describe : describe.skip)('PostgreSQL', () => {
+  const connect = (url) => openPostgres(url, () => undefined);
+
+  test('an instance frozen mid-push holds up only that user, and not for long', async () => {
+    const url = await newPostgresUrl();
+    const { server, phone, health } = await start(connect(url));
+    const other = await signedIn(server);
+    const wake = await freezeMidPush(connect(url), phone);
+    const waitingForLocks = async () =>
+      (
+        await askPostgres(`select from pg_stat_activity
+        where wait_event_type = 'Lock' and datname = '${new URL(url).pathname.slice(1)}'`)
+      ).rowCount;
+
+    const retries = Promise.all(Array.from({ length: 40 }, () => pushOne(phone)));
+    while ((await waitingForLocks()) === 0);
+    expect([await pushOne(other), await health()]).toEqual([200, 200]);
+    expect(await waitingForLocks()).toBeLessThanOrEqual(1);
+    expect(new Set([200, ...(await retries)])).toEqual(new Set([200, 503]));
+
+    expect(await pushOne(phone)).toBe(200);
+    await expect(wake()).rejects.toThrow();
+  });
+
+  test('when it takes no writes, the server is unhealthy until it does again', async () => {
+    const url = await newPostgresUrl();
+    const { server, phone, health } = await start(connect(url));
+    const name = new URL(url).pathname.slice(1);
+    async function setReadOnly(value) {
+      await askPostgres(`alter database ${name} set default_transaction_read_only = ${value}`);
+      await askPostgres(
+        `select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = '${name}'`,
+      );
+    }
+
+    await setReadOnly(true);
+    expect([await pushOne(phone), await health()]).toEqual([503, 503]);
+    expect(server.logs[0]).toContain('read-only');
+    await setReadOnly(false);
+    expect([await health(), await pushOne(phone)]).toEqual([200, 200]);
+  });
+});
