@@ -1,4 +1,4 @@
-// Runs the sync simulation: [--runs N] [--seed N] [--replay PATH] [--without 2|8|10]
+// Runs the sync simulation: [--runs N] [--seed N] [--replay PATH] [--without 2|8|10|13]
 // `--replay` takes the path that a failure printed, and shrinks that scenario.
 // `--without` takes a rule of docs/sync.md out of the bundled copy, to show that the run then fails.
 import { readFileSync } from 'node:fs';
@@ -19,6 +19,11 @@ const WITHOUT_RULE = {
     becomes: 'if (body !== stored?.body) rows.set(key, {',
   },
   10: { file: 'core/merge.ts', code: 'kept.add(typedText(loser))', becomes: '' },
+  13: {
+    file: 'app/Services/sync/typedSince.ts',
+    code: 'newWords.get(value.trim())',
+    becomes: '({ words: value, typedAt: 1 })',
+  },
 };
 
 const { values } = parseArgs({
@@ -30,7 +35,7 @@ const { values } = parseArgs({
   },
 });
 const removal = WITHOUT_RULE[values.without];
-if (values.without && !removal) throw new Error('--without takes 2, 8 or 10');
+if (values.without && !removal) throw new Error('--without takes 2, 8, 10 or 13');
 
 function removeRule({ onLoad }) {
   const source = readFileSync(removal.file, 'utf8');

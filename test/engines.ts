@@ -28,7 +28,7 @@ export async function newPostgresUrl() {
   return Object.assign(new URL(POSTGRES_URL ?? ''), { pathname: name }).href;
 }
 
-async function newDatabase(engine: string) {
+export async function newDatabase(engine: string) {
   if (engine === 'sqlite') return openSqlite(':memory:');
   return openPostgres(await newPostgresUrl(), () => undefined);
 }

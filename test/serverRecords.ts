@@ -55,8 +55,8 @@ export async function pullRecords(server: StandIn, email: string, entity?: Entit
 }
 
 /** The session as the app's keychain holds it just after signing in. */
-export async function signedInSession(server: StandIn, email: string) {
+export async function signedInSession(server: StandIn, email: string, now = new Date()) {
   const { accessToken, refreshToken, me } = await freshSession(server, email);
   // A test's clock may be anywhere, so expiry is left to the server's 401.
-  return sessionFrom(me, { accessToken, refreshToken, expiresAt: Number.MAX_SAFE_INTEGER });
+  return sessionFrom(me, { accessToken, refreshToken, expiresAt: Number.MAX_SAFE_INTEGER }, now);
 }

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { SIGN_IN } from '@Constants/Wording/signIn';
 import { SIGN_IN_METHODS } from '@Core/oauthClient';
 import { useSignIn } from '@Hooks/useSignIn';
+import { themedStyles } from '@Hooks/useTheme';
 import { Button } from './Button';
 import { Note } from './Note';
 
@@ -15,6 +16,7 @@ const LOOKS = {
 /** The two ways to sign in, under whatever stands in their way. */
 export function SignInButtons() {
   const { attempt, connected, start } = useSignIn();
+  const styles = useStyles();
   const running = attempt && !attempt.failure ? attempt.method : undefined;
 
   return (
@@ -23,8 +25,8 @@ export function SignInButtons() {
         <Note
           isError
           icon="alert-circle-outline"
-          text={attempt.failure}
-          action={{ label: COMMON.retry, onPress: () => void start(attempt.method) }}
+          text={attempt.failure.message}
+          action={{ label: COMMON.retry, onPress: attempt.failure.retry }}
         />
       ) : (
         !connected && <Note icon="cloud-offline-outline" text={SIGN_IN.connect} />
@@ -44,4 +46,4 @@ export function SignInButtons() {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { gap: SPACE.s } });
+const useStyles = themedStyles(() => ({ buttons: { gap: SPACE.s } }));

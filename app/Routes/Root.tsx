@@ -5,6 +5,7 @@ import { Blocked } from '@Screens/Blocked/Blocked';
 import { Recovery } from '@Screens/Blocked/Recovery';
 import { SignIn } from '@Screens/SignIn/SignIn';
 import { AccountContext, signOut, useAccountStore } from '@Stores/accountStore';
+import { followSignInLinks } from '@Stores/signInStore';
 import { AppStack } from './AppStack';
 import { CrashBoundary } from './Components/CrashBoundary';
 import { loadAhead } from './loadAhead';
@@ -12,11 +13,13 @@ import { loadAhead } from './loadAhead';
 function Stage() {
   const state = useAccountStore();
   useEffect(() => shieldTap(), [state.stage]);
+  const canSignIn = state.stage === 'signedOut' || state.stage === 'open';
+  useEffect(() => (canSignIn ? followSignInLinks() : undefined), [canSignIn]);
   switch (state.stage) {
     case 'opening':
       return null;
     case 'signedOut':
-      return <SignIn />;
+      return <SignIn deletion={state.deletion} />;
     case 'open':
       return (
         <AccountContext key={state.account.profile.id} value={state.account}>
@@ -46,7 +49,6 @@ function Stage() {
         <Recovery
           title={BLOCKED.storageFailed}
           hint={BLOCKED.storageFailedHint}
-          error={state.error}
           onReset={() => void signOut()}
         />
       );

@@ -1,23 +1,28 @@
 import { createContext } from 'react';
 import { create } from 'zustand';
 import { SIGN_IN } from '@Constants/Wording/signIn';
-import type { SignInMethod } from '@Core/oauthClient';
-import { type Device, type Session } from '@Services/account/Device';
+import { checkClosedDiaries } from '@Services/account/closedDiaries';
+import {
+  deletionNotice,
+  type DeletionNotice,
+  type Device,
+  type Session,
+} from '@Services/account/Device';
 import { apiSetting, becomeOnlyCopy } from '@Services/account/host';
-import { hostedSignIn } from '@Services/account/hostedSignIn';
 import { forgetUnopened, OpenAccount, type UnsavedWork } from '@Services/account/OpenAccount';
 import { thisDevice } from '@Services/account/thisDevice';
 import { safeApiAddress } from '@Services/api/apiAddress';
 import { NewerDatabaseError } from '@Services/database/migrations';
 import { watchConnection, watchForeground } from '@Services/sync/deviceEvents';
 import { problemOf } from '@Services/sync/syncStatus';
+import { hideToast, showToast } from '@Utils/toasts';
 import { dayStoreOf } from './dayStore';
 import { followPlatform, refreshPlatform } from './queries';
 
 export type AccountState =
-  | { stage: 'opening' | 'signedOut' | 'otherTab' | 'newerDatabase' }
+  | { stage: 'opening' | 'otherTab' | 'newerDatabase' | 'storageFailed' }
+  | { stage: 'signedOut'; deletion: DeletionNotice | null }
   | { stage: 'badAddress'; address: string }
-  | { stage: 'storageFailed'; error: unknown }
   | { stage: 'open'; account: OpenAccount };
 
 export const useAccountStore = create<AccountState>(() => ({ stage: 'opening' }));
@@ -28,7 +33,7 @@ export const AccountContext = createContext<OpenAccount | null>(null);
 const show = (state: AccountState) => useAccountStore.setState(state, true);
 
 const apiUrl = safeApiAddress(apiSetting);
-const device: Device = thisDevice(apiUrl ?? '');
+export const device: Device = thisDevice(apiUrl ?? '');
 let stopFollowing: (() => void)[] = [];
 
 export function currentAccount(): OpenAccount | undefined {
@@ -37,6 +42,7 @@ export function currentAccount(): OpenAccount | undefined {
 }
 
 async function enter(account: OpenAccount): Promise<void> {
+  account.onErased = (done) => void switchAccount(() => done);
   // Day is then drawn once, with its entries, and not first as an empty grid.
   await dayStoreOf(account.diary).opened;
   const { sync } = account;
@@ -59,13 +65,14 @@ async function enter(account: OpenAccount): Promise<void> {
 async function switchAccount(work: () => Promise<OpenAccount | null | void>): Promise<void> {
   for (const stop of stopFollowing.splice(0)) stop();
   show({ stage: 'opening' });
+  // It may quote an entry of the diary that is closing.
+  hideToast();
   try {
     const account = await work();
     if (account) await enter(account);
-    else show({ stage: 'signedOut' });
+    else show({ stage: 'signedOut', deletion: await deletionNotice.get(device) });
   } catch (error) {
-    const isNewer = error instanceof NewerDatabaseError;
-    show(isNewer ? { stage: 'newerDatabase' } : { stage: 'storageFailed', error });
+    show({ stage: error instanceof NewerDatabaseError ? 'newerDatabase' : 'storageFailed' });
   }
 }
 
@@ -75,23 +82,25 @@ export async function launch(): Promise<void> {
     await becomeOnlyCopy(() => show({ stage: 'otherTab' }));
     return OpenAccount.atLaunch(device);
   });
+  // A check that fails is repeated on the next return or reconnection.
+  const check = (isBack = true) => isBack && void checkClosedDiaries(device).catch(() => undefined);
+  watchConnection(check);
+  watchForeground(check);
+  check();
 }
 
-/** Resolves to the session, or to null if the user closed the page. Rejects if it fails. */
-export async function signIn(method: SignInMethod): Promise<Session | null> {
-  const session = await hostedSignIn(device, method);
-  if (!session) return null;
+/** Goes on with a new sign-in, whoever was signed in before. */
+export async function openSession(session: Session): Promise<void> {
   const previous = currentAccount();
-  if (previous?.profile.id === session.account.id) {
-    await previous.renew(session.tokens);
-    void refreshPlatform(previous);
-  } else {
-    await switchAccount(async () => {
-      await previous?.close();
-      return OpenAccount.afterSignIn(device, session);
-    });
-  }
-  return session;
+  const isSameUser = previous?.profile.id === session.account.id;
+  if (isSameUser && !(await previous.predates(session.erasure)))
+    return previous.renew(session.tokens);
+  await switchAccount(async () => {
+    await previous?.close();
+    return OpenAccount.afterSignIn(device, session);
+  });
+  if (previous)
+    showToast(isSameUser ? SIGN_IN.erased : SIGN_IN.otherAccount(previous.profile.email));
 }
 
 /** Wipes this phone's copy, unsent work included: ask first if `unsavedWork` finds any. */

@@ -17,12 +17,13 @@ export class AppProcess {
   }
 
   /** Wraps each function of a storage interface, so that it burns the fuse and fails once dead. */
-  guard(storage) {
+  guard(storage, isOpen = () => true) {
     const guarded =
       (work) =>
       async (...values) => {
         if (this.alive && this.fuse-- <= 0) this.kill();
         if (!this.alive) throw new KilledError();
+        if (!isOpen()) throw new Error('The database is closed');
         return work(...values);
       };
     return Object.fromEntries(Object.entries(storage).map(([name, work]) => [name, guarded(work)]));
@@ -31,6 +32,8 @@ export class AppProcess {
   /** Closing the connection leaves the in-memory database, as it would leave a file. */
   connect(database) {
     this.databases.push(database);
-    return this.guard({ ...nodeConnection(database), close: async () => undefined });
+    let isOpen = true;
+    const close = async () => void (isOpen = false);
+    return this.guard({ ...nodeConnection(database), close }, () => isOpen);
   }
 }

@@ -13,7 +13,8 @@ import type { ManualClock } from './ManualClock';
 export class TestPhone {
   /** The database files, by user id. */
   disk = new Map<string, Database.Database>();
-  keychain: string | null = null;
+  /** The keychain's values, by name. */
+  secrets = new Map<string, string>();
   /** How far this phone's clock is ahead, in milliseconds. */
   skew = 0;
   /** Replace it to put something between the phone and the server. */
@@ -21,12 +22,19 @@ export class TestPhone {
   newId: () => string = randomUUID;
   process = new AppProcess();
   account: OpenAccount;
+  /** Set once a deletion elsewhere has begun to sign this account out. */
+  erasing?: Promise<void>;
 
   constructor(
     readonly server: StandIn,
     readonly clock: ManualClock,
   ) {
     this.fetch = server.fetch;
+  }
+
+  /** The stored session. */
+  get keychain() {
+    return this.secrets.get('session') ?? null;
   }
 
   get diary() {
@@ -50,8 +58,8 @@ export class TestPhone {
   }
 
   async signIn(email: string) {
-    const session = await signedInSession(this.server, email);
-    this.account = await OpenAccount.afterSignIn(this.device(), session);
+    const session = await signedInSession(this.server, email, this.device().clock.now());
+    this.enter(await OpenAccount.afterSignIn(this.device(), session));
     return this;
   }
 
@@ -64,7 +72,18 @@ export class TestPhone {
   async restart() {
     this.process.kill();
     this.process = new AppProcess();
-    this.account = await OpenAccount.atLaunch(this.device());
+    this.enter(await OpenAccount.atLaunch(this.device()));
+  }
+
+  private enter(account: OpenAccount) {
+    this.account = account;
+    this.erasing = undefined;
+    if (!account) return;
+    account.onErased = (done) => {
+      this.erasing = done.catch((error) => {
+        if (!(error instanceof KilledError)) throw error;
+      });
+    };
   }
 
   device(): Device {
@@ -76,9 +95,9 @@ export class TestPhone {
         process.alive ? this.fetch(url, init) : Promise.reject(new KilledError()),
       clock: { now, after: (ms, work) => clock.after(ms, () => process.alive && work()) },
       keychain: process.guard({
-        read: () => this.keychain,
-        write: (value) => void (this.keychain = value),
-        clear: () => void (this.keychain = null),
+        read: (name) => this.secrets.get(name) ?? null,
+        write: (name, value) => void this.secrets.set(name, value),
+        clear: (name) => void this.secrets.delete(name),
       }),
       openDiary: (userId) => {
         if (!disk.has(userId)) disk.set(userId, new Database(':memory:'));

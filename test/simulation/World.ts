@@ -18,7 +18,6 @@ export class User {
   phone: TestPhone;
   editor = null;
   undo = null;
-  private erasures = 0;
   /** By record id, the texts on screen when each draft was begun. */
   draftBegunOver = new Map<string, string[]>();
 
@@ -27,15 +26,14 @@ export class User {
     this.phone = Object.assign(new TestPhone(server, clock), { fetch: this.line.fetch, newId });
   }
 
-  /** When a deletion empties the phone, the toast that says so takes the place of any Undo. */
-  noticeErasure() {
-    const { erasures } = this.phone.status;
-    if (erasures > this.erasures) this.undo = null;
-    this.erasures = erasures;
+  /** A deletion signs the phone out, and its user signs in again. */
+  async noticeErasure() {
+    if (!this.phone.erasing) return;
+    await this.phone.erasing;
+    await this.restart();
   }
 
   async restart() {
-    this.erasures = 0;
     this.phone.process.kill();
     await this.line.cut();
     this.editor = this.undo = null;
@@ -50,9 +48,11 @@ export class User {
     phone.process.fuse = Infinity;
     line.offline = false;
     await line.drain();
+    await this.noticeErasure();
     for (const item of await phone.diary.read(listRejected)) void phone.engine.retry(item);
     void phone.sync();
     await line.drain();
+    await this.noticeErasure();
     if (phone.status.problem === 'signInExpired') await phone.signInAgain();
     await line.drain();
   }
@@ -93,7 +93,7 @@ export class World {
     await settle();
     for (const user of this.users) {
       if (!user.phone.process.alive) await user.restart();
-      user.noticeErasure();
+      await user.noticeErasure();
     }
     await this.clock.advance(20);
   }

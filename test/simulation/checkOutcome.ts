@@ -3,6 +3,7 @@ import { packAnswers } from '@Core/reflectionText';
 import { UNTYPED_STAMP } from '@Core/stamps';
 import { selectData } from '@Services/database/records';
 import { pullRecords } from '../serverRecords';
+import { checkDeletion } from './deletions';
 import { EMAIL, type World } from './World';
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
@@ -16,8 +17,10 @@ function textsHeld(record): string[] {
 }
 
 /** Lets every phone finish, then holds the rows against what the users did. */
-export async function checkOutcome({ server, users, ledger }: World) {
+export async function checkOutcome(world: World) {
+  const { server, users, ledger } = world;
   for (const user of [...users, ...users]) await user.syncCalmly();
+  await checkDeletion(world);
   const records = await pullRecords(server, EMAIL);
   const rows = byId(records);
 

@@ -85,7 +85,11 @@ const inEditor = (typed) => async (world: World, user: User, pick: number) => {
   const { opened, seen } = user.editor;
   user.editor = user.undo = null;
   const values = { ...opened.state.visit.values, ...typed(world, opened.shown) };
-  const { state } = reduceEditor(opened.state, { type: 'type', text: values.text }, opened.days);
+  const { state } = reduceEditor(
+    opened.state,
+    { type: values.by ?? 'type', text: values.text },
+    opened.days,
+  );
   const saved = reduceEditor(state, { type: 'save' }, opened.days);
   const [change] = saved.changes;
   if (!change?.entry) return changeSlots(user.phone.diary, saved.changes);
@@ -101,7 +105,7 @@ export const ENTRY_STEPS = {
   clear: inEditor(() => ({ text: '' })),
   /** Saves a restored draft, or settles the other texts. */
   saveAsShown: inEditor(() => ({})),
-  useOtherText: inEditor((_, { otherTexts: [text] }) => text && { text }),
+  useOtherText: inEditor((_, { otherTexts: [text] }) => text && { text, by: 'useOtherText' }),
 
   async leaveDraft(world: World, user: User, pick: number) {
     if (!user.editor) await openEditor(world, user, pick);

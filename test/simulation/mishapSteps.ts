@@ -1,10 +1,9 @@
 import { textsOnScreen } from '@Core/merge';
 import { listRejected } from '@Services/sync/outbox';
 import { settle } from '../phone/ManualClock';
-import { freshSession } from '../serverRecords';
-import { Ledger } from './Ledger';
+import { deleteElsewhere } from './deletions';
 import { FAULTS } from './Line';
-import { EMAIL, type User, type World } from './World';
+import type { User, World } from './World';
 
 const MINUTE = 60_000;
 const YEAR = 365 * 24 * 60 * MINUTE;
@@ -89,14 +88,5 @@ export const MISHAP_STEPS = {
     for (const { line } of users) line.forgetPushes();
   },
 
-  async deleteElsewhere(world: World) {
-    if (!world.deletes) return;
-    // A phone places the deletion in time only to within one request's duration.
-    await world.clock.advance(2 * MINUTE);
-    const { accessToken } = await freshSession(world.server, EMAIL);
-    const { body } = await world.server.call(accessToken, 'POST', '/me/deletion-request');
-    world.deletionRequestedAt = body.deletionRequestedAt;
-    world.ledger = new Ledger();
-    for (const user of world.users) user.undo = null;
-  },
+  deleteElsewhere,
 };

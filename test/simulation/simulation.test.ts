@@ -22,6 +22,7 @@ test.each([
   ['2', 'An edit does not show on its own phone'],
   ['8', 'A phone and the server disagree'],
   ['10', 'Text vanished unseen'],
+  ['13', 'Text survived a deletion'],
 ])(
   'without rule %s the simulation fails with "%s"',
   async (rule, failure) => expect(await simulate('--without', rule)).toContain(failure),

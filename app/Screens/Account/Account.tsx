@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { PlatformPage, SubscribeNote } from '@Components/PlatformPage';
+import { PrivacyLink } from '@Components/PrivacyLink';
 import { ButtonRow } from '@Components/SettingRow';
 import { ACCOUNT } from '@Constants/Wording/account';
 import { ROUTINES } from '@Constants/Wording/routines';
@@ -40,6 +41,7 @@ export function Account() {
       </ButtonRow>
       <ReminderRow onChange={(pulseReminder) => change({ pulseReminder })} />
       <LeavingRows />
+      <PrivacyLink />
     </PlatformPage>
   );
 }

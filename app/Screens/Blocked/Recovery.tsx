@@ -1,6 +1,5 @@
 import { reloadAppAsync } from 'expo';
 import { useState } from 'react';
-import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Note } from '@Components/Note';
 import { BLOCKED } from '@Constants/Wording/blocked';
@@ -10,18 +9,14 @@ import { Blocked } from './Blocked';
 interface RecoveryProps {
   title: string;
   hint: string;
-  error: unknown;
   /** The last resort, offered behind a warning. */
   onReset?: () => void;
 }
 
-export function Recovery({ title, hint, error, onReset }: RecoveryProps) {
+export function Recovery({ title, hint, onReset }: RecoveryProps) {
   const [warned, setWarned] = useState(false);
   return (
     <Blocked icon="alert-circle-outline" title={title} hint={hint}>
-      <AppText variant="small" ink="muted" selectable numberOfLines={4}>
-        {error instanceof Error ? error.message : String(error)}
-      </AppText>
       {warned ? (
         <>
           <Note isError icon="warning-outline" text={BLOCKED.resetWarning} />

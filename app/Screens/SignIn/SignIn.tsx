@@ -1,12 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
+import { Note } from '@Components/Note';
+import { PrivacyLink } from '@Components/PrivacyLink';
 import { SignInButtons } from '@Components/SignInButtons';
 import { WholeScreen } from '@Components/WholeScreen';
-import { SPACE } from '@Constants/Theme';
 import { SIGN_IN } from '@Constants/Wording/signIn';
+import type { DeletionNotice } from '@Services/account/Device';
 import { DaySketch } from './Components/DaySketch';
+import { useStyles } from './styles';
 
-export function SignIn() {
+export function SignIn({ deletion }: { deletion: DeletionNotice | null }) {
+  const styles = useStyles();
   return (
     <WholeScreen>
       <View style={styles.welcome}>
@@ -16,18 +20,22 @@ export function SignIn() {
           </AppText>
           <AppText ink="muted">{SIGN_IN.tagline}</AppText>
         </View>
-        <DaySketch />
+        {deletion ? (
+          <View role="alert" style={styles.words}>
+            <Note icon="trash-outline" text={SIGN_IN.erased} />
+            {deletion.hasNewWords && <Note icon="create-outline" text={SIGN_IN.newWordsKept} />}
+          </View>
+        ) : (
+          <DaySketch />
+        )}
       </View>
       <AppText variant="caption" ink="muted" style={styles.hint}>
         {SIGN_IN.hint}
       </AppText>
       <SignInButtons />
+      <View style={styles.policy}>
+        <PrivacyLink />
+      </View>
     </WholeScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xl },
-  words: { gap: SPACE.s },
-  hint: { textAlign: 'center' },
-});

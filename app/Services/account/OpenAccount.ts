@@ -1,12 +1,17 @@
 import { deletionResponseSchema } from '@Core/wire';
 import { ApiClient, revoke, type Tokens } from '@Services/api/ApiClient';
+import type { Erasure } from '@Services/api/failures';
 import type { Diary } from '@Services/database/Diary';
 import { countDrafts } from '@Services/database/drafts';
 import { PlatformCache } from '@Services/platform/PlatformCache';
+import { eraseAndClose, isNews } from '@Services/sync/erasure';
 import { summariseOutbox } from '@Services/sync/outbox';
 import { SyncEngine } from '@Services/sync/SyncEngine';
 import { syncState } from '@Services/sync/syncState';
+import { addClosedDiary, removeClosedDiary } from './closedDiaries';
 import {
+  clearSession,
+  deletionNotice,
   storedSession,
   storeSession,
   type AccountProfile,
@@ -25,8 +30,12 @@ export class OpenAccount {
   readonly profile: AccountProfile;
   readonly sync: SyncEngine;
   readonly platform: PlatformCache;
+  /** Told when a deletion elsewhere starts to close this account. `done` is its sign-out. */
+  onErased?: (done: Promise<void>) => void;
   private readonly api: ApiClient;
   private closed = false;
+  /** Set while this phone is the one that asks for a deletion. */
+  private ownDeletion?: { isConfirmed: boolean };
 
   private constructor(
     private readonly device: Device,
@@ -34,13 +43,27 @@ export class OpenAccount {
     session: Session,
   ) {
     this.profile = session.account;
-    this.api = new ApiClient(device, session.tokens, (tokens) => this.storeTokens(tokens));
+    this.api = new ApiClient(
+      device,
+      session.tokens,
+      (tokens) => this.storeTokens(tokens),
+      (erasure) => this.hearOfErasure(erasure),
+    );
     this.sync = new SyncEngine(diary, this.api, device.clock);
     this.platform = new PlatformCache(diary, this.api);
   }
 
   /** The session is stored first, so that a restart or a reset always concerns this account. */
   static async afterSignIn(device: Device, session: Session): Promise<OpenAccount | null> {
+    const previous = await storedSession(device);
+    if (previous) {
+      await addClosedDiary(device, {
+        userId: previous.account.id,
+        refreshToken: previous.tokens.refreshToken,
+      });
+    }
+    await removeClosedDiary(device, session.account.id);
+    await deletionNotice.clear(device);
     await storeSession(device, session);
     return OpenAccount.atLaunch(device);
   }
@@ -49,13 +72,20 @@ export class OpenAccount {
   static async atLaunch(device: Device): Promise<OpenAccount | null> {
     const session = await storedSession(device);
     if (!session) return null;
-    const account = new OpenAccount(device, await device.openDiary(session.account.id), session);
+    const openDiary = () => device.openDiary(session.account.id);
+    if (session.erasure) await eraseAndClose(await openDiary(), session.erasure);
+    const account = new OpenAccount(device, await openDiary(), session);
     const isSignedIn = await account.load(session).catch(async (error: unknown) => {
       await account.close();
       throw error;
     });
     // iOS keeps the keychain when an app is removed, and a reinstall should ask who is there.
     return isSignedIn ? account : account.signOut().then(() => null);
+  }
+
+  /** Whether this diary is from before a deletion that it has not heard of. */
+  async predates(erasure?: Erasure): Promise<boolean> {
+    return erasure !== undefined && this.diary.read((reader) => isNews(reader, erasure));
   }
 
   /** Takes the tokens of a new sign-in by the same user. */
@@ -74,13 +104,22 @@ export class OpenAccount {
 
   /** Resolves once the server has erased the account's records. Sign out next. */
   async eraseOnServer(): Promise<void> {
-    await this.api.call({ path: '/me/deletion-request', body: {}, answer: deletionResponseSchema });
+    const ask = () =>
+      this.api.call({ path: '/me/deletion-request', body: {}, answer: deletionResponseSchema });
+    const deletion = (this.ownDeletion = { isConfirmed: false });
+    try {
+      // If only the answer was lost, the second request is told that the data is gone.
+      await ask().catch(ask);
+    } catch (error) {
+      if (deletion.isConfirmed) return;
+      this.ownDeletion = undefined;
+      throw error;
+    }
   }
 
   /** Leaves the database on the phone, for when this user signs in again. */
   async close(): Promise<void> {
-    this.closed = true;
-    this.sync.stop();
+    this.stop();
     await this.diary.close();
   }
 
@@ -100,6 +139,38 @@ export class OpenAccount {
     return true;
   }
 
+  private hearOfErasure(erasure: Erasure): void {
+    if (this.ownDeletion) {
+      this.ownDeletion.isConfirmed = true;
+    } else if (!this.closed) {
+      const done = this.eraseAndSignOut(erasure);
+      this.onErased?.(done);
+    }
+  }
+
+  /** The session goes last: if the app is killed before that, the next launch is told again. */
+  private async eraseAndSignOut(erasure: Erasure): Promise<void> {
+    const { device, diary, api } = this;
+    this.stop();
+    const hasNewWords = await eraseAndClose(diary, erasure);
+    await deletionNotice.set(device, { hasNewWords });
+    if (hasNewWords) {
+      await addClosedDiary(device, {
+        userId: diary.userId,
+        refreshToken: api.tokens.refreshToken,
+        deletionRequestedAt: erasure.deletionRequestedAt,
+      });
+    } else {
+      await device.deleteDiary(diary.userId);
+    }
+    await clearSession(device);
+  }
+
+  private stop(): void {
+    this.closed = true;
+    this.sync.stop();
+  }
+
   private async storeTokens(tokens: Tokens): Promise<void> {
     // A refresh that ends late must not sign the user back in, or replace the next user.
     if (!this.closed) await storeSession(this.device, { account: this.profile, tokens });
@@ -109,13 +180,13 @@ export class OpenAccount {
 /** The database goes first: if the app is killed between the two, the next launch finishes. */
 async function forgetAccount(device: Device, { account, tokens }: Session): Promise<void> {
   await device.deleteDiary(account.id);
-  await device.keychain.clear();
+  await clearSession(device);
   // Offline, the token is only forgotten, and runs out on the server.
-  void Promise.allSettled([revoke(device, tokens)]);
+  revoke(device, tokens).catch(() => undefined);
 }
 
 /** Signs out of an account whose database will not open, or whose session cannot be read. */
 export async function forgetUnopened(device: Device): Promise<void> {
   const session = await storedSession(device).catch(() => null);
-  await (session ? forgetAccount(device, session) : device.keychain.clear());
+  await (session ? forgetAccount(device, session) : clearSession(device));
 }

@@ -9,6 +9,18 @@ export const apiSetting: string = location.origin;
 
 export const redirectUri: string = location.origin + OAUTH_CLIENT.webRedirectPath;
 
+/** Passes on this page's address, and what a sign-in popup reports to a page reloaded meanwhile. */
+export function watchSignInLinks(listener: (link: string) => void): () => void {
+  function onMessage({ origin, data, source }: MessageEvent<{ url?: unknown } | null>) {
+    if (origin !== location.origin || typeof data?.url !== 'string') return;
+    listener(data.url);
+    (source as Window | null)?.close();
+  }
+  addEventListener('message', onMessage);
+  listener(location.href);
+  return () => removeEventListener('message', onMessage);
+}
+
 /** Only one tab can open the database. The next waits here until that one has closed. */
 export function becomeOnlyCopy(onWaiting: () => void): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -26,5 +38,5 @@ export function becomeOnlyCopy(onWaiting: () => void): Promise<void> {
 
 /** A browser short of space may clear a site's files, unless it has agreed to keep them. */
 export function askToKeepStorage(): void {
-  void Promise.allSettled([navigator.storage.persist()]);
+  navigator.storage.persist().catch(() => undefined);
 }

@@ -28,7 +28,7 @@ export function thisDevice(apiUrl: string): Device {
     async deleteDiary(userId) {
       await deleteDatabaseAsync(fileOf(userId));
       // Only a database that could not be closed cleanly leaves its log behind.
-      await Promise.allSettled([deleteDatabaseAsync(`${fileOf(userId)}-wal`)]);
+      await deleteDatabaseAsync(`${fileOf(userId)}-wal`).catch(() => undefined);
     },
   };
 }

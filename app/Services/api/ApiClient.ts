@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { tokensResponseSchema, type TokensResponse } from '@Core/wire';
-import { isRefusal, SignInExpiredError } from './failures';
+import { AccountErasedError, isRefusal, SignInExpiredError, type Erasure } from './failures';
 import type { Network } from './Network';
 import { request, type Call } from './request';
 
@@ -22,6 +22,14 @@ export function revoke(network: Network, { refreshToken }: Tokens): Promise<unkn
   return request(network, { path: '/auth/signout', body: { refreshToken }, answer: z.unknown() });
 }
 
+export function requestRefresh(network: Network, refreshToken: string): Promise<TokensResponse> {
+  return request(network, {
+    path: '/auth/session/refresh',
+    body: { refreshToken },
+    answer: tokensResponseSchema,
+  });
+}
+
 /** Calls the API as one account, and keeps its tokens fresh. */
 export class ApiClient {
   private refreshing?: Promise<void>;
@@ -31,9 +39,19 @@ export class ApiClient {
     private readonly network: Network,
     public tokens: Tokens,
     private readonly storeTokens: (tokens: Tokens) => Promise<void>,
+    private readonly onErased: (erasure: Erasure) => void,
   ) {}
 
   async call<T>(call: Call<T>): Promise<T> {
+    try {
+      return await this.callWithFreshToken(call);
+    } catch (error) {
+      if (error instanceof AccountErasedError) this.onErased(error.erasure);
+      throw error;
+    }
+  }
+
+  private async callWithFreshToken<T>(call: Call<T>): Promise<T> {
     const isStale = this.network.clock.now().getTime() > this.tokens.expiresAt - EXPIRY_MARGIN_MS;
     if (isStale || this.tokens === this.refused) await this.refresh();
     const used = this.tokens;
@@ -46,7 +64,7 @@ export class ApiClient {
     }
   }
 
-  /** A refresh token works once, so simultaneous callers share one refresh. */
+  /** Simultaneous callers share one refresh. */
   private refresh(): Promise<void> {
     this.refreshing ??= this.rotate(this.tokens).finally(() => (this.refreshing = undefined));
     return this.refreshing;
@@ -54,19 +72,17 @@ export class ApiClient {
 
   private async rotate(spent: Tokens): Promise<void> {
     if (spent === this.refused) throw new SignInExpiredError();
-    const answer = await request(this.network, {
-      path: '/auth/session/refresh',
-      body: { refreshToken: spent.refreshToken },
-      answer: tokensResponseSchema,
-    }).catch((error: unknown) => {
-      if (!isRefusal(error, 401)) throw error;
-      this.refused = spent;
-    });
+    const answer = await requestRefresh(this.network, spent.refreshToken).catch(
+      (error: unknown) => {
+        if (!isRefusal(error, 401)) throw error;
+        this.refused = spent;
+      },
+    );
     // The user signed in again meanwhile, and those tokens stay.
     if (this.tokens !== spent) return;
     if (!answer) throw new SignInExpiredError();
     this.tokens = tokensFrom(answer, this.network.clock.now());
     // If the keychain fails, syncing goes on from memory and the next refresh stores again.
-    await Promise.allSettled([this.storeTokens(this.tokens)]);
+    await this.storeTokens(this.tokens).catch(() => undefined);
   }
 }

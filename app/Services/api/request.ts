@@ -1,5 +1,11 @@
 import type * as z from 'zod/mini';
-import { RefusedError, TimedOutError, UnreachableError } from './failures';
+import {
+  AccountErasedError,
+  erasureIn,
+  RefusedError,
+  TimedOutError,
+  UnreachableError,
+} from './failures';
 import type { Clock, Network } from './Network';
 
 const TIMEOUT_MS = 30_000;
@@ -30,6 +36,7 @@ export function withTimeout<T>(
 /** Makes one request. It succeeds only if the answer has the shape that our server gives. */
 export function request<T>(network: Network, call: Call<T>, accessToken?: string): Promise<T> {
   return withTimeout(network.clock, TIMEOUT_MS, async (signal) => {
+    const askedAt = network.clock.now();
     const response = await network
       .fetch(network.apiUrl + call.path, {
         method: call.body ? 'POST' : 'GET',
@@ -50,6 +57,8 @@ export function request<T>(network: Network, call: Call<T>, accessToken?: string
       .then(JSON.parse)
       .catch(() => undefined);
     if (!response.ok) {
+      const erasure = erasureIn(body, askedAt);
+      if (erasure) throw new AccountErasedError(erasure);
       const retryAfterSeconds = Number(response.headers.get('Retry-After')) || 0;
       throw new RefusedError(response.status, body, retryAfterSeconds * 1000);
     }

@@ -41,6 +41,20 @@ const MIGRATIONS = [
 
   `CREATE INDEX records_with_other_texts ON records (scope)
      WHERE data ->> '$.otherTexts[0]' IS NOT NULL;
+
+   CREATE TABLE typing (
+     position INTEGER PRIMARY KEY,
+     text TEXT NOT NULL,
+     typed_over TEXT NOT NULL,
+     typed_at INTEGER NOT NULL
+   );
+   -- An unsent entry counts as typed, unless its text was taken out of another slot.
+   INSERT INTO typing (text, typed_over, typed_at)
+     SELECT payload ->> 'text', coalesce(payload ->> '$.replaces[0]', ''), unixepoch(queued_at) * 1000
+     FROM outbox WHERE entity = 'DiaryEntry' AND op = 'upsert'
+       AND payload ->> 'fromRoutineId' IS NULL AND payload ->> 'text' NOT IN (
+         SELECT value FROM outbox AS other, json_each(other.payload, '$.replaces'))
+     ORDER BY position;
   `,
 ];
 

@@ -8,6 +8,7 @@ import type { Diary, Writer } from '../database/Diary';
 import { deleteDraft, putDraft } from '../database/drafts';
 import { editOver, type Unstamped } from '../database/edits';
 import { getRecord } from '../database/records';
+import { noteTypedTexts } from './typedTexts';
 
 const NO_CONTENT: EntryContent = { text: '', segmentId: null, taskId: null, fromRoutineId: null };
 
@@ -28,6 +29,7 @@ export function changeSlots(
   { unseen = false } = {},
 ): Promise<void> {
   return diary.write(async (writer) => {
+    await noteTypedTexts(writer, changes);
     for (const { address, entry, draft } of changes) {
       if (entry) await writeEntry(writer, address, entry);
       if (draft === undefined) continue;

@@ -115,9 +115,7 @@ export class SyncEngine {
     this.status.setState({ running: true });
     let problem: SyncStatus['problem'] = null;
     try {
-      await syncOnce(this.link, () =>
-        this.status.setState(({ erasures }) => ({ erasures: erasures + 1 })),
-      );
+      await syncOnce(this.link);
       await this.carryOn();
     } catch (error) {
       problem = problemOf(error);

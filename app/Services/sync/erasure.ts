@@ -1,70 +1,41 @@
-import { mergeRecord } from '@Core/merge';
-import type { DiaryEntry } from '@Core/records';
-import { UNTYPED_STAMP } from '@Core/stamps';
-import type { ErasedResponse } from '@Core/wire';
-import type { Diary, Topic, Writer } from '@Services/database/Diary';
-import { queueRecord } from '@Services/database/edits';
-import { getRecord, putRecords } from '@Services/database/records';
-import { listOutbox, type OutboxItem } from './outbox';
+import type { Erasure } from '@Services/api/failures';
+import type { Diary, Reader, Writer } from '@Services/database/Diary';
 import { syncState } from './syncState';
+import { gatherTypedSince, writeBack } from './typedSince';
+
+async function wipe({ sql }: Writer): Promise<void> {
+  // Asked of SQLite, so that no table added later can be forgotten here.
+  const tables = await sql.all<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+  );
+  await sql.exec(tables.map(({ name }) => `DELETE FROM "${name}";`).join(''));
+}
+
+export async function isNews(reader: Reader, { deletionRequestedAt }: Erasure): Promise<boolean> {
+  const known = await syncState.get(reader);
+  return deletionRequestedAt > (known?.deletionRequestedAt ?? '');
+}
+
+async function erase(writer: Writer, { erasedAt, ...marks }: Erasure): Promise<void> {
+  const typedSince = await gatherTypedSince(writer, erasedAt);
+  await wipe(writer);
+  await writeBack(writer, typedSince);
+  await syncState.set(writer, marks);
+}
 
 /**
- * Follows a deletion requested on another phone: only unsent entries typed after it stay.
- * `askedAt` is what this phone's clock read when the server's read `serverNow`.
+ * Empties the diary of all but the words typed after a deletion, and resolves to whether there are
+ * any. It closes straight after, so that a screen that is still open cannot write old words back.
  */
-export async function followErasure(diary: Diary, erased: ErasedResponse, askedAt: Date) {
-  const { deletionRequestedAt, syncEpoch, serverNow } = erased;
-  const clockError = askedAt.getTime() - Date.parse(serverNow);
-  const erasedAt = Date.parse(deletionRequestedAt) + clockError;
-
-  await diary.write(async (writer) => {
-    const typedSince = (await listOutbox(writer)).filter(
-      ({ entity, payload, queuedAt }) =>
-        entity === 'DiaryEntry' &&
-        payload.updatedAt !== UNTYPED_STAMP &&
-        Date.parse(queuedAt) > erasedAt,
-    );
-    await wipe(writer);
-    await replay(writer, typedSince);
-    await syncState.set(writer, { deletionRequestedAt, syncEpoch });
-  });
-  // The write-ahead log still holds the erased pages.
-  await diary.read(({ sql }) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
-}
-
-async function wipe({ sql, touch }: Writer): Promise<void> {
-  const shown = await sql.all<{ topic: Topic; scope: string }>(
-    `SELECT entity AS topic, scope FROM records
-     UNION SELECT 'Drafts', scope FROM drafts
-     UNION VALUES ('Outbox', ''), ('Rejections', '')`,
-  );
-  for (const { topic, scope } of shown) touch(topic, scope);
-  await sql.exec(
-    `DELETE FROM records; DELETE FROM outbox; DELETE FROM drafts; DELETE FROM routine_visits;
-     DELETE FROM stored_values`,
-  );
-}
-
-/** Writes the items again, without the erased texts and links that they mention. */
-async function replay(writer: Writer, items: OutboxItem[]): Promise<void> {
-  const entity = 'DiaryEntry';
-  const typed = new Set<string>();
-  const isTyped = (text: string) => typed.has(text);
-
-  for (const { payload, queuedAt } of items) {
-    const { replaces = [], ...entry } = payload as DiaryEntry & { replaces?: string[] };
-    const stored = await getRecord(writer, entity, entry.id);
-    if (entry.deleted && !stored) continue;
-    const record = {
-      ...entry,
-      text: entry.deleted ? '' : entry.text,
-      otherTexts: entry.otherTexts.filter(isTyped),
-      taskId: null,
-      fromRoutineId: null,
-    };
-    const replaced = replaces.filter(isTyped);
-    typed.add(record.text);
-    await putRecords(writer, [{ entity, record: mergeRecord(entity, stored, record, replaced) }]);
-    await queueRecord({ ...writer, now: () => new Date(queuedAt) }, { entity, record }, replaced);
-  }
+export async function eraseAndClose(diary: Diary, erasure: Erasure): Promise<boolean> {
+  const [left] = await Promise.all([
+    diary.write(async (writer) => {
+      if (await isNews(writer, erasure)) await erase(writer, erasure);
+      return writer.sql.all('SELECT 1 FROM records UNION ALL SELECT 1 FROM drafts LIMIT 1');
+    }),
+    // The write-ahead log still holds the erased pages.
+    diary.read(({ sql }) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)')),
+    diary.close(),
+  ]);
+  return left.length > 0;
 }

@@ -11,8 +11,6 @@ export interface SyncStatus extends OutboxSummary {
   problem: SyncProblem | null;
   lastSyncedAt: Stamp | null;
   download: Download | null;
-  /** How often, since launch, a deletion requested elsewhere has emptied this phone. */
-  erasures: number;
 }
 
 export const INITIAL_STATUS: SyncStatus = {
@@ -23,7 +21,6 @@ export const INITIAL_STATUS: SyncStatus = {
   problem: null,
   lastSyncedAt: null,
   download: null,
-  erasures: 0,
 };
 
 export function problemOf(error: unknown): SyncProblem {

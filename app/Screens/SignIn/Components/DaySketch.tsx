@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
-import { RADIUS, SPACE } from '@Constants/Theme';
 import { STARTER_SEGMENTS } from '@Core/platformData';
-import { themedStyles } from '@Hooks/useTheme';
 import { hourLabel } from '@Utils/dateLabels';
+import { useStyles } from '../styles';
 
 const FIRST_HOUR_SHOWN = 7;
 const ROWS = [['health', 'growth'], ['family'], ['career', 'friends'], ['money']];
@@ -27,17 +26,3 @@ export function DaySketch() {
     </View>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  sketch: { borderTopWidth: 1, borderColor: palette.rule },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.s,
-    paddingVertical: SPACE.xs,
-    borderBottomWidth: 1,
-    borderColor: palette.rule,
-  },
-  hour: { minWidth: 44 },
-  slot: { flex: 1, height: 40, borderRadius: RADIUS.card },
-}));

@@ -1,0 +1,234 @@
+import { checkClosedDiaries } from '@Services/account/closedDiaries';
+import { deletionNotice, storedSession, storeSession } from '@Services/account/Device';
+import { driveEditor } from '../driveEditor';
+import { pullRecords } from '../serverRecords';
+import { accountPerTest, loseAnswer, refusal } from './phones';
+
+const account = accountPerTest();
+const HOUR = 3600_000;
+const DELETION = '/me/deletion-request';
+
+const at = (hour) => ({ date: '2027-01-06', hour, slot: 'A' });
+const open = (hour) => ({ type: 'open', at: at(hour) });
+const type = (text) => ({ type: 'type', text });
+const SAVE = { type: 'save' };
+const CLOSE = { type: 'close' };
+const use = (phone, ...events) => driveEditor(phone.diary).send(...events);
+const write = (phone, hour, text) => use(phone, open(hour), type(text), SAVE);
+const holds = ({ disk }, text) =>
+  [...disk.values()].some((file) => file.serialize().includes(text));
+
+async function phoneWithSecret() {
+  const phone = await account.phone();
+  await write(phone, 8, 'Secret');
+  await phone.sync();
+  return phone;
+}
+
+/** Deletes the account's data from another phone, while this one has no network for two hours. */
+async function deleteElsewhere(phone) {
+  const { fetch } = phone;
+  phone.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  const other = await account.phone();
+  await account.clock.advance(HOUR);
+  await other.account.eraseOnServer();
+  await other.account.signOut();
+  await account.clock.advance(HOUR);
+  phone.fetch = fetch;
+}
+
+async function hear(phone) {
+  await phone.sync();
+  await phone.erasing;
+}
+
+/** Lets the phone hear of the deletion and sign in again, and gives what the server then has. */
+async function survivors(phone) {
+  await hear(phone);
+  expect([phone.keychain, holds(phone, 'Secret')]).toEqual([null, false]);
+  expect(await pullRecords(account.server, account.email)).toEqual([]);
+  await phone.signIn(account.email);
+  await phone.sync();
+  expect(JSON.stringify(await pullRecords(account.server, account.email))).not.toContain('Secret');
+  return account.serverTexts();
+}
+
+test.each(['in use', 'long idle'])(
+  'a phone %s empties itself, signs out and says why',
+  async (state) => {
+    const phone = await phoneWithSecret();
+    await deleteElsewhere(phone);
+    if (state === 'long idle') {
+      const session = await storedSession(phone.device());
+      await storeSession(phone.device(), {
+        ...session,
+        tokens: { ...session.tokens, expiresAt: 0 },
+      });
+      await phone.restart();
+    }
+    phone.requests = [];
+    await hear(phone);
+    expect([phone.requests.length, phone.keychain, phone.disk.size]).toEqual([1, null, 0]);
+    expect(await deletionNotice.get(phone.device())).toEqual({ hasNewWords: false });
+  },
+);
+
+test.each([0, -9000, 9000])(
+  'only what was typed since is kept, on a clock %i hours out',
+  async (hours) => {
+    const phone = await phoneWithSecret();
+    phone.skew = hours * HOUR;
+    await write(phone, 9, 'Secret, unsent');
+    await use(phone, open(10), type('Secret draft'), CLOSE);
+    await deleteElsewhere(phone);
+    await write(phone, 9, 'Typed after');
+    await use(phone, open(11), type('Half a thought'), CLOSE);
+    expect(await survivors(phone)).toEqual(['Typed after']);
+    expect((await driveEditor(phone.diary).slot(at(11))).draft.values.text).toBe('Half a thought');
+  },
+);
+
+test.each([
+  ['moved', [{ type: 'move', from: { ...at(8), hours: 1 }, to: at(12) }]],
+  ['recoloured', [open(8), { type: 'pickSegment', id: 'fun' }, SAVE]],
+  ['cleared and brought back', [open(8), { type: 'clear' }, { type: 'undo' }]],
+  [
+    'stretched over more hours',
+    [open(8), { type: 'toggleUntil' }, { type: 'endSpan', lastHour: 10 }, SAVE],
+  ],
+  [
+    'taken from a chip',
+    [open(12), { type: 'takeOffer', offer: { text: 'Secret', segmentId: null } }],
+  ],
+  ['copied to another day', [{ type: 'copyDay', from: '2027-01-06', to: '2027-01-07' }]],
+  [
+    'typed on and put back',
+    [open(8), type('Secret!'), type('Secret'), { type: 'pickSegment', id: 'fun' }, SAVE],
+  ],
+])('old words do not become new by being %s', async (_, events) => {
+  const phone = await phoneWithSecret();
+  await deleteElsewhere(phone);
+  await use(phone, ...events);
+  expect(JSON.stringify(await phone.outbox())).toContain('Secret');
+  expect(await survivors(phone)).toEqual([]);
+});
+
+test.each([
+  [[], []],
+  [[type('Secret plan, then a walk')], ['then a walk']],
+])('an editor that was open saves only what was typed into it since', async (typing, kept) => {
+  const phone = await account.phone();
+  const editor = driveEditor(phone.diary);
+  await editor.send(open(9), type('Secret plan'));
+  await deleteElsewhere(phone);
+  await editor.send(...typing, SAVE);
+  expect(await survivors(phone)).toEqual(kept);
+});
+
+test('new words stay new when moved, or when the old diary had them too', async () => {
+  const phone = await phoneWithSecret();
+  await write(phone, 9, 'Gym');
+  await deleteElsewhere(phone);
+  await write(phone, 10, 'Gym');
+  await use(phone, { type: 'move', from: { ...at(10), hours: 1 }, to: at(8) });
+  expect(await survivors(phone)).toEqual(['Gym']);
+  expect(await phone.entry(8)).toMatchObject({ text: 'Gym' });
+});
+
+test('a screen cannot write to the diary once the news has come', async () => {
+  const phone = await phoneWithSecret();
+  const editor = driveEditor(phone.diary);
+  await editor.send(open(8), { type: 'pickSegment', id: 'fun' });
+  await deleteElsewhere(phone);
+  await write(phone, 9, 'Typed after');
+  await hear(phone);
+  await expect(editor.send(SAVE)).rejects.toThrow();
+  expect(holds(phone, 'Secret')).toBe(false);
+});
+
+test('a second deletion takes the words that the first left on a signed-out phone', async () => {
+  const phone = await account.phone();
+  await deleteElsewhere(phone);
+  await write(phone, 9, 'Typed between');
+  await hear(phone);
+  await checkClosedDiaries(phone.device());
+  expect(holds(phone, 'Typed between')).toBe(true);
+  await deleteElsewhere(phone);
+  await checkClosedDiaries(phone.device());
+  expect(phone.disk.size).toBe(0);
+});
+
+test('a diary left closed under another account goes too, and that account is untouched', async () => {
+  const phone = await phoneWithSecret();
+  await phone.account.close();
+  await phone.signIn('partner@example.com');
+  await write(phone, 8, 'Their own');
+  await checkClosedDiaries(phone.device());
+  expect(holds(phone, 'Secret')).toBe(true);
+  await deleteElsewhere(phone);
+  await checkClosedDiaries(phone.device());
+  expect([holds(phone, 'Secret'), await phone.texts()]).toEqual([false, ['Their own']]);
+  expect([...phone.secrets.keys()]).toEqual(['session']);
+});
+
+test('a phone whose session the server has lost is emptied as it signs in again', async () => {
+  const phone = await phoneWithSecret();
+  await deleteElsewhere(phone);
+  await write(phone, 9, 'Typed after');
+  await phone.account.close();
+  await phone.signIn(account.email);
+  expect(await phone.texts()).toEqual(['Typed after']);
+  await phone.sync();
+  expect([phone.badge, await account.serverTexts()]).toEqual(['synced', ['Typed after']]);
+});
+
+test('a phone killed at any point of emptying itself finishes at its next launch', async () => {
+  for (let fuse = 0, wasKilled = true; wasKilled; fuse++) {
+    const phone = await phoneWithSecret();
+    await deleteElsewhere(phone);
+    await write(phone, 9, `Typed-after-${fuse}`);
+    phone.process.fuse = fuse;
+    await hear(phone);
+    wasKilled = !phone.process.alive;
+    if (wasKilled) await phone.restart();
+    phone.process.fuse = Infinity;
+    expect(await survivors(phone)).toEqual([`Typed-after-${fuse}`]);
+    phone.process.kill();
+  }
+});
+
+test('a deletion is followed before a restore, so the old records are not sent again', async () => {
+  const phone = await phoneWithSecret();
+  const backup = await account.server.backup();
+  await deleteElsewhere(phone);
+  await account.server.restore(backup);
+  expect(await survivors(phone)).toEqual([]);
+});
+
+test('a deletion whose answer is lost is still reported as done', async () => {
+  const phone = await phoneWithSecret();
+  phone.intercept(DELETION, loseAnswer);
+  await phone.account.eraseOnServer();
+  expect(await account.serverTexts()).toEqual([]);
+});
+
+test('if the network stays down after it, the phone empties itself at its next contact', async () => {
+  const phone = await phoneWithSecret();
+  phone.intercept(DELETION, loseAnswer, 2);
+  await expect(phone.account.eraseOnServer()).rejects.toThrow();
+  expect(await phone.texts()).toEqual(['Secret']);
+  expect(await survivors(phone)).toEqual([]);
+});
+
+test('a deletion that the server fails wipes nothing', async () => {
+  const phone = await phoneWithSecret();
+  phone.intercept(DELETION, () => refusal(500), 2);
+  await expect(phone.account.eraseOnServer()).rejects.toThrow();
+  await phone.sync();
+  expect([phone.badge, await phone.texts()]).toEqual(['synced', ['Secret']]);
+});
+
+test('a sync forgets what was typed before it', async () => {
+  const { diary } = await phoneWithSecret();
+  expect(await diary.read(({ sql }) => sql.all('SELECT * FROM typing'))).toEqual([]);
+});
