@@ -1,4 +1,4 @@
-import { BLANK_SLOT, entryBefore, nextFreeSlot, slotToOpen } from './day';
+import { BLANK_SLOT, nextFreeSlot, slotToOpen } from './day';
 import { nearestRow, slotKey } from './slots';
 
 const typed = (text, more = {}) => ({
@@ -30,13 +30,6 @@ test.each([
 
 test('logging ends with the day', () => {
   expect(nextFreeSlot({ '22A': typed('Sleep') }, { hour: 21, slot: 'A' })).toBeUndefined();
-});
-
-test('a ditto repeats the same slot of the hour before, or else the other', () => {
-  const slots = { '9A': typed('Gym'), '9B': typed('Podcast'), '10B': typed('Call') };
-  expect(entryBefore(slots, { hour: 10, slot: 'B' }).text).toBe('Podcast');
-  expect(entryBefore(slots, { hour: 11, slot: 'A' }).text).toBe('Call');
-  expect(entryBefore(slots, { hour: 5, slot: 'A' })).toBeNull();
 });
 
 test('outside the diary’s hours the nearest row stands in', () => {

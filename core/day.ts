@@ -1,5 +1,5 @@
 import type { DiaryEntry } from './records';
-import { HOURS, otherSlot, slotKey, SLOTS, type SlotPosition } from './slots';
+import { HOURS, slotKey, SLOTS, type SlotPosition } from './slots';
 
 /** What an entry holds, apart from where it is. */
 export type EntryContent = Pick<DiaryEntry, 'text' | 'segmentId' | 'taskId' | 'fromRoutineId'>;
@@ -77,10 +77,4 @@ export function nextFreeSlot(
     slot,
   }));
   return [...beside, ...below].find((position) => isFree(slotAt(slots, position)));
-}
-
-/** What a ditto mark would repeat: the hour before, in the same slot if that is filled. */
-export function entryBefore(slots: DaySlots, { hour, slot }: SlotPosition): EntryContent | null {
-  const before = (side: typeof slot) => slotAt(slots, { hour: hour - 1, slot: side }).entry;
-  return before(slot) ?? before(otherSlot(slot));
 }

@@ -18,8 +18,11 @@ interface ChipProps extends TouchableProps {
   snug?: boolean;
 }
 
-/** A pill. With the role `radio` or `checkbox`, `selected` is also its checked state. */
-export function Chip({ label, colour, icon, selected, snug, style, ...rest }: ChipProps) {
+/**
+ * A pill, with any children after its label. With the role `radio` or `checkbox`, `selected` is
+ * also its checked state.
+ */
+export function Chip({ label, colour, icon, selected, snug, style, children, ...rest }: ChipProps) {
   const palette = useTheme();
   const fill = selected ? (colour ?? palette.accent) : palette.field;
   const ink = selected ? inkOn(fill) : palette.ink;
@@ -37,6 +40,7 @@ export function Chip({ label, colour, icon, selected, snug, style, ...rest }: Ch
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
+        {children}
       </View>
     </Touchable>
   );

@@ -80,7 +80,8 @@ export const useStyles = themedStyles((palette) => ({
   chipRow: { flexGrow: 0, marginHorizontal: -SPACE.l },
   chips: { alignItems: 'center', gap: 6, paddingHorizontal: SPACE.l },
   roomForChips: { minHeight: TARGET },
-  chip: { maxWidth: 190 },
+  chipWords: { flexShrink: 1 },
+  chipEnd: { flexShrink: 0 },
   remark: { maxWidth: 200 },
   rule: { height: 1, marginTop: 'auto', backgroundColor: palette.rule },
   tools: {

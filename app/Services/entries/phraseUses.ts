@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@Core/calendar';
-import type { PhraseUse } from '@Core/suggestions';
+import type { PhraseUse } from '@Core/chips/Habits';
+import { phraseOf } from '@Core/text';
 import type { Reader } from '../database/Diary';
 import { selectData } from '../database/records';
 import type { SqlValue } from '../database/SqlConnection';
@@ -12,9 +13,9 @@ async function selectUses(reader: Reader, rows: string, ...values: SqlValue[]) {
   const [uses = []] = await selectData<PhraseUse[]>(
     reader,
     `SELECT json_group_array(json_object(
-       'phrase', phrase, 'date', scope, 'hour', data -> 'hour', 'slot', data -> 'slot',
+       'date', scope, 'hour', data -> 'hour', 'slot', data -> 'slot',
        'text', data -> 'text', 'segmentId', data -> 'segmentId', 'updatedAt', data -> 'updatedAt'
-     )) AS data FROM (SELECT phrase, scope, data FROM records ${rows})`,
+     )) AS data FROM (SELECT scope, data FROM records ${rows})`,
     ...values,
   );
   return uses;
@@ -33,8 +34,9 @@ export function usesOn(reader: Reader, dates: CalendarDate[]): Promise<PhraseUse
 }
 
 /** The last use of the first few phrases that start this way, however long ago it was. */
-export function lastUsesStarting(reader: Reader, prefix: string, most: number) {
+export async function lastUsesStarting(reader: Reader, prefix: string, most: number) {
   // Each step seeks the next phrase in the index, so the cost is not in how often one was used.
+  // The index ignores accents, so the spellings under each of its keys are then told apart.
   const rows = `WHERE rowid IN (
     WITH RECURSIVE found (phrase) AS (
       SELECT min(phrase) FROM records WHERE phrase >= ?
@@ -42,8 +44,14 @@ export function lastUsesStarting(reader: Reader, prefix: string, most: number) {
       SELECT (SELECT min(phrase) FROM records WHERE phrase > found.phrase)
       FROM found WHERE found.phrase IS NOT NULL LIMIT ?
     )
-    SELECT (SELECT rowid FROM records WHERE phrase = found.phrase ORDER BY scope DESC LIMIT 1)
-    FROM found WHERE instr(found.phrase, ?) = 1
-  )`;
-  return selectUses(reader, rows, prefix, most, prefix);
+    SELECT last FROM (
+      SELECT used.rowid AS last, max(used.scope) FROM found CROSS JOIN records AS used
+      WHERE instr(found.phrase, ?) = 1 AND used.rowid IN (
+        SELECT rowid FROM records WHERE phrase = found.phrase ORDER BY scope DESC LIMIT 50
+      )
+      GROUP BY used.data ->> 'text'
+    )
+  ) ORDER BY scope`;
+  const uses = await selectUses(reader, rows, prefix, most, prefix);
+  return [...new Map(uses.map((use) => [phraseOf(use.text), use])).values()];
 }

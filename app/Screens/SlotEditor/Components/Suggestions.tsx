@@ -1,23 +1,25 @@
+import isEqual from 'fast-deep-equal';
 import { memo, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
+import { Dot } from '@Components/Dot';
+import { Icon } from '@Components/Icon';
 import { shieldTap } from '@Components/TapShield';
-import { EDITOR } from '@Constants/Wording/editor';
-import { entryBefore, slotAt } from '@Core/day';
+import { CHIPS } from '@Constants/Wording/chips';
+import { chipsFor, type Suggestion } from '@Core/chips/chipsFor';
 import type { Offer } from '@Core/editor/types';
-import { otherSlot } from '@Core/slots';
 import type { Span } from '@Core/spans';
-import { narrowPhrases, rankPhrases } from '@Core/suggestions';
-import { foldText } from '@Core/text';
 import { useDay } from '@Hooks/useDay';
 import { useDiary } from '@Hooks/useDiary';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegments } from '@Hooks/useSegments';
 import { phraseStoreOf } from '@Stores/phraseStore';
 import { hourLabel } from '@Utils/dateLabels';
 import { useStyles } from '../styles';
 
-const MOST_SUGGESTIONS = 5;
+/** In points at the usual text size. A run or a pair may take the whole row of a small phone. */
+const WIDEST = { phrase: 190, habit: 288 };
 
 interface SuggestionsProps {
   span: Span;
@@ -25,74 +27,76 @@ interface SuggestionsProps {
   onTake: (offer: Offer) => void;
 }
 
-interface SuggestionChipProps extends Pick<SuggestionsProps, 'onTake'> {
-  text: string;
-  segmentId: string | null;
-  /** Set on the ditto chip: the hour that it repeats. */
-  sameAs?: number;
-}
+type SuggestionChipProps = Omit<SuggestionsProps, 'typed'> & { chip: Suggestion };
 
-const SuggestionChip = memo(function SuggestionChip(props: SuggestionChipProps) {
-  const { onTake, text, segmentId, sameAs } = props;
+const SuggestionChip = memo(function SuggestionChip({ chip, span, onTake }: SuggestionChipProps) {
   const styles = useStyles();
-  const colour = useSegment(segmentId)?.colour;
-  const ditto = sameAs === undefined ? undefined : EDITOR.sameAs(hourLabel(sameAs));
-  return (
-    <Chip
-      label={ditto ?? text}
-      aria-label={ditto ?? EDITOR.suggestion(text)}
-      icon={ditto ? 'copy-outline' : undefined}
-      colour={colour}
-      style={styles.chip}
-      onPress={() => {
-        shieldTap();
-        onTake({ text, segmentId });
-      }}
-    />
-  );
-});
-
-export function Suggestions({ span: address, typed, onTake }: SuggestionsProps) {
-  const { date, hour, slot } = address;
-  const uses = useStore(phraseStoreOf(useDiary()).state, (state) => state.uses);
-  const ranked = useMemo(() => rankPhrases(uses, address), [uses, address]);
-  const shown = useDay(({ days }) => slotAt(days[date]?.slots, address));
-  const before = useDay(({ days }) => entryBefore(days[date]?.slots ?? {}, address));
-  const beside = useDay(({ days }) => slotAt(days[date]?.slots, { hour, slot: otherSlot(slot) }));
-
-  // What this hour already holds is no suggestion.
-  const candidates = useMemo(() => {
-    const held = [shown.entry, beside.entry].map((entry) => entry && foldText(entry.text));
-    return ranked.filter(({ phrase }) => !held.includes(phrase));
-  }, [ranked, shown.entry, beside.entry]);
-
-  // Keyed by place, so that a keystroke relabels the chips and mounts none.
-  const chips = narrowPhrases(candidates, typed, MOST_SUGGESTIONS).map((one, place) => (
-    <SuggestionChip key={place} onTake={onTake} text={one.text} segmentId={one.segmentId} />
-  ));
-  if (before) {
-    const { text: repeated, segmentId } = before;
-    chips.splice(
-      typed === '' ? 0 : chips.length,
-      0,
-      <SuggestionChip
-        key="ditto"
-        onTake={onTake}
-        text={repeated}
-        segmentId={segmentId}
-        sameAs={hour - 1}
-      />,
-    );
+  const { fontScale } = useWindowDimensions();
+  const segments = useSegments();
+  const colourOf = ({ segmentId }: Offer) => segments.find(({ id }) => id === segmentId)?.colour;
+  const take = () => {
+    shieldTap();
+    onTake(chip);
+  };
+  if (chip.isDitto) {
+    const label = CHIPS.sameAs(hourLabel(span.hour - 1));
+    return <Chip label={label} icon="copy-outline" accessibilityHint={chip.text} onPress={take} />;
   }
 
+  // A pair reads as the grid does, slot A first.
+  const [first, second] =
+    chip.beside && span.slot === 'B' ? [chip.beside, chip] : [chip, chip.beside];
+  const secondColour = second && colourOf(second);
+  const until = chip.hours ? CHIPS.until(hourLabel(span.hour + chip.hours)) : undefined;
+  const name = [first.text, second && `${CHIPS.and} ${second.text}`, until]
+    .filter(Boolean)
+    .join(' ');
   return (
-    <>
-      {chips}
-      {ranked.length === 0 && !before && (
-        <AppText variant="caption" ink="muted">
-          {EDITOR.noSuggestionsYet}
+    <Chip
+      label={first.text}
+      aria-label={CHIPS.use(name)}
+      accessibilityHint={chip.taskId ? CHIPS.linksTask : undefined}
+      colour={colourOf(first)}
+      style={{ maxWidth: fontScale * (second || until ? WIDEST.habit : WIDEST.phrase) }}
+      onPress={take}
+    >
+      {chip.taskId && <Icon name="link-outline" size={14} />}
+      {second && (
+        <>
+          <AppText variant="caption">{CHIPS.and}</AppText>
+          {secondColour && <Dot colour={secondColour} />}
+          <AppText variant="caption" numberOfLines={1} style={styles.chipWords}>
+            {second.text}
+          </AppText>
+        </>
+      )}
+      {until && (
+        <AppText variant="caption" style={styles.chipEnd}>
+          {until}
         </AppText>
       )}
-    </>
+    </Chip>
   );
+}, isEqual);
+
+export function Suggestions({ span, typed, onTake }: SuggestionsProps) {
+  const phrases = useStore(phraseStoreOf(useDiary()).state);
+  const day = useDay(({ days }) => days[span.date]);
+  const chipsMatching = useMemo(
+    () => day && chipsFor(phrases.habits, day, span),
+    [phrases, day, span],
+  );
+  const chips = chipsMatching?.(typed) ?? [];
+
+  if (chips.length === 0 && phrases.habits.phrases.size === 0) {
+    return (
+      <AppText variant="caption" ink="muted">
+        {CHIPS.noneYet}
+      </AppText>
+    );
+  }
+  // Keyed by place, so that a keystroke relabels the chips and mounts none.
+  return chips.map((chip, place) => (
+    <SuggestionChip key={place} chip={chip} span={span} onTake={onTake} />
+  ));
 }
