@@ -88,6 +88,6 @@ export function shapesOf(
     worths.set(shape, worth);
     for (const one of cases) one.spared = Math.max(one.spared, tapsSpared(shape, one.wanted, room));
   }
-  const least = TYPING_TAPS * (isTyping ? 1 : BROKEN_HABIT);
+  const least = isTyping ? Math.max(...worths.values()) : TYPING_TAPS * BROKEN_HABIT;
   return worths.set(PLAIN, Math.max(worths.get(PLAIN) ?? 0, least));
 }
