@@ -22,13 +22,13 @@ type LeftInput = LateTyping & { visitId: number };
 const HAND_OVER_MS = 500;
 
 function routeEvents({ view, send }: ReturnType<typeof editorStoreOf>, recall: Recall) {
-  const leftInput = createStore<LeftInput | null>(() => null);
+  const leftInputs = createStore<LeftInput[]>(() => []);
   let handedOver = { visitId: 0, text: '', until: 0 };
   const isOpen = (visitId: number) => view.getState().editor.visit?.id === visitId;
   const type = (text: string) => send({ type: 'type', text, recalled: recall(text) });
   const noteLate = (visitId: number, note: (input: LeftInput) => Partial<LateTyping>) =>
-    leftInput.setState(
-      (input) => (input?.visitId === visitId ? { ...input, ...note(input) } : input),
+    leftInputs.setState(
+      (all) => all.map((one) => (one.visitId === visitId ? { ...one, ...note(one) } : one)),
       true,
     );
 
@@ -48,9 +48,9 @@ function routeEvents({ view, send }: ReturnType<typeof editorStoreOf>, recall: R
     },
     // The blur is an input's last event, so all that came late is known by now.
     blur(visitId) {
-      const input = leftInput.getState();
-      if (input?.visitId !== visitId) return;
-      leftInput.setState(null, true);
+      const input = leftInputs.getState().find((one) => one.visitId === visitId);
+      if (!input) return;
+      leftInputs.setState((all) => all.filter((one) => one.visitId > visitId), true);
       const { own, next } = splitLateTyping(input);
       if (own !== input.left) send({ type: 'correct', visitId, text: own, recalled: recall(own) });
       const { visit } = view.getState().editor;
@@ -63,7 +63,7 @@ function routeEvents({ view, send }: ReturnType<typeof editorStoreOf>, recall: R
       type(visit.values.text + next);
     },
   };
-  return { leftInput, events };
+  return { leftInputs, events };
 }
 
 /**
@@ -74,7 +74,7 @@ function routeEvents({ view, send }: ReturnType<typeof editorStoreOf>, recall: R
 export function useInputs() {
   const store = useEditorStore();
   const recall = useRecall();
-  const { leftInput, events } = useMemo(() => routeEvents(store, recall), [store, recall]);
+  const { leftInputs, events } = useMemo(() => routeEvents(store, recall), [store, recall]);
 
   useEffect(
     () =>
@@ -86,17 +86,20 @@ export function useInputs() {
           if (news && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(news);
           if (!hasMoved) return;
           const { text } = before.values;
-          leftInput.setState({ visitId: before.id, left: text, last: text, keys: '' }, true);
+          leftInputs.setState(
+            (all) => [...all, { visitId: before.id, left: text, last: text, keys: '' }],
+            true,
+          );
         },
       ),
-    [leftInput, store],
+    [leftInputs, store],
   );
 
-  const left = useStore(leftInput);
+  const left = useStore(leftInputs);
   const visitId = useVisit(({ id }) => id);
   const text = useVisit(({ values }) => values.text);
   const inputs = [
-    ...(left ? [{ visitId: left.visitId, text: left.last, isLeft: true }] : []),
+    ...left.map((one) => ({ visitId: one.visitId, text: one.last, isLeft: true })),
     ...(visitId > 0 ? [{ visitId, text, isLeft: false }] : []),
   ];
   return { inputs, events };
