@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 import { watchConnection } from '@Services/sync/deviceEvents';
-import { loadPrivacyPolicyUrl, startSignIn, useSignInStore } from '@Stores/signInStore';
+import {
+  forgetFailure,
+  loadPrivacyPolicyUrl,
+  startSignIn,
+  useSignInStore,
+} from '@Stores/signInStore';
 
 function useIsConnected(): boolean {
   const [connected, setConnected] = useState(true);
@@ -10,6 +15,7 @@ function useIsConnected(): boolean {
 
 export function useSignIn() {
   const attempt = useSignInStore((state) => state.attempt);
+  useEffect(() => forgetFailure, []);
   return { attempt, connected: useIsConnected(), start: startSignIn };
 }
 

@@ -56,6 +56,11 @@ async function finish(answer: SignInAnswer): Promise<void> {
   }
 }
 
+/** A failure that has been seen should not greet the user at some later sign-in. */
+export function forgetFailure(): void {
+  if (useSignInStore.getState().attempt?.failure) show();
+}
+
 let lastLink: string | undefined;
 
 async function followLink(link: string): Promise<void> {
