@@ -1,4 +1,22 @@
+import type { CalendarDate } from './calendar';
 import type { Action, DailyTask, Goal } from './records';
+
+export type PlanEntity = 'Goal' | 'Action' | 'DailyTask';
+
+/** Where a goal, action or task stands in its week's plan. A new one has no `id`. */
+export interface PlanItemPlace {
+  entity: PlanEntity;
+  id?: string;
+  parentId: string;
+  weekStart: CalendarDate;
+}
+
+/** A cycle's pulse or its reflection. */
+export interface CheckIn {
+  entity: 'Pulse' | 'Reflection';
+  cycleId: string;
+  weekStart: CalendarDate;
+}
 
 export interface PlannedAction extends Action {
   tasks: DailyTask[];

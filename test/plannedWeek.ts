@@ -1,8 +1,7 @@
 import { calendarDateOf } from '@Core/calendar';
 import { getRecord, putRecords } from '@Services/database/records';
 import { startCycle } from '@Services/planning/cycles';
-import { addAction, addGoal } from '@Services/planning/goals';
-import { addTask } from '@Services/planning/tasks';
+import { addPlanItem } from '@Services/planning/planItems';
 import { readWeekView } from '@Services/planning/weekView';
 import { openNodeDiary } from './nodeDiary';
 
@@ -11,13 +10,16 @@ export async function plannedWeek(options = {}) {
   let now = new Date('2027-01-04T09:00');
   const diary = await openNodeDiary({ now: () => now, ...options });
   const cycle = await startCycle(diary);
-  const goal = await addGoal(diary, cycle.id, {
+  const goal = await addPlanItem(diary, 'Goal', cycle.id, {
     title: 'Get fit',
     segmentId: 'health',
     target: null,
   });
-  const action = await addAction(diary, goal.id, { title: 'Run' });
-  const task = await addTask(diary, action.id, { title: 'Run 5 km', date: '2027-01-06' });
+  const action = await addPlanItem(diary, 'Action', goal.id, { title: 'Run' });
+  const task = await addPlanItem(diary, 'DailyTask', action.id, {
+    title: 'Run 5 km',
+    date: '2027-01-06',
+  });
   const stored = (entity, id) => diary.read((reader) => getRecord(reader, entity, id));
   return {
     diary,

@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
       <AppText ink="muted" style={styles.centred}>
         {hint}
       </AppText>
-      {children}
+      {children ? <View style={styles.next}>{children}</View> : null}
     </View>
   );
 }
@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     padding: SPACE.xl,
   },
+  next: { width: '100%', maxWidth: 280 },
   centred: { textAlign: 'center' },
 });

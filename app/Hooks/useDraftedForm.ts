@@ -1,100 +1,126 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type Resolver } from 'react-hook-form';
+import type * as z from 'zod/mini';
+import { FORM } from '@Constants/Wording/common';
+import { asTyped } from '@Core/fields';
 import {
-  useForm,
-  type DefaultValues,
-  type FieldErrors,
-  type FieldValues,
-  type Resolver,
-} from 'react-hook-form';
-import { CHECK_IN } from '@Constants/Wording/planning';
-import { textsOnScreen } from '@Core/merge';
-import type { Pulse, Reflection } from '@Core/records';
-import {
-  announceDrafts,
-  keepCheckInDraft,
-  type CheckIn,
-  type CheckInDraft,
-} from '@Services/planning/checkInDrafts';
+  announceFormDraft,
+  endingDraft,
+  keepFormDraft,
+  type FormDraft,
+  type Writable,
+} from '@Services/database/formDrafts';
+import { changedFields, withChanges } from '@Utils/changedFields';
 import { writeFailureMessage } from '@Utils/failures';
 import { latestToast, showToast, withdrawToast, type ToastMessage } from '@Utils/toasts';
+import { useConfirm } from './useConfirm';
 import { useDiary } from './useDiary';
-import { useFinalWrite } from './useFinalWrite';
-import { useLeaveGuard } from './useLeaveGuard';
 
-interface DraftedFormOptions<Values extends FieldValues> {
-  checkIn: CheckIn;
-  record?: Pulse | Reflection;
-  draft?: CheckInDraft<Partial<Values>>;
-  resolver: Resolver<Values>;
-  /** The record's values with these changes laid over them. */
-  valuesWith: (changes?: Partial<Values>) => DefaultValues<Values>;
-  /** The reverse: what in these values differs from the record. */
-  changesIn: (values: Values) => Partial<Values>;
-  save: (submitted: {
-    values: Values;
-    changes: Partial<Values>;
-    replaces: string[];
-  }) => Promise<void>;
-  onInvalid?: (errors: FieldErrors<Values>) => void;
+interface FormOptions<Values extends FieldValues> {
+  schema: z.ZodMiniType<Values, FieldValues>;
+  /** The record's fields, or the defaults of a new one. */
+  saved: NoInfer<DefaultValues<Values>>;
+  draft: FormDraft<NoInfer<Values>>;
+  /** The record's texts that lost a conflict. */
+  otherTexts?: string[];
+  /** Those and its own text: what a save may replace. */
+  shownTexts?: string[];
+  /** It must write through the diary that it is given, which removes the draft. */
+  save: (
+    diary: Writable,
+    submitted: { values: Values; changes: Partial<Values>; replaces: string[] },
+  ) => Promise<unknown>;
 }
 
 /**
- * A pulse or reflection form that stores every change as a draft. It keeps the options it opened
- * with, so that a pull neither alters the fields nor adds to the texts that a save replaces.
+ * Every form but the Slot editor. It stores each change as a draft, validates, saves and closes.
+ * It keeps what it opened with, so a pull alters neither the fields nor what counts as changed.
  */
-export function useDraftedForm<Values extends FieldValues>(options: DraftedFormOptions<Values>) {
+export function useDraftedForm<Values extends FieldValues>(options: FormOptions<Values>) {
+  const navigation = useNavigation();
   const diary = useDiary();
-  const [{ checkIn, record, draft, resolver, valuesWith, changesIn }] = useState(options);
-  const [onScreen] = useState(() => textsOnScreen(checkIn.entity, record));
-  const [restored, setRestored] = useState(draft);
-  const replaces = restored?.replaces ?? onScreen;
-  const form = useForm<Values>({ resolver, defaultValues: valuesWith(draft?.values.changes) });
-
+  const confirm = useConfirm();
+  const [{ schema, saved, draft, shownTexts, otherTexts = [] }] = useState({
+    shownTexts: [],
+    ...options,
+  });
+  const [restored, setRestored] = useState(draft.stored);
+  const replaces = restored?.replaces ?? shownTexts;
+  const [resolver] = useState(() => zodResolver(asTyped(schema)) as Resolver<Values>);
+  const form = useForm({ resolver, defaultValues: withChanges(saved, restored?.values.changes) });
   const [draftFailure, setDraftFailure] = useState<string>();
-  const { finish, failure } = useFinalWrite(useLeaveGuard(draftFailure !== undefined));
+  const [saveFailure, setSaveFailure] = useState<string>();
+  const isFinishing = useRef(false);
+  const undoToast = useRef<ToastMessage>(null);
 
-  const { subscribe } = form;
   useEffect(
     () =>
-      subscribe({
+      form.subscribe({
         formState: { values: true },
-        callback: ({ values }) =>
-          void keepCheckInDraft(diary, {
-            values: { ...checkIn, changes: changesIn(values) },
-            replaces,
-          }).then(
+        callback({ values }) {
+          if (isFinishing.current) return;
+          keepFormDraft(diary, draft, changedFields(saved, values), replaces).then(
             () => setDraftFailure(undefined),
             (error) => setDraftFailure(writeFailureMessage(error)),
-          ),
+          );
+        },
       }),
-    [subscribe, diary, checkIn, changesIn, replaces],
+    [form, diary, draft, saved, replaces],
   );
-  // This fails only if the diary has closed, and then no screen is left to tell.
-  useEffect(() => () => void Promise.allSettled([announceDrafts(diary)]), [diary]);
+  useEffect(
+    () => () => {
+      withdrawToast(undoToast.current);
+      // This fails only if the diary has closed, and then no screen is left to tell.
+      announceFormDraft(diary, draft).catch(() => undefined);
+    },
+    [diary, draft],
+  );
+  // Leaving loses nothing, unless the draft could not be stored.
+  usePreventRemove(draftFailure !== undefined, async ({ data }) => {
+    if (isFinishing.current || (await confirm(FORM.leaveQuestion)))
+      navigation.dispatch(data.action);
+  });
 
-  // The Undo of `adopt` can do nothing once the form has gone.
-  const offeredUndo = useRef<ToastMessage>(null);
-  useEffect(() => () => withdrawToast(offeredUndo.current), []);
+  /** Runs the write that ends the form, then closes it. Further taps do nothing unless it fails. */
+  async function finish(write: (diary: Writable) => Promise<unknown>) {
+    if (isFinishing.current) return;
+    isFinishing.current = true;
+    try {
+      await write(endingDraft(diary, draft));
+      if (navigation.isFocused()) navigation.goBack();
+    } catch (error) {
+      isFinishing.current = false;
+      setSaveFailure(writeFailureMessage(error));
+    }
+  }
+
+  const save = (values: Values) =>
+    finish((to) => options.save(to, { values, changes: changedFields(saved, values), replaces }));
 
   return {
     control: form.control,
-    failure: failure ?? draftFailure,
-    otherTexts: record?.otherTexts ?? [],
-    isRestored: restored !== undefined,
-    /** Puts text that lost a conflict into its fields. */
-    adopt(texts: Partial<Values>) {
+    getValues: form.getValues,
+    setValue: form.setValue,
+    failure: saveFailure ?? draftFailure,
+    submit: () => void form.handleSubmit(save)(),
+    finish,
+    otherTexts,
+    /** The props of `DraftNote`. */
+    restoredDraft: {
+      draft: { ...draft, stored: restored },
+      onDiscarded() {
+        setRestored(undefined);
+        form.reset(saved);
+      },
+    },
+    /** Puts text that lost a conflict into its fields, and offers to undo that. */
+    replaceTexts(texts: Partial<Values>) {
       const before = form.getValues();
       form.reset({ ...before, ...texts });
-      showToast(CHECK_IN.textReplaced, () => form.reset(before));
-      offeredUndo.current = latestToast.getState();
+      showToast(FORM.textReplaced, () => form.reset(before));
+      undoToast.current = latestToast.getState();
     },
-    startOver() {
-      setRestored(undefined);
-      form.reset(valuesWith());
-    },
-    submit: form.handleSubmit(
-      (values) => finish(() => options.save({ values, changes: changesIn(values), replaces })),
-      options.onInvalid,
-    ),
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { COMMON } from '@Constants/Wording/common';
+import { FORM } from '@Constants/Wording/common';
 import { useConfirm } from './useConfirm';
 
 /** Asks before a form's unsaved changes are dropped. Returns how to leave once they are saved. */
@@ -10,15 +10,7 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
   const finished = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const mayLeave =
-      finished.current ||
-      (await confirm({
-        title: COMMON.discardTitle,
-        message: COMMON.discardMessage,
-        confirmLabel: COMMON.discard,
-        cancelLabel: COMMON.keepEditing,
-        destructive: true,
-      }));
+    const mayLeave = finished.current || (await confirm(FORM.leaveQuestion));
     if (mayLeave) navigation.dispatch(data.action);
   });
 

@@ -7,17 +7,15 @@ import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shieldTap } from '@Components/TapShield';
 import { useTheme } from '@Hooks/useTheme';
-import { ActionEditor } from '@Screens/ActionEditor/ActionEditor';
 import { Confirm } from '@Screens/Confirm/Confirm';
 import { DatePicker } from '@Screens/DatePicker/DatePicker';
-import { GoalEditor } from '@Screens/GoalEditor/GoalEditor';
+import { PlanEditor } from '@Screens/PlanEditor/PlanEditor';
 import { Pulse } from '@Screens/Pulse/Pulse';
 import { Reflection } from '@Screens/Reflection/Reflection';
 import { RoutineEditor } from '@Screens/RoutineEditor/RoutineEditor';
 import { Routines } from '@Screens/Routines/Routines';
 import { SlotEditor } from '@Screens/SlotEditor/SlotEditor';
 import { SyncDetails } from '@Screens/SyncDetails/SyncDetails';
-import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import type { StackRoutes } from '@Types/navigation';
 import { hideToast } from '@Utils/toasts';
 import { browserHistory } from './browserHistory';
@@ -74,9 +72,7 @@ export function AppStack() {
           />
           <Stack.Screen name="DatePicker" getComponent={() => DatePicker} />
           <Stack.Screen name="SyncDetails" getComponent={() => SyncDetails} />
-          <Stack.Screen name="GoalEditor" getComponent={() => GoalEditor} />
-          <Stack.Screen name="ActionEditor" getComponent={() => ActionEditor} />
-          <Stack.Screen name="TaskEditor" getComponent={() => TaskEditor} />
+          <Stack.Screen name="PlanEditor" getComponent={() => PlanEditor} />
           <Stack.Screen name="Confirm" getComponent={() => Confirm} />
         </Stack.Group>
       </Stack.Navigator>

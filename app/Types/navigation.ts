@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate } from '@Core/calendar';
-import type { Action, DailyTask, Goal, Routine } from '@Core/records';
+import type { PlanItemPlace } from '@Core/plan';
+import type { Routine } from '@Core/records';
 import type { Span } from '@Core/spans';
 
 export type TabRoutes = { Day: undefined; Week: undefined; Wheel: undefined; Account: undefined };
@@ -12,9 +13,7 @@ export type StackRoutes = {
   DatePicker: undefined;
   SyncDetails: undefined;
   Confirm: undefined;
-  GoalEditor: { cycleId: string; goal?: Goal };
-  ActionEditor: { goal: Goal; action?: Action };
-  TaskEditor: { weekStart: CalendarDate; action: Action; task?: DailyTask };
+  PlanEditor: PlanItemPlace;
   Pulse: { cycleId: string; weekStart: CalendarDate };
   Reflection: { cycleId: string; weekStart: CalendarDate };
   Routines: undefined;

@@ -4,9 +4,8 @@ import { tasksOf } from '@Core/plan';
 import { packAnswers } from '@Core/reflectionText';
 import { savePulse, submitReflection } from '@Services/planning/checkIns';
 import { skipReflection, startCycle } from '@Services/planning/cycles';
-import { addAction, addGoal, editGoal } from '@Services/planning/goals';
-import { deletePlanItem } from '@Services/planning/planItems';
-import { addTask, setTaskDone } from '@Services/planning/tasks';
+import { addPlanItem, changePlanItem, deletePlanItem } from '@Services/planning/planItems';
+import { setTaskDone } from '@Services/planning/tasks';
 import { readWeekView } from '@Services/planning/weekView';
 import { deleteRoutine, listRoutines, saveRoutine } from '@Services/routines/routines';
 import { changeSettings } from '@Services/settings/settings';
@@ -49,9 +48,16 @@ export const PLANNING_STEPS = {
 
   planTask: inWeek(async ({ world, diary, plan }) => {
     const title = world.newText('Task');
-    const goal = await addGoal(diary, plan.cycle.id, { title, segmentId: 'health', target: null });
-    const action = await addAction(diary, goal.id, { title });
-    const task = await addTask(diary, action.id, { title, date: calendarDateOf(diary.now()) });
+    const goal = await addPlanItem(diary, 'Goal', plan.cycle.id, {
+      title,
+      segmentId: 'health',
+      target: null,
+    });
+    const action = await addPlanItem(diary, 'Action', goal.id, { title });
+    const task = await addPlanItem(diary, 'DailyTask', action.id, {
+      title,
+      date: calendarDateOf(diary.now()),
+    });
     return { note: (ledger) => [goal, action, task].forEach(({ id }) => ledger.edited.add(id)) };
   }),
 
@@ -59,7 +65,8 @@ export const PLANNING_STEPS = {
     const [task] = tasksOf(goals);
     if (!task) return;
     if (pick % 4 === 0) await deletePlanItem(diary, 'Goal', goals[0].id);
-    else if (pick % 4 === 1) await editGoal(diary, goals[0].id, { title: world.newText() });
+    else if (pick % 4 === 1)
+      await changePlanItem(diary, 'Goal', goals[0].id, { title: world.newText() });
     else await setTaskDone(diary, task.id, !task.done);
   }),
 

@@ -37,9 +37,7 @@ test('unchanged segments keep their identity, and one failed part spoils no othe
 test('the plan comes from the subscription source', async () => {
   const plan = { plan: 'Annual', status: 'active', renewsAt: '2027-06-01' };
   const offline = { call: () => Promise.reject(new Error('Offline')) };
-  const cache = new PlatformCache((await account.phone()).diary, offline, {
-    read: async () => plan,
-  });
+  const cache = new PlatformCache((await account.phone()).diary, offline, fixedSubscription(plan));
   await expect(cache.refresh()).rejects.toThrow('Offline');
   expect(cache.data.getState().subscription.value).toEqual(plan);
 });

@@ -1,29 +1,29 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { CHECK_IN, PULSE, REFLECTION } from '@Constants/Wording/planning';
-import type { CheckIn } from '@Services/planning/checkInDrafts';
+import { CHECK_IN, FORM_NAMES } from '@Constants/Wording/planning';
+import type { StackScreenProps } from '@Types/navigation';
 import { weekLabel } from '@Utils/weekLabels';
 import { Button } from '../Button';
-import { Note } from '../Note';
+import { FailureNote } from '../FormNotes';
 import { Page } from '../Page';
 
 interface CheckInPageProps {
-  checkIn: CheckIn;
   /** Leave out where the page is read-only. */
   onSubmit?: () => void;
   failure?: string;
   children: ReactNode;
 }
 
-export function CheckInPage({ checkIn, onSubmit, failure, children }: CheckInPageProps) {
+export function CheckInPage({ onSubmit, failure, children }: CheckInPageProps) {
+  const { name, params } = useRoute<StackScreenProps<'Pulse' | 'Reflection'>['route']>();
   const footer = onSubmit && (
     <>
-      {failure !== undefined && <Note isError icon="alert-circle-outline" text={failure} />}
-      <Button label={CHECK_IN.submit} onPress={() => onSubmit()} />
+      <FailureNote text={failure} />
+      <Button label={CHECK_IN.submit} onPress={onSubmit} />
     </>
   );
-  const { title } = checkIn.entity === 'Pulse' ? PULSE : REFLECTION;
   return (
-    <Page title={title} caption={weekLabel(checkIn.weekStart)} footer={footer}>
+    <Page title={FORM_NAMES[name]} caption={weekLabel(params.weekStart)} footer={footer}>
       {children}
     </Page>
   );

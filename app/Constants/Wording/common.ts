@@ -13,13 +13,22 @@ export const COMMON = {
   readFailedHint: 'Nothing has been changed. Try again, or restart the app.',
   writeFailed: 'Not saved: this phone could not store it. Free some space and try again.',
   charactersLeft: (count: number) => `${count} left`,
-  discardTitle: 'Discard your changes?',
-  discardMessage: 'What you typed here has not been saved.',
   discard: 'Discard',
-  keepEditing: 'Keep editing',
   draftRestored: 'Draft, not saved yet',
   discardDraft: 'Discard draft',
   alsoWritten: 'Also written on another device',
   useThis: 'Use this',
   logAnHour: 'Log an hour',
+} as const;
+
+const DISCARDING = {
+  message: 'What you typed here has not been saved.',
+  confirmLabel: COMMON.discard,
+  destructive: true,
+};
+
+export const FORM = {
+  textReplaced: 'Text replaced',
+  discardQuestion: { ...DISCARDING, title: 'Discard this draft?' },
+  leaveQuestion: { ...DISCARDING, title: 'Discard your changes?', cancelLabel: 'Keep editing' },
 } as const;

@@ -1,3 +1,13 @@
+import { unpackAnswers } from '@Core/reflectionText';
+
+export const FORM_NAMES = {
+  Goal: 'Goal',
+  Action: 'Action',
+  DailyTask: 'Task',
+  Pulse: 'Pulse',
+  Reflection: 'Reflection',
+} as const;
+
 export const REFUSALS = {
   closed: 'Not saved: this cycle is closed, so it can no longer be changed.',
   gone: 'Not saved: this, or what it belongs to, has been deleted.',
@@ -30,7 +40,7 @@ export const WEEK = {
     all === 0 ? 'No tasks' : `${done} of ${all} ${all === 1 ? 'task' : 'tasks'} done`,
   completionAtClose: 'Completion when submitted',
   open: 'Open',
-  unsent: (name: string, week: string) => `${name} draft for ${week}, not submitted`,
+  unsent: (name: string, week: string) => `${name} draft for ${week}, not saved yet`,
   conflict: (name: string) => `${name} also written on another device`,
 } as const;
 
@@ -52,8 +62,6 @@ export const PLAN = {
 export const CHECK_IN = {
   submit: 'Submit',
   strandedDraft: 'Your draft can no longer be submitted. Copy what you want to keep.',
-  textReplaced: 'Text replaced',
-  discardTitle: 'Discard this draft?',
 } as const;
 
 export const PULSE = {
@@ -74,7 +82,6 @@ export const PULSE = {
   energy: 'Energy',
   energyHint: '1 is drained, 5 is full of energy',
   energyRequired: 'Pick your energy, from 1 to 5',
-  incomplete: 'Not submitted yet: the energy is missing',
   progress: 'Progress',
   progressOn: (goal: string) => `Progress on ${goal}`,
   progressHint: '0 is not started, 10 is achieved',
@@ -88,7 +95,6 @@ export const PULSE = {
 } as const;
 
 export const REFLECTION = {
-  title: 'Reflection',
   reflect: 'Reflect',
   view: 'View reflection',
   hints: {
@@ -97,18 +103,37 @@ export const REFLECTION = {
     done: 'Submitted',
     skipped: 'Skipped',
   },
-  prompts: {
-    wentWell: 'What went well?',
-    didnt: "What didn't?",
-    change: 'What will you change next week?',
-  },
   unanswered: 'Not answered',
   closesCycle: 'Submitting closes this cycle for good.',
   submitted: (percent: number) => `Reflection saved. The cycle closed at ${percent}%.`,
   skip: 'Skip reflection',
-  skipTitle: 'Close without reflecting?',
-  skipMessage: 'The cycle becomes read-only, and cannot be reopened.',
-  skipConfirm: 'Skip and close',
+  skipQuestion: {
+    title: 'Close without reflecting?',
+    message: 'The cycle becomes read-only, and cannot be reopened.',
+    confirmLabel: 'Skip and close',
+    destructive: true,
+  },
+  blankQuestion: {
+    title: 'Submit with no answers?',
+    message: 'The cycle becomes read-only, and you cannot add your answers later.',
+    confirmLabel: 'Submit and close',
+    cancelLabel: 'Keep writing',
+    destructive: true,
+  },
   none: 'No reflection',
   noneHint: 'A reflection can be submitted from Sunday at 12:00, while its cycle is open.',
 } as const;
+
+export const QUESTIONS = [
+  { name: 'wentWell', label: 'What went well?' },
+  { name: 'didnt', label: "What didn't?" },
+  { name: 'change', label: 'What will you change next week?' },
+] as const;
+
+/** A reflection that lost a conflict, as text to read. */
+export function describeAnswers(packed: string): string {
+  const answers = unpackAnswers(packed);
+  return QUESTIONS.filter(({ name }) => answers[name] !== '')
+    .map(({ name, label }) => `${label}\n${answers[name]}`)
+    .join('\n\n');
+}

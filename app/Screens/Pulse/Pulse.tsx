@@ -1,56 +1,28 @@
-import { EmptyState } from '@Components/EmptyState';
 import { Loaded } from '@Components/Loaded';
-import { Note } from '@Components/Note';
-import { OtherTexts } from '@Components/OtherTexts';
 import { CheckInPage } from '@Components/Planning/CheckInPage';
-import { DraftNote } from '@Components/Planning/DraftNote';
-import { CHECK_IN, PULSE } from '@Constants/Wording/planning';
 import { acceptsPulse, pulseStage } from '@Core/cycles';
-import { useCheckIn } from '@Hooks/useCheckIn';
-import type { CheckIn } from '@Services/planning/checkInDrafts';
+import { useDiaryQuery } from '@Hooks/useDiaryQuery';
 import type { PulseFields } from '@Services/planning/checkIns';
+import { PLANNING_TOPICS } from '@Services/planning/cyclePlan';
+import { readCheckIn } from '@Services/planning/forms';
 import { useClockStore } from '@Stores/clockStore';
 import type { StackScreenProps } from '@Types/navigation';
 import { PulseForm } from './Components/PulseForm';
 import { PulseSummary } from './Components/PulseSummary';
 
-export function Pulse({ route }: StackScreenProps<'Pulse'>) {
-  const checkIn: CheckIn = { ...route.params, entity: 'Pulse' };
-  const result = useCheckIn<Partial<PulseFields>>(checkIn);
+export function Pulse({ route: { key, params } }: StackScreenProps<'Pulse'>) {
   const today = useClockStore((clock) => clock.today);
+  const result = useDiaryQuery([key], PLANNING_TOPICS, (reader) =>
+    readCheckIn<PulseFields>(reader, { ...params, entity: 'Pulse' }),
+  );
 
   if (result.data) {
-    const { cycle, goals, pulse, draft } = result.data;
-    const stage = pulseStage(cycle, pulse !== undefined, today);
-    if (acceptsPulse(stage)) {
-      return (
-        <PulseForm
-          checkIn={checkIn}
-          goals={goals}
-          pulse={pulse}
-          draft={draft}
-          isLate={stage === 'late'}
-        />
-      );
-    }
+    const stage = pulseStage(result.data.cycle, result.data.pulse !== undefined, today);
+    if (acceptsPulse(stage)) return <PulseForm view={result.data} isLate={stage === 'late'} />;
   }
-
   return (
-    <CheckInPage checkIn={checkIn}>
-      <Loaded result={result}>
-        {({ goals, pulse, draft }) => (
-          <>
-            {pulse?.late && <Note icon="time-outline" text={PULSE.wasLate} />}
-            {pulse && <PulseSummary values={pulse} goals={goals} blank={PULSE.notRated} />}
-            <OtherTexts texts={pulse?.otherTexts ?? []} />
-            {draft && <DraftNote checkIn={checkIn} text={CHECK_IN.strandedDraft} />}
-            {draft && <PulseSummary values={draft.values.changes} goals={goals} />}
-            {!pulse && !draft && (
-              <EmptyState icon="pulse" title={PULSE.none} hint={PULSE.noneHint} />
-            )}
-          </>
-        )}
-      </Loaded>
+    <CheckInPage>
+      <Loaded result={result}>{(view) => <PulseSummary {...view} />}</Loaded>
     </CheckInPage>
   );
 }

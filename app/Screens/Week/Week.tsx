@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@Components/IconButton';
 import { Loaded } from '@Components/Loaded';
@@ -12,8 +12,10 @@ import { GoalList } from './Components/GoalList';
 import { NoCycle } from './Components/NoCycle';
 import { WeekNotes } from './Components/WeekNotes';
 import { useWeekView } from './hooks/useWeekView';
+import { useStyles } from './styles';
 
 export function Week() {
+  const styles = useStyles();
   const today = useClockStore((clock) => clock.today);
   const { bottom } = useSafeAreaInsets();
   const { result, showWeek } = useWeekView(today);
@@ -22,7 +24,7 @@ export function Week() {
   const { weekStart = mondayOf(today), previousWeek, nextWeek } = result.data ?? {};
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.grow}>
       <PageHeader title={weekLabel(weekStart)} caption={relativeWeekLabel(weekStart, today)}>
         <IconButton
           icon="chevron-back"
@@ -54,9 +56,3 @@ export function Week() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  lastArrow: { marginRight: -SPACE.m },
-  empty: { flexGrow: 1, gap: SPACE.m },
-});

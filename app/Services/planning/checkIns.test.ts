@@ -1,11 +1,11 @@
 import { REFUSALS } from '@Constants/Wording/planning';
 import { packAnswers } from '@Core/reflectionText';
+import { discardFormDraft, endingDraft, keepFormDraft } from '@Services/database/formDrafts';
 import { plannedWeek } from '../../../test/plannedWeek';
-import { discardCheckInDraft, keepCheckInDraft } from './checkInDrafts';
-import { readCheckIn, savePulse, submitReflection } from './checkIns';
-import { addAction } from './goals';
-import { deletePlanItem } from './planItems';
-import { addTask, setTaskDone } from './tasks';
+import { savePulse, submitReflection } from './checkIns';
+import { readCheckIn } from './forms';
+import { addPlanItem, deletePlanItem } from './planItems';
+import { setTaskDone } from './tasks';
 
 const ANSWERS = { wentWell: 'Ran', didnt: 'Slept', change: 'Rest' };
 
@@ -14,15 +14,20 @@ async function weekAt(localTime) {
   const { diary, cycle } = week;
   week.setTime(localTime);
   const checkIn = (entity) => ({ entity, cycleId: cycle.id, weekStart: cycle.weekStart });
+  const draftOf = async (entity) =>
+    (await diary.read((reader) => readCheckIn(reader, checkIn(entity)))).draft;
+  const from = async (entity) => endingDraft(diary, await draftOf(entity));
   return {
     ...week,
+    draftOf,
     checkIn,
-    pulse: (changes, replaces = []) => savePulse(diary, cycle.id, changes, replaces),
-    reflect: (answers = ANSWERS) => submitReflection(diary, cycle.id, answers, []),
-    type: (entity, changes, replaces = []) =>
-      keepCheckInDraft(diary, { values: { ...checkIn(entity), changes }, replaces }),
-    draft: async (entity) =>
-      (await diary.read((reader) => readCheckIn(reader, entity, cycle.id))).draft,
+    pulse: async (changes, replaces = []) =>
+      savePulse(await from('Pulse'), cycle.id, changes, replaces),
+    reflect: async (answers = ANSWERS) =>
+      submitReflection(await from('Reflection'), cycle.id, answers, []),
+    type: async (entity, changes, replaces = []) =>
+      keepFormDraft(diary, await draftOf(entity), changes, replaces),
+    draft: async (entity) => (await draftOf(entity)).stored,
   };
 }
 
@@ -92,11 +97,12 @@ describe('reflection', () => {
   test('it opens on Sunday at 12:00, counts the tasks in view, and closes the cycle', async () => {
     const { diary, goal, action, task, reflect, setTime, view, pull } =
       await weekAt('2027-01-10T11:59');
-    const add = (parent) => addTask(diary, parent.id, { title: 'Task', date: '2027-01-10' });
+    const add = (parent) =>
+      addPlanItem(diary, 'DailyTask', parent.id, { title: 'Task', date: '2027-01-10' });
     for (const { id } of [await add(action), await add(action), await add(action)]) {
       await setTaskDone(diary, id, true);
     }
-    const dropped = await addAction(diary, goal.id, { title: 'Swim' });
+    const dropped = await addPlanItem(diary, 'Action', goal.id, { title: 'Swim' });
     await add(dropped);
     await deletePlanItem(diary, 'Action', dropped.id);
 
@@ -128,14 +134,14 @@ describe('reflection', () => {
 });
 
 test('a draft whose cycle closed elsewhere shows on any week until discarded', async () => {
-  const { diary, cycle, checkIn, type, reflect, pull, setTime, view } =
+  const { diary, cycle, checkIn, draftOf, type, reflect, pull, setTime, view } =
     await weekAt('2027-01-10T12:00');
   await type('Reflection', ANSWERS);
   await pull('Cycle', { ...cycle, status: 'closed' });
   await expect(reflect()).rejects.toThrow(REFUSALS.closed);
   setTime('2027-02-01T09:00');
   expect(await view()).toMatchObject({ weekStart: '2027-02-01', drafts: [checkIn('Reflection')] });
-  await discardCheckInDraft(diary, checkIn('Reflection'));
+  await discardFormDraft(diary, await draftOf('Reflection'));
   expect((await view()).drafts).toEqual([]);
 });
 

@@ -4,29 +4,21 @@ import { pulseId, reflectionId } from '@Core/ids';
 import { tasksOf } from '@Core/plan';
 import type { Pulse, Reflection } from '@Core/records';
 import type { ReflectionAnswers } from '@Core/reflectionText';
-import type { Diary, Reader } from '../database/Diary';
 import { editRecord } from '../database/edits';
+import type { Writable } from '../database/formDrafts';
 import { listLive } from '../database/records';
-import { getCheckInDraft, removeCheckInDraft, type CheckIn } from './checkInDrafts';
 import { readCyclePlan } from './cyclePlan';
 import { closeCycle } from './cycles';
-import { refuse, requireLive, requireOpenCycle } from './guards';
+import { refuse, requireOpenCycle } from './guards';
 
-export type PulseFields = Pick<Pulse, 'progress' | 'energy' | 'note'>;
-
-/** What the Pulse and Reflection screens show. */
-export async function readCheckIn<Changes>(
-  reader: Reader,
-  entity: CheckIn['entity'],
-  cycleId: string,
-) {
-  const plan = await readCyclePlan(reader, await requireLive(reader, 'Cycle', cycleId));
-  return { ...plan, draft: await getCheckInDraft<Changes>(reader, { entity, cycleId }) };
+export interface PulseFields extends Pick<Pulse, 'energy' | 'note'> {
+  /** Null takes a goal's rating away. */
+  progress: Record<string, number | null>;
 }
 
 /** Lays `changes` over the stored pulse, goal by goal. A first pulse must have an energy. */
 export function savePulse(
-  diary: Diary,
+  diary: Writable,
   cycleId: string,
   changes: Partial<PulseFields>,
   replaces: readonly string[],
@@ -37,12 +29,14 @@ export function savePulse(
     const stage = pulseStage(cycle, stored !== undefined, calendarDateOf(writer.now()));
     if (!acceptsPulse(stage)) refuse(stage);
 
-    await removeCheckInDraft(writer, { entity: 'Pulse', cycleId });
     if (stored?.otherTexts.length === 0 && Object.keys(changes).length === 0) return stored;
+    const ratings = Object.entries({ ...stored?.progress, ...changes.progress });
     const pulse = {
       id: pulseId(cycleId),
       cycleId,
-      progress: { ...stored?.progress, ...changes.progress },
+      progress: Object.fromEntries(
+        ratings.flatMap(([id, rating]) => (rating === null ? [] : [[id, rating]])),
+      ),
       energy: changes.energy ?? stored?.energy ?? refuse('noEnergy'),
       note: changes.note ?? stored?.note ?? '',
       late: stored?.late ?? stage === 'late',
@@ -55,7 +49,7 @@ export function savePulse(
 
 /** Stores the answers with the completion as it stands, and closes the cycle. */
 export function submitReflection(
-  diary: Diary,
+  diary: Writable,
   cycleId: string,
   answers: ReflectionAnswers,
   replaces: readonly string[],
@@ -74,7 +68,6 @@ export function submitReflection(
     };
     const reflection = await editRecord(writer, 'Reflection', fields, replaces);
     await closeCycle(writer, cycle);
-    await removeCheckInDraft(writer, { entity: 'Reflection', cycleId });
     return reflection;
   });
 }

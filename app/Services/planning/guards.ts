@@ -5,8 +5,6 @@ import { Refusal } from '@Utils/failures';
 import type { Reader } from '../database/Diary';
 import { getRecord } from '../database/records';
 
-export type PlanEntity = 'Goal' | 'Action' | 'DailyTask';
-
 export function refuse(reason: keyof typeof REFUSALS): never {
   throw new Refusal(REFUSALS[reason]);
 }

@@ -2,9 +2,8 @@ import { REFUSALS } from '@Constants/Wording/planning';
 import { tasksOf } from '@Core/plan';
 import { plannedWeek } from '../../../test/plannedWeek';
 import { findDayTasks, listDayTasks } from './dayTasks';
-import { addAction, addGoal, editAction, editGoal } from './goals';
-import { deletePlanItem, restorePlanItem } from './planItems';
-import { addTask, editTask, setTaskDone } from './tasks';
+import { addPlanItem, changePlanItem, deletePlanItem, restorePlanItem } from './planItems';
+import { setTaskDone } from './tasks';
 
 const WEDNESDAY = '2027-01-06';
 const dayTasks = (diary) => diary.read((reader) => listDayTasks(reader, WEDNESDAY));
@@ -12,12 +11,16 @@ const titles = (items) => items.map(({ title }) => title);
 
 test('goals and actions stay in the order added, and tasks go by date, in Week and Day', async () => {
   const { diary, cycle, goal, action, view } = await plannedWeek();
-  const second = await addGoal(diary, cycle.id, { title: 'Earn', segmentId: null, target: '£5' });
-  const sell = await addAction(diary, second.id, { title: 'Sell' });
-  await addTask(diary, sell.id, { title: 'Call', date: WEDNESDAY });
-  const eat = await addAction(diary, goal.id, { title: 'Eat well' });
-  await addTask(diary, eat.id, { title: 'Cook', date: WEDNESDAY });
-  await addTask(diary, action.id, { title: 'Warm up', date: '2027-01-04' });
+  const second = await addPlanItem(diary, 'Goal', cycle.id, {
+    title: 'Earn',
+    segmentId: null,
+    target: '£5',
+  });
+  const sell = await addPlanItem(diary, 'Action', second.id, { title: 'Sell' });
+  await addPlanItem(diary, 'DailyTask', sell.id, { title: 'Call', date: WEDNESDAY });
+  const eat = await addPlanItem(diary, 'Action', goal.id, { title: 'Eat well' });
+  await addPlanItem(diary, 'DailyTask', eat.id, { title: 'Cook', date: WEDNESDAY });
+  await addPlanItem(diary, 'DailyTask', action.id, { title: 'Warm up', date: '2027-01-04' });
 
   const { goals } = (await view()).plan;
   expect(titles(goals)).toEqual(['Get fit', 'Earn']);
@@ -38,18 +41,26 @@ test("a day's task carries its goal's segment, and is read-only once closed", as
 
 test.each(['2027-01-03', '2027-01-11'])('a task cannot be dated %s', async (date) => {
   const { diary, action, task } = await plannedWeek();
-  await expect(addTask(diary, action.id, { title: 'x', date })).rejects.toThrow(
+  await expect(addPlanItem(diary, 'DailyTask', action.id, { title: 'x', date })).rejects.toThrow(
     REFUSALS.outsideWeek,
   );
-  await expect(editTask(diary, task.id, { date })).rejects.toThrow(REFUSALS.outsideWeek);
+  await expect(changePlanItem(diary, 'DailyTask', task.id, { date })).rejects.toThrow(
+    REFUSALS.outsideWeek,
+  );
 });
 
 test('a title is required, and holds 120 characters', async () => {
   const { diary, goal } = await plannedWeek();
-  await expect(addAction(diary, goal.id, { title: '  ' })).rejects.toThrow('Give it a title');
-  await expect(editGoal(diary, goal.id, { title: '🏃'.repeat(121) })).rejects.toThrow('Too long');
+  await expect(addPlanItem(diary, 'Action', goal.id, { title: '  ' })).rejects.toThrow(
+    'Give it a title',
+  );
+  await expect(changePlanItem(diary, 'Goal', goal.id, { title: '🏃'.repeat(121) })).rejects.toThrow(
+    'Too long',
+  );
   const title = '🏃'.repeat(120);
-  expect(await editGoal(diary, goal.id, { title: ` ${title} ` })).toMatchObject({ title });
+  expect(await changePlanItem(diary, 'Goal', goal.id, { title: ` ${title} ` })).toMatchObject({
+    title,
+  });
 });
 
 test.each([
@@ -72,30 +83,32 @@ test('a tick or an edit keeps what was pulled meanwhile', async () => {
   await pull('DailyTask', { ...task, title: 'Run 10 km' });
   expect(await setTaskDone(diary, task.id, true)).toMatchObject({ title: 'Run 10 km', done: true });
   await pull('Goal', { ...goal, target: '20 km' });
-  expect(await editGoal(diary, goal.id, { title: 'Race' })).toMatchObject({ target: '20 km' });
+  expect(await changePlanItem(diary, 'Goal', goal.id, { title: 'Race' })).toMatchObject({
+    target: '20 km',
+  });
 });
 
 test('a save that changes nothing writes nothing', async () => {
   const { diary, goal, task, queued } = await plannedWeek();
   const before = await queued();
-  await editGoal(diary, goal.id, {});
+  await changePlanItem(diary, 'Goal', goal.id, {});
   await setTaskDone(diary, task.id, false);
   expect(await queued()).toEqual(before);
 });
 
 test('a closed cycle refuses every change to its plan', async () => {
   const { diary, cycle, goal, action, task, pull, queued } = await plannedWeek();
-  const dropped = await addAction(diary, goal.id, { title: 'Swim' });
+  const dropped = await addPlanItem(diary, 'Action', goal.id, { title: 'Swim' });
   await deletePlanItem(diary, 'Action', dropped.id);
   await pull('Cycle', { ...cycle, status: 'closed' });
   const before = await queued();
   for (const change of [
-    () => addGoal(diary, cycle.id, { title: 'x', segmentId: null, target: null }),
-    () => addAction(diary, goal.id, { title: 'x' }),
-    () => addTask(diary, action.id, { title: 'x', date: WEDNESDAY }),
-    () => editGoal(diary, goal.id, { title: 'x' }),
-    () => editAction(diary, action.id, { title: 'x' }),
-    () => editTask(diary, task.id, { title: 'x' }),
+    () => addPlanItem(diary, 'Goal', cycle.id, { title: 'x', segmentId: null, target: null }),
+    () => addPlanItem(diary, 'Action', goal.id, { title: 'x' }),
+    () => addPlanItem(diary, 'DailyTask', action.id, { title: 'x', date: WEDNESDAY }),
+    () => changePlanItem(diary, 'Goal', goal.id, { title: 'x' }),
+    () => changePlanItem(diary, 'Action', action.id, { title: 'x' }),
+    () => changePlanItem(diary, 'DailyTask', task.id, { title: 'x' }),
     () => setTaskDone(diary, task.id, true),
     () => deletePlanItem(diary, 'Goal', goal.id),
     () => restorePlanItem(diary, 'Action', dropped.id),

@@ -1,14 +1,16 @@
 import { isInCycle } from '@Core/cycles';
 import type { RecordTypes } from '@Core/entities';
-import type { Diary, Writer } from '../database/Diary';
+import { nextOrder, type PlanEntity } from '@Core/plan';
+import type { Writer } from '../database/Diary';
 import { editRecord, type Unstamped } from '../database/edits';
-import { getRecord } from '../database/records';
-import { refuse, requireLive, requireOpenCycleOver, type PlanEntity } from './guards';
+import type { Writable } from '../database/formDrafts';
+import { getRecord, listRecords } from '../database/records';
+import { refuse, requireLive, requireOpenCycleOver } from './guards';
 
 type PlanItem = Unstamped<'Goal'> | Unstamped<'Action'> | Unstamped<'DailyTask'>;
 
 /** Every write of a goal, action or task passes here, so that none escapes the cycle's rules. */
-export async function writePlanItem<E extends PlanEntity>(
+async function writePlanItem<E extends PlanEntity>(
   writer: Writer,
   entity: E,
   item: PlanItem,
@@ -18,9 +20,32 @@ export async function writePlanItem<E extends PlanEntity>(
   return editRecord(writer, entity, item as unknown as Unstamped<E>);
 }
 
+const PARENT_FIELDS = { Goal: 'cycleId', Action: 'goalId', DailyTask: 'actionId' } as const;
+
+/** A goal or action goes after its siblings. Tasks are listed by date. */
+export function addPlanItem<E extends PlanEntity>(
+  diary: Writable,
+  entity: E,
+  parentId: string,
+  fields: Partial<RecordTypes[E]>,
+) {
+  return diary.write(async (writer) => {
+    const item = {
+      ...fields,
+      ...(entity === 'DailyTask'
+        ? { done: false }
+        : { order: nextOrder(await listRecords<'Goal' | 'Action'>(writer, entity, [parentId])) }),
+      [PARENT_FIELDS[entity]]: parentId,
+      id: writer.newId(),
+      deleted: false,
+    };
+    return writePlanItem(writer, entity, item as unknown as PlanItem);
+  });
+}
+
 /** Lays `changes` over the record as it is stored now, so that what was pulled meanwhile stays. */
 export function changePlanItem<E extends PlanEntity>(
-  diary: Diary,
+  diary: Writable,
   entity: E,
   id: string,
   changes: Partial<RecordTypes[E]>,
@@ -34,7 +59,7 @@ export function changePlanItem<E extends PlanEntity>(
   });
 }
 
-function setDeleted(diary: Diary, entity: PlanEntity, id: string, deleted: boolean) {
+function setDeleted(diary: Writable, entity: PlanEntity, id: string, deleted: boolean) {
   return diary.write(async (writer) => {
     const stored = (await getRecord(writer, entity, id)) ?? refuse('gone');
     if (stored.deleted !== deleted) await writePlanItem(writer, entity, { ...stored, deleted });
@@ -42,8 +67,8 @@ function setDeleted(diary: Diary, entity: PlanEntity, id: string, deleted: boole
 }
 
 /** What is under the item is only hidden, and returns if the item is restored. */
-export const deletePlanItem = (diary: Diary, entity: PlanEntity, id: string) =>
+export const deletePlanItem = (diary: Writable, entity: PlanEntity, id: string) =>
   setDeleted(diary, entity, id, true);
 
-export const restorePlanItem = (diary: Diary, entity: PlanEntity, id: string) =>
+export const restorePlanItem = (diary: Writable, entity: PlanEntity, id: string) =>
   setDeleted(diary, entity, id, false);

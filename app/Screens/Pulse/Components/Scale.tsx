@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SPACE } from '@Constants/Theme';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
+import { useStyles } from '../styles';
 
 const MAX_COLUMNS = 6;
 
@@ -11,10 +11,11 @@ interface ScaleProps {
   label: string;
   min: number;
   max: number;
-  value?: number;
+  value?: number | null;
   /** A segment's colour, in place of the accent. */
   tint?: string;
-  onPick: (value: number) => void;
+  /** A tap on the picked number gives null. */
+  onPick: (value: number | null) => void;
 }
 
 /** Whole numbers to pick with one tap, on as many rows as keep each big enough for a thumb. */
@@ -33,7 +34,7 @@ export function Scale({ label, min, max, value, tint, onPick }: ScaleProps) {
           role="radio"
           aria-label={`${label} ${step}`}
           aria-checked={step === value}
-          onPress={() => onPick(step)}
+          onPress={() => onPick(step === value ? null : step)}
           style={[styles.step, { width }]}
         >
           <View style={[styles.key, step === value && [styles.picked, { backgroundColor: fill }]]}>
@@ -44,17 +45,3 @@ export function Scale({ label, min, max, value, tint, onPick }: ScaleProps) {
     </View>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  scale: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs / 2 },
-  step: { padding: SPACE.xs / 2 },
-  key: {
-    minHeight: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.button,
-    backgroundColor: palette.field,
-  },
-  // A pale segment colour alone would barely stand out from the other keys.
-  picked: { borderWidth: 2, borderColor: palette.ink },
-}));

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
-import { SPACE } from '@Constants/Theme';
 import { PULSE, REFLECTION } from '@Constants/Wording/planning';
 import { acceptsPulse, acceptsReflection, isOverdue, pulseStage } from '@Core/cycles';
 import { useConfirm } from '@Hooks/useConfirm';
@@ -12,8 +11,10 @@ import type { CyclePlan } from '@Services/planning/cyclePlan';
 import { skipReflection } from '@Services/planning/cycles';
 import { useClockStore } from '@Stores/clockStore';
 import { showWriteFailure } from '@Utils/toasts';
+import { useStyles } from '../styles';
 
 export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: CyclePlan }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const diary = useDiary();
   const confirm = useConfirm();
@@ -26,18 +27,13 @@ export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: C
   const closedAs = reflection ? 'done' : 'skipped';
 
   async function skip() {
-    const confirmed = await confirm({
-      title: REFLECTION.skipTitle,
-      message: REFLECTION.skipMessage,
-      confirmLabel: REFLECTION.skipConfirm,
-      destructive: true,
-    });
+    const confirmed = await confirm(REFLECTION.skipQuestion);
     if (confirmed) await skipReflection(diary, cycle.id).catch(showWriteFailure);
   }
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={styles.checkIns}>
         <HintedButton
           kind={isPulseDue && !mayReflect ? 'main' : 'plain'}
           label={pulse ? (isClosed ? PULSE.view : PULSE.edit) : PULSE.title}
@@ -61,8 +57,9 @@ export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: C
 }
 
 function HintedButton({ hint, ...button }: ComponentProps<typeof Button> & { hint: string }) {
+  const styles = useStyles();
   return (
-    <View style={styles.column}>
+    <View style={styles.checkIn}>
       <Button {...button} />
       <AppText variant="small" ink="muted" style={styles.hint}>
         {hint}
@@ -70,9 +67,3 @@ function HintedButton({ hint, ...button }: ComponentProps<typeof Button> & { hin
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.s },
-  column: { flex: 1, gap: SPACE.xs },
-  hint: { textAlign: 'center' },
-});

@@ -1,25 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
-import { SPACE } from '@Constants/Theme';
 import { PLAN } from '@Constants/Wording/planning';
 import type { PlannedGoal } from '@Core/plan';
 import type { Cycle } from '@Core/records';
 import { useSegment } from '@Hooks/useSegment';
 import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
+import { useStyles } from '../styles';
 import { ActionGroup } from './ActionGroup';
-import { AddLink } from './AddLink';
-import { PlanRow } from './PlanRow';
+import { AddLink, PlanRow } from './PlanRow';
 
 export function GoalCard({ cycle, goal }: { cycle: Cycle; goal: PlannedGoal }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const palette = useTheme();
   const segment = useSegment(goal.segmentId);
   const ink = segment ? inkOn(segment.colour) : palette.ink;
-  const readOnly = cycle.status === 'closed';
+  const { weekStart, status } = cycle;
+  const readOnly = status === 'closed';
   const details = [segment?.name, goal.target && PLAN.targetLine(goal.target)].filter(Boolean);
 
   return (
@@ -27,10 +28,17 @@ export function GoalCard({ cycle, goal }: { cycle: Cycle; goal: PlannedGoal }) {
       <PlanRow
         readOnly={readOnly}
         editLabel={[`${PLAN.Goal.edit} ${goal.title}`, ...details].join(', ')}
-        onEdit={() => navigation.navigate('GoalEditor', { cycleId: cycle.id, goal })}
+        onEdit={() =>
+          navigation.navigate('PlanEditor', {
+            entity: 'Goal',
+            id: goal.id,
+            parentId: cycle.id,
+            weekStart,
+          })
+        }
         style={[styles.band, { backgroundColor: segment?.colour ?? palette.field }]}
       >
-        <View style={styles.words}>
+        <View style={styles.grow}>
           <AppText variant="heading" colour={ink}>
             {goal.title}
           </AppText>
@@ -46,7 +54,6 @@ export function GoalCard({ cycle, goal }: { cycle: Cycle; goal: PlannedGoal }) {
         <ActionGroup
           key={action.id}
           cycle={cycle}
-          goal={goal}
           action={action}
           isLast={readOnly && index === goal.actions.length - 1}
         />
@@ -55,17 +62,12 @@ export function GoalCard({ cycle, goal }: { cycle: Cycle; goal: PlannedGoal }) {
         <AddLink
           entity="Action"
           parentTitle={goal.title}
-          onPress={() => navigation.navigate('ActionEditor', { goal })}
-          style={styles.add}
+          onPress={() =>
+            navigation.navigate('PlanEditor', { entity: 'Action', parentId: goal.id, weekStart })
+          }
+          style={styles.addAction}
         />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, marginBottom: SPACE.m, overflow: 'hidden' },
-  band: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.m - 2 },
-  words: { flex: 1 },
-  add: { justifyContent: 'flex-start', paddingHorizontal: SPACE.m + 1 },
-});

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Completion } from '@Components/Planning/Completion';
-import { SPACE } from '@Constants/Theme';
 import { PLAN, WEEK } from '@Constants/Wording/planning';
 import { isOverdue } from '@Core/cycles';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import { useClockStore } from '@Stores/clockStore';
+import { useStyles } from '../styles';
 import { CheckInButtons } from './CheckInButtons';
 import { GoalCard } from './GoalCard';
 
@@ -23,6 +23,7 @@ interface GoalListProps {
 }
 
 export function GoalList({ plan, notes, padding }: GoalListProps) {
+  const styles = useStyles();
   return (
     <FlashList
       data={plan.goals}
@@ -50,7 +51,13 @@ function AfterGoals({ cycle, goals }: CyclePlan) {
       kind={goals.length > 0 || isPast ? 'plain' : 'main'}
       icon="add"
       label={PLAN.Goal.add}
-      onPress={() => navigation.navigate('GoalEditor', { cycleId: cycle.id })}
+      onPress={() =>
+        navigation.navigate('PlanEditor', {
+          entity: 'Goal',
+          parentId: cycle.id,
+          weekStart: cycle.weekStart,
+        })
+      }
     />
   );
   if (goals.length > 0) return addGoal;
@@ -60,5 +67,3 @@ function AfterGoals({ cycle, goals }: CyclePlan) {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ summary: { gap: SPACE.m, paddingBottom: SPACE.l } });

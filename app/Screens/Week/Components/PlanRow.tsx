@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Button } from '@Components/Button';
 import { Touchable } from '@Components/Touchable';
-import { SPACE, TARGET } from '@Constants/Theme';
+import { PLAN } from '@Constants/Wording/planning';
+import { useStyles } from '../styles';
 
 interface PlanRowProps {
   readOnly: boolean;
@@ -13,6 +15,7 @@ interface PlanRowProps {
 
 /** A line of a goal's card that opens its editor. Read-only, it is plain text at full strength. */
 export function PlanRow({ readOnly, editLabel, onEdit, style, children }: PlanRowProps) {
+  const styles = useStyles();
   return readOnly ? (
     <View style={[styles.row, style]}>{children}</View>
   ) : (
@@ -22,12 +25,23 @@ export function PlanRow({ readOnly, editLabel, onEdit, style, children }: PlanRo
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    minHeight: TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.s,
-    paddingVertical: SPACE.xs,
-  },
-});
+interface AddLinkProps {
+  entity: 'Action' | 'DailyTask';
+  /** Week has many of these links, so each is named after what it adds to. */
+  parentTitle: string;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AddLink({ entity, parentTitle, ...rest }: AddLinkProps) {
+  const { add } = PLAN[entity];
+  return (
+    <Button
+      kind="link"
+      icon="add"
+      label={add}
+      aria-label={PLAN.addTo(add, parentTitle)}
+      {...rest}
+    />
+  );
+}

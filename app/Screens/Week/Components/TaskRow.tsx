@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
-import { SPACE } from '@Constants/Theme';
 import { PLAN } from '@Constants/Wording/planning';
 import type { DailyTask } from '@Core/records';
 import { useDiary } from '@Hooks/useDiary';
@@ -11,6 +10,7 @@ import { setTaskDone } from '@Services/planning/tasks';
 import { useClockStore } from '@Stores/clockStore';
 import { dateLabel } from '@Utils/dateLabels';
 import { showWriteFailure } from '@Utils/toasts';
+import { useStyles } from '../styles';
 import { PlanRow } from './PlanRow';
 
 interface TaskRowProps {
@@ -20,13 +20,14 @@ interface TaskRowProps {
 }
 
 export function TaskRow({ task: { id, title, date, done }, readOnly, onEdit }: TaskRowProps) {
+  const styles = useStyles();
   const diary = useDiary();
   const palette = useTheme();
   const isToday = useClockStore(({ today }) => today === date);
   const day = dateLabel(date, 'EEE d');
 
   return (
-    <View style={styles.row}>
+    <View style={styles.task}>
       <Touchable
         role="checkbox"
         aria-label={`${title}, ${day}`}
@@ -57,10 +58,3 @@ export function TaskRow({ task: { id, title, date, done }, readOnly, onEdit }: T
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingRight: SPACE.m },
-  tick: { alignItems: 'center' },
-  grow: { flex: 1 },
-  done: { textDecorationLine: 'line-through' },
-});

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Note } from '@Components/Note';
-import { PULSE, REFLECTION, WEEK } from '@Constants/Wording/planning';
+import { FORM_NAMES, WEEK } from '@Constants/Wording/planning';
 import type { CalendarDate } from '@Core/calendar';
 import { isOverdue } from '@Core/cycles';
-import type { CheckIn } from '@Services/planning/checkInDrafts';
+import type { CheckIn, PlanItemPlace } from '@Core/plan';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import type { WeekView } from '@Services/planning/weekView';
 import { weekLabel } from '@Utils/weekLabels';
 import { StartButton } from './StartButton';
-
-const NAMES = { Pulse: PULSE.title, Reflection: REFLECTION.title };
 
 interface WeekNotesProps {
   view: WeekView;
@@ -21,19 +19,22 @@ interface WeekNotesProps {
 export function WeekNotes(props: WeekNotesProps) {
   const { plan, drafts } = props.view;
   const navigation = useNavigation();
-  const open = ({ entity, ...cycle }: CheckIn) => ({
+  const open = (form: CheckIn | PlanItemPlace) => ({
     label: WEEK.open,
-    onPress: () => navigation.navigate(entity, cycle),
+    onPress: () =>
+      'parentId' in form
+        ? navigation.navigate('PlanEditor', form)
+        : navigation.navigate(form.entity, form),
   });
 
   return (
     <>
       <StandingNote {...props} />
-      {drafts.map((draft) => (
+      {drafts.map((draft, index) => (
         <Note
-          key={draft.entity + draft.cycleId}
+          key={index}
           icon="create-outline"
-          text={WEEK.unsent(NAMES[draft.entity], weekLabel(draft.weekStart))}
+          text={WEEK.unsent(FORM_NAMES[draft.entity], weekLabel(draft.weekStart))}
           action={open(draft)}
         />
       ))}
@@ -42,7 +43,7 @@ export function WeekNotes(props: WeekNotesProps) {
           <Note
             key={conflict.entity}
             icon="git-compare-outline"
-            text={WEEK.conflict(NAMES[conflict.entity])}
+            text={WEEK.conflict(FORM_NAMES[conflict.entity])}
             action={open(conflict)}
           />
         ))}

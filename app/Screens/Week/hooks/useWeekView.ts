@@ -4,16 +4,14 @@ import { useDiaryQuery } from '@Hooks/useDiaryQuery';
 import { PLANNING_TOPICS } from '@Services/planning/cyclePlan';
 import { readWeekView } from '@Services/planning/weekView';
 
-/** The week on show. It follows the current one until another is chosen. */
+/** The week on show: the current one, or one that was chosen today. */
 export function useWeekView(today: CalendarDate) {
-  const [chosenWeek, setChosenWeek] = useState<CalendarDate>();
+  const [choice, setChoice] = useState<{ week?: CalendarDate; madeOn: CalendarDate }>();
+  const chosenWeek = choice?.madeOn === today ? choice.week : undefined;
   const result = useDiaryQuery(['week', today, chosenWeek], PLANNING_TOPICS, (reader) =>
     readWeekView(reader, today, chosenWeek),
   );
-
-  return {
-    result,
-    showWeek: (week?: CalendarDate) =>
-      setChosenWeek(week === result.data?.currentWeek ? undefined : week),
-  };
+  const showWeek = (week?: CalendarDate) =>
+    setChoice(week === result.data?.currentWeek ? undefined : { week, madeOn: today });
+  return { result, showWeek };
 }

@@ -1,0 +1,36 @@
+import * as z from 'zod/mini';
+import { REFLECTION } from '@Constants/Wording/planning';
+import { textsOnScreen } from '@Core/merge';
+import { reflectionSchema } from '@Core/records';
+import type { ReflectionAnswers } from '@Core/reflectionText';
+import { isBlank } from '@Core/text';
+import { useConfirm } from '@Hooks/useConfirm';
+import { useDraftedForm } from '@Hooks/useDraftedForm';
+import { submitReflection } from '@Services/planning/checkIns';
+import type { CheckInView } from '@Services/planning/forms';
+import { showToast } from '@Utils/toasts';
+
+const schema = z.pick(reflectionSchema, { wentWell: true, didnt: true, change: true });
+
+export function useReflectionForm({ cycle, reflection, draft }: CheckInView<ReflectionAnswers>) {
+  const confirm = useConfirm();
+  // An open cycle has a reflection only while another phone's close is still on its way.
+  const { wentWell = '', didnt = '', change = '' } = reflection ?? {};
+  const form = useDraftedForm<ReflectionAnswers>({
+    schema,
+    saved: { wentWell, didnt, change },
+    draft,
+    shownTexts: textsOnScreen('Reflection', reflection),
+    otherTexts: reflection?.otherTexts,
+    async save(diary, { values, replaces }) {
+      const { completionPct } = await submitReflection(diary, cycle.id, values, replaces);
+      showToast(REFLECTION.submitted(completionPct));
+    },
+  });
+
+  async function submit() {
+    const isUnanswered = Object.values(form.getValues()).every(isBlank);
+    if (!isUnanswered || (await confirm(REFLECTION.blankQuestion))) form.submit();
+  }
+  return { ...form, submit };
+}

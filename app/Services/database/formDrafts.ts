@@ -1,0 +1,60 @@
+import type { Diary, Reader } from './Diary';
+import { deleteDraft, getDraft, putDraft, type Draft } from './drafts';
+
+/** What a save needs of a diary. */
+export type Writable = Pick<Diary, 'write'>;
+
+interface DraftPlace {
+  /** The record's id, or for a new record a name that stays the same, such as its parent's id. */
+  id: string;
+  /** What `listDrafts` finds it under. */
+  scope: string;
+  /** Stored beside the changes, so that a list of drafts can lead back to the form. */
+  about?: object;
+}
+
+/** A form's draft holds only the fields that the user changed, so the others follow the record. */
+export interface FormDraft<Values> extends DraftPlace {
+  stored?: Draft<{ changes: Partial<Values> }>;
+}
+
+export async function readFormDraft<Values>(
+  reader: Reader,
+  place: DraftPlace,
+): Promise<FormDraft<Values>> {
+  return { ...place, stored: await getDraft(reader, place.id) };
+}
+
+export function keepFormDraft(
+  diary: Diary,
+  { id, scope, about }: DraftPlace,
+  changes: object,
+  replaces: string[],
+) {
+  return diary.write((writer) =>
+    Object.keys(changes).length === 0
+      ? deleteDraft(writer, id)
+      : putDraft(writer, id, scope, { values: { ...about, changes }, replaces }),
+  );
+}
+
+/** Tells the screens that list drafts that typing has ended. */
+export function announceFormDraft(diary: Diary, { scope }: DraftPlace): Promise<void> {
+  return diary.write(async (writer) => writer.touch('Drafts', scope));
+}
+
+/** A diary whose writes also remove the draft, in the same transaction. */
+export function endingDraft(diary: Diary, { id, scope }: DraftPlace): Writable {
+  return {
+    write: (work) =>
+      diary.write(async (writer) => {
+        await deleteDraft(writer, id);
+        writer.touch('Drafts', scope);
+        return work(writer);
+      }),
+  };
+}
+
+export function discardFormDraft(diary: Diary, place: DraftPlace): Promise<void> {
+  return endingDraft(diary, place).write(async () => undefined);
+}
