@@ -37,12 +37,7 @@ const WAYS_OUT = {
     await touch.moveTo({ x: start.x, y: start.y + 200 });
     await touch.up();
   },
-  async 'the app being killed'(page) {
-    // The database answers in order, so once another read has returned the draft is on disk.
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await page.waitForResponse(/sync\/pull/, { timeout: 40_000 });
-    await restart(page);
-  },
+  'the app being killed': restart,
 };
 
 for (const [way, leave] of Object.entries(WAYS_OUT)) {

@@ -24,8 +24,25 @@ export const expectBadge = (page: Page, state: string) =>
 
 export const expectSynced = (page: Page) => expectBadge(page, 'synced');
 
-/** Closes the app and opens it again, on Day. */
+/** Runs in the page: counts the calls that the database's worker has not answered. */
+export function countDatabaseCalls() {
+  window.databaseCalls = 0;
+  window.Worker = class extends Worker {
+    constructor(...values) {
+      super(...values);
+      // An answer leads straight to a transaction's next call, so it is counted only after that.
+      this.addEventListener('message', () => scheduler.postTask(() => (window.databaseCalls -= 1)));
+    }
+    postMessage(...values) {
+      window.databaseCalls += 1;
+      super.postMessage(...values);
+    }
+  };
+}
+
+/** Closes the app and opens it again, on Day. Unlike a person, a test could outrun the disk. */
 export async function restart(page: Page) {
+  await expect.poll(() => page.evaluate(() => window.databaseCalls ?? 0)).toBe(0);
   await page.reload();
   await expectSignedIn(page);
 }
