@@ -5,12 +5,12 @@ import { Habits } from './Habits';
 
 const TODAY = '2027-01-06';
 
-function use(text, daysAgo, hour = 9, more = {}) {
+function logged(text, daysAgo, hour = 9, more = {}) {
   const date = shiftDate(TODAY, -daysAgo);
   return { text, date, hour, slot: 'A', segmentId: null, updatedAt: `${date}T12:00:00Z`, ...more };
 }
 const run = (text, daysAgo, from, until, more) =>
-  Array.from({ length: until - from }, (_, offset) => use(text, daysAgo, from + offset, more));
+  Array.from({ length: until - from }, (_, offset) => logged(text, daysAgo, from + offset, more));
 const daily = (uses) => [1, 2, 3].flatMap(uses);
 const saved = (text, segmentId = null) => ({ ...BLANK_SLOT, entry: { text, segmentId } });
 
@@ -27,26 +27,29 @@ const names = (...given) =>
 
 const WORK = daily((day) => run('Work', day, 9, 17));
 const COMMUTE = daily((day) => [
-  use('Commute', day, 9, { segmentId: 'career' }),
-  use('Podcast', day, 9, { slot: 'B', segmentId: 'growth' }),
+  logged('Commute', day, 9, { segmentId: 'career' }),
+  logged('Podcast', day, 9, { slot: 'B', segmentId: 'growth' }),
 ]);
 
 describe('the order', () => {
   test('what is usual at this hour beats what is frequent at others', () => {
-    const evenings = daily((day) => use('Television', day, 20));
-    expect(names([...evenings, use('Gym', 2)])).toEqual(['Gym', 'Television']);
+    const evenings = daily((day) => logged('Television', day, 20));
+    expect(names([...evenings, logged('Gym', 2)])).toEqual(['Gym', 'Television']);
   });
 
   test('a habit beats a one-off, also after a long break from the diary', () => {
-    const after = (gap) => [use('Vet', gap + 1), ...daily((day) => use('Gym', gap + day + 1))];
+    const after = (gap) => [
+      logged('Vet', gap + 1),
+      ...daily((day) => logged('Gym', gap + day + 1)),
+    ];
     expect(names(after(0))).toEqual(['Gym', 'Vet']);
     expect(names(after(700))).toEqual(['Gym', 'Vet']);
   });
 
   test('what usually follows the hour before comes first', () => {
     const uses = [
-      ...[1, 2, 3].flatMap((day) => [use('Coffee', day, 8), use('Emails', day, 9)]),
-      ...[4, 5].flatMap((day) => [use('Swim', day, 7), use('Shower', day, 8)]),
+      ...[1, 2, 3].flatMap((day) => [logged('Coffee', day, 8), logged('Emails', day, 9)]),
+      ...[4, 5].flatMap((day) => [logged('Swim', day, 7), logged('Shower', day, 8)]),
     ];
     expect(names(uses)[0]).toBe('Emails');
     expect(names(uses, { slots: { '8A': saved('Swim') } })[0]).toBe('Shower');
@@ -76,7 +79,7 @@ describe('runs and pairs', () => {
   });
 
   test('beside an entry there is no pair, and its usual companion leads at any hour', () => {
-    const uses = [...COMMUTE, use('Radio', 1, 20, { slot: 'B' })];
+    const uses = [...COMMUTE, logged('Radio', 1, 20, { slot: 'B' })];
     const slots = { '15A': saved('Commute') };
     expect(names(uses, { hour: 15, slot: 'B', slots })).toEqual(['Podcast', 'Radio']);
   });
@@ -90,7 +93,7 @@ describe('runs and pairs', () => {
 describe('"Same as"', () => {
   test('stands in for the chip that would do the same, with the colour of that hour', () => {
     const slots = { '8A': saved('gym', 'fun') };
-    expect(chips([use('Gym', 1)], { slots })).toEqual([
+    expect(chips([logged('Gym', 1)], { slots })).toEqual([
       { text: 'gym', segmentId: 'fun', isDitto: true },
     ]);
   });
@@ -119,8 +122,8 @@ describe('notes', () => {
   });
 
   test('it is once it recurs, or is being typed again', () => {
-    expect(names([use(NOTE, 1), use(NOTE, 2)])).toEqual([NOTE]);
-    expect(names([use(NOTE, 1)], { typed: 'physio says to' })).toEqual([NOTE]);
+    expect(names([logged(NOTE, 1), logged(NOTE, 2)])).toEqual([NOTE]);
+    expect(names([logged(NOTE, 1)], { typed: 'physio says to' })).toEqual([NOTE]);
   });
 });
 
@@ -129,7 +132,7 @@ describe('tasks', () => {
 
   test('a task takes the place of the phrase with its title, and links', () => {
     const tasks = [task('Run 5k', 'first'), task('Run 5k', 'second')];
-    expect(chips([use('run 5K', 1)], { tasks })).toEqual([
+    expect(chips([logged('run 5K', 1)], { tasks })).toEqual([
       { text: 'Run 5k', segmentId: 'health', taskId: 'first' },
     ]);
   });
@@ -139,7 +142,7 @@ describe('tasks', () => {
     const tasks = titles.map((title) => task(title));
     expect(
       names(
-        daily((day) => use('Lunch', day)),
+        daily((day) => logged('Lunch', day)),
         { tasks },
       ),
     ).toEqual(['Lunch', ...titles]);
@@ -149,7 +152,7 @@ describe('tasks', () => {
 describe('typing', () => {
   const narrowed = (texts, typed) =>
     names(
-      texts.map((text, index) => use(text, index + 1)),
+      texts.map((text, index) => logged(text, index + 1)),
       { typed },
     );
 
@@ -166,8 +169,8 @@ describe('typing', () => {
   test('spellings are one phrase, as last saved, but accents make two', () => {
     expect(narrowed(['GYM  bag', 'gym bag'], 'g')).toEqual(['GYM  bag']);
     const uses = [
-      use('Bạn', 1, 9, { segmentId: 'friends' }),
-      use('Bán', 2, 9, { segmentId: 'career' }),
+      logged('Bạn', 1, 9, { segmentId: 'friends' }),
+      logged('Bán', 2, 9, { segmentId: 'career' }),
     ];
     expect(chips(uses, { typed: 'ban' })).toEqual([
       { text: 'Bạn', segmentId: 'friends' },
@@ -176,6 +179,6 @@ describe('typing', () => {
   });
 
   test('an entry that cannot be seen is never offered', () => {
-    expect(names([use('\u200d', 1)], { slots: { '8A': saved('\u200d') } })).toEqual([]);
+    expect(names([logged('\u200d', 1)], { slots: { '8A': saved('\u200d') } })).toEqual([]);
   });
 });

@@ -1,8 +1,8 @@
+import { isFree, slotAt, type DaySlots } from '../day';
 import type { Offer } from '../editor/types';
+import { HOURS, otherSlot } from '../slots';
 import type { Span } from '../spans';
 import { foldText, tidyText } from '../text';
-import { isFree, slotAt, type DaySlots } from '../day';
-import { HOURS, otherSlot } from '../slots';
 import { candidatesAt, type Candidate, type ShownDay } from './candidates';
 import type { Habits } from './Habits';
 import { precedentsOf } from './precedents';

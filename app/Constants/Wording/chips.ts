@@ -1,5 +1,5 @@
 export const CHIPS = {
-  use: (what: string) => `Use ${what}`,
+  name: (what: string) => `Use ${what}`,
   sameAs: (hour: string) => `Same as ${hour}`,
   until: (hour: string) => `until ${hour}`,
   and: '+',

@@ -54,7 +54,7 @@ const SuggestionChip = memo(function SuggestionChip({ chip, span, onTake }: Sugg
   return (
     <Chip
       label={first.text}
-      aria-label={CHIPS.use(name)}
+      aria-label={CHIPS.name(name)}
       accessibilityHint={chip.taskId ? CHIPS.linksTask : undefined}
       colour={colourOf(first)}
       style={{ maxWidth: fontScale * (second || until ? WIDEST.habit : WIDEST.phrase) }}
