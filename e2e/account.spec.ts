@@ -14,6 +14,7 @@ import {
 } from './support/fixtures';
 import { signInThroughPopup } from './support/hostedPage';
 import { ACTIVE_PLAN, publish } from './support/platform';
+import { storedText } from './support/syncing';
 
 const SECRET = 'Therapy at the harbour';
 const ENTRY = { entity: 'DiaryEntry', date: '2027-01-06', hour: 9, slot: 'A', text: SECRET };
@@ -25,18 +26,6 @@ async function openAccount(page) {
   await expectSynced(page);
   await openTab(page, 'Account');
   return page;
-}
-
-/** Every byte that the origin keeps in files and in localStorage, less the test's own clock. */
-function storedText(page) {
-  return page.evaluate(async () => {
-    const read = async (handle) => {
-      if (handle.kind === 'file') return (await handle.getFile()).text();
-      return (await Array.fromAsync(handle.values(), read)).join('');
-    };
-    const values = Object.entries(localStorage).filter(([name]) => !name.startsWith('test.'));
-    return { files: await read(await navigator.storage.getDirectory()), values };
-  });
 }
 
 test('check 12: data deletion', async ({ openPhone, seed, server, serverRecords }) => {

@@ -11,12 +11,13 @@ import {
   goOffline,
   goOnline,
   leaveAndReturn,
+  moveClock,
   restart,
   slot,
   test,
 } from './support/fixtures';
 import { signInThroughPopup } from './support/hostedPage';
-import { alterDatabases } from './support/syncing';
+import { alterDatabases, storedText } from './support/syncing';
 
 const OTHER = 'other@example.com';
 
@@ -78,7 +79,12 @@ test("another account never gets the first one's entries", async ({
   expect(await serverRecords(EMAIL)).toMatchObject([{ text: 'Private' }]);
 });
 
-test('a deletion on one phone empties the other, but for what was typed since', async ({
+async function deleteElsewhere(server) {
+  const { accessToken } = await freshSession(server, EMAIL);
+  await server.call(accessToken, 'POST', '/me/deletion-request');
+}
+
+test('a deletion on one phone empties and signs out the other, which keeps what was typed since', async ({
   openPhone,
   server,
   serverRecords,
@@ -87,19 +93,40 @@ test('a deletion on one phone empties the other, but for what was typed since', 
   await writeEntry(page, 9, 'Secret');
   await expectSynced(page);
   await goOffline(page);
-  const { accessToken } = await freshSession(server, EMAIL);
-  await server.call(accessToken, 'POST', '/me/deletion-request');
+  await deleteElsewhere(server);
   await writeEntry(page, 10, 'Typed after');
+  await slot(page, 9).click();
+  await page.getByRole('radio', { name: 'Health' }).click();
 
   await goOnline(page);
-  await expect(page.getByText('Your data was deleted')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Your data was deleted');
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('What you typed after that is still here');
+  await expectAccessible(page);
+  expect((await storedText(page)).files).not.toContain('Secret');
+  expect(await serverRecords(EMAIL)).toEqual([]);
+
+  await signInThroughPopup(page, server, EMAIL);
   await expect(slot(page, 9)).toHaveAccessibleName('09:00 slot A, empty');
-  await expect(slot(page, 10)).toContainText('Typed after');
   await expectSynced(page);
   expect(await serverRecords(EMAIL)).toMatchObject([{ text: 'Typed after' }]);
-  await slot(page, 9).click();
-  await page.getByRole('textbox', { name: 'Entry' }).fill('Sec');
-  await expect(page.getByText('Secret')).toBeHidden();
+});
+
+test('a deletion reaches a diary left closed under another account', async ({
+  openPhone,
+  server,
+}) => {
+  const page = await phoneWithEndedSession(openPhone, server);
+  await writeEntry(page, 9, 'Secret');
+  await signInFromBanner(page, server, OTHER);
+  await expectSynced(page);
+  const holdsSecret = async () => (await storedText(page)).files.includes('Secret');
+  expect(await holdsSecret()).toBe(true);
+  await moveClock(page, '2027-01-06T14:00');
+  await deleteElsewhere(server);
+  await leaveAndReturn(page);
+  await expect.poll(holdsSecret).toBe(false);
+  await expectSynced(page);
 });
 
 test('a database from a newer release is refused with a message', async ({ openPhone, server }) => {
@@ -115,10 +142,11 @@ test('a database from a newer release is refused with a message', async ({ openP
 test('a database that will not open can be replaced from the server', async ({
   openPhone,
   server,
+  serverRecords,
 }) => {
   const page = await openPhone();
   await writeEntry(page, 9, 'Gym');
-  await expectSynced(page);
+  await expect.poll(() => serverRecords(EMAIL, 'DiaryEntry')).toHaveLength(1);
   await alterDatabases(page, 0, [1, 2, 3, 4]);
   await page.goto(server.url);
   await expect(page.getByText('Your diary could not be opened')).toBeVisible();

@@ -37,3 +37,15 @@ export async function alterDatabases(page: Page, offset: number, bytes: number[]
     ),
   ).toPass();
 }
+
+/** Every byte that the origin keeps in files and in localStorage, less the test's own clock. */
+export function storedText(page: Page) {
+  return page.evaluate(async () => {
+    const read = async (handle) => {
+      if (handle.kind === 'file') return (await handle.getFile()).text();
+      return (await Array.fromAsync(handle.values(), read)).join('');
+    };
+    const values = Object.entries(localStorage).filter(([name]) => !name.startsWith('test.'));
+    return { files: await read(await navigator.storage.getDirectory()), values };
+  });
+}
