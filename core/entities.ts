@@ -25,7 +25,15 @@ interface Declaration<R> {
   /** Set where the id follows from the record; the server checks it. */
   naturalId?: (userId: string, record: R) => string;
   /** Set where a conflict keeps the losing text in `otherTexts`. */
-  typedText?: (record: R) => string;
+  typedText?: { part: keyof R & string; read: (record: R) => string };
+  /** Fields that make sense only together, and so merge as one under the name of the first. */
+  together?: (keyof R & string)[][];
+  /** Maps that merge key by key. */
+  byKey?: (keyof R & string)[];
+  /** A time of which the earlier is kept, along with the fields that go together with it. */
+  earliestWins?: keyof R & string;
+  /** Completes every merge, for a field that does not merge by its stamp. */
+  finish?: (merged: R, stored: R | undefined, incoming: R) => R;
 }
 
 /** Every synced entity. Storage, sync and the server are generic over this table. */
@@ -34,9 +42,13 @@ export const ENTITIES: { [E in Entity]: Declaration<RecordTypes[E]> } = {
     schema: records.diaryEntrySchema,
     scope: (entry) => entry.date,
     naturalId: entryId,
-    typedText: (entry) => entry.text,
+    typedText: { part: 'text', read: (entry) => entry.text },
+    together: [['text', 'deleted']],
   },
-  Routine: { schema: records.routineSchema },
+  Routine: {
+    schema: records.routineSchema,
+    scope: (routine) => (routine.deleted ? routine.updatedAt : ''),
+  },
   Cycle: {
     schema: records.cycleSchema,
     scope: (cycle) => cycle.weekStart,
@@ -49,18 +61,33 @@ export const ENTITIES: { [E in Entity]: Declaration<RecordTypes[E]> } = {
     schema: records.pulseSchema,
     scope: (pulse) => pulse.cycleId,
     naturalId: (_, pulse) => pulseId(pulse.cycleId),
-    typedText: (pulse) => pulse.note,
+    typedText: { part: 'note', read: (pulse) => pulse.note },
+    together: [
+      ['note', 'deleted'],
+      ['createdAt', 'late'],
+    ],
+    byKey: ['progress'],
+    earliestWins: 'createdAt',
   },
   Reflection: {
     schema: records.reflectionSchema,
     scope: (reflection) => reflection.cycleId,
     naturalId: (_, reflection) => reflectionId(reflection.cycleId),
-    typedText: packAnswers,
+    typedText: { part: 'wentWell', read: packAnswers },
+    together: [
+      ['wentWell', 'didnt', 'change', 'deleted'],
+      ['createdAt', 'completionPct'],
+    ],
   },
   Settings: { schema: records.settingsSchema, naturalId: settingsId },
 };
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as Entity[];
+
+/** A later release may sync others. The phone stores those, and never reads or merges them. */
+export const isKnownEntity = (name: string) => Object.hasOwn(ENTITIES, name);
+
+export const UNKNOWN_SCOPE = '?';
 
 /** A record with the name of its entity. */
 export interface EntityRecord<E extends Entity = Entity> {
@@ -69,5 +96,5 @@ export interface EntityRecord<E extends Entity = Entity> {
 }
 
 export function scopeOf<E extends Entity>({ entity, record }: EntityRecord<E>): string {
-  return ENTITIES[entity].scope?.(record) ?? '';
+  return isKnownEntity(entity) ? (ENTITIES[entity].scope?.(record) ?? '') : UNKNOWN_SCOPE;
 }

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import english from 'zod/v4/locales/en.js';
 import { TEXT_LIMITS } from './limits';
 import { FIRST_HOUR, LAST_HOUR, SLOTS } from './slots';
+import { LAST_MILLISECOND } from './stamps';
 import { excessLength, tidyText } from './text';
 
 z.config(english());
@@ -48,10 +49,10 @@ export const slotField = z.enum(SLOTS);
 export const segmentIdField = z.string().check(z.minLength(1), z.maxLength(TEXT_LIMITS.segmentId));
 
 // The app sends this form already, and rewriting it would be half the cost of checking a record.
-const STAMP_ENDING = /\.\d{3}Z$/;
+const STAMP_FORM = new RegExp(`\\.\\d{3}Z$|^${LAST_MILLISECOND}\\d+Z$`);
 
 /** Any ISO time with a zone, read as a `Stamp`. */
 export const stampField = z.iso.datetime({ offset: true, abort: true }).check(
-  z.overwrite((time) => (STAMP_ENDING.test(time) ? time : new Date(time).toISOString())),
+  z.overwrite((time) => (STAMP_FORM.test(time) ? time : new Date(time).toISOString())),
   z.refine((stamp) => /^\d/.test(stamp), 'The year must have four digits'),
 );

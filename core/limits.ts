@@ -11,5 +11,16 @@ export const TEXT_LIMITS = {
 export const SYNC_LIMITS = {
   pushItems: 500,
   pushBytes: 4 * 1024 * 1024,
+  /** JSON values of any kind, counted through every list and map. */
+  pushValues: 60_000,
+  recordValues: 5000,
+  recordDepth: 16,
+  recordBytes: 128 * 1024,
+  /** A record's own text and those that await a decision beside it. */
+  recordTexts: 100,
+  /** How many replaced texts a record remembers: enough for one edit to dismiss all that it holds. */
+  fates: 128,
+  diaryBytes: 1024 * 1024 * 1024,
   pullRows: 2000,
+  pullBytes: 4 * 1024 * 1024,
 } as const;

@@ -12,9 +12,15 @@ import {
   wholeNumberField,
 } from './fields';
 import { TEXT_LIMITS } from './limits';
+import { syncNotesField } from './merge/notes';
 import { PAPER_TONES } from './preferences';
 
-const synced = { id: idField, updatedAt: stampField, deleted: z.boolean() };
+const synced = {
+  id: idField,
+  updatedAt: stampField,
+  deleted: z.boolean(),
+  sync: syncNotesField(textField(0)),
+};
 const userId = z.string();
 const segmentId = z._default(z.nullable(segmentIdField), null);
 const link = z._default(z.nullable(idField), null);
@@ -23,7 +29,10 @@ const order = z.int().check(z.gte(0));
 const answer = textField(TEXT_LIMITS.reflectionAnswer);
 
 /** Texts that lost a conflict, kept until someone has seen and replaced them. */
-const otherTexts = (text: z.ZodMiniString<string>) => z._default(z.array(text), () => []);
+const keptTexts = (text: z.ZodMiniString<string>) => ({
+  otherTexts: z._default(z.array(text), () => []),
+  sync: syncNotesField(text),
+});
 
 export const diaryEntrySchema = z
   .object({
@@ -36,7 +45,9 @@ export const diaryEntrySchema = z
     segmentId,
     taskId: link,
     fromRoutineId: link,
-    otherTexts: otherTexts(textField(TEXT_LIMITS.entry)),
+    /** The routine whose fill this slot holds or held. It outlasts an edit, a clear or a move. */
+    filledBy: z.optional(z.nullable(idField)),
+    ...keptTexts(textField(TEXT_LIMITS.entry)),
   })
   .check(
     z.refine((entry) => entry.deleted || entry.text !== '', {
@@ -45,9 +56,7 @@ export const diaryEntrySchema = z
     }),
   );
 
-export const routineSchema = z.object({
-  ...synced,
-  userId,
+const routineFields = {
   text: requiredTextField(TEXT_LIMITS.entry, 'Say what the routine is'),
   weekdays: z
     .array(wholeNumberField(1, 7))
@@ -56,7 +65,23 @@ export const routineSchema = z.object({
   slot: slotField,
   segmentId,
   active: z.boolean(),
+};
+
+const routineVersionSchema = z.object({
+  at: stampField,
+  from: z.optional(z.string().check(z.regex(/^\d{4}-\d\d-\d\dT\d\d$/))),
+  changed: z.optional(z.array(z.string())),
+  ...routineFields,
+  deleted: z.boolean(),
+});
+
+export const routineSchema = z.object({
+  ...synced,
+  userId,
+  ...routineFields,
   createdAt: stampField,
+  history: z.optional(z.array(routineVersionSchema).check(z.maxLength(40))),
+  storedUntil: z.optional(dateField),
 });
 
 export const cycleSchema = z.object({
@@ -93,7 +118,7 @@ export const pulseSchema = z.object({
   note: textField(TEXT_LIMITS.pulseNote),
   late: z.boolean(),
   createdAt: stampField,
-  otherTexts: otherTexts(textField(TEXT_LIMITS.pulseNote)),
+  ...keptTexts(textField(TEXT_LIMITS.pulseNote)),
 });
 
 export const reflectionSchema = z.object({
@@ -105,7 +130,7 @@ export const reflectionSchema = z.object({
   completionPct: wholeNumberField(0, 100),
   createdAt: stampField,
   // Each is three answers packed as JSON, where an escape takes up to six characters.
-  otherTexts: otherTexts(textField(3 * (6 * TEXT_LIMITS.reflectionAnswer + 4))),
+  ...keptTexts(textField(3 * (6 * TEXT_LIMITS.reflectionAnswer + 4))),
 });
 
 export const settingsSchema = z.object({
@@ -116,6 +141,7 @@ export const settingsSchema = z.object({
 
 export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
 export type Routine = z.infer<typeof routineSchema>;
+export type RoutineVersion = z.infer<typeof routineVersionSchema>;
 export type Cycle = z.infer<typeof cycleSchema>;
 export type Goal = z.infer<typeof goalSchema>;
 export type Action = z.infer<typeof actionSchema>;

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { ENTITY_NAMES, type Entity, type EntityRecord, type SyncedRecord } from './entities';
-import { stampField } from './fields';
+import type { Entity, EntityRecord, SyncedRecord } from './entities';
+import { dateField, stampField } from './fields';
 import { SYNC_LIMITS } from './limits';
 import { annualSnapshotSchema, segmentSchema } from './platformData';
 import { PAPER_TONES } from './preferences';
@@ -59,13 +59,15 @@ export const pushResponseSchema = z.object({
 
 export const pullQuerySchema = z.object({
   since: z.optional(stampField),
+  /** Asks for what a phone shows on this date, ahead of its turn. The cursor does not move. */
+  around: z.optional(dateField),
   deletionRequestedAt: z.optional(stampField),
 });
 
 // The server checked each record when it was pushed. Checking a first sync's worth again would
-// cost the phone seconds, and would refuse the fields that a later release adds.
+// cost the phone seconds, and would refuse the fields and entities that a later release adds.
 const changeSchema = z.object({
-  entity: z.enum(ENTITY_NAMES),
+  entity: z.string(),
   record: z.looseObject({ id: z.string() }),
 }) as unknown as z.ZodMiniType<EntityRecord>;
 
@@ -96,5 +98,6 @@ export const snapshotResponseSchema = z.object({ snapshot: z.nullable(annualSnap
 export type Me = z.infer<typeof meResponseSchema>;
 export type TokensResponse = z.infer<typeof tokensResponseSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 export type ErasedResponse = z.infer<typeof erasedResponseSchema>;

@@ -145,6 +145,7 @@ export async function startStandIn(options: StandInOptions = {}) {
     /** Loses every diary, then restores. Phones stay signed in, and see a new `syncEpoch`. */
     async restore(backup: string[], deletions?: DeletionRequest[]) {
       for (const table of await diaryTables()) await database.queries.deleteFrom(table).execute();
+      await database.queries.updateTable('diary').set({ storedBytes: null }).execute();
       return restore(database, backup, deletions);
     },
 

@@ -2,12 +2,12 @@ import { mergeRecord } from '@Core/merge';
 import { userIdFor } from '../accounts/accounts';
 import type { Database } from '../database/database';
 import { lockDiary } from '../sync/diaries';
-import { findRows, saveRows } from '../sync/push';
+import { LockedRows, type RowContent } from '../sync/LockedRows';
 import type { BackupAccount, BackupRow } from './backupFormat';
 import { isErasedSince } from './restoreAccount';
 
 /** What to store, or undefined if the stored row already holds every change of the backup's. */
-function combine(stored: BackupRow | undefined, saved: BackupRow): BackupRow | undefined {
+function combine(stored: RowContent | undefined, saved: BackupRow): BackupRow | undefined {
   if (!stored) return saved;
   const [storedItems, savedItems] = [stored.appliedItems.split(' '), saved.appliedItems.split(' ')];
   const items = [...new Set([...savedItems, ...storedItems])];
@@ -20,18 +20,22 @@ function combine(stored: BackupRow | undefined, saved: BackupRow): BackupRow | u
 /** Merges one page of a backup into its diary, as a push would. Returns how many rows changed. */
 export function restoreRecords(database: Database, account: BackupAccount, rows: BackupRow[]) {
   const userId = userIdFor(account.email);
-  const keys = rows.map(({ key }) => ({ userId, key }));
+  const keys = rows.map(({ key }) => key);
 
   return database.write(async (queries) => {
-    const diary = await lockDiary(queries, userId, new Date(), rows.length);
+    const diary = await lockDiary(queries, userId, new Date());
     // Asked for each page, since the user can delete their diary while the restore runs.
     if (isErasedSince(diary, account)) return 0;
-    const stored = new Map((await findRows(queries, keys)).map((row) => [row.key, row]));
-    let serverTime = diary.lastServerTime - rows.length;
-    const changed = rows
-      .flatMap((row) => combine(stored.get(row.key), row) ?? [])
-      .map((row) => ({ userId, ...row, serverTime: ++serverTime }));
-    await saveRows(queries, changed);
-    return changed.length;
+    const live = await LockedRows.open(queries, diary, keys);
+    let changed = 0;
+    for (const row of rows) {
+      const stored = await live.get(row.key);
+      const combined = combine(stored, row);
+      if (!combined) continue;
+      await live.replace(stored, combined);
+      changed += 1;
+    }
+    await live.save();
+    return changed;
   });
 }

@@ -11,6 +11,8 @@ export interface DiaryRow {
   deletionRequestedAt: Stamp | null;
   /** Set while a deletion has yet to remove the records up to this `serverTime`. */
   erasedUpTo: number | null;
+  /** The size of its records. Null makes the next push count them. */
+  storedBytes: number | null;
 }
 
 export interface RecordRow {

@@ -18,7 +18,7 @@ async function removePage(queries: Queries, userId: string): Promise<boolean> {
     .where('userId', '=', userId)
     .where('serverTime', '<=', end)
     .execute();
-  if (end === erasedUpTo) await diary.set({ erasedUpTo: null }).execute();
+  if (end === erasedUpTo) await diary.set({ erasedUpTo: null, storedBytes: null }).execute();
   return end < erasedUpTo;
 }
 

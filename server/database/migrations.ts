@@ -48,6 +48,7 @@ const MIGRATIONS: Record<string, Migration> = {
       const { schema } = queries;
       if (!hasTablePerDiary(queries)) await liftTimeouts(queries);
       await schema.alterTable('diary').addColumn('erasedUpTo', 'bigint').execute();
+      await schema.alterTable('diary').addColumn('storedBytes', 'bigint').execute();
       await schema
         .alterTable('platformData')
         .addColumn('updatedAt', 'bigint', (column) => column.notNull().defaultTo(0))

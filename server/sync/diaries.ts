@@ -14,32 +14,23 @@ export function readDiary(queries: Queries, userId: string): Promise<DiaryRow> {
     .executeTakeFirstOrThrow(noAccount);
 }
 
-type Claim = { userId: string; floor: number; count: number };
+type Claim = { userId: string; floor: number };
 
-const takeServerTimes = prepared((queries, [{ userId, floor, count }]: [Claim, ...Claim[]]) => {
+const catchUpServerTime = prepared((queries, [{ userId, floor }]: [Claim, ...Claim[]]) => {
   const last = sql.ref('lastServerTime');
   return queries
     .updateTable('diary')
-    .set(
-      'lastServerTime',
-      sql`${count} + case when ${last} > ${floor} then ${last} else ${floor} end`,
-    )
+    .set('lastServerTime', sql`case when ${last} > ${floor} then ${last} else ${floor} end`)
     .where('userId', '=', userId)
     .returningAll();
 });
 
 /**
- * Takes `count` server times, which end at the returned `lastServerTime`, and holds the diary until
- * the transaction ends. Its writers then commit in the order of their server times, so a pull
- * cannot pass over a row that is still to appear.
+ * Holds the diary until the transaction ends. Server times after the returned `lastServerTime` are
+ * then free, and writers commit in their order, so a pull cannot pass over a row still to appear.
  */
-export async function lockDiary(
-  queries: Queries,
-  userId: string,
-  now: Date,
-  count = 0,
-): Promise<DiaryRow> {
-  const [diary] = await takeServerTimes(queries, [{ userId, floor: now.getTime() - 1, count }]);
+export async function lockDiary(queries: Queries, userId: string, now: Date): Promise<DiaryRow> {
+  const [diary] = await catchUpServerTime(queries, [{ userId, floor: now.getTime() - 1 }]);
   if (!diary) throw noAccount();
   return diary;
 }

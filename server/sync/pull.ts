@@ -1,27 +1,66 @@
 import { sql } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { SYNC_LIMITS } from '@Core/limits';
-import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
+import { AUTOMATIC_STAMP } from '@Core/stamps';
+import type { PullQuery } from '@Core/wire';
 import type { Database, DiaryRow } from '../database/database';
 import { rowsAfter } from '../database/recordPages';
 import type { Services } from '../services';
 import { readDiary, refuseIfErased } from './diaries';
+import { rowsAround } from './rowsAround';
 
-/** The database joins the rows into one text, since an object for each costs more than reading it. */
-function readPage({ queries, undecoded }: Database, userId: string, start: number) {
-  const rows = rowsAfter(queries, userId, start)
-    .select(['entity', 'serverTime', 'body'])
+type Rows = ReturnType<typeof rowsAfter>;
+
+/** A page of `pullRows` rows of this size comes to `pullBytes`. Nearly every row is far smaller. */
+const USUAL_ROW_BYTES = Math.floor(SYNC_LIMITS.pullBytes / SYNC_LIMITS.pullRows);
+
+const BYTES = sql<number>`octet_length(body)`;
+
+/**
+ * The database joins the rows into one text, since an object for each costs more than reading it.
+ * It leaves out any row larger than `mostBytes`, and says that it has.
+ */
+function joinRows({ queries, undecoded }: Database, rows: Rows, count: number, mostBytes: number) {
+  const page = rows
+    .select([
+      'entity',
+      'serverTime',
+      sql`case when ${BYTES} <= ${mostBytes} then body end`.as('body'),
+    ])
     .orderBy('serverTime')
-    .limit(SYNC_LIMITS.pullRows);
+    .limit(count);
   const change = sql`'{"entity":"' || entity || '","record":' || body || '}'`;
   return queries
-    .selectFrom(rows.as('page'))
+    .selectFrom(page.as('page'))
     .select(({ fn }) => [
       undecoded(sql`string_agg(${change}, ',')`).as('changes'),
       fn.countAll<number>().as('count'),
+      fn.count<number>('body').as('joined'),
       fn.max<number | null>('serverTime').as('last'),
     ])
     .executeTakeFirstOrThrow();
+}
+
+/** The first of these rows, as many as a page may hold by number and by size, and at least one. */
+async function readPage(database: Database, rows: Rows) {
+  const { pullRows, pullBytes } = SYNC_LIMITS;
+  let page = await joinRows(database, rows, pullRows, USUAL_ROW_BYTES);
+  let mayHaveMore = page.count === pullRows;
+  // It repeats only if a row grows between the two queries.
+  while (page.joined < page.count) {
+    const sizes = await rows
+      .select(BYTES.as('bytes'))
+      .orderBy('serverTime')
+      .limit(pullRows)
+      .execute();
+    let total = 0;
+    const fitting = sizes
+      .map(({ bytes }) => bytes)
+      .filter((bytes, index) => (total += bytes) <= pullBytes || index === 0);
+    page = await joinRows(database, rows, fitting.length, Math.max(0, ...fitting));
+    mayHaveMore = true;
+  }
+  return { ...page, mayHaveMore };
 }
 
 /** Returns a function that answers a pull, as JSON made straight from the stored rows. */
@@ -31,31 +70,35 @@ export function puller({ database, now }: Services) {
   // one page's count gives the next one's.
   const counts = new LruMap<number>(1000);
 
-  async function countRemaining(diary: DiaryRow, pageStart: number, pageEnd: number) {
+  async function countAfter(diary: DiaryRow, start: number, end: number, passed: number) {
     const keyAt = (cursor: number) => `${Object.values(diary)},${cursor}`;
-    const before = counts.get(keyAt(pageStart));
+    const before = counts.get(keyAt(start));
     const { count } =
       before === undefined
-        ? await rowsAfter(queries, diary.userId, pageEnd)
+        ? await rowsAfter(queries, diary.userId, end)
             .select(({ fn }) => fn.countAll<number>().as('count'))
             .executeTakeFirstOrThrow()
-        : { count: before - SYNC_LIMITS.pullRows };
-    counts.set(keyAt(pageEnd), count);
+        : { count: before - passed };
+    counts.set(keyAt(end), count);
     return count;
   }
 
-  return async (userId: string, query: { since?: Stamp; deletionRequestedAt?: Stamp }) => {
-    const start = Date.parse(query.since ?? UNTYPED_STAMP);
-    const { changes, count, last } = await readPage(database, userId, start);
+  return async (userId: string, { since, around, deletionRequestedAt }: PullQuery) => {
+    const start = Date.parse(since ?? AUTOMATIC_STAMP);
+    const rows = around
+      ? await rowsAround(queries, userId, around)
+      : rowsAfter(queries, userId, start);
+    const { changes, count, last, mayHaveMore } = await readPage(database, rows);
     // Read after the rows, so that rows from after a restore never go out under the old epoch.
     const diary = await readDiary(queries, userId);
-    refuseIfErased(diary, query.deletionRequestedAt, now());
+    refuseIfErased(diary, deletionRequestedAt, now());
 
-    const end = last ?? start;
+    // Rows sent ahead of their turn leave the cursor where it is.
+    const [end, passed] = around ? [start, 0] : [last ?? start, count];
     const page = JSON.stringify({
       syncEpoch: diary.syncEpoch,
       since: new Date(end).toISOString(),
-      remaining: count < SYNC_LIMITS.pullRows ? 0 : await countRemaining(diary, start, end),
+      remaining: around || mayHaveMore ? await countAfter(diary, start, end, passed) : 0,
     });
     const parts = [`${page.slice(0, -1)},"changes":[`, changes ?? '', ']}'];
     return Buffer.concat(

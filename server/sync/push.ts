@@ -1,87 +1,114 @@
+import type { SyncedRecord } from '@Core/entities';
 import { SYNC_LIMITS } from '@Core/limits';
-import { mergeRecord } from '@Core/merge';
+import { countWritings, mergeRecord } from '@Core/merge';
+import { consequencesOfMoves } from '@Core/merge/moves';
+import type { DiaryEntry } from '@Core/records';
 import type { Stamp } from '@Core/stamps';
 import type { PushResponse } from '@Core/wire';
-import type { RecordRow } from '../database/database';
-import { prepared } from '../database/prepared';
 import type { Services } from '../services';
 import { lockDiary, refuseIfErased } from './diaries';
-import { checkItem, sentIdOf, type ValidItem } from './pushItems';
+import { bytesOf, LockedRows } from './LockedRows';
+import { checkItems, sentIdOf, type ValidItem } from './pushItems';
+import { keyOf } from './recordKeys';
+
+const { recordBytes, recordTexts, diaryBytes, pushItems } = SYNC_LIMITS;
+
+/** A phone shows these beside the change that it still holds. */
+const REASONS = {
+  tooManyTexts:
+    'Too many texts from other devices are waiting here. Open it, save the one to keep, then retry.',
+  recordTooLarge: `A record may have at most ${recordBytes} bytes`,
+  diaryFull: 'Your diary has no room left on the server',
+};
+
+/** Far more than real conflicts give. It ends the work that made-up notes could ask for. */
+const MOST_CONSEQUENCES = 2 * pushItems;
 
 /** A record remembers this many of its items: a whole repeated batch, and as many again. */
-const REMEMBERED_ITEMS = 2 * SYNC_LIMITS.pushItems;
+const REMEMBERED_ITEMS = 2 * pushItems;
 
-type RowKey = Pick<RecordRow, 'userId' | 'key'>;
-type Merged = Pick<RecordRow, 'body' | 'appliedItems'>;
+const withoutDefaults = ({ record, payload }: ValidItem) =>
+  Object.fromEntries(Object.entries(record).filter(([name]) => name in payload)) as SyncedRecord;
 
-/** Merges an item once. A repeat could bring back, or settle again, a text that has moved on. */
-function applyItem(
-  stored: Merged | undefined,
-  { id, entity, record, replaces }: ValidItem,
-): Merged {
-  const applied = stored?.appliedItems.split(' ') ?? [];
-  if (stored && applied.includes(id)) return stored;
-  const merged = mergeRecord(entity, stored && JSON.parse(stored.body), record, replaces);
-  return {
-    body: JSON.stringify(merged),
+/** Merges an item, or returns why it cannot be kept. Any `consequences` for other slots are added. */
+async function applyItem(rows: LockedRows, item: ValidItem, consequences: DiaryEntry[]) {
+  const { id, key, entity, replaces } = item;
+  const row = await rows.get(key);
+  if (row && row.entity !== entity) return `That id belongs to a ${row.entity}`;
+  const applied = row?.appliedItems.split(' ') ?? [];
+  // A repeat could dismiss a text that has come back since. It still moves its row, as a stale item
+  // does, so that the sender's next pull has the winner.
+  if (row && applied.includes(id)) return rows.replace(row, row);
+
+  const stored: SyncedRecord | undefined = row && JSON.parse(row.body);
+  const incoming = stored ? withoutDefaults(item) : item.record;
+  const merged = mergeRecord(entity, stored, incoming, replaces);
+  const body = JSON.stringify(merged);
+  const next = {
+    key,
+    entity,
+    body,
     appliedItems: [...applied, id].slice(-REMEMBERED_ITEMS).join(' '),
   };
+
+  const texts = countWritings(entity, merged);
+  const isTooLarge = Buffer.byteLength(body) > recordBytes && body.length > (row?.body.length ?? 0);
+  if ((isTooLarge || texts > recordTexts) && texts > Math.max(1, countWritings(entity, stored))) {
+    // The sender needs the row to choose among its texts.
+    if (row) await rows.replace(row, row);
+    return REASONS.tooManyTexts;
+  }
+  if (isTooLarge) return REASONS.recordTooLarge;
+  const removes = stored && !stored.deleted && merged.deleted;
+  if (rows.storedBytes + bytesOf(next) - bytesOf(row) > diaryBytes && !removes)
+    return REASONS.diaryFull;
+
+  if (entity === 'DiaryEntry' && merged.sync && consequences.length < MOST_CONSEQUENCES) {
+    const entries = [stored, incoming, merged] as Parameters<typeof consequencesOfMoves>;
+    consequences.push(...consequencesOfMoves(...entries));
+  }
+  return rows.replace(row, next);
 }
 
-export const findRows = prepared((queries, wanted: [RowKey, ...RowKey[]]) =>
-  queries
-    .selectFrom('record')
-    .selectAll()
-    .where('userId', '=', wanted[0].userId)
-    .where(
-      'key',
-      'in',
-      wanted.map(({ key }) => key),
-    ),
-);
-
-export const saveRows = prepared((queries, rows: [RecordRow, ...RecordRow[]]) =>
-  queries
-    .insertInto('record')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'key']).doUpdateSet(({ ref }) => ({
-        serverTime: ref('excluded.serverTime'),
-        body: ref('excluded.body'),
-        appliedItems: ref('excluded.appliedItems'),
-      })),
-    ),
-);
+/** One may add others, when the words that it concerns have been moved on. */
+async function applyConsequences(rows: LockedRows, consequences: DiaryEntry[]) {
+  const entity = 'DiaryEntry';
+  for (const record of consequences) {
+    const key = keyOf({ entity, record });
+    const row = await rows.get(key);
+    const stored: DiaryEntry | undefined = row && JSON.parse(row.body);
+    const merged = mergeRecord(entity, stored, record);
+    const body = JSON.stringify(merged);
+    if (body === row?.body || Buffer.byteLength(body) > recordBytes) continue;
+    await rows.replace(row, { key, entity, body, appliedItems: row?.appliedItems ?? '' });
+    if (consequences.length < MOST_CONSEQUENCES) {
+      consequences.push(...consequencesOfMoves(stored, record, merged));
+    }
+  }
+}
 
 export function push(
   { database, now }: Services,
   userId: string,
   request: { items: unknown[]; deletionRequestedAt?: Stamp | null },
 ): Promise<PushResponse> {
-  const items = request.items.map((sent) => checkItem(userId, sent));
-  const keys = items.filter((item) => typeof item !== 'string').map(({ key }) => ({ userId, key }));
+  const items = checkItems(userId, request.items);
+  const keys = items.filter((item) => typeof item !== 'string').map(({ key }) => key);
 
   return database.write(async (queries) => {
-    const diary = await lockDiary(queries, userId, now(), keys.length);
+    const diary = await lockDiary(queries, userId, now());
     refuseIfErased(diary, request.deletionRequestedAt, now());
-    const rows = new Map((await findRows(queries, keys)).map((row) => [row.key, row]));
-    let serverTime = diary.lastServerTime - keys.length;
+    const rows = await LockedRows.open(queries, diary, keys);
+    const results: PushResponse['results'] = [];
+    const consequences: DiaryEntry[] = [];
 
-    const results = items.map((item, index): PushResponse['results'][number] => {
+    for (const [index, item] of items.entries()) {
       const id = sentIdOf(request.items[index]);
-      if (typeof item === 'string') return { id, status: 'rejected', reason: item };
-      const { key, entity } = item;
-      const stored = rows.get(key);
-      if (stored && stored.entity !== entity) {
-        return { id, status: 'rejected', reason: `That id belongs to a ${stored.entity}` };
-      }
-      // Even a stale or repeated item moves its row, so that the phone's next pull has the winner.
-      const { body, appliedItems } = applyItem(stored, item);
-      rows.set(key, { userId, key, entity, serverTime: ++serverTime, body, appliedItems });
-      return { id, status: 'accepted' };
-    });
-
-    await saveRows(queries, [...rows.values()]);
+      const reason = typeof item === 'string' ? item : await applyItem(rows, item, consequences);
+      results.push(reason ? { id, status: 'rejected', reason } : { id, status: 'accepted' });
+    }
+    await applyConsequences(rows, consequences);
+    await rows.save();
     return { syncEpoch: diary.syncEpoch, results };
   }, userId);
 }

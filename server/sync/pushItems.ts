@@ -1,19 +1,22 @@
 import * as z from 'zod/mini';
 import { ENTITIES, ENTITY_NAMES, type Entity, type EntityRecord } from '@Core/entities';
 import { idField } from '@Core/fields';
-import { describeIssues } from '../http/errors';
+import { SYNC_LIMITS } from '@Core/limits';
+import { describeIssues, HttpError } from '../http/errors';
 import { keyOf } from './recordKeys';
+
+const { pushValues, recordValues, recordDepth } = SYNC_LIMITS;
 
 const itemSchema = z.object({
   id: idField,
-  entity: z.enum(ENTITY_NAMES),
+  entity: z.enum(ENTITY_NAMES, 'This server cannot keep that kind of record until it is upgraded'),
   recordId: idField,
   op: z.enum(['upsert', 'delete']),
   // The rest of the payload is the record, which its entity's schema checks.
   payload: z.object({ replaces: z.nullish(z.array(z.string().check(z.trim()))) }),
 });
 
-/** All that `checkItem` takes, as one schema for the OpenAPI description. */
+/** All that `checkItems` takes of an item, as one schema for the OpenAPI description. */
 export const wholeItemSchema = z.union(
   ENTITY_NAMES.map((entity) =>
     z.extend(itemSchema, {
@@ -33,28 +36,55 @@ export interface ValidItem extends EntityRecord {
   id: string;
   key: string;
   replaces: string[];
+  /** As it was sent, so without the defaults that `record` has for fields left out. */
+  payload: object;
+}
+
+/** Returns each item as it will be merged, or the reason for rejecting it. */
+export function checkItems(userId: string, sent: unknown[]): (ValidItem | string)[] {
+  // A schema reports every bad member of a list, so sizes are checked before any schema runs.
+  const sizes = sent.map((item) => countValues(item, recordValues, recordDepth));
+  if (sizes.filter(Number.isFinite).reduce((sum, size) => sum + size, 0) > pushValues) {
+    throw new HttpError(413, 'too_large', `A push may have at most ${pushValues} values`);
+  }
+  return sent.map((item, index) =>
+    Number.isFinite(sizes[index])
+      ? checkItem(userId, item)
+      : `A record may have at most ${recordValues} values, nested at most ${recordDepth} deep`,
+  );
+}
+
+/** Counts a JSON value and all inside it. Past either limit it stops, and returns Infinity. */
+function countValues(value: unknown, most: number, depth: number): number {
+  if (typeof value !== 'object' || value === null) return 1;
+  if (depth === 0) return Infinity;
+  let count = 1;
+  for (const member of Array.isArray(value) ? value : Object.values(value)) {
+    count += countValues(member, most - count, depth - 1);
+    if (count > most) return Infinity;
+  }
+  return count;
 }
 
 function naturalIdOf<E extends Entity>(userId: string, { entity, record }: EntityRecord<E>) {
   return ENTITIES[entity].naturalId?.(userId, record) ?? record.id;
 }
 
-/** Returns the item as it will be merged, or the reason for rejecting it. */
-export function checkItem(userId: string, sent: unknown): ValidItem | string {
+function checkItem(userId: string, sent: unknown): ValidItem | string {
   const item = envelope.safeParse(sent);
   if (item.error) return describeIssues(item.error);
-  const { id, entity, recordId, op, payload } = item.data;
-  const parsed = recordSchemas[entity].safeParse((sent as { payload: unknown }).payload);
+  const { id, entity, recordId, op } = item.data;
+  const { payload } = sent as { payload: object };
+  const parsed = recordSchemas[entity].safeParse(payload);
   if (parsed.error) return describeIssues(parsed.error);
 
+  // Fields of a later release are kept as they came.
   const record = parsed.data;
-  const valid = {
-    id,
-    key: keyOf({ entity, record }),
-    entity,
-    record,
-    replaces: payload.replaces ?? [],
-  };
+  for (const name of Object.keys(payload) as (keyof typeof payload)[]) {
+    if (name !== 'replaces' && !Object.hasOwn(record, name)) record[name] = payload[name];
+  }
+  const replaces = item.data.payload.replaces ?? [];
+  const valid = { id, key: keyOf({ entity, record }), entity, record, replaces, payload };
   if (record.id !== recordId) return "recordId must be the payload's id";
   if (record.deleted !== (op === 'delete'))
     return 'op must be "delete" exactly when deleted is true';

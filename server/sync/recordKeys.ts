@@ -11,3 +11,5 @@ export function keyOf(change: EntityRecord): string {
   const scope = ENTITIES[change.entity].naturalId ? scopeOf(change) : '';
   return scope + unscopedKey(change.record.id);
 }
+
+export const idIn = (key: string) => key.slice(key.lastIndexOf('/') + 1);

@@ -112,13 +112,13 @@ test('a new phone shows progress on its first sync and can be typed in meanwhile
   phone.intercept('/sync/pull', async (pass) => {
     // The second page is asked for before the first has been stored.
     await new Promise((stored) => {
-      phone.account.sync.status.subscribe(({ download }) => download && stored());
+      phone.account.sync.status.subscribe(({ download }) => download?.done && stored());
     });
     midway = [phone.badge, phone.status.download];
     await phone.save(pastSlot(total - 1), 'Typed meanwhile');
     return pass();
   });
-  phone.intercept('/sync/pull', (pass) => pass());
+  phone.intercept('/sync/pull', (pass) => pass(), 2);
   await phone.sync();
   expect(midway).toEqual(['syncing', { done: SYNC_LIMITS.pullRows, total }]);
   await phone.sync();
@@ -130,11 +130,11 @@ test('a first sync that is killed goes on from its last page', async () => {
   await account.seedEntries(SYNC_LIMITS.pullRows + 1);
   const phone = await account.phone();
   phone.intercept('/sync/pull', (pass) => pass().finally(() => phone.process.kill()));
-  phone.intercept('/sync/pull', (pass) => pass());
+  phone.intercept('/sync/pull', (pass) => pass(), 2);
   await phone.sync();
   await phone.restart();
   await phone.sync();
-  expect(phone.sent('/sync/pull')).toHaveLength(3);
+  expect(phone.sent('/sync/pull')).toHaveLength(4);
   expect(await phone.texts()).toHaveLength(SYNC_LIMITS.pullRows + 1);
 });
 

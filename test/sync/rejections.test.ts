@@ -33,7 +33,7 @@ test('a rejected item stays pending with its reason, holds up nothing, and can b
   expect([phone.badge, await account.serverTexts()]).toEqual(['synced', ['Gym', 'Swim']]);
 });
 
-test('Discard brings the row that pulls had skipped, and needs the server', async () => {
+test('a rejected item hides nothing from other phones, and Discard needs the server', async () => {
   const [phone, other] = [await phoneWithRejected('Gym'), await account.phone()];
   await other.save(9, 'Swim');
   await other.sync();
@@ -41,7 +41,7 @@ test('Discard brings the row that pulls had skipped, and needs the server', asyn
   const [item] = await phone.outbox();
   account.server.setMode('offline');
   await expect(phone.engine.discard(item)).rejects.toThrow();
-  expect(await phone.texts()).toEqual(['Gym']);
+  expect(await phone.texts()).toEqual(['Gym', 'Swim']);
   account.server.setMode('online');
   await phone.engine.discard(item);
   expect([phone.badge, await phone.texts()]).toEqual(['synced', ['Swim']]);

@@ -1,55 +1,88 @@
+import isEqual from 'fast-deep-equal';
 import { ENTITIES, type Entity, type EntityRecord, type RecordTypes } from '@Core/entities';
-import { mergeRecord } from '@Core/merge';
-import { stampEdit, UNTYPED_STAMP, type Stamp } from '@Core/stamps';
+import { isAutomatic, mergeRecord, otherTextsOf } from '@Core/merge';
+import { editedRecord, refilledEntry, type Edit } from '@Core/merge/edit';
+import { typedTextOf } from '@Core/merge/state';
+import type { DiaryEntry } from '@Core/records';
+import { AUTOMATIC_STAMP, stampEdit } from '@Core/stamps';
 import type { Writer } from './Diary';
 import { getRecord, putRecords } from './records';
 
-/** A record as an operation states it. An ordinary edit gives no `otherTexts`. */
-export type Unstamped<E extends Entity> = Omit<RecordTypes[E], 'updatedAt' | 'otherTexts'> & {
-  otherTexts?: string[];
-};
+/** A record as an operation states it, without the fields that sync works out. */
+export type Unstamped<E extends Entity> = Omit<RecordTypes[E], 'updatedAt' | 'otherTexts' | 'sync'>;
 
 /**
- * Writes a user's edit and its outbox item. `replaces` names the texts that the user saw this
- * edit replace; any other text that it displaces is kept in `otherTexts`.
+ * Writes a user's edit and its outbox item. Only fields that differ from the stored record count as
+ * changed. `replaces` names the texts that the user saw go; any other is kept in `otherTexts`.
  */
-export async function editRecord<E extends Entity>(
+export function editRecord<E extends Entity>(
   writer: Writer,
   entity: E,
   fields: Unstamped<E>,
-  replaces: readonly string[] = [],
+  replaces?: readonly string[],
 ): Promise<RecordTypes[E]> {
-  return editOver(writer, entity, await getRecord(writer, entity, fields.id), fields, replaces);
+  return patchRecord(writer, entity, fields.id, fields, replaces);
 }
 
-/** As `editRecord`, for a caller that has read the record in this transaction already. */
+/** As `editRecord`, for some of a stored record's fields. The rest stay as they are now. */
+export async function patchRecord<E extends Entity>(
+  writer: Writer,
+  entity: E,
+  id: string,
+  changes: Partial<Unstamped<E>>,
+  replaces?: readonly string[],
+): Promise<RecordTypes[E]> {
+  return editOver(writer, entity, await getRecord(writer, entity, id), changes, { replaces });
+}
+
+/** As `patchRecord`, for a caller that has read the record in this transaction already. */
 export async function editOver<E extends Entity>(
   writer: Writer,
   entity: E,
   stored: RecordTypes[E] | undefined,
-  fields: Unstamped<E>,
-  replaces: readonly string[],
+  changes: Partial<Unstamped<E>>,
+  edit: Partial<Edit> = {},
 ): Promise<RecordTypes[E]> {
-  const incoming = checked(entity, fields, stampEdit(writer.now(), stored?.updatedAt));
-  const saved = ENTITIES[entity].typedText?.(incoming);
-  const replaced = replaces.filter((text) => incoming.deleted || text !== saved);
-  const record = mergeRecord(entity, stored, incoming, replaced);
-  await putRecords(writer, [{ entity, record }]);
-  await queueRecord(writer, { entity, record: incoming }, replaced);
-  return record;
+  const { at = stampEdit(writer.now(), stored?.updatedAt), replaces = [] } = edit;
+  const fields = withChanges(entity, stored, changes);
+  const dismisses = otherTextsOf(entity, stored).some((text) => replaces.includes(text));
+  const doesMore = dismisses || edit.restates?.length || edit.offers?.length || edit.moves;
+  if (stored && !doesMore && isEqual(fields, stored)) return stored;
+  const edited = editedRecord(entity, stored, fields, { ...edit, at });
+  return store(writer, entity, stored, edited, replaces);
 }
 
-/** Writes what nobody typed, such as a routine fill. An existing record or tombstone stays. */
+/** Writes what nobody typed, such as a new cycle. An existing record or tombstone stays. */
 export async function seedRecord<E extends Entity>(
   writer: Writer,
   entity: E,
   fields: Unstamped<E>,
 ): Promise<RecordTypes[E]> {
   const stored = await getRecord(writer, entity, fields.id);
-  if (stored) return stored;
-  const record = checked(entity, fields, UNTYPED_STAMP);
+  return stored ?? store(writer, entity, undefined, withChanges(entity, undefined, fields));
+}
+
+/** Writes or withdraws a routine's fill in place of `stored`. Any edit made elsewhere beats it. */
+export function refillEntry(
+  writer: Writer,
+  stored: DiaryEntry | undefined,
+  fields: Unstamped<'DiaryEntry'>,
+): Promise<DiaryEntry> {
+  const fill = withChanges('DiaryEntry', undefined, fields);
+  return store(writer, 'DiaryEntry', stored, stored ? refilledEntry(stored, fill) : fill);
+}
+
+async function store<E extends Entity>(
+  writer: Writer,
+  entity: E,
+  stored: RecordTypes[E] | undefined,
+  incoming: RecordTypes[E],
+  replaces?: readonly string[],
+): Promise<RecordTypes[E]> {
+  const record = mergeRecord(entity, stored, incoming);
   await putRecords(writer, [{ entity, record }]);
-  await queueRecord(writer, { entity, record });
+  const replaced = replaces?.filter((text) => text !== typedTextOf(entity, incoming));
+  await queueRecord(writer, { entity, record: incoming }, replaced);
   return record;
 }
 
@@ -67,10 +100,20 @@ export async function queueRecord(
     JSON.stringify({ ...record, replaces }),
     writer.now().toISOString(),
   );
-  writer.touch('Outbox', record.updatedAt === UNTYPED_STAMP ? 'seed' : 'edit');
+  writer.touch('Outbox', isAutomatic(record) ? 'seed' : 'edit');
 }
 
-// The server applies the same schema, so nothing is queued that it would reject.
-function checked<E extends Entity>(entity: E, fields: Unstamped<E>, updatedAt: Stamp) {
-  return ENTITIES[entity].schema.parse({ ...fields, updatedAt });
+/** Checks the changes as the server will, so that nothing is queued that it would reject. */
+function withChanges<E extends Entity>(
+  entity: E,
+  stored: RecordTypes[E] | undefined,
+  changes: object,
+): RecordTypes[E] {
+  const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+  const record = { updatedAt: AUTOMATIC_STAMP, ...stored, ...Object.fromEntries(given) };
+  const { data, error } = ENTITIES[entity].schema.safeParse(record);
+  // A later release may allow values that this one does not. They stay while they are left alone.
+  const isLeftAlone = (field: keyof typeof stored) => isEqual(record[field], stored?.[field]);
+  if (error?.issues.some(({ path }) => !stored || !isLeftAlone(path[0] as never))) throw error;
+  return (data ? { ...stored, ...data } : record) as RecordTypes[E];
 }

@@ -1,8 +1,7 @@
 import { reduceEditor } from '@Core/editor/reduceEditor';
 import { driveEditor } from '../../../test/driveEditor';
 import { openNodeDiary } from '../../../test/nodeDiary';
-import { editRecord } from '../database/edits';
-import { changeSlots, entryFields } from './changeSlots';
+import { changeSlots } from './changeSlots';
 import { lastUsesStarting, recentUses } from './phraseUses';
 
 const date = '2027-01-06';
@@ -27,9 +26,8 @@ async function texts(address) {
 
 /** Writes as another phone would: it replaces what is there, and this phone's screen is stale. */
 async function arrives(address, text, otherTexts = []) {
-  const fields = entryFields('user', address, { text });
-  const seen = await texts(address);
-  await diary.write((writer) => editRecord(writer, 'DiaryEntry', { ...fields, otherTexts }, seen));
+  const replaces = (await texts(address)).filter(Boolean);
+  await changeSlots(diary, [{ address, entry: { content: { text }, replaces, otherTexts } }]);
 }
 
 test('a restored draft replaces only what it began with', async () => {

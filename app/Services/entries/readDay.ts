@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@Core/calendar';
 import { contentOf, slotAt, type DaySlots, type SlotState } from '@Core/day';
+import { otherSegmentsOf } from '@Core/merge';
 import { fillContent } from '@Core/routineFill';
 import { slotKey, type SlotPosition } from '@Core/slots';
 import type { Reader } from '../database/Diary';
@@ -47,6 +48,7 @@ export async function readDay(reader: Reader, date: CalendarDate): Promise<DayVi
   for (const record of entries) {
     const entry = record.deleted ? null : contentOf(record);
     show(record, { entry, otherTexts: record.otherTexts, rejected: rejected.has(record.id) });
+    if (record.otherTexts.length > 0) show(record, { otherSegments: otherSegmentsOf(record) });
   }
   for (const routine of fills) show(routine, { entry: fillContent(routine) });
   for (const draft of drafts) show(draft.values, { draft });

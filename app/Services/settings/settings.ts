@@ -1,18 +1,24 @@
 import { settingsId } from '@Core/ids';
-import { preferencesIn, type Preferences } from '@Core/preferences';
+import { DEFAULT_PREFERENCES, preferencesIn, type Preferences } from '@Core/preferences';
+import { AUTOMATIC_STAMP } from '@Core/stamps';
 import type { Diary, Reader } from '../database/Diary';
-import { editRecord } from '../database/edits';
+import { editOver } from '../database/edits';
 import { getRecord } from '../database/records';
 
 export async function readSettings(reader: Reader): Promise<Preferences> {
   return preferencesIn(await getRecord(reader, 'Settings', settingsId(reader.userId)));
 }
 
-/** Starts from the stored record, so that a setting just synced from another phone is kept. */
+/** Changes only the settings named, even on a phone that has not yet downloaded the others. */
 export function changeSettings(diary: Diary, change: Partial<Preferences>): Promise<void> {
   return diary.write(async (writer) => {
     const id = settingsId(writer.userId);
-    const settings = { ...(await readSettings(writer)), ...change };
-    await editRecord(writer, 'Settings', { ...settings, id, deleted: false });
+    const defaults = { ...DEFAULT_PREFERENCES, id, deleted: false };
+    const stored = (await getRecord(writer, 'Settings', id)) ?? {
+      ...defaults,
+      updatedAt: AUTOMATIC_STAMP,
+    };
+    const changes = { ...(stored.deleted && defaults), ...change };
+    await editOver(writer, 'Settings', stored, changes, { restates: Object.keys(change) });
   });
 }

@@ -48,13 +48,14 @@ export const listRejectedBefore = (reader: Reader, itemIds: string[]) =>
     JSON.stringify(itemIds),
   );
 
-/** Which of these records have an item in the outbox, rejected or not. */
-export async function waitingAmong({ sql }: Reader, recordIds: string[]): Promise<Set<string>> {
-  const rows = await sql.all<{ id: string }>(
-    'SELECT record_id AS id FROM outbox WHERE record_id IN (SELECT value FROM json_each(?))',
+/** Which of these records have an item in the outbox, and whether all of a record's were rejected. */
+export async function waitingAmong({ sql }: Reader, recordIds: string[]) {
+  const rows = await sql.all<{ id: string; state: 'rejected' | 'sendable' }>(
+    `SELECT record_id AS id, iif(count(rejection) = count(*), 'rejected', 'sendable') AS state
+     FROM outbox WHERE record_id IN (SELECT value FROM json_each(?)) GROUP BY record_id`,
     JSON.stringify(recordIds),
   );
-  return new Set(rows.map(({ id }) => id));
+  return new Map(rows.map(({ id, state }) => [id, state]));
 }
 
 export function removeItems({ sql }: Writer, itemIds: string[]): Promise<void> {
@@ -79,7 +80,8 @@ export async function summariseOutbox({ sql }: Reader): Promise<OutboxSummary> {
   const [summary] = await sql.all<OutboxSummary>(
     `SELECT count(DISTINCT record_id) AS pending, count(rejection) AS rejected,
        max(next_try_at) AS nextTryAt
-     FROM outbox WHERE rejection IS NOT NULL OR entity = 'Cycle' OR payload ->> 'updatedAt' > ?`,
+     FROM outbox WHERE rejection IS NOT NULL OR entity = 'Cycle' 
+       OR payload ->> 'updatedAt' > ? AND payload ->> '$.sync.refills' IS NULL`,
     UNTYPED_STAMP,
   );
   return summary ?? { pending: 0, rejected: 0, nextTryAt: null };

@@ -1,57 +1,76 @@
 import isEqual from 'fast-deep-equal';
-import type { EntityRecord, SyncedRecord } from '@Core/entities';
-import type { Stamp } from '@Core/stamps';
-import { pullResponseSchema } from '@Core/wire';
+import { calendarDateOf } from '@Core/calendar';
+import type { EntityRecord } from '@Core/entities';
+import { pullResponseSchema, type PullQuery, type PullResponse } from '@Core/wire';
 import type { Writer } from '@Services/database/Diary';
-import { putRecords, selectData } from '@Services/database/records';
+import { getRecords, putRecords } from '@Services/database/records';
 import { waitingAmong } from './outbox';
-import { followEpoch } from './restore';
+import { rebuildRecord } from './rejections';
+import { resendIfRestored } from './restore';
 import type { SyncLink } from './SyncLink';
-import { readSyncState, syncState, type SyncState } from './syncState';
-
-function pullPath({ since, deletionRequestedAt }: SyncState): string {
-  const query = { ...(since && { since }), ...(deletionRequestedAt && { deletionRequestedAt }) };
-  return `/sync/pull?${new URLSearchParams(query)}`;
-}
+import { readSyncState, syncState } from './syncState';
 
 /** Pulls page after page. It stops early after a restore, when the phone must push first. */
 export async function pullChanges(link: SyncLink): Promise<'finished' | 'restored'> {
   const { diary, api } = link;
   const state = await diary.read(readSyncState);
-  const askAfter = (since?: Stamp) =>
-    api.call({ path: pullPath({ ...state, since }), answer: pullResponseSchema });
 
-  for (let done = 0, page = askAfter(state.since); ;) {
-    const { syncEpoch, since, remaining, changes } = await page;
-    // The next page downloads while this one is stored. If it fails, that counts at its turn.
-    if (remaining > 0) void Promise.allSettled([(page = askAfter(since))]);
-    const restored = await diary.write(async (writer) => {
-      if (await followEpoch(writer, syncEpoch)) return true;
+  function ask(query: PullQuery) {
+    const given = Object.entries({ ...query, deletionRequestedAt: state.deletionRequestedAt });
+    const search = new URLSearchParams(given.filter((pair): pair is [string, string] => !!pair[1]));
+    const page = api.call({ path: `/sync/pull?${search}`, answer: pullResponseSchema });
+    // A page downloads while the one before is stored. Its failure is met when it is awaited.
+    page.catch(() => undefined);
+    return page;
+  }
+
+  /** Returns false, and stores nothing, if the server has been restored. */
+  const store = ({ syncEpoch, changes }: PullResponse, progress: Partial<typeof state>) =>
+    diary.write(async (writer) => {
+      if (await resendIfRestored(writer, syncEpoch)) return false;
       await takeRows(writer, changes);
-      const lastSyncedAt = remaining > 0 ? state.lastSyncedAt : writer.now().toISOString();
-      await syncState.set(writer, { ...state, since, lastSyncedAt });
-      return false;
+      await syncState.set(writer, { ...state, ...progress });
+      return true;
     });
-    if (restored) return 'restored';
-    if (remaining === 0) return 'finished';
-    done += changes.length;
-    await link.onProgress({ done, total: done + remaining });
+
+  let page = await ask({ since: state.since });
+  const total = page.changes.length + page.remaining;
+  if (page.remaining > 0) {
+    // Pages come oldest first, so a long download brings what is on screen ahead of them.
+    const thisWeek = await ask({ around: calendarDateOf(diary.now()) });
+    if (!(await store(thisWeek, {}))) return 'restored';
+    const newer = new Set(thisWeek.changes.map(({ record }) => record.id));
+    page.changes = page.changes.filter(({ record }) => !newer.has(record.id));
+    await link.onProgress({ done: 0, total });
+  }
+
+  for (;;) {
+    const { since, remaining } = page;
+    const next = remaining > 0 ? ask({ since }) : undefined;
+    const lastSyncedAt = next ? state.lastSyncedAt : diary.now().toISOString();
+    if (!(await store(page, { since, lastSyncedAt }))) return 'restored';
+    if (!next) return 'finished';
+    await link.onProgress({ done: Math.max(0, total - remaining), total });
+    page = await next;
   }
 }
 
 /**
- * Stores the server's rows, except where an item waits in the outbox: pushing that item brings the
+ * Stores the server's rows, except where an item is still to be sent: pushing that item brings the
  * merged row back. The outbox is read here because an edit may have come after the request.
  */
 async function takeRows(writer: Writer, changes: EntityRecord[]): Promise<void> {
   if (changes.length === 0) return;
   const ids = changes.map(({ record }) => record.id);
   const waiting = await waitingAmong(writer, ids);
-  const query = 'SELECT data FROM records WHERE id IN (SELECT value FROM json_each(?))';
-  const held = await selectData<SyncedRecord>(writer, query, JSON.stringify(ids));
-  const stored = new Map(held.map((record) => [record.id, record]));
+  const stored = await getRecords(writer, ids);
   const news = changes.filter(
     ({ record }) => !waiting.has(record.id) && !isEqual(record, stored.get(record.id)),
   );
   if (news.length > 0) await putRecords(writer, news);
+  // A rejected item can wait for weeks, and must not hide what other phones write meanwhile.
+  for (const { entity, record } of changes) {
+    if (waiting.get(record.id) === 'rejected')
+      await rebuildRecord(writer, entity, record.id, record);
+  }
 }

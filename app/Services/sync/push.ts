@@ -1,4 +1,5 @@
-import { textsOnScreen } from '@Core/merge';
+import { isKnownEntity } from '@Core/entities';
+import { otherTextsOf, textsOnScreen } from '@Core/merge';
 import { pushResponseSchema, type PushResponse } from '@Core/wire';
 import { isRefusal, UnreachableError } from '@Services/api/failures';
 import type { Writer } from '@Services/database/Diary';
@@ -10,7 +11,7 @@ import {
   setRejection,
   type OutboxItem,
 } from './outbox';
-import { followEpoch } from './restore';
+import { resendIfRestored } from './restore';
 import type { SyncLink } from './SyncLink';
 import { readSyncState } from './syncState';
 
@@ -53,12 +54,12 @@ async function pushBatch({ diary, api }: SyncLink, items: OutboxItem[]): Promise
     throw new UnreachableError('The answer is not for this batch');
   }
   await diary.write(async (writer) => {
-    await settle(writer, results);
-    await followEpoch(writer, syncEpoch);
+    await applyResults(writer, results);
+    await resendIfRestored(writer, syncEpoch);
   });
 }
 
-async function settle(writer: Writer, results: PushResponse['results']): Promise<void> {
+async function applyResults(writer: Writer, results: PushResponse['results']): Promise<void> {
   const accepted: string[] = [];
   for (const { id, status, reason } of results) {
     if (id === null) continue;
@@ -77,7 +78,7 @@ async function settle(writer: Writer, results: PushResponse['results']): Promise
 
 /** A later edit that displaced this item's text unseen does not carry it, so the item must stay. */
 async function holdsUnseenText(writer: Writer, { entity, recordId, payload }: OutboxItem) {
-  const record = await getRecord(writer, entity, recordId);
-  const unseen = record && 'otherTexts' in record ? record.otherTexts : [];
+  if (!isKnownEntity(entity)) return false;
+  const unseen = otherTextsOf(entity, await getRecord(writer, entity, recordId));
   return textsOnScreen(entity, payload).some((text) => unseen.includes(text));
 }

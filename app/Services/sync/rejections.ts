@@ -1,10 +1,10 @@
-import { scopeOf, type SyncedRecord } from '@Core/entities';
+import { isKnownEntity, scopeOf, type Entity, type SyncedRecord } from '@Core/entities';
 import { mergeRecord } from '@Core/merge';
 import { meResponseSchema, recordResponseSchema } from '@Core/wire';
 import type { Diary, Writer } from '@Services/database/Diary';
 import { putRecords } from '@Services/database/records';
 import { listItemsFor, removeItems, setRejection, type OutboxItem } from './outbox';
-import { followEpoch } from './restore';
+import { resendIfRestored } from './restore';
 import type { SyncLink } from './SyncLink';
 import { readSyncState } from './syncState';
 
@@ -12,7 +12,7 @@ export function releaseRejected(diary: Diary, item: OutboxItem): Promise<void> {
   return diary.write((writer) => setRejection(writer, item.id, null));
 }
 
-/** Drops a rejected item and takes the server's row, which pulls have been skipping. */
+/** Drops a rejected item and takes the server's row in its place. */
 export async function discardRejected({ diary, api }: SyncLink, item: OutboxItem): Promise<void> {
   const { change } = await api.call({
     path: `/sync/records/${item.recordId}`,
@@ -24,22 +24,27 @@ export async function discardRejected({ diary, api }: SyncLink, item: OutboxItem
   await diary.write(async (writer) => {
     const { deletionRequestedAt } = await readSyncState(writer);
     const wasErased = (server.deletionRequestedAt ?? '') > (deletionRequestedAt ?? '');
-    if (!wasErased) await followEpoch(writer, server.syncEpoch);
+    if (!wasErased) await resendIfRestored(writer, server.syncEpoch);
     await removeItems(writer, [item.id]);
     writer.touch('Rejections');
-    await rebuildRecord(writer, item, change?.record);
+    const { entity, recordId, payload } = item;
+    writer.touch(entity, scopeOf({ entity, record: payload }));
+    await rebuildRecord(writer, entity, recordId, change?.record);
   });
 }
 
 /** Makes the phone's record the server's row plus whatever items still wait for it. */
-async function rebuildRecord(writer: Writer, discarded: OutboxItem, serverRow?: SyncedRecord) {
-  const { entity, recordId } = discarded;
+export async function rebuildRecord(
+  writer: Writer,
+  entity: Entity,
+  recordId: string,
+  serverRow?: SyncedRecord,
+) {
   let record = serverRow;
   for (const { payload } of await listItemsFor(writer, recordId)) {
     const { replaces = [], ...edit } = payload;
-    record = mergeRecord(entity, record, edit, replaces);
+    record = isKnownEntity(entity) ? mergeRecord(entity, record, edit, replaces) : (record ?? edit);
   }
-  writer.touch(entity, scopeOf({ entity, record: discarded.payload }));
   if (record) await putRecords(writer, [{ entity, record }]);
   else await writer.sql.run('DELETE FROM records WHERE id = ?', recordId);
 }

@@ -6,7 +6,7 @@ import { readSyncState, syncState } from './syncState';
  * A new epoch means that the server went back to a backup. Every record is then queued again as it
  * stands, and pulling starts over. Returns whether that happened.
  */
-export async function followEpoch(writer: Writer, syncEpoch: string): Promise<boolean> {
+export async function resendIfRestored(writer: Writer, syncEpoch: string): Promise<boolean> {
   const state = await readSyncState(writer);
   if (state.syncEpoch === syncEpoch) return false;
 
@@ -14,7 +14,8 @@ export async function followEpoch(writer: Writer, syncEpoch: string): Promise<bo
   // Nobody typed these just now, so their queue time must not carry them past a deletion.
   await writer.sql.run(
     `INSERT INTO outbox (id, entity, record_id, op, payload, queued_at)
-     SELECT item.value, entity, records.id, iif(data ->> 'deleted', 'delete', 'upsert'), data, ?
+     SELECT item.value, entity, records.id, iif(data ->> 'deleted', 'delete', 'upsert'),
+       json_insert(data, '$.sync.asOf', data ->> 'updatedAt'), ?
      FROM json_each(?) AS item JOIN records ON records.id = item.key`,
     UNTYPED_STAMP,
     JSON.stringify(Object.fromEntries(records.map(({ id }) => [id, writer.newId()]))),

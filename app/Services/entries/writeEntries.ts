@@ -1,0 +1,73 @@
+import { CHANGES } from '@Constants/Wording/editor';
+import { contentOf, type EntryContent } from '@Core/day';
+import { entryId } from '@Core/ids';
+import { isAutomatic } from '@Core/merge';
+import { CONTENT_PARTS } from '@Core/merge/entries';
+import type { DiaryEntry } from '@Core/records';
+import type { EntryWrite, SlotChange } from '@Core/slotChanges';
+import type { SlotAddress } from '@Core/slots';
+import { AUTOMATIC_STAMP, laterOf, stampEdit } from '@Core/stamps';
+import { Refusal } from '@Utils/failures';
+import type { Writer } from '../database/Diary';
+import { editOver, type Unstamped } from '../database/edits';
+import { getRecords } from '../database/records';
+
+const NO_CONTENT: EntryContent = { text: '', segmentId: null, taskId: null, fromRoutineId: null };
+
+export function entryFields(
+  userId: string,
+  { date, hour, slot }: SlotAddress,
+  content: EntryContent | null,
+): Unstamped<'DiaryEntry'> {
+  const address = { date, hour, slot };
+  const id = entryId(userId, address);
+  return { id, userId, ...address, ...(content ?? NO_CONTENT), deleted: !content };
+}
+
+/** Stores the entries of one operation. */
+export async function writeEntries(writer: Writer, changes: readonly SlotChange[]): Promise<void> {
+  const writes = changes.flatMap(({ address, entry }) =>
+    entry ? { ...entry, address, id: entryId(writer.userId, address) } : [],
+  );
+  if (writes.length === 0) return;
+  const entries = await getRecords<DiaryEntry>(
+    writer,
+    writes.map(({ id }) => id),
+  );
+  // All of a move has one stamp, by which the slot that it left names the words where they went.
+  const newest = writes
+    .map(({ id }) => entries.get(id)?.updatedAt ?? AUTOMATIC_STAMP)
+    .reduce(laterOf);
+  const movedAt = stampEdit(writer.now(), newest);
+
+  for (const write of writes) {
+    const { id, address, shown, replaces, movedFrom, movedTo } = write;
+    const stored = entries.get(id);
+    // A pull can land between the tap on Undo and this transaction.
+    const isUnseen =
+      stored && !stored.deleted && !stored.fromRoutineId && stored.text !== shown?.text;
+    if (write.isUndo && isUnseen) throw new Refusal(CHANGES.justChanged);
+
+    const fields = entryFields(writer.userId, address, contentAfter(stored, write));
+    const segments = new Map(Object.entries(write.otherSegments ?? {}));
+    const clears = shown && !write.content;
+    const edited = await editOver(writer, 'DiaryEntry', stored, fields, {
+      replaces,
+      at: (movedFrom ?? movedTo) && movedAt,
+      restates: movedFrom ? CONTENT_PARTS : clears ? ['text'] : [],
+      moves: movedTo && shown ? { text: shown.text, to: movedTo } : undefined,
+      offers: write.otherTexts?.map((text) => ({ text, segmentId: segments.get(text) })),
+    });
+    entries.set(id, edited);
+  }
+}
+
+/** A field that the user left as it was shown keeps what a pull has brought since. */
+function contentAfter(stored: DiaryEntry | undefined, { content, shown, movedFrom }: EntryWrite) {
+  if (!stored || stored.deleted || isAutomatic(stored)) return content;
+  if (!content || !shown || shown.fromRoutineId || movedFrom) return content;
+  const changed = Object.entries(content).filter(
+    ([name, value]) => value !== shown[name as keyof EntryContent],
+  );
+  return { ...contentOf(stored), ...Object.fromEntries(changed) };
+}

@@ -1,0 +1,66 @@
+import { checksumOf } from '../ids';
+import { SYNC_LIMITS } from '../limits';
+import { compareStamps, compareText, type Stamp } from '../stamps';
+import type { Fate, Writing } from './notes';
+
+// A writing is one text as one edit typed it. Merging keeps both sides' writings, less those that
+// either side has seen replaced or moved, so neither order nor repeats can change the result.
+
+export interface Texts {
+  writings: Writing[];
+  fates: Fate[];
+}
+
+export function fateOf({ text, at: writtenAt }: Writing, kind: Fate['kind'], at: Stamp): Fate {
+  return { writtenAt, checksum: checksumOf(text), kind, at };
+}
+
+export function fatesOf({ text, at }: Writing, fates: Fate[]): Fate[] {
+  const ofThatMoment = fates.filter(({ writtenAt }) => writtenAt === at);
+  if (ofThatMoment.length === 0) return [];
+  const checksum = checksumOf(text);
+  return ofThatMoment.filter((fate) => fate.checksum === checksum);
+}
+
+/** The latest writing of this text that has gone, for an edit that was begun before it went. */
+export function lastGone(text: string, fates: Fate[]): Writing | undefined {
+  const checksum = checksumOf(text);
+  const fate = fates.filter((one) => one.checksum === checksum).at(-1);
+  return fate && { text, at: fate.writtenAt };
+}
+
+function newerDetail(one: Writing['segmentId'], other: Writing['segmentId']) {
+  if (!one || !other) return one ?? other;
+  const byValue = () => compareText(JSON.stringify(one.value), JSON.stringify(other.value));
+  return (compareStamps(one.at, other.at) || byValue()) > 0 ? one : other;
+}
+
+const inOrder = <T extends { at: Stamp }>(byKey: Map<string, T>) =>
+  [...byKey]
+    .sort(([a, one], [b, other]) => compareStamps(one.at, other.at) || compareText(a, b))
+    .map(([, value]) => value);
+
+const fateKey = ({ writtenAt, checksum, kind, at, move }: Fate) =>
+  JSON.stringify([writtenAt, checksum, kind, at, move]);
+
+/** Both lists come back oldest first. */
+export function mergeTexts(...sides: Texts[]): Texts {
+  const fates = inOrder(
+    new Map(sides.flatMap((side) => side.fates).map((fate) => [fateKey(fate), fate])),
+  );
+  const writings = new Map<string, Writing>();
+  for (const { text, at, ...details } of sides.flatMap((side) => side.writings)) {
+    const known = writings.get(at + text);
+    const segmentId = newerDetail(details.segmentId, known?.segmentId);
+    const taskId = newerDetail(details.taskId, known?.taskId);
+    writings.set(at + text, {
+      text,
+      at,
+      ...(segmentId && { segmentId }),
+      ...(taskId && { taskId }),
+    });
+  }
+  const isKept = (writing: Writing) =>
+    !fatesOf(writing, fates).some(({ kind }) => kind === 'replaced' || kind === 'moved');
+  return { writings: inOrder(writings).filter(isKept), fates: fates.slice(-SYNC_LIMITS.fates) };
+}
