@@ -50,6 +50,7 @@ for (const [name, { sources, commands }] of Object.entries(PARTS)) {
   const current = fingerprint(sources);
   const built = existsSync(`dist/${name}`) && existsSync(stamp) && readFileSync(stamp, 'utf8');
   if (built === current) continue;
+  console.log(`Building dist/${name}…`);
   for (const command of commands) run(command);
   writeFileSync(stamp, current);
 }

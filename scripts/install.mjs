@@ -9,7 +9,9 @@ const lockHash = () => createHash('sha256').update(readFileSync('package-lock.js
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== lockHash()) {
   const command = existsSync('node_modules/.package-lock.json') ? 'install' : 'ci';
+  console.log('Installing packages. The first time takes a few minutes, as SQLite is compiled.');
   // The app's packages are all development ones, which NODE_ENV=production would leave out.
-  run(`npm ${command} --include=dev`);
+  // `npm run --silent` passes its silence on, which would hide why an install failed.
+  run(`npm ${command} --include=dev --loglevel=warn`);
   writeFileSync(STAMP, lockHash());
 }
