@@ -60,7 +60,7 @@ test('a late pulse needs an energy, is marked, and can be edited', async ({ open
   await button(page, 'Pulse').click();
   await radio(page, 'Progress on Get fit 0').click();
   await button(page, 'Submit').click();
-  await expect(page.getByRole('alert')).toHaveText('Pick your energy, from 1 to 5');
+  await expect(shown(page, 'Pick your energy, from 1 to 5')).toBeVisible();
   await radio(page, 'Energy 2').click();
   await button(page, 'Submit').click();
   await expect(shown(page, 'Energy 2 of 5, late')).toBeVisible();

@@ -46,7 +46,7 @@ test('a week is planned from nothing, and a double tap saves once', async ({
   ]);
 });
 
-test('a bad title is explained, and typed text is not dropped unasked', async ({ openWeek }) => {
+test('a bad title is explained, and typed text is kept as a draft', async ({ openWeek }) => {
   const page = await openWeek();
   await button(page, 'Add goal').click();
   await button(page, 'Save').click();
@@ -56,7 +56,10 @@ test('a bad title is explained, and typed text is not dropped unasked', async ({
   await expect(page.getByRole('alert')).toHaveText('Too long: remove 2 characters');
 
   await page.keyboard.press('Escape');
-  await button(page, 'Keep editing').click();
+  await expect(shown(page, 'Goal draft for 4–10 January, not saved yet')).toBeVisible();
+  await restart(page);
+  await openTab(page, 'Week');
+  await button(page, 'Add goal').click();
   await expect(field(page, 'Title')).toHaveValue('x'.repeat(122));
 });
 
@@ -165,6 +168,7 @@ for (const paperTone of ['cream', 'white', 'dark']) {
       await expect(page.getByRole('heading', { name: heading })).toBeVisible();
       await expectAccessible(page);
       await button(page, closer).click();
+      if (closer === 'Submit') await button(page, 'Submit and close').click();
     }
     await expectAccessible(page);
   });

@@ -58,14 +58,11 @@ test('a new account has eight segments and no invented score', async ({ openPhon
 });
 
 test('the snapshot keeps the score of a segment that has gone', async ({ openPhone, server }) => {
-  await publish(server, { snapshot: SNAPSHOT });
+  await publish(server, { segments: [SCORED_SEGMENTS[1]], snapshot: SNAPSHOT });
   const page = await openWheel(await openPhone());
   await expect(page.getByRole('heading', { name: 'Annual snapshot 2026' })).toBeVisible();
-  await expect(rows(page, 'Annual snapshot')).toHaveText([
-    'Health5/10',
-    'Career7/10',
-    'Former segment3/10',
-  ]);
+  await expect(rows(page, 'Annual snapshot')).toHaveText(['Career7/10', 'Health5/10']);
+  await expect(page.getByText('1 score is for a segment that has left your wheel')).toBeVisible();
 });
 
 test('scores refresh on request, on foreground and on launch', async ({ openPhone, server }) => {
@@ -101,6 +98,31 @@ test('"subscribe on the web" shows only without a plan, and never on Day', async
   }
 });
 
+test('ordinary names are whole around a small wheel', async ({ openPhone, server }) => {
+  const names = [
+    'Career & Work',
+    'Personal Growth',
+    'Relationships',
+    'Physical Environment',
+    'Fun & Recreation',
+    'Health & Wellbeing',
+    'Community',
+    'Spirituality',
+  ];
+  await publish(server, {
+    segments: names.map((name, index) => ({ ...SCORED_SEGMENTS[index], name })),
+  });
+  const page = await openWheel(await openPhone({ viewport: { width: 320, height: 568 } }));
+  const labels = chart(page).locator('> div');
+  await expect(labels).toHaveText(names);
+  const isCut = (all) =>
+    all.some(
+      ({ scrollWidth, clientWidth, offsetHeight, textContent }) =>
+        scrollWidth > clientWidth || offsetHeight > 16 * textContent.split('\n').length,
+    );
+  expect(await labels.evaluateAll(isCut)).toBe(false);
+});
+
 test('any number of segments fits a small phone', async ({ openPhone, server }) => {
   const page = await openWheel(await openPhone({ viewport: { width: 320, height: 568 } }));
   await expect(chart(page)).toBeVisible();
@@ -116,7 +138,7 @@ test('any number of segments fits a small phone', async ({ openPhone, server }) 
     await expect(rows(page)).toHaveCount(count);
 
     const labels = await chart(page)
-      .locator('> span')
+      .locator('> div')
       .evaluateAll((all) => all.map((label) => label.getBoundingClientRect().toJSON()));
     expect(labels).toHaveLength(count);
     expect(labels.filter(({ left, right }) => left < 0 || right > 320)).toEqual([]);

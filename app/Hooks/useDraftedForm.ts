@@ -61,7 +61,7 @@ export function useDraftedForm<Values extends FieldValues>(options: FormOptions<
         formState: { values: true },
         callback({ values }) {
           if (isFinishing.current) return;
-          keepFormDraft(diary, draft, changedFields(saved, values), replaces).then(
+          keepFormDraft(diary, draft, changedFields(saved, values), replaces, saved).then(
             () => setDraftFailure(undefined),
             (error) => setDraftFailure(writeFailureMessage(error)),
           );

@@ -23,7 +23,8 @@ export function usePlatformRefresh() {
     needsSignIn: problem === 'signInExpired',
     async refresh() {
       setAskedFor(true);
-      if (problem) void account.sync.syncNow();
+      // The sync tells whether the cause of a failure is the network or the sign-in.
+      void account.sync.syncNow();
       await query.refetch({ cancelRefetch: false });
       setAskedFor(false);
     },

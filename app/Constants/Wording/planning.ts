@@ -82,6 +82,7 @@ export const PULSE = {
   energy: 'Energy',
   energyHint: '1 is drained, 5 is full of energy',
   energyRequired: 'Pick your energy, from 1 to 5',
+  incomplete: 'Not submitted yet: the energy is missing',
   progress: 'Progress',
   progressOn: (goal: string) => `Progress on ${goal}`,
   progressHint: '0 is not started, 10 is achieved',

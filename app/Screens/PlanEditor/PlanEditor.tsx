@@ -13,7 +13,7 @@ export function PlanEditor({ route: { key, params } }: StackScreenProps<'PlanEdi
   // The read is quick, and a sheet that came before it would jump to its full height.
   if (result.isPending) return null;
   return (
-    <Sheet title={params.id ? edit : fresh}>
+    <Sheet title={result.data?.item ? edit : fresh}>
       <Loaded result={result}>{(view) => <PlanForm place={params} view={view} />}</Loaded>
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import type { Diary, Reader } from './Diary';
 import { deleteDraft, getDraft, putDraft, type Draft } from './drafts';
+import { noteTyping } from './typing';
 
 /** What a save needs of a diary. */
 export type Writable = Pick<Diary, 'write'>;
@@ -30,12 +31,14 @@ export function keepFormDraft(
   { id, scope, about }: DraftPlace,
   changes: object,
   replaces: string[],
+  saved?: object,
 ) {
-  return diary.write((writer) =>
-    Object.keys(changes).length === 0
-      ? deleteDraft(writer, id)
-      : putDraft(writer, id, scope, { values: { ...about, changes }, replaces }),
-  );
+  return diary.write(async (writer) => {
+    if (Object.keys(changes).length === 0) return deleteDraft(writer, id);
+    const { stored } = await readFormDraft<object>(writer, { id, scope });
+    await noteTyping(writer, changes, stored?.values.changes, saved);
+    await putDraft(writer, id, scope, { values: { ...about, changes }, replaces });
+  });
 }
 
 /** Tells the screens that list drafts that typing has ended. */

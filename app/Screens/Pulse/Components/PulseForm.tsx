@@ -28,6 +28,11 @@ export function PulseForm({ view, isLate }: { view: CheckInView<PulseFields>; is
       <View style={styles.group}>
         <Heading title={PULSE.energy} hint={PULSE.energyHint} />
         <Scale label={PULSE.energy} min={1} max={5} value={energy.value} onPick={energy.onChange} />
+        {form.lacksEnergy && (
+          <AppText variant="caption" ink="danger">
+            {PULSE.energyRequired}
+          </AppText>
+        )}
       </View>
       <Heading
         title={PULSE.progress}

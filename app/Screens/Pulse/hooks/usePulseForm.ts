@@ -22,6 +22,8 @@ export function usePulseForm({ cycle, pulse, draft }: CheckInView<PulseFields>) 
   });
   const { field: energy, fieldState } = useController({ control: form.control, name: 'energy' });
   const { field: progress } = useController({ control: form.control, name: 'progress' });
-  const failure = fieldState.invalid ? PULSE.energyRequired : form.failure;
-  return { ...form, energy, progress, failure };
+  const lacksEnergy = fieldState.invalid;
+  // The energy may have scrolled out of sight.
+  const failure = lacksEnergy ? PULSE.incomplete : form.failure;
+  return { ...form, energy, progress, lacksEnergy, failure };
 }
