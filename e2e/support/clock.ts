@@ -1,5 +1,11 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
+declare global {
+  interface Window {
+    setTime(time: string): void;
+  }
+}
+
 /** A Wednesday afternoon. A time with no zone is read in the page's own. */
 export const DEFAULT_TIME = '2027-01-06T13:20';
 
