@@ -27,6 +27,7 @@ function newAfter(...values) {
 
 test('old words stay old through any number of keystrokes', () => {
   expect(newAfter('Gym', 'Gym a', 'Gym at', 'Gym at 9')).toBe('at 9');
+  expect(newAfter('Therapy', 'Therapy \u200b')).toBeUndefined();
   expect(newAfter('Therapy', 'Therap', 'Therapy')).toBeUndefined();
 });
 

@@ -1,3 +1,5 @@
+import { isBlank } from './text';
+
 /** One change that the keyboard made to a field. */
 export interface Typing {
   text: string;
@@ -45,7 +47,7 @@ export function newWordsIn(typings: readonly Typing[]) {
     const old = typedOver.length > 1 ? (begunFrom.get(typedOver) ?? typedOver) : '';
     begunFrom.set(text, old);
     const words = withoutOldWords(text, old);
-    if (words && words.length >= (found.get(text)?.words.length ?? 0)) {
+    if (!isBlank(words) && words.length >= (found.get(text)?.words.length ?? 0)) {
       found.set(text, { words, typedAt });
     }
   }

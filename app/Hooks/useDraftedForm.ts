@@ -59,9 +59,11 @@ export function useDraftedForm<Values extends FieldValues>(options: FormOptions<
     () =>
       form.subscribe({
         formState: { values: true },
-        callback({ values }) {
+        callback({ values, name }) {
           if (isFinishing.current) return;
-          keepFormDraft(diary, draft, changedFields(saved, values), replaces, saved).then(
+          // A reset, such as "Use this", names no field and types nothing.
+          const typedOver = name ? saved : undefined;
+          keepFormDraft(diary, draft, changedFields(saved, values), replaces, typedOver).then(
             () => setDraftFailure(undefined),
             (error) => setDraftFailure(writeFailureMessage(error)),
           );

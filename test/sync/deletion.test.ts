@@ -1,5 +1,11 @@
 import { checkClosedDiaries } from '@Services/account/closedDiaries';
 import { deletionNotice, storedSession, storeSession } from '@Services/account/Device';
+import { keepFormDraft, endingDraft } from '@Services/database/formDrafts';
+import { savePulse } from '@Services/planning/checkIns';
+import { startCycle } from '@Services/planning/cycles';
+import { readPlanItem } from '@Services/planning/forms';
+import { addPlanItem, changePlanItem } from '@Services/planning/planItems';
+import { listRoutines, saveRoutine } from '@Services/routines/routines';
 import { driveEditor } from '../driveEditor';
 import { pullRecords } from '../serverRecords';
 import { accountPerTest, loseAnswer, refusal } from './phones';
@@ -133,6 +139,55 @@ test('new words stay new when moved, or when the old diary had them too', async 
   await use(phone, { type: 'move', from: { ...at(10), hours: 1 }, to: at(8) });
   expect(await survivors(phone)).toEqual(['Gym']);
   expect(await phone.entry(8)).toMatchObject({ text: 'Gym' });
+});
+
+test('words typed into forms are kept too, under parents that have lost their old titles', async () => {
+  const phone = await account.phone();
+  const { diary } = phone;
+  const cycle = await startCycle(diary);
+  const goal = await addPlanItem(diary, 'Goal', cycle.id, { title: 'Secret', target: 'Secret' });
+  const action = await addPlanItem(diary, 'Action', goal.id, { title: 'Secret' });
+  const task = await addPlanItem(diary, 'DailyTask', action.id, {
+    title: 'Secret',
+    date: at(8).date,
+  });
+  const fields = {
+    text: 'Secret',
+    weekdays: [7],
+    hour: 6,
+    hours: 1,
+    slot: 'A',
+    segmentId: null,
+    active: true,
+  };
+  await saveRoutine(diary, fields);
+  const [routine] = await diary.read(listRoutines);
+  await deleteElsewhere(phone);
+
+  async function typeInForm(changes, saved = {}, draft = { id: 'form', scope: '' }) {
+    await keepFormDraft(diary, draft, changes, [], saved);
+    return endingDraft(diary, draft);
+  }
+  const title = 'Secret, and stretch';
+  await changePlanItem(await typeInForm({ title }, task), 'DailyTask', task.id, { title });
+  await savePulse(await typeInForm({ note: 'Tired' }), cycle.id, { energy: 2, note: 'Tired' }, []);
+  await saveRoutine(
+    await typeInForm({ text: 'Walk' }, routine),
+    { ...fields, text: 'Walk' },
+    routine.id,
+  );
+  const place = { entity: 'Action', parentId: goal.id, weekStart: cycle.weekStart };
+  const readForm = () => phone.diary.read((reader) => readPlanItem(reader, place));
+  await typeInForm({ title: 'Buy sho' }, {}, (await readForm()).draft);
+
+  await survivors(phone);
+  const records = await pullRecords(account.server, account.email);
+  const texts = records.flatMap((record) => record.title ?? record.text ?? record.note ?? []);
+  expect(texts.sort()).toEqual(['Tired', 'Untitled', 'Untitled', 'Walk', 'and stretch']);
+  expect((await readForm()).draft.stored.values).toEqual({
+    ...place,
+    changes: { title: 'Buy sho' },
+  });
 });
 
 test('a screen cannot write to the diary once the news has come', async () => {

@@ -26,17 +26,18 @@ export async function readFormDraft<Values>(
   return { ...place, stored: await getDraft(reader, place.id) };
 }
 
+/** `typedOver` is what the form opened with, given when the user typed this change. */
 export function keepFormDraft(
   diary: Diary,
   { id, scope, about }: DraftPlace,
   changes: object,
   replaces: string[],
-  saved?: object,
+  typedOver?: object,
 ) {
   return diary.write(async (writer) => {
     if (Object.keys(changes).length === 0) return deleteDraft(writer, id);
     const { stored } = await readFormDraft<object>(writer, { id, scope });
-    await noteTyping(writer, changes, stored?.values.changes, saved);
+    if (typedOver) await noteTyping(writer, changes, stored?.values.changes, typedOver);
     await putDraft(writer, id, scope, { values: { ...about, changes }, replaces });
   });
 }

@@ -1,6 +1,6 @@
+import { SIGN_IN } from '@Constants/Wording/signIn';
 import type { Entity } from '@Core/entities';
 import { newWordsIn } from '@Core/newWords';
-import { SIGN_IN } from '@Constants/Wording/signIn';
 import type { Reader, Writer } from '@Services/database/Diary';
 import { putDraft, type Draft } from '@Services/database/drafts';
 import { editRecord, seedRecord, type Unstamped } from '@Services/database/edits';
@@ -12,10 +12,14 @@ type Fields = Record<string, unknown>;
 
 /** A field that is not listed is left behind, since it may hold old words. */
 const PLAIN_FIELDS = new Set([
-  ...['id', 'userId', 'entity', 'deleted', 'createdAt', 'cycleId', 'goalId', 'actionId'],
+  ...['id', 'userId', 'entity', 'deleted', 'createdAt'],
+  ...['cycleId', 'goalId', 'actionId', 'parentId', 'routineId'],
   ...['date', 'hour', 'hours', 'slot', 'segmentId', 'segmentFrom', 'weekdays', 'active'],
   ...['weekStart', 'status', 'order', 'done', 'energy', 'late', 'completionPct'],
 ]);
+
+/** A form's draft holds fields under these. */
+const NESTED_FIELDS = ['changes', 'prefill'];
 
 const BLANKS: Fields = { taskId: null, fromRoutineId: null, progress: {} };
 
@@ -41,10 +45,10 @@ function keepNewWords(source: Fields, newWords: NewWords): Kept {
       const found = newWords.get(value.trim());
       fields[name] = found?.words ?? '';
       typedAt = Math.max(typedAt, found?.typedAt ?? 0);
-    } else if (name === 'changes') {
-      const changes = keepNewWords(value as Fields, newWords);
-      fields[name] = changes.fields;
-      typedAt = Math.max(typedAt, changes.typedAt);
+    } else if (NESTED_FIELDS.includes(name)) {
+      const nested = keepNewWords(value as Fields, newWords);
+      fields[name] = nested.fields;
+      typedAt = Math.max(typedAt, nested.typedAt);
     } else if (name in BLANKS) {
       fields[name] = BLANKS[name];
     } else if (PLAIN_FIELDS.has(name)) {
@@ -54,37 +58,41 @@ function keepNewWords(source: Fields, newWords: NewWords): Kept {
   return { fields, typedAt };
 }
 
+const parentOf = ({ actionId, goalId, cycleId, parentId }: Fields) =>
+  actionId ?? goalId ?? cycleId ?? parentId;
+
 export async function gatherTypedSince(reader: Reader, erasedAt: number): Promise<TypedSince> {
   const { sql } = reader;
   const newWords = newWordsIn(await listTypingAfter(reader, erasedAt));
   const { records, drafts }: TypedSince = { records: new Map(), drafts: [] };
   type Row = { id: string; entity: Entity; scope: string; data: string };
 
-  async function keepParentOf({ fields, typedAt }: Kept): Promise<void> {
-    const parentId = String(fields.actionId ?? fields.goalId ?? fields.cycleId ?? '');
-    const [row] = await sql.all<Row>('SELECT * FROM records WHERE id = ?', parentId);
+  /** Keeps a record and those above it, without which it would not show. */
+  async function keep(id: unknown, typedAt: number): Promise<void> {
+    const [row] = await sql.all<Row>('SELECT * FROM records WHERE id = ?', String(id));
     if (!row || records.has(row.id)) return;
-    const parent = { ...keepNewWords(JSON.parse(row.data), newWords), typedAt };
-    await keepParentOf(parent);
-    records.set(row.id, { ...parent, entity: row.entity });
+    const own = keepNewWords(JSON.parse(row.data), newWords);
+    await keep(parentOf(own.fields), typedAt);
+    records.set(row.id, {
+      entity: row.entity,
+      fields: own.fields,
+      typedAt: own.typedAt || typedAt,
+    });
   }
 
   const edited = await sql.all<Row>(
     'SELECT * FROM records WHERE id IN (SELECT record_id FROM outbox WHERE queued_at > ?)',
     new Date(erasedAt).toISOString(),
   );
-  for (const { id, entity, data } of edited) {
-    const record: Fields = JSON.parse(data);
-    const kept = keepNewWords(record, newWords);
-    if (record.deleted || !kept.typedAt) continue;
-    await keepParentOf(kept);
-    records.set(id, { ...kept, entity });
+  for (const { id, data } of edited) {
+    const { fields, typedAt } = keepNewWords(JSON.parse(data), newWords);
+    if (typedAt && !fields.deleted) await keep(id, typedAt);
   }
 
   for (const { id, scope, data } of await sql.all<Row>('SELECT record_id AS id, * FROM drafts')) {
     const kept = keepNewWords((JSON.parse(data) as Draft<Fields>).values, newWords);
     if (!kept.typedAt) continue;
-    await keepParentOf(kept);
+    await keep(kept.fields.id ?? parentOf(kept.fields), kept.typedAt);
     drafts.push({ ...kept, id, scope });
   }
   return { records, drafts };
