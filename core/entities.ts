@@ -2,6 +2,7 @@ import type * as z from 'zod/mini';
 import { cycleId, entryId, pulseId, reflectionId, settingsId } from './ids';
 import * as records from './records';
 import { packAnswers } from './reflectionText';
+import { withBothHistories } from './routineHistory';
 
 export interface RecordTypes {
   DiaryEntry: records.DiaryEntry;
@@ -48,6 +49,7 @@ export const ENTITIES: { [E in Entity]: Declaration<RecordTypes[E]> } = {
   Routine: {
     schema: records.routineSchema,
     scope: (routine) => (routine.deleted ? routine.updatedAt : ''),
+    finish: withBothHistories,
   },
   Cycle: {
     schema: records.cycleSchema,

@@ -8,6 +8,9 @@ export const TEXT_LIMITS = {
   segmentId: 100,
 } as const;
 
+/** How many versions a routine's history keeps. */
+export const ROUTINE_VERSIONS = 40;
+
 export const SYNC_LIMITS = {
   pushItems: 500,
   pushBytes: 4 * 1024 * 1024,

@@ -11,7 +11,7 @@ import {
   textField,
   wholeNumberField,
 } from './fields';
-import { TEXT_LIMITS } from './limits';
+import { ROUTINE_VERSIONS, TEXT_LIMITS } from './limits';
 import { syncNotesField } from './merge/notes';
 import { PAPER_TONES } from './preferences';
 
@@ -69,7 +69,9 @@ const routineFields = {
 
 const routineVersionSchema = z.object({
   at: stampField,
+  /** The first date and hour that it affects. Missing where the edit came without a history. */
   from: z.optional(z.string().check(z.regex(/^\d{4}-\d\d-\d\dT\d\d$/))),
+  /** The fields that the edit changed. By default all. */
   changed: z.optional(z.array(z.string())),
   ...routineFields,
   deleted: z.boolean(),
@@ -80,7 +82,8 @@ export const routineSchema = z.object({
   userId,
   ...routineFields,
   createdAt: stampField,
-  history: z.optional(z.array(routineVersionSchema).check(z.maxLength(40))),
+  history: z.optional(z.array(routineVersionSchema).check(z.maxLength(ROUTINE_VERSIONS))),
+  /** Its fills before this date are all stored, so its history need not reach them. */
   storedUntil: z.optional(dateField),
 });
 

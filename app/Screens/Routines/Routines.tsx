@@ -1,34 +1,37 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Loaded } from '@Components/Loaded';
 import { Page } from '@Components/Page';
-import { SPACE } from '@Constants/Theme';
 import { ROUTINES } from '@Constants/Wording/routines';
-import { clashesOf } from '@Core/routines';
+import { clashesOf, fieldsOf, routineRuns } from '@Core/routines';
 import { useRoutines } from '@Hooks/useRoutines';
 import type { StackScreenProps } from '@Types/navigation';
+import { RoutineDrafts } from './Components/RoutineDrafts';
 import { RoutineRow } from './Components/RoutineRow';
+import { useStyles } from './styles';
 
 export function Routines({ navigation }: StackScreenProps<'Routines'>) {
+  const styles = useStyles();
   const edit = (routineId?: string) => navigation.navigate('RoutineEditor', { routineId });
   return (
     <Page
       title={ROUTINES.title}
       footer={<Button icon="add" label={ROUTINES.add} onPress={() => edit()} />}
     >
+      <RoutineDrafts />
       <Loaded result={useRoutines()}>
         {(routines) =>
           routines.length === 0 ? (
             <EmptyState icon="repeat" title={ROUTINES.none} hint={ROUTINES.noneHint} />
           ) : (
             <View style={styles.list}>
-              {routines.map((routine) => (
+              {routineRuns(routines).map((run) => (
                 <RoutineRow
-                  key={routine.id}
-                  routine={routine}
-                  clashes={clashesOf(routine, routines)}
-                  onPress={() => edit(routine.id)}
+                  key={run[0].id}
+                  routine={fieldsOf(run)}
+                  clashes={clashesOf(run, routines)}
+                  onPress={() => edit(run[0].id)}
                 />
               ))}
             </View>
@@ -38,5 +41,3 @@ export function Routines({ navigation }: StackScreenProps<'Routines'>) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: SPACE.s } });

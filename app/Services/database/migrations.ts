@@ -55,6 +55,9 @@ const MIGRATIONS = [
        AND payload ->> 'fromRoutineId' IS NULL AND payload ->> 'text' NOT IN (
          SELECT value FROM outbox AS other, json_each(other.payload, '$.replaces'))
      ORDER BY position;
+
+   DROP TABLE routine_visits;
+   UPDATE records SET scope = data ->> 'updatedAt' WHERE entity = 'Routine' AND data ->> 'deleted';
   `,
 ];
 

@@ -6,8 +6,6 @@ import { deleteDraft, putDraft } from '../database/drafts';
 import { noteTypedTexts } from './typedTexts';
 import { writeEntries } from './writeEntries';
 
-export { entryFields } from './writeEntries';
-
 /** Stores an operation in one transaction. No subscriber hears of a draft that is `unseen`. */
 export function changeSlots(
   diary: Diary,

@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@Core/calendar';
-import { contentOf, slotAt, type DaySlots, type SlotState } from '@Core/day';
+import { contentOf, slotAt, type DaySlots, type EntryDraft, type SlotState } from '@Core/day';
 import { otherSegmentsOf } from '@Core/merge';
-import { fillContent } from '@Core/routineFill';
 import { slotKey, type SlotPosition } from '@Core/slots';
 import type { Reader } from '../database/Diary';
+import { listDrafts } from '../database/drafts';
 import { findDayTasks, listDayTasks, type DayTask } from '../planning/dayTasks';
 import { readWithFills } from './routineFills';
 
@@ -12,7 +12,7 @@ export interface DayView {
   /** The date's tasks, then any others that its entries link to. */
   tasks: DayTask[];
   unplacedTasks: DayTask[];
-  /** A routine has not had its turn at this date, so its fill, if any, is shown but not stored. */
+  /** The routines' fills on show differ from those stored. */
   awaitsFills: boolean;
 }
 
@@ -39,7 +39,8 @@ export async function readUnplaced(reader: Reader, date: CalendarDate, tasks: Da
 
 /** Everything that Day and the Slot editor show of a date. It writes nothing. */
 export async function readDay(reader: Reader, date: CalendarDate): Promise<DayView> {
-  const { entries, drafts, fills, unvisited } = await readWithFills(reader, date);
+  const { entries, fills } = await readWithFills(reader, date);
+  const drafts = await listDrafts<EntryDraft['values']>(reader, date);
   const rejected = await selectIds(reader, REJECTED, idsOf(entries));
 
   const slots: DaySlots = {};
@@ -50,7 +51,7 @@ export async function readDay(reader: Reader, date: CalendarDate): Promise<DayVi
     show(record, { entry, otherTexts: record.otherTexts, rejected: rejected.has(record.id) });
     if (record.otherTexts.length > 0) show(record, { otherSegments: otherSegmentsOf(record) });
   }
-  for (const routine of fills) show(routine, { entry: fillContent(routine) });
+  for (const fill of fills) show(fill, { entry: fill.content });
   for (const draft of drafts) show(draft.values, { draft });
 
   const dated = await listDayTasks(reader, date);
@@ -61,6 +62,6 @@ export async function readDay(reader: Reader, date: CalendarDate): Promise<DayVi
     slots,
     tasks: [...dated, ...(await findDayTasks(reader, linkedElsewhere))],
     unplacedTasks: await readUnplaced(reader, date, dated),
-    awaitsFills: unvisited.length > 0,
+    awaitsFills: fills.length > 0,
   };
 }

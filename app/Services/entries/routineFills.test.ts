@@ -1,111 +1,250 @@
-import { randomUUID } from 'node:crypto';
-import { UNTYPED_STAMP } from '@Core/stamps';
-import { driveEditor } from '../../../test/driveEditor';
-import { openNodeDiary } from '../../../test/nodeDiary';
-import { editRecord } from '../database/edits';
-import { listRecords } from '../database/records';
+import { readFileSync } from 'node:fs';
+import Database from 'better-sqlite3';
+import { shiftDate } from '@Core/calendar';
+import { slotAt } from '@Core/day';
+import { ROUTINE_VERSIONS } from '@Core/limits';
+import { inverseOf, overwrite } from '@Core/slotChanges';
+import { AUTOMATIC_STAMP } from '@Core/stamps';
+import { nodeConnection, openNodeDiary } from '../../../test/nodeDiary';
+import { listLive } from '../database/records';
+import { deleteRoutine, listRoutines, saveRoutine } from '../routines/routines';
 import { changeSlots } from './changeSlots';
 import { readDay } from './readDay';
 import { storeFills } from './routineFills';
 
-const [MONDAY, TUESDAY, NEXT_MONDAY] = ['2027-01-04', '2027-01-05', '2027-01-11'];
+/** Days are counted from January 2027, whose 4th and 11th are Mondays. */
+const dateOf = (day: number) => shiftDate('2027-01-01', day - 1);
 
-let diary, editor;
+let diary, now;
+const setClock = (day: number, time = '12:30') => (now = new Date(`${dateOf(day)}T${time}`));
+
 beforeEach(async () => {
-  diary = await openNodeDiary();
-  editor = driveEditor(diary);
+  setClock(4);
+  diary = await openNodeDiary({ now: () => now });
 });
 
-const putRoutine = (fields = {}) =>
-  diary.write((writer) =>
-    editRecord(writer, 'Routine', {
-      id: randomUUID(),
-      userId: 'user',
-      text: 'Breakfast',
-      weekdays: [1, 2, 3, 4, 5],
-      hour: 7,
-      slot: 'A',
-      active: true,
-      deleted: false,
-      createdAt: new Date(2027, 0, 1, 12).toISOString(),
-      ...fields,
-    }),
-  );
-const slots = async (date) => (await diary.read((reader) => readDay(reader, date))).slots;
-const stored = () => diary.read((reader) => listRecords(reader, 'DiaryEntry'));
+const add = async (fields = {}) =>
+  (await saveRoutine(diary, { text: 'Breakfast', ...fields }))[0].id;
+const read = (day) => diary.read((reader) => readDay(reader, dateOf(day)));
+const open = (day) => storeFills(diary, dateOf(day));
+const stored = () => diary.read((reader) => listLive(reader, 'DiaryEntry'));
 
-async function shown(date) {
-  const all = Object.entries(await slots(date));
-  return all.flatMap(([key, { entry }]) => (entry ? [`${key} ${entry.text}`] : []));
+/** A star marks a routine's fill. */
+async function shown(day) {
+  return Object.entries((await read(day)).slots)
+    .filter(([, { entry }]) => entry)
+    .sort(([a], [b]) => parseInt(a) - parseInt(b))
+    .map(([key, { entry }]) => `${key} ${entry.text}${entry.fromRoutineId ? '*' : ''}`)
+    .join(', ');
 }
 
-const save = (date, text) => editor.save({ date, hour: 7, slot: 'A' }, text);
+/** Writes a text, null, or the entry of another hour into each hour. Returns the Undo. */
+async function write(day, byHour) {
+  const { slots } = await read(day);
+  const at = (hour) => slotAt(slots, { hour, slot: 'A' });
+  const changes = Object.entries(byHour).map(([hour, text]) => {
+    const typed = text && { text, segmentId: null, taskId: null, fromRoutineId: null };
+    const entry = overwrite(at(hour), typeof text === 'number' ? at(text).entry : typed);
+    return { address: { date: dateOf(day), hour: Number(hour), slot: 'A' }, entry };
+  });
+  await changeSlots(diary, changes);
+  const inverse = changes.map((change) => inverseOf(at(change.address.hour), change));
+  return () => changeSlots(diary, inverse);
+}
 
 test('an opened date stores its fill once, stamped so that any edit beats it', async () => {
-  const { id } = await putRoutine();
-  await storeFills(diary, MONDAY);
-  await storeFills(diary, MONDAY);
-  expect(await stored()).toMatchObject([
-    { date: MONDAY, fromRoutineId: id, updatedAt: UNTYPED_STAMP },
-  ]);
-});
-
-test('a date opened before the routine existed is filled when next opened', async () => {
-  await storeFills(diary, MONDAY);
-  await putRoutine();
-  await storeFills(diary, MONDAY);
-  expect(await stored()).toHaveLength(1);
+  await open(4);
+  const id = await add();
+  await open(4);
+  await open(4);
+  expect(await stored()).toMatchObject([{ fromRoutineId: id, updatedAt: AUTOMATIC_STAMP }]);
+  expect((await read(4)).awaitsFills).toBe(false);
 });
 
 test('nothing fills before the day it was made, off its weekdays, or while paused', async () => {
-  await putRoutine({ createdAt: new Date(2027, 0, 5, 23, 30).toISOString() });
-  await putRoutine({ hour: 8, active: false });
-  expect(await shown(MONDAY)).toEqual([]);
-  expect(await shown(TUESDAY)).toEqual(['7A Breakfast']);
-  expect(await shown('2027-01-09')).toEqual([]);
+  setClock(5, '23:30');
+  await add();
+  await add({ hour: 8, active: false });
+  expect([await shown(4), await shown(5), await shown(9)]).toEqual(['', '7A Breakfast*', '']);
 });
 
-test('of two routines in one slot the earlier wins', async () => {
-  await putRoutine({ text: 'Later', createdAt: new Date(2027, 0, 2).toISOString() });
-  await putRoutine({ text: 'Earlier', weekdays: [1] });
-  expect([await shown(MONDAY), await shown(TUESDAY)]).toEqual([['7A Earlier'], ['7A Later']]);
+test('of two routines in one slot the earlier wins, and clearing it calls up no other', async () => {
+  await add({ text: 'Earlier', weekdays: [1] });
+  await add({ text: 'Later' });
+  expect([await shown(4), await shown(5)]).toEqual(['7A Earlier*', '7A Later*']);
+  await write(4, { 7: null });
+  expect(await shown(4)).toBe('');
 });
 
-test('editing or deleting a routine changes the days ahead and not the past', async () => {
-  const routine = await putRoutine({ weekdays: [1] });
-  await storeFills(diary, MONDAY);
-  await storeFills(diary, TUESDAY);
-  await putRoutine({ ...routine, text: 'Brunch', hour: 10, weekdays: [1, 2] });
-  expect([await shown(MONDAY), await shown(TUESDAY)]).toEqual([['7A Breakfast'], []]);
-  expect(await shown(NEXT_MONDAY)).toEqual(['10A Brunch']);
-  await putRoutine({ ...routine, deleted: true });
-  expect([await shown(MONDAY), await shown(NEXT_MONDAY)]).toEqual([['7A Breakfast'], []]);
+test.each([
+  [{ text: 'Brunch' }, '7A Brunch*'],
+  [{ hour: 9, slot: 'B' }, '9B Breakfast*'],
+  [{ weekdays: [6] }, ''],
+  [{ active: false }, ''],
+  ['deletion', ''],
+])('%j spares a week that nobody opened', async (change, ahead) => {
+  const id = await add();
+  setClock(11);
+  await (change === 'deletion' ? deleteRoutine(diary, id) : saveRoutine(diary, change, id));
+  for (const day of [4, 6, 8, 11]) expect(await shown(day)).toBe('7A Breakfast*');
+  expect([await shown(9), await shown(12)]).toEqual(['', ahead]);
 });
 
-test('a fill from another phone is not doubled after the routine has moved', async () => {
-  const routine = await putRoutine();
-  await storeFills(diary, MONDAY);
-  await diary.read(({ sql }) => sql.run('DELETE FROM routine_visits'));
-  await putRoutine({ ...routine, hour: 8 });
-  expect(await shown(MONDAY)).toEqual(['7A Breakfast']);
+describe.each([
+  ['stored', open],
+  ['not stored', async () => {}],
+])('with today’s fills %s', (_, look) => {
+  test.each([
+    ['06:59', { text: 'Brunch' }, '7A Brunch*'],
+    ['07:00', { text: 'Brunch' }, '7A Breakfast*'],
+    ['06:59', { hour: 15 }, '15A Breakfast*'],
+    ['07:00', { hour: 15 }, '7A Breakfast*'],
+    ['06:59', { active: false }, ''],
+    ['23:59', { active: false }, '7A Breakfast*'],
+  ])('at %s, %j leaves "%s"', async (time, change, expected) => {
+    const id = await add();
+    setClock(5, time);
+    await look(5);
+    await saveRoutine(diary, change, id);
+    expect(await shown(5)).toBe(expected);
+    await open(5);
+    expect(await shown(5)).toBe(expected);
+    expect(await stored()).toHaveLength(expected ? 1 : 0);
+  });
+
+  test('a slip can be corrected for the whole day on which the routine was made', async () => {
+    const id = await add({ text: 'Brekfast', weekdays: [2] });
+    await look(4);
+    await saveRoutine(diary, { weekdays: [1] }, id);
+    await look(4);
+    await saveRoutine(diary, { text: 'Breakfast', hour: 8 }, id);
+    expect(await shown(4)).toBe('8A Breakfast*');
+    await deleteRoutine(diary, id);
+    expect(await shown(4)).toBe('');
+  });
+
+  test('resumed before its hour, it fills today but not the days of the pause', async () => {
+    const id = await add({ active: false });
+    setClock(7, '06:10');
+    await look(7);
+    await saveRoutine(diary, { active: true }, id);
+    expect([await shown(6), await shown(7)]).toEqual(['', '7A Breakfast*']);
+  });
+
+  describe.each([
+    ['cleared', { 7: null }, ''],
+    ['edited', { 7: 'Brunch' }, '7A Brunch'],
+    ['dragged', { 7: null, 10: 7 }, '10A Breakfast'],
+  ])('a fill that was %s', (_, writes, expected) => {
+    let id, undo;
+    beforeEach(async () => {
+      id = await add();
+      setClock(5, '05:10');
+      await look(5);
+      undo = await write(5, writes);
+    });
+
+    test('is the user’s, whatever becomes of the routine', async () => {
+      await saveRoutine(diary, { hour: 8 }, id);
+      expect(await shown(5)).toBe(expected);
+      await deleteRoutine(diary, id);
+      expect(await shown(5)).toBe(expected);
+    });
+
+    test('is the routine’s again after Undo', async () => {
+      await undo();
+      expect(await shown(5)).toBe('7A Breakfast*');
+      await saveRoutine(diary, { hour: 10 }, id);
+      expect(await shown(5)).toBe('10A Breakfast*');
+      await deleteRoutine(diary, id);
+      expect(await shown(5)).toBe('');
+    });
+  });
 });
 
-test('a future fill is stored only when edited or cleared, and Undo brings it back', async () => {
-  const { id } = await putRoutine();
-  await save(NEXT_MONDAY, 'Breakfast');
-  expect(await stored()).toEqual([]);
-  await save(NEXT_MONDAY, '');
-  expect(await shown(NEXT_MONDAY)).toEqual([]);
-  await editor.send({ type: 'undo' });
-  expect(await stored()).toMatchObject([{ text: 'Breakfast', fromRoutineId: id }]);
-  await save(NEXT_MONDAY, 'Brunch');
-  expect(await stored()).toMatchObject([{ text: 'Brunch', fromRoutineId: null, otherTexts: [] }]);
+test('a future fill that was cleared and undone is not stored, and ends with its routine', async () => {
+  const id = await add();
+  const undo = await write(11, { 7: null });
+  await undo();
+  expect([await shown(11), await stored()]).toEqual(['7A Breakfast*', []]);
+  await deleteRoutine(diary, id);
+  expect(await shown(11)).toBe('');
 });
 
-test('a routine does not fill a slot that holds a draft', async () => {
+test('a slot that once held an ordinary entry is filled, and the fill is no conflict', async () => {
+  await write(4, { 7: 'Run' });
+  const undo = await write(4, { 7: null });
+  await add();
+  await open(4);
+  expect(await stored()).toMatchObject([{ text: 'Breakfast' }]);
+  await undo();
+  expect(await stored()).toMatchObject([{ text: 'Run', fromRoutineId: null, otherTexts: [] }]);
+});
+
+test('clearing the entry that a routine was made from leaves the slot empty', async () => {
+  await write(4, { 7: 'breakfast' });
+  await add();
+  await write(4, { 7: null });
+  expect(await shown(4)).toBe('');
+});
+
+test('a draft stays on top of a fill', async () => {
   const draft = { values: { hour: 7, slot: 'A', text: 'Run' }, replaces: [] };
-  await changeSlots(diary, [{ address: { date: MONDAY, hour: 7, slot: 'A' }, draft }]);
-  await putRoutine();
-  await storeFills(diary, MONDAY);
-  expect(await stored()).toEqual([]);
+  await changeSlots(diary, [{ address: { date: dateOf(4), hour: 7, slot: 'A' }, draft }]);
+  await add();
+  await open(4);
+  expect((await read(4)).slots['7A']).toMatchObject({ draft, entry: { text: 'Breakfast' } });
+});
+
+test('ten years of edits leave a small record, and every unopened day as it was', async () => {
+  const id = await add({ text: 'Book 0', weekdays: [2] });
+  // One version lasts four years, and the rest a fortnight each.
+  const editDays = Array.from({ length: 156 }, (_, edit) => 4 + 7 * 209 + 14 * edit);
+  for (const [edit, day] of editDays.entries()) {
+    setClock(day);
+    await saveRoutine(diary, { text: `Book ${edit + 1}` }, id);
+  }
+  const [routine] = await diary.read(listRoutines);
+  expect(routine.history).toHaveLength(ROUTINE_VERSIONS);
+  expect(JSON.stringify(routine).length).toBeLessThan(10_000);
+  for (let tuesday = 5; tuesday < 3660; tuesday += 7) {
+    expect(await shown(tuesday)).toBe(`7A Book ${editDays.filter((day) => day < tuesday).length}*`);
+  }
+});
+
+test('more edits in one sitting than a history holds spare the past too', async () => {
+  const id = await add();
+  setClock(11);
+  for (let edit = 1; edit <= 50; edit++) await saveRoutine(diary, { text: `Try ${edit}` }, id);
+  for (const day of [4, 8, 11]) expect(await shown(day)).toBe('7A Breakfast*');
+  expect(await shown(12)).toBe('7A Try 50*');
+});
+
+describe('a database of the first release', () => {
+  beforeEach(async () => {
+    setClock(11);
+    const file = new Database(':memory:').exec(readFileSync('test/released/routines.sql', 'utf8'));
+    diary = await openNodeDiary({ sql: nodeConnection(file), now: () => now });
+  });
+
+  test('keeps its stored fills, and guesses nothing before a routine’s last edit', async () => {
+    expect(await shown(5)).toBe('7A Breakfast*, 18A Gym*, 21A Reading*');
+    expect(await shown(6)).toBe('');
+    expect(await shown(11)).toBe('7A Porridge*, 19A Swim*');
+  });
+
+  test('keeps the dates that the user took over, and frees a slot that was only emptied', async () => {
+    const { id } = (await diary.read(listRoutines)).find(({ text }) => text === 'Porridge');
+    await saveRoutine(diary, { hour: 10 }, id);
+    const undo = await write(14, { 8: null });
+    await undo();
+    await write(13, { 7: 'Waffles' });
+    expect(await Promise.all([11, 12, 13, 14, 15].map(shown))).toEqual([
+      '7A Porridge*, 19A Swim*',
+      '19A Swim*',
+      '7A Waffles, 19A Swim*',
+      '8A Breakfast*, 19A Swim*',
+      '10A Porridge*, 19A Swim*',
+    ]);
+  });
 });

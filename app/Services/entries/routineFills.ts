@@ -1,43 +1,63 @@
-import type { CalendarDate } from '@Core/calendar';
-import type { EntryDraft } from '@Core/day';
-import { dueFills, existedOn, fillContent } from '@Core/routineFill';
-import type { Diary, Reader } from '../database/Diary';
-import { listDrafts } from '../database/drafts';
-import { seedRecord } from '../database/edits';
-import { listLive, listRecords } from '../database/records';
-import { entryFields } from './changeSlots';
+import { shiftDate, type CalendarDate } from '@Core/calendar';
+import type { EntryContent } from '@Core/day';
+import type { DiaryEntry, Routine } from '@Core/records';
+import { fillChanges } from '@Core/routineFill';
+import { slotKey, type SlotAddress } from '@Core/slots';
+import type { Diary, Reader, Writer } from '../database/Diary';
+import { refillEntry } from '../database/edits';
+import { getRecord, listRecords, selectData } from '../database/records';
+import { entryFields } from './entryFields';
 
-async function visitedRoutines({ sql }: Reader, date: CalendarDate) {
-  const query = 'SELECT routine_id AS id FROM routine_visits WHERE date = ?';
-  return new Set((await sql.all<{ id: string }>(query, date)).map(({ id }) => id));
+// A routine's scope is empty until it is deleted, and then says when.
+const ROUTINES_SINCE = `SELECT data FROM records WHERE id IN (
+  SELECT id FROM records WHERE entity = 'Routine' AND scope = ''
+  UNION ALL SELECT id FROM records WHERE entity = 'Routine' AND scope >= ?
+  UNION ALL SELECT value FROM json_each(?)) AND +entity = 'Routine'`;
+
+/** The routines that had not been deleted by this date, and any whose fills these entries hold. */
+export function routinesOn(
+  reader: Reader,
+  date: CalendarDate,
+  entries: readonly DiaryEntry[] = [],
+) {
+  const named = entries.flatMap(({ fromRoutineId }) => fromRoutineId ?? []);
+  // Stamps are in UTC, where a local date can begin the day before.
+  return selectData<Routine>(reader, ROUTINES_SINCE, shiftDate(date, -1), JSON.stringify(named));
 }
 
-/** A date's records and drafts, with what its routines would add. */
+/** A date's records, and how its routines would change them. */
 export async function readWithFills(reader: Reader, date: CalendarDate) {
   const entries = await listRecords(reader, 'DiaryEntry', [date]);
-  const drafts = await listDrafts<EntryDraft['values']>(reader, date);
-  const routines = (await listLive(reader, 'Routine')).filter((one) => existedOn(one, date));
-  const visited = routines.length > 0 ? await visitedRoutines(reader, date) : new Set<string>();
-  const draftSlots = drafts.map(({ values }) => values);
-  return {
-    entries,
-    drafts,
-    fills: dueFills(date, routines, { entries, drafts: draftSlots, visited }),
-    unvisited: routines.filter(({ id }) => !visited.has(id)),
-  };
+  return { entries, fills: fillChanges(date, await routinesOn(reader, date, entries), entries) };
+}
+
+/** Stores a fill in place of the slot's record. Null withdraws one. */
+export async function storeFill(writer: Writer, address: SlotAddress, fill: EntryContent | null) {
+  const fields = entryFields(writer.userId, address, fill);
+  const stored = await getRecord(writer, 'DiaryEntry', fields.id);
+  return refillEntry(writer, stored, { ...fields, filledBy: fields.fromRoutineId });
 }
 
 /** Stores the fills of a date that has been opened. Call it for today and earlier only. */
 export function storeFills(diary: Diary, date: CalendarDate): Promise<void> {
   return diary.write(async (writer) => {
-    const { fills, unvisited } = await readWithFills(writer, date);
-    for (const routine of fills) {
-      const fields = entryFields(writer.userId, { ...routine, date }, fillContent(routine));
-      await seedRecord(writer, 'DiaryEntry', fields);
-    }
-    for (const { id } of unvisited) {
-      await writer.sql.run('INSERT INTO routine_visits (date, routine_id) VALUES (?, ?)', date, id);
-      writer.touch('DiaryEntry', date);
+    for (const fill of (await readWithFills(writer, date)).fills) {
+      await storeFill(writer, { ...fill, date }, fill.content);
     }
   });
+}
+
+/** Stores one routine's part in these dates, earliest first, whether or not they were opened. */
+export async function storeFillsOf(writer: Writer, routineId: string, dates: CalendarDate[]) {
+  if (!dates[0]) return;
+  const all = await listRecords(writer, 'DiaryEntry', dates);
+  const routines = await routinesOn(writer, dates[0], all);
+  for (const date of dates) {
+    const entries = all.filter((entry) => entry.date === date);
+    const held = entries.filter((entry) => entry.fromRoutineId === routineId).map(slotKey);
+    for (const fill of fillChanges(date, routines, entries)) {
+      const isOwn = fill.content?.fromRoutineId === routineId || held.includes(slotKey(fill));
+      if (isOwn) await storeFill(writer, { ...fill, date }, fill.content);
+    }
+  }
 }

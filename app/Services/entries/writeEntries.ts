@@ -1,28 +1,19 @@
 import { CHANGES } from '@Constants/Wording/editor';
+import { calendarDateOf } from '@Core/calendar';
 import { contentOf, type EntryContent } from '@Core/day';
 import { entryId } from '@Core/ids';
 import { isAutomatic } from '@Core/merge';
 import { CONTENT_PARTS } from '@Core/merge/entries';
 import type { DiaryEntry } from '@Core/records';
 import type { EntryWrite, SlotChange } from '@Core/slotChanges';
-import type { SlotAddress } from '@Core/slots';
 import { AUTOMATIC_STAMP, laterOf, stampEdit } from '@Core/stamps';
 import { Refusal } from '@Utils/failures';
 import type { Writer } from '../database/Diary';
-import { editOver, type Unstamped } from '../database/edits';
+import { editOver } from '../database/edits';
 import { getRecords } from '../database/records';
-
-const NO_CONTENT: EntryContent = { text: '', segmentId: null, taskId: null, fromRoutineId: null };
-
-export function entryFields(
-  userId: string,
-  { date, hour, slot }: SlotAddress,
-  content: EntryContent | null,
-): Unstamped<'DiaryEntry'> {
-  const address = { date, hour, slot };
-  const id = entryId(userId, address);
-  return { id, userId, ...address, ...(content ?? NO_CONTENT), deleted: !content };
-}
+import { entryFields } from './entryFields';
+import { ownershipAfter } from './fillOwnership';
+import { storeFill } from './routineFills';
 
 /** Stores the entries of one operation. */
 export async function writeEntries(writer: Writer, changes: readonly SlotChange[]): Promise<void> {
@@ -48,9 +39,11 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
       stored && !stored.deleted && !stored.fromRoutineId && stored.text !== shown?.text;
     if (write.isUndo && isUnseen) throw new Refusal(CHANGES.justChanged);
 
-    const fields = entryFields(writer.userId, address, contentAfter(stored, write));
+    const { content, filledBy, returnedFill } = await ownershipAfter(writer, stored, write);
+    const kept = contentAfter(stored, { ...write, content });
+    const fields = { ...entryFields(writer.userId, address, kept), filledBy };
     const segments = new Map(Object.entries(write.otherSegments ?? {}));
-    const clears = shown && !write.content;
+    const clears = shown && !content;
     const edited = await editOver(writer, 'DiaryEntry', stored, fields, {
       replaces,
       at: (movedFrom ?? movedTo) && movedAt,
@@ -58,7 +51,8 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
       moves: movedTo && shown ? { text: shown.text, to: movedTo } : undefined,
       offers: write.otherTexts?.map((text) => ({ text, segmentId: segments.get(text) })),
     });
-    entries.set(id, edited);
+    const refills = returnedFill && edited.deleted && address.date <= calendarDateOf(writer.now());
+    entries.set(id, refills ? await storeFill(writer, address, returnedFill) : edited);
   }
 }
 

@@ -1,17 +1,20 @@
 import type { Routine } from '@Core/records';
-import { routinesByTime } from '@Core/routines';
+import {
+  hoursThatFit,
+  NEW_ROUTINE,
+  routineRuns,
+  sortedWeekdays,
+  spreadOver,
+  type RoutineFields,
+} from '@Core/routines';
 import { stampEdit, type Stamp } from '@Core/stamps';
-import type { Diary, Reader } from '../database/Diary';
-import { editRecord } from '../database/edits';
-import { getRecord, listLive } from '../database/records';
+import type { Reader } from '../database/Diary';
+import type { Writable } from '../database/formDrafts';
+import { getRecords, listLive } from '../database/records';
+import { addVersion, firstVersion } from './routineVersions';
 
-export type RoutineFields = Pick<
-  Routine,
-  'text' | 'weekdays' | 'hour' | 'slot' | 'segmentId' | 'active'
->;
-
-export async function listRoutines(reader: Reader): Promise<Routine[]> {
-  return routinesByTime(await listLive(reader, 'Routine'));
+export function listRoutines(reader: Reader): Promise<Routine[]> {
+  return listLive(reader, 'Routine');
 }
 
 /** Now, moved past any routine made in the same millisecond, which would tie with it. */
@@ -22,25 +25,64 @@ export function creationStamp(now: Date, routines: readonly Routine[]): Stamp {
   return stamp;
 }
 
-/** Adds a routine, or changes the one with this id. That brings it back if it had been deleted. */
-export function saveRoutine(diary: Diary, fields: RoutineFields, id?: string): Promise<Routine> {
-  return diary.write(async (writer) => {
-    const stored = id ? await getRecord(writer, 'Routine', id) : undefined;
-    return editRecord(writer, 'Routine', {
-      ...fields,
-      weekdays: [...new Set(fields.weekdays)].sort((a, b) => a - b),
-      id: id ?? writer.newId(),
-      userId: writer.userId,
-      createdAt: stored?.createdAt ?? creationStamp(writer.now(), await listRoutines(writer)),
-      deleted: false,
-    });
+/** The live routines among `ids`, with any hours that another phone has since added to their run. */
+function runMembers(routines: readonly Routine[], ids: readonly string[]): Routine[] {
+  return routineRuns(routines)
+    .filter((run) => run.some(({ id }) => ids.includes(id)))
+    .flat();
+}
+
+async function getRoutines(reader: Reader, ids: readonly string[]): Promise<Routine[]> {
+  const found = await getRecords<Routine>(reader, [...ids]);
+  return ids.flatMap((id) => found.get(id) ?? []);
+}
+
+/**
+ * Changes the given fields of the run with these ids, or adds a run if there are none. A change
+ * brings back a run that has been deleted. Returns the run's routines.
+ */
+export function saveRoutine(diary: Writable, changes: Partial<RoutineFields>, ...ids: string[]) {
+  return diary.write(async (writer): Promise<Routine[]> => {
+    const routines = await listRoutines(writer);
+    const live = runMembers(routines, ids);
+    const members = live.length > 0 ? live : await getRoutines(writer, ids);
+    const [first] = members;
+    if (first && Object.keys(changes).length === 0) return live;
+
+    const { hour, hours, ...shared } = changes;
+    if (shared.weekdays) shared.weekdays = sortedWeekdays(shared.weekdays);
+    const model = first ?? { ...NEW_ROUTINE, createdAt: creationStamp(writer.now(), routines) };
+    const start = hour ?? model.hour;
+    const length = hoursThatFit(start, hours ?? members.length);
+    const places =
+      first && hour === undefined && hours === undefined
+        ? members.map((routine) => ({ hour: routine.hour, routine }))
+        : spreadOver({ hour: start, hours: length }, members);
+
+    const saved: Routine[] = [];
+    for (const place of places) {
+      const terms = { ...shared, hour: place.hour, deleted: false };
+      saved.push(
+        place.routine
+          ? await addVersion(writer, place.routine, terms)
+          : await firstVersion(writer, { ...model, ...terms }, model.createdAt),
+      );
+    }
+    for (const routine of members.filter(({ id }) => !saved.some((kept) => kept.id === id))) {
+      await addVersion(writer, routine, { deleted: true });
+    }
+    return saved;
   });
 }
 
-export function deleteRoutine(diary: Diary, id: string): Promise<void> {
+function setDeleted(diary: Writable, ids: readonly string[], deleted: boolean): Promise<void> {
   return diary.write(async (writer) => {
-    const stored = await getRecord(writer, 'Routine', id);
-    if (stored && !stored.deleted)
-      await editRecord(writer, 'Routine', { ...stored, deleted: true });
+    for (const routine of await getRoutines(writer, ids)) {
+      await addVersion(writer, routine, { deleted });
+    }
   });
 }
+
+export const deleteRoutine = (diary: Writable, ...ids: string[]) => setDeleted(diary, ids, true);
+
+export const restoreRoutine = (diary: Writable, ...ids: string[]) => setDeleted(diary, ids, false);

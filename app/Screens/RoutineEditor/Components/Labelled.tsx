@@ -1,21 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
-import { SPACE } from '@Constants/Theme';
+import { useStyles } from '../styles';
 
 interface LabelledProps {
   label: string;
+  /** Controls at the far end of the label's line. */
+  actions?: ReactNode;
   error?: string;
   children: ReactNode;
 }
 
 /** A caption over a group of chips, and the group's error under it. */
-export function Labelled({ label, error, children }: LabelledProps) {
+export function Labelled({ label, actions, error, children }: LabelledProps) {
+  const styles = useStyles();
   return (
     <View style={styles.field}>
-      <AppText variant="caption" ink="muted">
-        {label}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText variant="caption" ink="muted" style={styles.label}>
+          {label}
+        </AppText>
+        {actions}
+      </View>
       {children}
       {error !== undefined && (
         <AppText variant="caption" ink="danger" role="alert">
@@ -25,5 +31,3 @@ export function Labelled({ label, error, children }: LabelledProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACE.xs } });

@@ -1,79 +1,93 @@
-import { Controller } from 'react-hook-form';
+import { useIsFocused } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@Components/Button';
+import { Chip } from '@Components/Chip';
 import { FormField } from '@Components/FormField';
+import { DraftNote, FailureNote } from '@Components/FormNotes';
 import { Page } from '@Components/Page';
 import { SegmentPicker } from '@Components/SegmentPicker';
 import { SwitchRow } from '@Components/SettingRow';
 import { COMMON } from '@Constants/Wording/common';
 import { ROUTINES } from '@Constants/Wording/routines';
 import { TEXT_LIMITS } from '@Core/limits';
-import type { Routine } from '@Core/records';
-import type { RoutineFields } from '@Services/routines/routines';
+import { SLOTS } from '@Core/slots';
+import type { RoutineFormView } from '@Services/routines/routineForm';
 import { useRoutineForm } from '../hooks/useRoutineForm';
-import { ClashWarning } from './ClashWarning';
+import { useStyles } from '../styles';
+import { HoursField } from './HoursField';
 import { Labelled } from './Labelled';
-import { WhenFields } from './WhenFields';
+import { RoutineWarning } from './RoutineWarning';
+import { WeekdaysField } from './WeekdaysField';
 
-interface RoutineFormProps {
-  title: string;
-  /** The routine being edited. Without one, the form adds a routine. */
-  routine?: Routine;
-  prefill?: Partial<RoutineFields>;
-  routines: Routine[];
-}
+export function RoutineForm({ title, view }: { title: string; view: RoutineFormView }) {
+  const styles = useStyles();
+  const { control, setValue, isNew, submit, remove, failure, restoredDraft } = useRoutineForm(view);
+  const [slot, segmentId, active] = useWatch({ control, name: ['slot', 'segmentId', 'active'] });
+  // While the screen slides away, it would warn of its own save or deletion.
+  const isOpen = useIsFocused();
 
-export function RoutineForm({ title, routine, prefill, routines }: RoutineFormProps) {
-  const { id, control, save, remove } = useRoutineForm(routine, prefill);
+  const footer = (
+    <>
+      {isOpen && <RoutineWarning ids={view.ids} control={control} />}
+      <FailureNote text={failure} />
+      <View style={styles.buttons}>
+        {!isNew && (
+          <Button
+            kind="danger"
+            icon="trash-outline"
+            label={COMMON.delete}
+            aria-label={ROUTINES.delete}
+            onPress={remove}
+          />
+        )}
+        <Button label={COMMON.save} onPress={submit} style={styles.save} />
+      </View>
+    </>
+  );
   return (
-    <Page
-      title={title}
-      footer={
-        <>
-          <ClashWarning id={id} control={control} routines={routines} />
-          <Button label={COMMON.save} onPress={() => void save()} />
-        </>
-      }
-    >
+    <Page title={title} footer={footer}>
+      <DraftNote {...restoredDraft} />
       <FormField
         control={control}
         name="text"
         label={ROUTINES.text}
         placeholder={ROUTINES.textPrompt}
         limit={TEXT_LIMITS.entry}
-        autoFocus={!routine && !prefill?.text}
+        autoFocus={view.saved.text === ''}
         returnKeyType="done"
       />
-      <WhenFields control={control} />
-      <Controller
-        control={control}
-        name="segmentId"
-        render={({ field }) => (
-          <Labelled label={COMMON.segment}>
-            <SegmentPicker
-              selectedId={field.value ?? null}
-              onPick={(picked) => field.onChange(picked === field.value ? null : picked)}
-            />
-          </Labelled>
-        )}
-      />
-      {remove && (
-        <>
-          <Controller
-            control={control}
-            name="active"
-            render={({ field }) => (
-              <SwitchRow
-                icon="repeat"
-                title={ROUTINES.active}
-                hint={ROUTINES.activeHint}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <Button kind="danger" icon="trash-outline" label={ROUTINES.delete} onPress={remove} />
-        </>
+      {!isNew && (
+        <SwitchRow
+          icon="repeat"
+          title={ROUTINES.active}
+          hint={ROUTINES.activeHint}
+          value={active}
+          onChange={(value) => setValue('active', value)}
+        />
       )}
+      <WeekdaysField control={control} />
+      <HoursField control={control} />
+      <Labelled label={ROUTINES.slot}>
+        <View role="radiogroup" aria-label={ROUTINES.slot} style={styles.chips}>
+          {SLOTS.map((each) => (
+            <Chip
+              key={each}
+              role="radio"
+              label={ROUTINES.slotName(each)}
+              selected={each === slot}
+              onPress={() => setValue('slot', each)}
+              style={styles.slot}
+            />
+          ))}
+        </View>
+      </Labelled>
+      <Labelled label={COMMON.segment}>
+        <SegmentPicker
+          selectedId={segmentId}
+          onPick={(id) => setValue('segmentId', id === segmentId ? null : id)}
+        />
+      </Labelled>
     </Page>
   );
 }

@@ -1,60 +1,36 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { ROUTINES } from '@Constants/Wording/routines';
-import { routineSchema, type Routine } from '@Core/records';
+import { wholeNumberField } from '@Core/fields';
+import { routineSchema } from '@Core/records';
+import type { RoutineFields } from '@Core/routines';
+import { HOURS } from '@Core/slots';
 import { useDiary } from '@Hooks/useDiary';
-import { useLeaveGuard } from '@Hooks/useLeaveGuard';
-import { deleteRoutine, saveRoutine, type RoutineFields } from '@Services/routines/routines';
+import { useDraftedForm } from '@Hooks/useDraftedForm';
+import type { RoutineFormView } from '@Services/routines/routineForm';
+import { deleteRoutine, restoreRoutine, saveRoutine } from '@Services/routines/routines';
 import { showToast, showWriteFailure } from '@Utils/toasts';
 
-const formSchema = z.pick(routineSchema, {
-  text: true,
-  weekdays: true,
-  hour: true,
-  slot: true,
-  segmentId: true,
-  active: true,
-});
+const { text, weekdays, hour, slot, segmentId, active } = routineSchema.shape;
+const hours = wholeNumberField(1, HOURS.length);
+const schema = z.object({ text, weekdays, hour, hours, slot, segmentId, active });
 
-export type RoutineInput = z.input<typeof formSchema>;
-
-const BLANK: RoutineFields = {
-  text: '',
-  weekdays: [1, 2, 3, 4, 5],
-  hour: 7,
-  slot: 'A',
-  segmentId: null,
-  active: true,
-};
-
-export function useRoutineForm(routine?: Routine, prefill?: Partial<RoutineFields>) {
+export function useRoutineForm({ ids, saved, draft }: RoutineFormView) {
   const diary = useDiary();
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { ...BLANK, ...prefill, ...routine },
+  const isNew = ids.length === 0;
+  const form = useDraftedForm<RoutineFields>({
+    schema,
+    saved,
+    draft,
+    async save(to, { values, changes }) {
+      const routines = await saveRoutine(to, isNew ? values : changes, ...ids);
+      if (routines.length > 0) showToast(ROUTINES.saved);
+    },
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  // Chosen once, so that a second tap on Save writes the same routine again and not a twin.
-  const [id] = useState(() => routine?.id ?? randomUUID());
 
-  const finish = (write: Promise<unknown>, message: string, undo?: () => void) =>
-    write.then(() => {
-      leave();
-      showToast(message, undo);
-    }, showWriteFailure);
-
-  return {
-    id,
-    control: form.control,
-    save: form.handleSubmit((fields) => finish(saveRoutine(diary, fields, id), ROUTINES.saved)),
-    remove:
-      routine &&
-      (() =>
-        finish(deleteRoutine(diary, id), ROUTINES.deleted, () =>
-          saveRoutine(diary, routine, id).catch(showWriteFailure),
-        )),
-  };
+  const remove = () =>
+    form.finish(async (from) => {
+      await deleteRoutine(from, ...ids);
+      showToast(ROUTINES.deleted, () => restoreRoutine(diary, ...ids).catch(showWriteFailure));
+    });
+  return { ...form, isNew, remove };
 }

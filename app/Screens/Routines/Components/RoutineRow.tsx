@@ -2,18 +2,17 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SPACE } from '@Constants/Theme';
 import { ROUTINES } from '@Constants/Wording/routines';
-import type { Routine } from '@Core/records';
-import type { RoutineClash } from '@Core/routines';
+import type { RoutineClash, RoutineFields } from '@Core/routines';
 import { useSegment } from '@Hooks/useSegment';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
 import { hourLabel } from '@Utils/dateLabels';
 import { weekdaysLabel } from '@Utils/weekdayLabels';
+import { useStyles } from '../styles';
 
 interface RoutineRowProps {
-  routine: Routine;
+  routine: RoutineFields;
   clashes: RoutineClash[];
   onPress: () => void;
 }
@@ -26,6 +25,7 @@ export function RoutineRow({ routine, clashes, onPress }: RoutineRowProps) {
   const hour = hourLabel(routine.hour);
   const slot = ROUTINES.slotName(routine.slot);
   const details = [
+    routine.hours > 1 && ROUTINES.until(hourLabel(routine.hour + routine.hours)),
     !routine.active && ROUTINES.paused,
     weekdaysLabel(routine.weekdays),
     segment?.name,
@@ -60,16 +60,3 @@ export function RoutineRow({ routine, clashes, onPress }: RoutineRowProps) {
     </Touchable>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    padding: SPACE.s,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.field,
-  },
-  time: { minWidth: 64, alignItems: 'center', padding: SPACE.s, borderRadius: RADIUS.button },
-  words: { flex: 1 },
-}));

@@ -1,0 +1,16 @@
+import type { EntryContent } from '@Core/day';
+import { entryId } from '@Core/ids';
+import type { SlotAddress } from '@Core/slots';
+import type { Unstamped } from '../database/edits';
+
+const NO_CONTENT: EntryContent = { text: '', segmentId: null, taskId: null, fromRoutineId: null };
+
+export function entryFields(
+  userId: string,
+  { date, hour, slot }: SlotAddress,
+  content: EntryContent | null,
+): Unstamped<'DiaryEntry'> {
+  const address = { date, hour, slot };
+  const id = entryId(userId, address);
+  return { id, userId, ...address, ...(content ?? NO_CONTENT), deleted: !content };
+}
