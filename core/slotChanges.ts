@@ -15,6 +15,8 @@ export interface EntryWrite extends Partial<Pick<SlotState, 'otherTexts' | 'othe
   movedFrom?: SlotAddress;
   /** Where what was shown has gone, in a move. */
   movedTo?: SlotAddress;
+  /** The date of the task whose entry was moved away from here, for Undo to give back. */
+  formerTaskDate?: CalendarDate;
 }
 
 /** One slot's part in an operation. Whatever is left out stays as it is. */
@@ -79,6 +81,7 @@ export function inverseOf(before: SlotState, change: SlotChange): SlotChange {
       isUndo: !entry.isUndo,
       movedFrom: entry.movedTo,
       movedTo: entry.movedFrom,
+      formerTaskDate: entry.formerTaskDate,
     },
   };
 }

@@ -43,6 +43,7 @@ function move(state: EditorState, days: KnownDays, from: Span, to: SlotAddress):
     const entry = {
       // A moved fill is the user's own entry.
       ...overwrite(slot, moved ? { ...moved, fromRoutineId: null } : null),
+      formerTaskDate: days[address.date]?.tasks.find(({ id }) => id === slot.entry?.taskId)?.date,
       movedFrom: moved ? source : undefined,
       movedTo: slot.entry
         ? targets[sources.findIndex((one) => isSameAddress(one, address))]

@@ -21,7 +21,14 @@ export interface Offer extends Words {
 
 /** The days that the rules may look at, as the user sees them. */
 export type KnownDays = Partial<
-  Record<CalendarDate, { slots: DaySlots; unplacedTasks: readonly LinkableTask[] }>
+  Record<
+    CalendarDate,
+    {
+      slots: DaySlots;
+      tasks: readonly { id: string; date: CalendarDate }[];
+      unplacedTasks: readonly LinkableTask[];
+    }
+  >
 >;
 
 /** The editor's stay in one slot. */
