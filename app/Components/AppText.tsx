@@ -1,6 +1,6 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 import { FONT_FAMILY, TYPE } from '@Constants/Theme';
-import { useTheme } from '@Hooks/useTheme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { inkStyle } from '@Utils/cachedStyles';
 
 export interface AppTextProps extends TextProps {
@@ -11,6 +11,7 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest }: AppTextProps) {
+  const styles = useStyles();
   const palette = useTheme();
   return (
     <Text
@@ -21,4 +22,4 @@ export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest 
 }
 
 // Without `minWidth`, a browser lets one long word push text out of its row.
-const styles = StyleSheet.create({ font: { fontFamily: FONT_FAMILY, minWidth: 0 }, ...TYPE });
+const useStyles = themedStyles(() => ({ font: { fontFamily: FONT_FAMILY, minWidth: 0 }, ...TYPE }));

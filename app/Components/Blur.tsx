@@ -1,12 +1,14 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { createRef, type PropsWithChildren } from 'react';
-import { StyleSheet, type View, type ViewProps } from 'react-native';
+import { type View, type ViewProps } from 'react-native';
+import { themedStyles } from '@Hooks/useTheme';
 
 // iOS blurs whatever lies behind. Android must be given a view, and one that the blur is not inside.
 const target = createRef<View>();
 
 /** Marks the screens that a `Blur` lies over. */
 export function BlurTarget({ children }: PropsWithChildren) {
+  const styles = useStyles();
   return (
     <BlurTargetView ref={target} style={styles.fill}>
       {children}
@@ -27,4 +29,4 @@ export function Blur(props: ViewProps) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const useStyles = themedStyles(() => ({ fill: { flex: 1 } }));

@@ -1,6 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
-import { useTheme } from '@Hooks/useTheme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { fillStyle } from '@Utils/cachedStyles';
 import { inkOn } from '@Utils/colours';
 import { AppText } from './AppText';
@@ -18,6 +18,7 @@ interface ButtonProps extends TouchableProps {
 }
 
 export function Button(props: ButtonProps) {
+  const styles = useStyles();
   const { label, kind = 'main', tint, icon, busy, maxTextScale, style, ...rest } = props;
   const palette = useTheme();
   const { fill, ink } = {
@@ -48,7 +49,7 @@ export function Button(props: ButtonProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   filled: {
     minHeight: 48,
@@ -57,4 +58,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-});
+}));

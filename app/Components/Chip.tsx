@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
-import { useTheme } from '@Hooks/useTheme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { fillStyle } from '@Utils/cachedStyles';
 import { inkOn } from '@Utils/colours';
 import { AppText } from './AppText';
@@ -23,6 +23,7 @@ interface ChipProps extends TouchableProps {
  * also its checked state.
  */
 export function Chip({ label, colour, icon, selected, snug, style, children, ...rest }: ChipProps) {
+  const styles = useStyles();
   const palette = useTheme();
   const fill = selected ? (colour ?? palette.accent) : palette.field;
   const ink = selected ? inkOn(fill) : palette.ink;
@@ -46,7 +47,7 @@ export function Chip({ label, colour, icon, selected, snug, style, children, ...
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   target: { maxWidth: '100%', paddingVertical: 3 },
   pill: {
     minHeight: 38,
@@ -59,4 +60,4 @@ const styles = StyleSheet.create({
   },
   snug: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACE } from '@Constants/Theme';
-import { useTheme } from '@Hooks/useTheme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -14,6 +14,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
+  const styles = useStyles();
   const palette = useTheme();
   return (
     <View style={styles.state}>
@@ -29,7 +30,7 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   state: {
     flexGrow: 1,
     alignItems: 'center',
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
   },
   next: { width: '100%', maxWidth: 280 },
   centred: { textAlign: 'center' },
-});
+}));

@@ -1,6 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
 import { AppText } from './AppText';
 import { LengthNote } from './LengthNote';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -16,6 +17,7 @@ interface FormFieldProps<Values extends FieldValues, Output> extends TextBoxProp
 export function FormField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output>,
 ) {
+  const styles = useStyles();
   const { control, name, label, limit, style, ...rest } = props;
   const { field, fieldState } = useController({ control, name });
   const { value, ref, onChange, onBlur } = field;
@@ -39,4 +41,4 @@ export function FormField<Values extends FieldValues, Output>(
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: SPACE.xs }, tall: { minHeight: 96 } });
+const useStyles = themedStyles(() => ({ field: { gap: SPACE.xs }, tall: { minHeight: 96 } }));

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { themedStyles } from '@Hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -9,6 +9,7 @@ interface IconButtonProps extends TouchableProps {
 }
 
 export function IconButton({ icon, label, colour, style, ...rest }: IconButtonProps) {
+  const styles = useStyles();
   return (
     <Touchable aria-label={label} style={[styles.centred, style]} {...rest}>
       <Icon name={icon} size={22} colour={colour} />
@@ -16,4 +17,4 @@ export function IconButton({ icon, label, colour, style, ...rest }: IconButtonPr
   );
 }
 
-const styles = StyleSheet.create({ centred: { alignItems: 'center' } });
+const useStyles = themedStyles(() => ({ centred: { alignItems: 'center' } }));

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { PageHeader } from './PageHeader';
 import { ScreenToast } from './Toast';
@@ -16,6 +17,7 @@ interface PageProps {
 
 /** A screen pushed over the tabs: Back, a title, and content that scrolls. */
 export function Page({ title, caption, footer, children }: PageProps) {
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <AboveKeyboard>
@@ -29,7 +31,7 @@ export function Page({ title, caption, footer, children }: PageProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.s },
   footer: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TARGET } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
+import { themedStyles } from '@Hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -16,6 +17,7 @@ interface PageHeaderProps {
 }
 
 export function PageHeader({ title, caption, onBack, children }: PageHeaderProps) {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + SPACE.s }]}>
@@ -37,7 +39,7 @@ export function PageHeader({ title, caption, onBack, children }: PageHeaderProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -46,4 +48,4 @@ const styles = StyleSheet.create({
   },
   back: { marginLeft: -SPACE.m },
   words: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
-});
+}));

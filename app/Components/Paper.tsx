@@ -5,9 +5,9 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FONT_FAMILY, MAX_APP_WIDTH, PALETTES } from '@Constants/Theme';
-import { PaletteContext } from '@Hooks/useTheme';
+import { PaletteContext, themedStyles } from '@Hooks/useTheme';
 import { paintWindow } from '@Services/settings/paintWindow';
 import { useToneStore } from '@Stores/toneStore';
 import { fillStyle } from '@Utils/cachedStyles';
@@ -16,6 +16,7 @@ void preventAutoHideAsync();
 
 /** The page that every screen lies on, shown once the bundled fonts are ready. */
 export function Paper({ children }: PropsWithChildren) {
+  const styles = useStyles();
   const palette = PALETTES[useToneStore((state) => state.tone)];
   const [loaded, error] = useFonts({ [FONT_FAMILY]: spaceGrotesk, ...Ionicons.font });
   const ready = loaded || error !== null;
@@ -37,7 +38,7 @@ export function Paper({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   page: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: MAX_APP_WIDTH, overflow: 'hidden' },
-});
+}));

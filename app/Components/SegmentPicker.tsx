@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { COMMON } from '@Constants/Wording/common';
 import type { Segment } from '@Core/platformData';
 import { useSegments } from '@Hooks/useSegments';
+import { themedStyles } from '@Hooks/useTheme';
 import { Chip } from './Chip';
 
 interface SegmentPickerProps {
@@ -17,6 +18,7 @@ interface SegmentChipProps extends Pick<SegmentPickerProps, 'onPick'> {
 }
 
 const SegmentChip = memo(function SegmentChip({ segment, selected, onPick }: SegmentChipProps) {
+  const styles = useStyles();
   return (
     <Chip
       snug
@@ -31,6 +33,7 @@ const SegmentChip = memo(function SegmentChip({ segment, selected, onPick }: Seg
 });
 
 export function SegmentPicker({ selectedId, onPick }: SegmentPickerProps) {
+  const styles = useStyles();
   const segments = useSegments();
   if (segments.length === 0) return null;
   return (
@@ -42,7 +45,7 @@ export function SegmentPicker({ selectedId, onPick }: SegmentPickerProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
   chip: { flexGrow: 1, minWidth: '22%' },
-});
+}));

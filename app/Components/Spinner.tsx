@@ -1,13 +1,14 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
-import { useTheme } from '@Hooks/useTheme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
 
 export function Spinner() {
+  const styles = useStyles();
   const palette = useTheme();
   return (
     <ActivityIndicator aria-label={COMMON.loading} color={palette.muted} style={styles.spinner} />
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: SPACE.xl } });
+const useStyles = themedStyles(() => ({ spinner: { flexGrow: 1, padding: SPACE.xl } }));

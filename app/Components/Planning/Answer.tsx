@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
 import { AppText } from '../AppText';
 
 /** A field of a pulse or reflection that can no longer be edited. Its text can be copied. */
 export function Answer({ label, text, blank }: { label: string; text?: string; blank?: string }) {
+  const styles = useStyles();
   if (!text && !blank) return null;
   return (
     <View style={styles.answer}>
@@ -17,4 +19,4 @@ export function Answer({ label, text, blank }: { label: string; text?: string; b
   );
 }
 
-const styles = StyleSheet.create({ answer: { gap: 2, paddingVertical: SPACE.xs } });
+const useStyles = themedStyles(() => ({ answer: { gap: 2, paddingVertical: SPACE.xs } }));

@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { ScreenToast } from '@Components/Toast';
 import { Touchable } from '@Components/Touchable';
 import { SPACE, TAB_BAR } from '@Constants/Theme';
-import { useTheme } from '@Hooks/useTheme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
 import type { TabRoutes } from '@Types/navigation';
 import { NotchedBar } from './NotchedBar';
 import { PlusButton } from './PlusButton';
@@ -22,6 +22,7 @@ const ICONS: Record<keyof TabRoutes, { on: IconName; off: IconName }> = {
 type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
 export const TabBar = memo(function TabBar({ state, navigation }: TabBarProps) {
+  const styles = useStyles();
   const palette = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -65,11 +66,11 @@ export const TabBar = memo(function TabBar({ state, navigation }: TabBarProps) {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   foot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   // The dock holds the raised "+" within its bounds, where Android delivers touches.
   dock: { paddingTop: TAB_BAR.plusRise, pointerEvents: 'box-none' },
   tabs: { height: TAB_BAR.height, flexDirection: 'row', paddingHorizontal: SPACE.s },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
   afterNotch: { marginLeft: TAB_BAR.plusSize + SPACE.xl },
-});
+}));
