@@ -47,13 +47,12 @@ export function AppStack() {
   );
 
   return (
-    <NavigationContainer
-      theme={theme}
-      linking={browserHistory}
-      documentTitle={{ enabled: false }}
-      onStateChange={shieldTap}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false, ...page, ...still }} {...STACK_SCENES}>
+    <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, ...page, ...still }}
+        screenListeners={{ focus: shieldTap }}
+        {...STACK_SCENES}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Pulse" getComponent={() => Pulse} />
         <Stack.Screen name="Reflection" getComponent={() => Reflection} />

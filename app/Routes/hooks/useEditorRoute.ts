@@ -1,24 +1,44 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useEditorStore } from '@Hooks/useEditor';
 import { revealHour } from '@Stores/gridStore';
 
-/** Keeps the Slot editor's route on the stack for exactly as long as the editor is in a slot. */
+/** Long enough for Day to be painted and a save to be stored, and shorter than aiming a tap. */
+const IDLE_MS = 200;
+
+/**
+ * Keeps the Slot editor's route on the stack for exactly as long as the editor is in a slot. A native
+ * stack cannot put a screen back out of sight, so the next sheet is built once the last has gone.
+ */
 export function useEditorRoute(): void {
   const navigation = useNavigation();
   const { view, send } = useEditorStore();
 
   useEffect(() => {
     const isShown = () => navigation.getState()?.routes.at(-1)?.name === 'SlotEditor';
+    const buildAhead = () =>
+      setTimeout(
+        () => isShown() || navigation.dispatch(CommonActions.preload('SlotEditor')),
+        IDLE_MS,
+      );
+    let timer = buildAhead();
+
     const stops = [
       view.subscribe(({ editor: { visit } }, { editor: { visit: left } }) => {
-        if (visit && !isShown()) navigation.navigate('SlotEditor');
+        if (visit && !left) navigation.navigate('SlotEditor');
         if (visit || !left) return;
         if (isShown()) navigation.dispatch(StackActions.pop());
         revealHour(left.at.hour);
+        clearTimeout(timer);
+        timer = buildAhead();
       }),
       // Back, the backdrop and a swipe take the route away first.
-      navigation.addListener('state', () => isShown() || send({ type: 'close' })),
+      navigation.addListener('state', () => {
+        if (!isShown()) void send({ type: 'close' });
+        // A browser's Forward brings it back with no slot to show.
+        else if (!view.getState().editor.visit) navigation.dispatch(StackActions.pop());
+      }),
+      () => clearTimeout(timer),
     ];
     return () => stops.forEach((stop) => stop());
   }, [navigation, send, view]);

@@ -80,6 +80,7 @@ export const useStyles = themedStyles((palette) => ({
   chipRow: { flexGrow: 0, marginHorizontal: -SPACE.l },
   chips: { alignItems: 'center', gap: 6, paddingHorizontal: SPACE.l },
   roomForChips: { minHeight: TARGET },
+  taskChip: { maxWidth: 190 },
   chipWords: { flexShrink: 1 },
   chipEnd: { flexShrink: 0 },
   remark: { maxWidth: 200 },

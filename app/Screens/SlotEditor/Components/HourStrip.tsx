@@ -1,14 +1,12 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { EDITOR } from '@Constants/Wording/editor';
-import type { CalendarDate } from '@Core/calendar';
-import { slotAt } from '@Core/day';
-import { HOURS, SLOTS, type SlotAddress } from '@Core/slots';
+import { slotAt, type SlotState } from '@Core/day';
+import { HOURS } from '@Core/slots';
 import { useDay } from '@Hooks/useDay';
-import { useEditorStore } from '@Hooks/useEditor';
+import { useEditorStore, useEditorView } from '@Hooks/useEditor';
 import { useSegment } from '@Hooks/useSegment';
 import { useTheme } from '@Hooks/useTheme';
 import { fillStyle } from '@Utils/cachedStyles';
@@ -17,37 +15,41 @@ import { useStripScroll } from '../hooks/useStripScroll';
 import { useVisit } from '../hooks/useVisit';
 import { PINNED_LINE, useStyles } from '../styles';
 
-const SlotMark = memo(function SlotMark(address: SlotAddress) {
+const SlotMark = memo(function SlotMark({ slot: { entry, draft } }: { slot: SlotState }) {
   const styles = useStyles();
   const palette = useTheme();
-  const { entry, draft } = useDay(({ days }) => slotAt(days[address.date]?.slots, address));
-  const colour =
-    useSegment(entry?.segmentId ?? null)?.colour ?? (entry ? palette.neutral : palette.rule);
+  const colour = useSegment(entry?.segmentId)?.colour ?? (entry ? palette.neutral : palette.rule);
   return <View style={[styles.slotMark, fillStyle(colour), draft && styles.draftMark]} />;
 });
 
-const Hour = memo(function Hour({ date, hour }: { date: CalendarDate; hour: number }) {
+interface HourProps {
+  hour: number;
+  slotA: SlotState;
+  slotB: SlotState;
+  isInSpan: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+  /** A tap ends the span here. */
+  isEnd: boolean;
+  disabled: boolean;
+}
+
+const Hour = memo(function Hour(props: HourProps) {
+  const { hour, slotA, slotB, isInSpan, isFirst, isLast, isEnd, disabled } = props;
   const styles = useStyles();
   const { view, send } = useEditorStore();
-  const { isInSpan, isFirst, isLast, isEnd, isTooEarly } = useVisit(
-    useShallow(({ at, span, choosingEnd }) => ({
-      isInSpan: hour >= span.hour && hour < span.hour + span.hours,
-      isFirst: hour === span.hour,
-      isLast: hour === span.hour + span.hours - 1,
-      isEnd: choosingEnd,
-      isTooEarly: choosingEnd && hour < at.hour,
-    })),
-  );
 
   const press = () => {
     const slot = view.getState().editor.visit?.at.slot ?? 'A';
-    send(isEnd ? { type: 'endSpan', lastHour: hour } : { type: 'goTo', position: { hour, slot } });
+    void send(
+      isEnd ? { type: 'endSpan', lastHour: hour } : { type: 'goTo', position: { hour, slot } },
+    );
   };
   return (
     <Touchable
       aria-label={isEnd ? EDITOR.untilHour(hourLabel(hour + 1)) : EDITOR.goTo(hourLabel(hour))}
       accessibilityState={{ selected: isInSpan }}
-      disabled={isTooEarly && !isInSpan}
+      disabled={disabled}
       style={[
         styles.hour,
         isInSpan && styles.hourInSpan,
@@ -60,18 +62,40 @@ const Hour = memo(function Hour({ date, hour }: { date: CalendarDate; hour: numb
         {hourLabel(hour).slice(0, 2)}
       </AppText>
       <View style={styles.slotMarks}>
-        {SLOTS.map((slot) => (
-          <SlotMark key={slot} date={date} hour={hour} slot={slot} />
-        ))}
+        <SlotMark slot={slotA} />
+        <SlotMark slot={slotB} />
       </View>
     </Touchable>
   );
 });
 
+function Hours() {
+  const span = useVisit((visit) => visit.span);
+  const choosingEnd = useVisit((visit) => visit.choosingEnd);
+  // While the sheet waits unseen, the strip follows the date on show, which it will most likely get.
+  const date = useEditorView(({ editor }) => editor.visit?.at.date);
+  const slots = useDeferredValue(useDay((state) => state.days[date ?? state.date]?.slots));
+  const last = span.hour + span.hours - 1;
+  return HOURS.map((hour) => (
+    <Hour
+      key={hour}
+      hour={hour}
+      slotA={slotAt(slots, { hour, slot: 'A' })}
+      slotB={slotAt(slots, { hour, slot: 'B' })}
+      isInSpan={hour >= span.hour && hour <= last}
+      isFirst={hour === span.hour}
+      isLast={hour === last}
+      isEnd={choosingEnd}
+      disabled={choosingEnd && hour < span.hour}
+    />
+  ));
+}
+
+const ALL_HOURS = <Hours />;
+
 /** The day's hours, each with its two slots. A tap goes to one, or ends the span there. */
 export function HourStrip() {
   const styles = useStyles();
-  const date = useVisit(({ at }) => at.date);
   return (
     <ScrollView
       horizontal
@@ -81,9 +105,7 @@ export function HourStrip() {
       contentContainerStyle={styles.hours}
       {...useStripScroll()}
     >
-      {HOURS.map((hour) => (
-        <Hour key={hour} date={date} hour={hour} />
-      ))}
+      {ALL_HOURS}
     </ScrollView>
   );
 }

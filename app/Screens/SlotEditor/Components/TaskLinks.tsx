@@ -19,7 +19,7 @@ function LinkChip({ task, ...rest }: { task: DayTask; selected: boolean; onPress
       aria-label={EDITOR.linkTo(task.title)}
       icon="link-outline"
       colour={useSegment(task.segmentId)?.colour}
-      style={useStyles().chip}
+      style={useStyles().taskChip}
       {...rest}
     />
   );

@@ -20,6 +20,7 @@ type LeftInput = LateTyping & { visitId: number };
 
 /** A phone's input ignores text that it is handed while keys are under way, for about this long. */
 const HAND_OVER_MS = 500;
+const TIDY_MS = 50;
 
 function routeEvents({ view, send }: ReturnType<typeof editorStoreOf>, recall: Recall) {
   const leftInputs = createStore<LeftInput[]>(() => []);
@@ -50,7 +51,11 @@ function routeEvents({ view, send }: ReturnType<typeof editorStoreOf>, recall: R
     blur(visitId) {
       const input = leftInputs.getState().find((one) => one.visitId === visitId);
       if (!input) return;
-      leftInputs.setState((all) => all.filter((one) => one.visitId > visitId), true);
+      // Taking it away can wait until the next slot has been painted.
+      setTimeout(
+        () => leftInputs.setState((all) => all.filter((one) => one.visitId > visitId), true),
+        TIDY_MS,
+      );
       const { own, next } = splitLateTyping(input);
       if (own !== input.left) send({ type: 'correct', visitId, text: own, recalled: recall(own) });
       const { visit } = view.getState().editor;

@@ -15,7 +15,7 @@ export function useSteadyHeight() {
     ({ editor: { visit }, notice, problem }) =>
       visit !== null &&
       !problem &&
-      (notice !== null || (visit.id !== visit.firstId && !visit.touched)),
+      (notice !== null || (visit.id !== visit.firstId && !visit.isTyped)),
   );
   return {
     height,
