@@ -4,8 +4,8 @@ import { ENGINES, newDatabase } from '../../test/engines';
 import { passTime } from '../../test/passTime';
 import { startStandIn } from '../../test/standIn';
 import { migrate } from '../database/migrations';
-import { createSessionTables } from '../database/sessionTables';
 import { prepareRecordTable } from '../database/recordTables';
+import { createSessionTables } from '../database/sessionTables';
 
 // The rows that 80a113d wrote for three phones, and the tokens that those phones held.
 const { writtenAt, authSecret, phones, rows } = JSON.parse(

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
 import { checkClosedDiaries } from '@Services/account/closedDiaries';
 import { deletionNotice, storedSession, storeSession } from '@Services/account/Device';
 import { keepFormDraft, endingDraft } from '@Services/database/formDrafts';
@@ -7,6 +10,7 @@ import { readPlanItem } from '@Services/planning/forms';
 import { addPlanItem, changePlanItem } from '@Services/planning/planItems';
 import { listRoutines, saveRoutine } from '@Services/routines/routines';
 import { driveEditor } from '../driveEditor';
+import { ManualClock } from '../phone/ManualClock';
 import { pullRecords } from '../serverRecords';
 import { accountPerTest, loseAnswer, refusal } from './phones';
 
@@ -19,8 +23,8 @@ const open = (hour) => ({ type: 'open', at: at(hour) });
 const type = (text) => ({ type: 'type', text });
 const SAVE = { type: 'save' };
 const CLOSE = { type: 'close' };
-const use = (phone, ...events) => driveEditor(phone.diary).send(...events);
-const write = (phone, hour, text) => use(phone, open(hour), type(text), SAVE);
+const act = (phone, ...events) => driveEditor(phone.diary).send(...events);
+const write = (phone, hour, text) => act(phone, open(hour), type(text), SAVE);
 const holds = ({ disk }, text) =>
   [...disk.values()].some((file) => file.serialize().includes(text));
 
@@ -85,10 +89,10 @@ test.each([0, -9000, 9000])(
     const phone = await phoneWithSecret();
     phone.skew = hours * HOUR;
     await write(phone, 9, 'Secret, unsent');
-    await use(phone, open(10), type('Secret draft'), CLOSE);
+    await act(phone, open(10), type('Secret draft'), CLOSE);
     await deleteElsewhere(phone);
     await write(phone, 9, 'Typed after');
-    await use(phone, open(11), type('Half a thought'), CLOSE);
+    await act(phone, open(11), type('Half a thought'), CLOSE);
     expect(await survivors(phone)).toEqual(['Typed after']);
     expect((await driveEditor(phone.diary).slot(at(11))).draft.values.text).toBe('Half a thought');
   },
@@ -114,7 +118,7 @@ test.each([
 ])('old words do not become new by being %s', async (_, events) => {
   const phone = await phoneWithSecret();
   await deleteElsewhere(phone);
-  await use(phone, ...events);
+  await act(phone, ...events);
   expect(JSON.stringify(await phone.outbox())).toContain('Secret');
   expect(await survivors(phone)).toEqual([]);
 });
@@ -136,7 +140,7 @@ test('new words stay new when moved, or when the old diary had them too', async 
   await write(phone, 9, 'Gym');
   await deleteElsewhere(phone);
   await write(phone, 10, 'Gym');
-  await use(phone, { type: 'move', from: { ...at(10), hours: 1 }, to: at(8) });
+  await act(phone, { type: 'move', from: { ...at(10), hours: 1 }, to: at(8) });
   expect(await survivors(phone)).toEqual(['Gym']);
   expect(await phone.entry(8)).toMatchObject({ text: 'Gym' });
 });
@@ -188,6 +192,18 @@ test('words typed into forms are kept too, under parents that have lost their ol
     ...place,
     changes: { title: 'Buy sho' },
   });
+});
+
+test('entries that the last release left unsent are judged too', async () => {
+  // 80a113d saved "Secret" at 13:20 UTC, then at 15:20 moved it and saved "Typed after".
+  const file = gunzipSync(readFileSync('test/released/unsentEntries.sqlite.gz'));
+  account.clock = new ManualClock('2027-01-06T13:20:00Z');
+  account.email = 'client@example.com';
+  const phone = await account.phone();
+  phone.disk.set(phone.diary.userId, new Database(file));
+  await phone.restart();
+  await deleteElsewhere(phone);
+  expect(await survivors(phone)).toEqual(['Typed after']);
 });
 
 test('a screen cannot write to the diary once the news has come', async () => {
