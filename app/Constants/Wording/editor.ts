@@ -26,7 +26,7 @@ export const EDITOR = {
   move: 'Move',
   makeRoutine: 'Make routine',
   clear: 'Clear',
-  draftOver: 'A draft, over the saved',
+  draftOver: 'Draft. Saved entry:',
   redo: 'Redo',
 } as const;
 

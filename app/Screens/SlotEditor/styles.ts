@@ -21,7 +21,7 @@ export const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     marginLeft: 'auto',
-    marginRight: -SPACE.xs,
+    marginRight: -SPACE.s,
   },
   until: {
     paddingHorizontal: SPACE.s,
@@ -93,6 +93,6 @@ export const useStyles = themedStyles((palette) => ({
   },
   tool: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   footer: { flexDirection: 'row', gap: SPACE.s },
-  save: { flex: 2 },
-  saveAndNext: { flex: 3 },
+  save: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
+  saveAndNext: { flexGrow: 2, flexShrink: 1 },
 }));

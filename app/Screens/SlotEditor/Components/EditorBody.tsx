@@ -2,7 +2,9 @@ import { useCallback, useState, type PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SegmentPicker } from '@Components/SegmentPicker';
 import { useEditor } from '@Hooks/useEditor';
+import type { EditorView } from '@Stores/editorStore';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
+import { useScrollBack } from '../hooks/useScrollBack';
 import { BodyHeight, useSteadyHeight } from '../hooks/useSteadyHeight';
 import { useVisit } from '../hooks/useVisit';
 import { useStyles } from '../styles';
@@ -17,12 +19,18 @@ function Segments() {
   return <SegmentPicker selectedId={useVisit(({ values }) => values.segmentId)} onPick={onPick} />;
 }
 
+const hasNewsAtTop = (now: EditorView, before: EditorView) =>
+  now.editor.lastVisitId !== before.editor.lastVisitId ||
+  now.notice !== null ||
+  now.problem !== null;
+
 /** All between the field and the buttons. It scrolls when the keyboard leaves little room. */
 function Options() {
   const styles = useStyles();
   const [choosingTask, setChoosingTask] = useState(false);
   return (
     <ScrollView
+      {...useScrollBack(hasNewsAtTop)}
       keyboardShouldPersistTaps="always"
       style={styles.scroller}
       contentContainerStyle={styles.scrolled}

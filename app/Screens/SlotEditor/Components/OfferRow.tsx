@@ -1,13 +1,14 @@
 import { useCallback } from 'react';
+import { ScrollView } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { EDITOR } from '@Constants/Wording/editor';
 import type { Offer } from '@Core/editor/types';
 import { tidyText } from '@Core/text';
 import { useEditor, useEditorView } from '@Hooks/useEditor';
+import { useScrollBack } from '../hooks/useScrollBack';
 import { useVisit } from '../hooks/useVisit';
 import { useStyles } from '../styles';
-import { ChipRow } from './ChipRow';
 import { SpanRemark, WholeRunChip } from './SpanOffers';
 import { Suggestions } from './Suggestions';
 import { TaskLinks } from './TaskLinks';
@@ -53,6 +54,8 @@ function PhraseChips() {
   return <Suggestions span={at} typed={typed} onTake={take} />;
 }
 
+const anyEvent = () => true;
+
 interface OfferRowProps {
   choosingTask: boolean;
   onTaskChosen: () => void;
@@ -60,6 +63,7 @@ interface OfferRowProps {
 
 /** The one line under the field: what just happened or is about to, and then the chips. */
 export function OfferRow({ choosingTask, onTaskChosen }: OfferRowProps) {
+  const styles = useStyles();
   const hasNotice = useEditorView(({ notice }) => notice !== null);
   const isNote = useVisit(({ values }) => values.text.length > LONGEST_PHRASE);
   const isLinked = useVisit(({ values }) => values.taskId !== null);
@@ -67,11 +71,18 @@ export function OfferRow({ choosingTask, onTaskChosen }: OfferRowProps) {
   const choosingEnd = useVisit((visit) => visit.choosingEnd);
 
   return (
-    <ChipRow collapses={isNote && !choosingEnd}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.chipRow}
+      contentContainerStyle={[styles.chips, (!isNote || choosingEnd) && styles.roomForChips]}
+      {...useScrollBack(anyEvent)}
+    >
       {hasNotice && <UndoNotice />}
       {!choosingTask && (choosingEnd ? <SpanRemark /> : isSaved && <WholeRunChip />)}
       {(choosingTask || isLinked) && <TaskLinks choosing={choosingTask} onChosen={onTaskChosen} />}
       {!choosingTask && !isNote && <PhraseChips />}
-    </ChipRow>
+    </ScrollView>
   );
 }
