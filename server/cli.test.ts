@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
+import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { askPostgres, ENGINES, newPostgresUrl } from '../test/engines';
@@ -179,6 +180,31 @@ describe.each(ENGINES)('the command on %s', (engine) => {
       for (let turn = 0; writing; turn++) await pullInto(servers[turn % 2], session, seen);
       await writers;
       expect(await pullInto(servers[1], session, seen)).toEqual(idsOf(items));
+    },
+    SLOW,
+  );
+
+  test(
+    'with a database that has stopped answering, an instance is unhealthy and can still be stopped',
+    async () => {
+      const storage = await newStorage('postgres');
+      const url = new URL(storage.DATABASE_URL);
+      const { hostname, port } = url;
+      const sockets = [];
+      const relay = createServer((socket) => {
+        const onward = connect(port, hostname);
+        socket.pipe(onward).pipe(socket);
+        sockets.push(socket, onward);
+      });
+      await once(relay.listen(0, '127.0.0.1'), 'listening');
+      url.host = `127.0.0.1:${relay.address().port}`;
+      const server = await serve({ ...storage, DATABASE_URL: url.href });
+
+      for (const socket of sockets) socket.unpipe();
+      expect((await fetch(`${server.url}/health`)).status).toBe(503);
+      expect(await server.stop()).toBe(0);
+      for (const socket of sockets) socket.destroy();
+      relay.close();
     },
     SLOW,
   );
