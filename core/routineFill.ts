@@ -2,7 +2,7 @@ import { weekdayOf, type CalendarDate } from './calendar';
 import type { EntryContent } from './day';
 import { isAutomatic } from './merge';
 import type { DiaryEntry, Routine } from './records';
-import { historyOf, routineAsOf, versionAt } from './routineHistory';
+import { routineAsOf, versionAt } from './routineHistory';
 import { byPrecedence } from './routines';
 import { slotKey, type SlotAddress, type SlotPosition } from './slots';
 import { areAlike } from './spans';
@@ -16,10 +16,12 @@ export interface FillChange extends SlotPosition {
   content: EntryContent | null;
 }
 
+const hoursEverHeld = ({ hour, history = [] }: Routine) =>
+  new Set([hour, ...history.map((version) => version.hour)]);
+
 /** Where a routine would go on a date, earliest first. The day of a move can offer two places. */
 function placesOn(date: CalendarDate, routine: Routine): Fill[] {
-  const hours = new Set([routine, ...historyOf(routine)].map(({ hour }) => hour));
-  return [...hours]
+  return [...hoursEverHeld(routine)]
     .sort((a, b) => a - b)
     .flatMap((hour) => {
       const version = versionAt(routine, date, hour);
@@ -32,7 +34,8 @@ function placesOn(date: CalendarDate, routine: Routine): Fill[] {
 
 /** What the routines would put in this slot on an empty day. */
 export function fillFor(address: SlotAddress, routines: readonly Routine[]) {
-  return [...routines]
+  return routines
+    .filter((routine) => hoursEverHeld(routine).has(address.hour))
     .sort(byPrecedence)
     .flatMap((routine) => placesOn(address.date, routine))
     .find((fill) => slotKey(fill) === slotKey(address))?.content;
@@ -44,7 +47,9 @@ export function overriddenRoutine(entry: DiaryEntry, routines: readonly Routine[
   if (entry.filledBy !== undefined) return entry.filledBy;
   // The first release did not record it, so it is whichever had the slot when the user wrote there.
   const known = routines
-    .filter(({ createdAt }) => createdAt <= entry.updatedAt)
+    .filter(
+      (routine) => routine.createdAt <= entry.updatedAt && hoursEverHeld(routine).has(entry.hour),
+    )
     .map((routine) => routineAsOf(routine, entry.updatedAt));
   return fillFor(entry, known)?.fromRoutineId ?? null;
 }

@@ -10,7 +10,8 @@ import { readDay } from '@Services/entries/readDay';
 import { storeFills } from '@Services/entries/routineFills';
 import { deleteRoutine, restoreRoutine, saveRoutine } from '@Services/routines/routines';
 import { pullRecords, seedRecords } from '../serverRecords';
-import { EMAIL, type User, type World } from './World';
+import { startStandIn } from '../standIn';
+import { EMAIL, newClock, World, type User } from './World';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -40,7 +41,7 @@ class RoutineLog {
   private readonly firstDate: string;
 
   constructor(readonly world: World) {
-    this.firstDate = shiftDate(this.today, -1);
+    this.firstDate = shiftDate(calendarDateOf(world.clock.now()), -1);
   }
 
   get now(): Date {
@@ -205,19 +206,36 @@ const stepName = fc.constantFrom(
   ...Object.keys(STEPS).flatMap((name) => Array(WEIGHTS[name] ?? 1).fill(name)),
 );
 
-/** Scenarios in which days pass while three phones, often out of touch, edit routines. */
-export const routineWeeks = {
-  scenario: fc.record({
-    steps: fc.array(fc.tuple(stepName, fc.nat(2), fc.nat(59)), { maxLength: 80, size: 'max' }),
-  }),
+/** Plays scenarios in which days pass while three phones, often out of touch, edit routines. */
+export async function simulate(options: { runs: number; seed: number; replay?: string }) {
+  let clock = newClock();
+  const server = await startStandIn({ now: () => clock.now() });
 
-  async play(world: World, { steps }) {
-    for (const { phone } of world.users) await phone.signIn(EMAIL);
-    const log = new RoutineLog(world);
-    for (const [name, user, pick] of steps) {
-      log.pass(MINUTE);
-      await STEPS[name](log, world.users[user], pick);
+  async function play(steps) {
+    await server.reset();
+    clock = newClock();
+    const log = new RoutineLog(new World(server, clock, false));
+    const { users } = log.world;
+    try {
+      for (const { phone } of users) await phone.signIn(EMAIL);
+      for (const [name, user, pick] of steps) {
+        log.pass(MINUTE);
+        await STEPS[name](log, users[user], pick);
+      }
+      await checkDays(log);
+    } finally {
+      for (const { phone } of users) phone.process.kill();
     }
-    await checkDays(log);
-  },
-};
+  }
+
+  const step = fc.tuple(stepName, fc.nat(2), fc.nat(59));
+  await fc
+    .assert(fc.asyncProperty(fc.array(step, { maxLength: 80, size: 'max' }), play), {
+      numRuns: options.runs,
+      seed: options.seed,
+      ...(options.replay ? { path: options.replay } : { endOnFailure: true }),
+      includeErrorInReport: true,
+      unbiased: true,
+    })
+    .finally(() => server.close());
+}

@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@Components/Button';
 import { Chip } from '@Components/Chip';
+import { shieldTap } from '@Components/TapShield';
 import { ROUTINES } from '@Constants/Wording/routines';
 import { hoursThatFit, type RoutineFields } from '@Core/routines';
 import { HOURS } from '@Core/slots';
@@ -16,7 +17,7 @@ export function HoursField({ control }: { control: Control<RoutineFields> }) {
   const { field: first } = useController({ control, name: 'hour' });
   const { field: hours } = useController({ control, name: 'hours' });
   const [choosingEnd, setChoosingEnd] = useState(false);
-  const end = first.value + hours.value;
+  const end = first.value + hoursThatFit(first.value, hours.value);
 
   const startChip = (hour: number) => ({
     label: hourLabel(hour).slice(0, 2),
@@ -36,6 +37,7 @@ export function HoursField({ control }: { control: Control<RoutineFields> }) {
     onPress() {
       hours.onChange(time - first.value);
       setChoosingEnd(false);
+      shieldTap();
     },
   });
 
