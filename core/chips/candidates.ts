@@ -100,7 +100,9 @@ function likelyAt(habits: Habits, { slots, unplacedTasks }: ShownDay, at: SlotAd
     candidate.words = before.entry;
     candidate.repeats = true;
   }
-  for (const { id, title, segmentId } of unplacedTasks.filter((task) => !isBlank(task.title))) {
+  for (const { id, title, segmentId } of unplacedTasks) {
+    // The slots show a save before the list of tasks does.
+    if (isBlank(title) || entries.some(({ entry }) => entry.taskId === id)) continue;
     const candidate = candidateOf(phraseOf(title), { text: title, segmentId });
     if (candidate.taskId) continue;
     candidate.chance += CHANCES.task;

@@ -60,6 +60,7 @@ describe('runs and pairs', () => {
   test('a usual run is one chip, ahead of its single hour', () => {
     expect(names(WORK)).toEqual(['Work ×8', 'Work']);
     expect(names(WORK, { hour: 14 })).toEqual(['Work ×3', 'Work']);
+    expect(names(WORK, { hour: 8 })).toEqual(['Work ×9', 'Work']);
   });
 
   test('a run that happened once is offered only to someone typing it', () => {
@@ -135,6 +136,11 @@ describe('tasks', () => {
     expect(chips([logged('run 5K', 1)], { tasks })).toEqual([
       { text: 'Run 5k', segmentId: 'health', taskId: 'first' },
     ]);
+  });
+
+  test('a task that has just been placed is not offered again', () => {
+    const slots = { '8A': { ...BLANK_SLOT, entry: { text: 'Run', taskId: 'Run' } } };
+    expect(names([], { slots, tasks: [task('Run')] })).toEqual(['ditto Run']);
   });
 
   test('every task is in the row, after a firm habit', () => {

@@ -13,7 +13,6 @@ export interface Suggestion extends Offer {
   isDitto?: boolean;
 }
 
-/** The row holds this many phrases, and no run or pair further along than this. */
 const PLACES = 5;
 
 /** About how many letters wide a chip is. */
@@ -71,13 +70,17 @@ export function chipsFor(
     const query = foldText(tidyText(typed));
     const byStart = (a: { folded: string }, b: { folded: string }) =>
       Number(b.folded.startsWith(query)) - Number(a.folded.startsWith(query));
-    // However unlikely, the hour before and the day's tasks can be found at the end of the row.
-    return candidatesFor(query, PLACES)
+    const chips = candidatesFor(query, PLACES)
       .sort((a, b) => byStart(a, b) || b.chance - a.chance)
       .filter(({ taskId, repeats }, place) => place < PLACES || taskId || repeats)
       .flatMap((candidate) => chipsOf(candidate, query))
       .sort((a, b) => byStart(a, b) || b.worth - a.worth)
-      .map(({ chip }) => chip)
-      .filter(({ hours, beside }, place) => place < PLACES || !(hours ?? beside));
+      .map(({ chip }) => chip);
+
+    // However unlikely, the hour before, the tasks and a run's single hour can be scrolled to.
+    const best = chips.slice(0, PLACES);
+    const isKept = ({ text, hours, beside, isDitto, taskId }: Suggestion) =>
+      !hours && !beside && (isDitto || taskId || best.some((chip) => chip.text === text));
+    return [...best, ...chips.slice(PLACES).filter(isKept)];
   };
 }

@@ -23,6 +23,8 @@ const ANY_OTHER_HOUR = 0.03;
 const OTHER_SLOT = 0.1;
 /** Added to each kind of evidence, so that one faint precedent does not count as certain. */
 const DOUBT = 0.3;
+/** A run of this many hours, begun an hour early, is expected to end when it always does. */
+const ENDS_BY_THE_CLOCK = 4;
 const LATEST_USES = 60;
 const FAINT_CHANCE = 0.005;
 
@@ -86,12 +88,10 @@ export function precedentsAt(habits: Habits, today: DayPhrases, at: SlotAddress)
       const [own, other] = [day[slot], day[otherSlot(slot)]];
       const found = (hour: number) => {
         const nearness = BY_HOURS_APART[Math.abs(hour - at.hour)] ?? ANY_OTHER_HOUR;
-        return precedentAt(
-          day,
-          { hour, slot },
-          dayNumber,
-          weight * nearness * (slot === at.slot ? 1 : OTHER_SLOT),
-        );
+        const chance = weight * nearness * (slot === at.slot ? 1 : OTHER_SLOT);
+        const precedent = precedentAt(day, { hour, slot }, dayNumber, chance);
+        if (hour === at.hour + 1 && precedent.hours >= ENDS_BY_THE_CLOCK) precedent.hours += 1;
+        return precedent;
       };
       for (const hour of HOURS) {
         const key = own[hour];

@@ -63,7 +63,9 @@ const SuggestionChip = memo(function SuggestionChip({ chip, span, onTake }: Sugg
       {chip.taskId && <Icon name="link-outline" size={14} />}
       {second && (
         <>
-          <AppText variant="caption">{CHIPS.and}</AppText>
+          <AppText variant="caption" style={styles.chipEnd}>
+            {CHIPS.and}
+          </AppText>
           {secondColour && <Dot colour={secondColour} />}
           <AppText variant="caption" numberOfLines={1} style={styles.chipWords}>
             {second.text}
