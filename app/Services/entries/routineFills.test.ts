@@ -188,6 +188,14 @@ test('clearing the entry that a routine was made from leaves the slot empty', as
   expect(await shown(4)).toBe('');
 });
 
+test('typing where a stored fill no longer shows takes nothing from its routine', async () => {
+  const id = await add();
+  await open(4);
+  await saveRoutine(diary, { hour: 8 }, id);
+  await write(4, { 7: 'Run' });
+  expect(await shown(4)).toBe('7A Run, 8A Breakfast*');
+});
+
 test('a draft stays on top of a fill', async () => {
   const draft = { values: { hour: 7, slot: 'A', text: 'Run' }, replaces: [] };
   await changeSlots(diary, [{ address: { date: dateOf(4), hour: 7, slot: 'A' }, draft }]);
