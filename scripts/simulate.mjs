@@ -1,4 +1,4 @@
-// Runs the sync simulation: [--runs N] [--seed N] [--replay PATH] [--without 2|8|10|13]
+// Runs the sync simulation: [--runs N] [--steps N] [--seed N] [--replay PATH] [--without RULE]
 // `--replay` takes the path that a failure printed, and shrinks that scenario.
 // `--without` takes a rule of docs/sync.md out of the bundled copy, to show that the run then fails.
 import { readFileSync } from 'node:fs';
@@ -10,15 +10,36 @@ import { build } from 'esbuild';
 const WITHOUT_RULE = {
   2: {
     file: 'core/stamps.ts',
-    code: 'Math.max(now.getTime(), Date.parse(previous) + 1)',
-    becomes: 'now.getTime()',
+    code: 'laterOf(now.toISOString(), stampAfter(previous))',
+    becomes: 'now.toISOString()',
   },
   8: {
-    file: 'server/sync/push.ts',
-    code: 'rows.set(key, {',
-    becomes: 'if (body !== stored?.body) rows.set(key, {',
+    file: 'server/sync/LockedRows.ts',
+    code: 'const serverTime =',
+    becomes: 'if (body === stored?.body) return; const serverTime =',
   },
-  10: { file: 'core/merge.ts', code: 'kept.add(typedText(loser))', becomes: '' },
+  10: {
+    file: 'core/merge/writings.ts',
+    code: '.filter(isKept)',
+    becomes: '.filter(isKept).slice(-1)',
+  },
+  12: {
+    file: 'core/merge/writings.ts',
+    code: 'fates.slice(-SYNC_LIMITS.fates)',
+    becomes: 'fates.filter(({ at, kind }) => kind !== "replaced" || at === fates.at(-1).at)',
+  },
+  14: { file: 'core/merge/edit.ts', code: 'new Set(restates)', becomes: 'new Set(stated.keys())' },
+  15: {
+    file: 'core/merge/parts.ts',
+    code: 'new Map(stored)',
+    becomes: 'new Map([...stored].filter(([name]) => incoming.has(name) || name.includes("/")))',
+  },
+  17: { file: 'core/merge/moves.ts', code: 'if (moves.length === 0)', becomes: '' },
+  18: {
+    file: 'core/merge/writings.ts',
+    code: '({ writtenAt }) => writtenAt === at',
+    becomes: '(fate) => fate.writtenAt === at || fate.at > at',
+  },
   13: {
     file: 'app/Services/sync/typedSince.ts',
     code: 'newWords.get(value.trim())',
@@ -29,13 +50,15 @@ const WITHOUT_RULE = {
 const { values } = parseArgs({
   options: {
     runs: { type: 'string', default: '10000' },
+    steps: { type: 'string', default: '160' },
     seed: { type: 'string', default: '1' },
     replay: { type: 'string' },
     without: { type: 'string' },
   },
 });
 const removal = WITHOUT_RULE[values.without];
-if (values.without && !removal) throw new Error('--without takes 2, 8, 10 or 13');
+if (values.without && !removal)
+  throw new Error(`--without takes ${Object.keys(WITHOUT_RULE).join(', ')}`);
 
 function removeRule({ onLoad }) {
   const source = readFileSync(removal.file, 'utf8');
@@ -59,7 +82,12 @@ await build({
 
 const { simulate } = await import(pathToFileURL(outfile));
 try {
-  await simulate({ runs: Number(values.runs), seed: Number(values.seed), replay: values.replay });
+  await simulate({
+    runs: Number(values.runs),
+    steps: Number(values.steps),
+    seed: Number(values.seed),
+    replay: values.replay,
+  });
   console.log(`All ${values.runs} scenarios held.`);
 } catch (error) {
   console.error(error.message);

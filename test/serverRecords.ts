@@ -21,7 +21,7 @@ export async function seedRecords(server: StandIn, email: string, seeds: Seed[])
     const { schema, naturalId } = ENTITIES[entity];
     const defaults = { id: randomUUID(), updatedAt: '2020-01-01T00:00:00Z', deleted: false };
     const record = schema.parse({ ...defaults, userId, ...fields });
-    const payload = { ...record, id: naturalId?.(userId, record as never) ?? record.id };
+    const payload = { ...fields, ...record, id: naturalId?.(userId, record as never) ?? record.id };
     const op = payload.deleted ? 'delete' : 'upsert';
     return { id: randomUUID(), entity, recordId: payload.id, op, payload };
   });

@@ -1,8 +1,11 @@
+import { FieldLog } from './FieldLog';
+
 interface Debt {
   place: string;
   text: string;
-  /** The users who saw this text leave this place, and have not put it back since. */
-  sawItGo: Set<unknown>;
+  timesWritten: number;
+  /** The users who saw this text leave this place since it was last written there. */
+  sawItGo: Set<{ isReleased?: boolean }>;
 }
 
 /**
@@ -13,20 +16,29 @@ export class Ledger {
   private debts = new Map<string, Debt>();
   /** Texts that someone cleared or typed over, as against moved. */
   private destroyed = new Set<string>();
+  /** How many entries have been made with each text. A move makes none. */
+  private copies = new Map<string, number>();
   /** Records that a user wrote or cleared, which no fill or default may hold in the end. */
   readonly edited = new Set<string>();
   readonly closedCycles = new Set<string>();
-  private witnessesByDebt = new Map<string, Set<unknown>>();
+  /** Each pulse as it was submitted by a phone that knew of none. */
+  firstPulses = [];
+  readonly fields = new FieldLog();
+  /** Each text with every segment that it was ever saved with. */
+  readonly colours = new Set<string>();
+  /** Discarding half of a move, or an edit that replaced a text, rightly brings that text back. */
+  hasDiscarded = false;
 
-  wrote(user, place: string, text: string) {
-    const key = `${place} ${text}`;
-    const sawItGo = this.witnesses(key);
-    sawItGo.delete(user);
-    this.debts.set(key, { place, text, sawItGo });
+  wrote(user, place: string, text: string, { isMove = false } = {}) {
+    const debt = this.debtOf(place, text);
+    debt.timesWritten += 1;
+    // The released app names a text by its words, so it can take the same words written later.
+    debt.sawItGo = new Set([...debt.sawItGo].filter((one) => one !== user && one.isReleased));
+    if (!isMove || user.isReleased) this.copies.set(text, (this.copies.get(text) ?? 0) + 1);
   }
 
   sawMoved(user, place: string, text: string) {
-    this.witnesses(`${place} ${text}`).add(user);
+    this.debtOf(place, text).sawItGo.add(user);
   }
 
   sawDestroyed(user, place: string, texts: string[]) {
@@ -36,14 +48,24 @@ export class Ledger {
     }
   }
 
+  discarded(place: string, texts: string[]) {
+    this.hasDiscarded = true;
+    this.sawDestroyed({ isReleased: true }, place, texts);
+    this.edited.delete(place);
+    this.closedCycles.delete(place);
+    this.fields.leaveOut(place);
+    this.firstPulses = this.firstPulses.filter(({ id }) => id !== place);
+  }
+
   wasWritten(place: string, text: string) {
-    return this.debts.has(`${place} ${text}`);
+    return this.debtOf(place, text).timesWritten > 0;
   }
 
   /** Takes the texts that each place holds in the end, and lists those that vanished unseen. */
   losses(held: Map<string, string[]>): string[] {
     const anywhere = new Set([...held.values()].flat());
     return [...this.debts.values()]
+      .filter(({ timesWritten }) => timesWritten > 0)
       .filter(({ place, text, sawItGo }) =>
         sawItGo.size === 0
           ? !held.get(place)?.includes(text)
@@ -52,8 +74,26 @@ export class Ledger {
       .map(({ text }) => text);
   }
 
-  private witnesses(key: string) {
-    if (!this.witnessesByDebt.has(key)) this.witnessesByDebt.set(key, new Set());
-    return this.witnessesByDebt.get(key);
+  /** The texts that are back in a place where they were written once and seen to go. */
+  returns(held: Map<string, string[]>): string[] {
+    return [...this.debts.values()]
+      .filter(({ timesWritten, sawItGo }) => timesWritten === 1 && sawItGo.size > 0)
+      .filter(({ place, text }) => held.get(place)?.includes(text))
+      .map(({ text }) => text);
+  }
+
+  /** Of the texts on the grid, those that moves alone have doubled or saved from a clear. */
+  surplus(onGrid: string[]): string[] {
+    return onGrid.filter(
+      (text, index) =>
+        this.copies.get(text) === 1 && (this.destroyed.has(text) || onGrid.indexOf(text) < index),
+    );
+  }
+
+  private debtOf(place: string, text: string): Debt {
+    const key = `${place} ${text}`;
+    if (!this.debts.has(key))
+      this.debts.set(key, { place, text, timesWritten: 0, sawItGo: new Set() });
+    return this.debts.get(key);
   }
 }

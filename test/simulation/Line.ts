@@ -12,9 +12,17 @@ export const FAULTS = {
   loginPage: { status: 200, body: undefined },
 };
 
+/** An edit as version 0.1 pushes it: whole, and with none of the fields added since. */
+function asReleased(item) {
+  const { sync, filledBy, history, storedUntil, priority, ...payload } = item.payload;
+  // After a restore it sends records as it pulled them.
+  return payload.replaces && !sync?.refills ? { ...item, payload } : item;
+}
+
 /** One phone's network. A request moves only when a step moves it, so a run can be repeated. */
 export class Line {
   offline = false;
+  isReleased = false;
   private inFlight = [];
   /** Every push sent, any of which the network may deliver again, however late. */
   private pushes = [];
@@ -30,7 +38,9 @@ export class Line {
       if (this.offline) return reject(new TypeError('Network request failed'));
       const path = url.slice(this.server.url.length);
       const token = headers.Authorization?.replace('Bearer ', '') ?? '';
-      const send = () => this.server.call(token, method, path, body && JSON.parse(body));
+      const sent = body && JSON.parse(body);
+      if (this.isReleased && path === '/sync/push') sent.items = sent.items.map(asReleased);
+      const send = () => this.server.call(token, method, path, sent);
       const flight = { send, resolve, reject };
       this.inFlight.push(flight);
       if (path === '/sync/push') this.pushes.push(send);

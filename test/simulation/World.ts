@@ -1,5 +1,5 @@
+import { CLOSED_EDITOR } from '@Core/editor/reduceEditor';
 import { listRejected } from '@Services/sync/outbox';
-import { readSyncState } from '@Services/sync/syncState';
 import { KilledError } from '../phone/AppProcess';
 import { ManualClock, settle } from '../phone/ManualClock';
 import { TestPhone } from '../phone/TestPhone';
@@ -16,14 +16,33 @@ export const newClock = () => new ManualClock('2027-01-10T14:00');
 export class User {
   line: Line;
   phone: TestPhone;
-  editor = null;
-  undo = null;
-  /** By record id, the texts on screen when each draft was begun. */
+  editor = CLOSED_EDITOR;
+  /** The days as the screen last read them. */
+  days = {};
+  mayBeBehind = true;
+  /** The texts that the open editor has shown. */
+  seen: string[] = [];
+  /** The texts on screen when each draft was begun. */
   draftBegunOver = new Map<string, string[]>();
 
   constructor(server: StandIn, clock: ManualClock, newId: () => string) {
     this.line = new Line(server);
     this.phone = Object.assign(new TestPhone(server, clock), { fetch: this.line.fetch, newId });
+  }
+
+  /** Its pushes have the form that version 0.1 gives them. */
+  get isReleased() {
+    return this.line.isReleased;
+  }
+
+  /** Reads the phone's file from outside the app, so that it works whenever the app dies. */
+  peek(query: string, ...values: string[]) {
+    const data = this.phone.disk.get(this.phone.diary.userId).prepare(query).pluck().get(values);
+    return data && JSON.parse(data);
+  }
+
+  stored(id: string) {
+    return this.peek('SELECT data FROM records WHERE id = ?', id);
   }
 
   /** A deletion signs the phone out, and its user signs in again. */
@@ -36,7 +55,7 @@ export class User {
   async restart() {
     this.phone.process.kill();
     await this.line.cut();
-    this.editor = this.undo = null;
+    this.editor = CLOSED_EDITOR;
     await this.phone.restart();
     if (!this.phone.account) await this.phone.signIn(EMAIL);
     void this.phone.sync();
@@ -55,6 +74,8 @@ export class User {
     await this.noticeErasure();
     if (phone.status.problem === 'signInExpired') await phone.signInAgain();
     await line.drain();
+    await this.noticeErasure();
+    await line.drain();
   }
 }
 
@@ -63,8 +84,10 @@ export class World {
   ledger = new Ledger();
   users: User[];
   backup: string[] | null = null;
+  wasRestored = false;
   deletionRequestedAt: string | null = null;
   private count = 0;
+  newId = () => `00000000-0000-4000-8000-${String(++this.count).padStart(12, '0')}`;
 
   constructor(
     readonly server: StandIn,
@@ -72,8 +95,7 @@ export class World {
     /** A deletion is judged by the phone's clock, so a run either deletes or changes clocks. */
     readonly deletes: boolean,
   ) {
-    const newId = () => `00000000-0000-4000-8000-${String(++this.count).padStart(12, '0')}`;
-    this.users = [1, 2, 3].map(() => new User(server, clock, newId));
+    this.users = [1, 2, 3].map(() => new User(server, clock, this.newId));
   }
 
   newText(kind = 'Text') {
@@ -81,8 +103,9 @@ export class World {
   }
 
   /** Until a phone hears of a deletion, only the entries typed on it are promised to last. */
-  async isUpToDate({ phone }: User) {
-    return (await phone.diary.read(readSyncState)).deletionRequestedAt === this.deletionRequestedAt;
+  isUpToDate(user: User) {
+    const known = user.peek("SELECT data FROM stored_values WHERE name = 'sync'");
+    return known.deletionRequestedAt === this.deletionRequestedAt;
   }
 
   /** Runs one step. A phone that is killed in it, or meanwhile, is started again. */

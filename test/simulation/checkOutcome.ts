@@ -1,52 +1,83 @@
 import assert from 'node:assert/strict';
+import { isAutomatic, otherSegmentsOf } from '@Core/merge';
 import { packAnswers } from '@Core/reflectionText';
-import { UNTYPED_STAMP } from '@Core/stamps';
 import { selectData } from '@Services/database/records';
 import { pullRecords } from '../serverRecords';
 import { checkDeletion } from './deletions';
 import { EMAIL, type World } from './World';
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
-const isUnique = (keys: string[]) => new Set(keys).size === keys.length;
-const isUntyped = (record) => record.updatedAt === UNTYPED_STAMP;
+const isEntry = (record) => record.date && record.slot;
 
 function textsHeld(record): string[] {
   if (!record.otherTexts) return [];
-  const own = record.text ?? record.note ?? packAnswers(record);
-  return record.deleted ? record.otherTexts : [own, ...record.otherTexts];
+  const own = isAutomatic(record) ? '' : (record.text ?? record.note ?? packAnswers(record));
+  return [own, ...record.otherTexts].filter(Boolean);
+}
+
+function assertNone(found: string[], message: string) {
+  assert(found.length === 0, `${message}: ${found}`);
 }
 
 /** Lets every phone finish, then holds the rows against what the users did. */
 export async function checkOutcome(world: World) {
-  const { server, users, ledger } = world;
+  const { server, users } = world;
   for (const user of [...users, ...users]) await user.syncCalmly();
   await checkDeletion(world);
   const records = await pullRecords(server, EMAIL);
-  const rows = byId(records);
 
   for (const { phone } of users) {
     assert.deepEqual(await phone.outbox(), [], 'An outbox did not drain');
     assert.equal(phone.status.problem, null, 'A phone could not finish syncing');
     const held = await phone.diary.read((on) => selectData(on, 'SELECT data FROM records'));
-    assert.deepEqual(byId(held), rows, 'A phone and the server disagree');
+    assert.deepEqual(byId(held), byId(records), 'A phone and the server disagree');
+  }
+  checkTexts(world, records);
+  checkFields(world, records);
+}
+
+function checkTexts({ ledger, users, wasRestored }: World, records) {
+  const held = new Map(records.map((record) => [record.id, textsHeld(record)]));
+  assertNone(ledger.losses(held), 'Text vanished unseen');
+  for (const [id, texts] of held) {
+    const strays = texts.filter((text) => !ledger.wasWritten(id, text));
+    assertNone(strays, 'A fill or deleted text was kept as if typed');
   }
 
-  const entries = records.filter((record) => record.date && record.slot && !record.deleted);
-  const fills = entries.filter(isUntyped);
-  assert(isUnique(entries.map((at) => at.date + at.hour + at.slot)), 'A slot has two entries');
-  assert(isUnique(fills.map((fill) => fill.date + fill.fromRoutineId)), 'A routine filled twice');
+  // The released app's edit names only the text before it, which a restored server may not hold.
+  if (ledger.hasDiscarded || (wasRestored && users.some((user) => user.isReleased))) return;
+  assertNone(ledger.returns(held), 'A replaced text came back');
+  // A routine gives its words to every day.
+  const typed = records.filter(
+    (one) => isEntry(one) && !one.deleted && !one.text.startsWith('Routine'),
+  );
+  assertNone(ledger.surplus(typed.map(({ text }) => text)), 'A move doubled or revived a text');
+}
 
-  const texts = new Map(records.map((record) => [record.id, textsHeld(record)]));
-  const lost = ledger.losses(texts);
-  assert(lost.length === 0, `Text vanished unseen: ${lost}`);
-  for (const record of records.filter((one) => !isUntyped(one))) {
-    const strays = textsHeld(record).filter((text) => !ledger.wasWritten(record.id, text));
-    assert(strays.length === 0, `A fill or deleted text was kept as if typed: ${strays}`);
-  }
-  for (const id of ledger.edited) {
-    assert(rows.has(id) && !isUntyped(rows.get(id)), 'An edit is missing, or a fill beat it');
-  }
+function checkFields({ ledger }: World, records) {
+  const rows = byId(records);
+  for (const id of ledger.edited) assert(rows.has(id), 'An edited record is missing');
   for (const id of ledger.closedCycles) {
     assert.equal(rows.get(id)?.status, 'closed', 'A closed cycle reopened');
+  }
+
+  for (const record of records) {
+    // A fill may take a cleared slot. An entry in conflict shows the colour of its own words.
+    const typed =
+      isEntry(record) && isAutomatic(record) ? { ...record, text: '', deleted: true } : record;
+    const ofEntry = typed.deleted || typed.otherTexts?.length ? ['text'] : ['text', 'segmentId'];
+    const undone = ledger.fields
+      .undoneIn(typed)
+      .filter((name) => !isEntry(typed) || ofEntry.includes(name));
+    assertNone(undone, 'A change was undone by no later change of its field');
+
+    const offered = Object.entries(isEntry(record) ? otherSegmentsOf(record) : {});
+    const miscoloured = offered
+      .map((pair) => `${pair[0]} ${pair[1]}`)
+      .filter((pair) => !ledger.colours.has(pair));
+    assertNone(miscoloured, 'A text is offered in a colour that it never had');
+  }
+  for (const { id, createdAt } of ledger.firstPulses) {
+    assert(rows.get(id).createdAt <= createdAt, 'A pulse lost its earliest submission');
   }
 }

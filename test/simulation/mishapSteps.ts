@@ -64,9 +64,7 @@ export const MISHAP_STEPS = {
     const [item] = await phone.diary.read(listRejected);
     if (!item) return;
     // Noted first: the phone may die after the discard has committed.
-    ledger.sawDestroyed('discarder', item.recordId, textsOnScreen(item.entity, item.payload));
-    ledger.edited.delete(item.recordId);
-    ledger.closedCycles.delete(item.recordId);
+    ledger.discarded(item.recordId, textsOnScreen(item.entity, item.payload));
     await Promise.allSettled([phone.engine.discard(item), line.drain()]);
   },
 
@@ -82,8 +80,10 @@ export const MISHAP_STEPS = {
     world.backup = await world.server.backup();
   },
 
-  async restore({ server, backup, users }: World) {
+  async restore(world: World) {
+    const { server, backup, users } = world;
     if (!backup) return;
+    world.wasRestored = true;
     await server.restore(backup);
     for (const { line } of users) line.forgetPushes();
   },

@@ -1,6 +1,8 @@
 import { calendarDateOf } from '@Core/calendar';
+import { settingsId } from '@Core/ids';
 import { textsOnScreen } from '@Core/merge';
 import { tasksOf } from '@Core/plan';
+import { PAPER_TONES } from '@Core/preferences';
 import { packAnswers } from '@Core/reflectionText';
 import { savePulse, submitReflection } from '@Services/planning/checkIns';
 import { skipReflection, startCycle } from '@Services/planning/cycles';
@@ -10,10 +12,14 @@ import { readWeekView } from '@Services/planning/weekView';
 import { deleteRoutine, listRoutines, saveRoutine } from '@Services/routines/routines';
 import { changeSettings } from '@Services/settings/settings';
 import { Refusal } from '@Utils/failures';
+import { seedRecords } from '../serverRecords';
 import { POSITIONS } from './entrySteps';
-import type { User, World } from './World';
+import { fieldsOf } from './FieldLog';
+import { EMAIL, type User, type World } from './World';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+
+const RATED_GOALS = [1, 2, 3].map((n) => `00000000-0000-4000-9000-00000000000${n}`);
 
 /** Acts on the cycle that Week shows, starting it if need be. A rule may refuse the act. */
 const inWeek = (act) => async (world: World, user: User, pick: number) => {
@@ -23,9 +29,11 @@ const inWeek = (act) => async (world: World, user: User, pick: number) => {
   try {
     if (!(await shownPlan())) await startCycle(diary);
     const plan = await shownPlan();
-    const upToDate = await world.isUpToDate(user);
+    const upToDate = world.isUpToDate(user);
     const noted = await act({ world, user, diary, plan, pick });
     if (upToDate) noted?.note?.(world.ledger);
+    // Its new words outlive the deletion, in a record that is written afresh.
+    else if (noted?.id) world.ledger.fields.leaveOut(noted.id);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
   }
@@ -43,8 +51,14 @@ export const PLANNING_STEPS = {
     if (routine) await deleteRoutine(diary, routine.id);
   },
 
-  changeTone: (_: World, { phone }: User, pick: number) =>
-    changeSettings(phone.diary, { paperTone: pick % 2 ? 'dark' : 'white' }),
+  async changeSetting(world: World, user: User, pick: number) {
+    const { diary } = user.phone;
+    const change =
+      pick % 2 ? { paperTone: PAPER_TONES[pick % 3] } : { pulseReminder: pick % 4 > 0 };
+    await changeSettings(diary, change);
+    const saved = user.stored(settingsId(diary.userId));
+    if (world.isUpToDate(user)) world.ledger.fields.note(user, saved, Object.keys(change));
+  },
 
   planTask: inWeek(async ({ world, diary, plan }) => {
     const title = world.newText('Task');
@@ -61,23 +75,58 @@ export const PLANNING_STEPS = {
     return { note: (ledger) => [goal, action, task].forEach(({ id }) => ledger.edited.add(id)) };
   }),
 
-  changePlan: inWeek(async ({ world, diary, plan: { goals }, pick }) => {
+  changePlan: inWeek(async ({ world, user, diary, plan: { goals }, pick }) => {
     const [task] = tasksOf(goals);
     if (!task) return;
-    if (pick % 4 === 0) await deletePlanItem(diary, 'Goal', goals[0].id);
-    else if (pick % 4 === 1)
-      await changePlanItem(diary, 'Goal', goals[0].id, { title: world.newText() });
-    else await setTaskDone(diary, task.id, !task.done);
+    const [entity, { id }, changes] = [
+      ['Goal', goals[0], { title: world.newText() }],
+      ['Goal', goals[0], { segmentId: world.newText('colour') }],
+      ['DailyTask', task, { title: world.newText('Task') }],
+      ['DailyTask', task, { done: !task.done }],
+    ][pick % 4];
+    const deletes = pick % 7 === 0;
+    await (deletes
+      ? deletePlanItem(diary, entity, id)
+      : changePlanItem(diary, entity, id, changes));
+    const changed = deletes ? ['deleted'] : Object.keys(changes);
+    return { id, note: ({ fields }) => fields.note(user, user.stored(id), changed) };
   }),
 
-  savePulse: inWeek(async ({ world, user, diary, plan: { cycle, pulse } }) => {
-    const text = world.newText();
-    const changes = { energy: 3, note: text };
-    const { id } = await savePulse(diary, cycle.id, changes, textsOnScreen('Pulse', pulse));
+  /** A later release adds a goal with a field that these phones do not know. */
+  planInLaterRelease: inWeek(async ({ world, plan: { cycle } }) => {
+    const goal = {
+      id: world.newId(),
+      cycleId: cycle.id,
+      title: world.newText('Task'),
+      order: 0,
+      priority: 'high',
+    };
+    const [saved] = await seedRecords(world.server, EMAIL, [{ entity: 'Goal', ...goal }]);
+    // No phone holds it yet, so a restore would lose it.
+    world.backup = null;
+    world.ledger.fields.note({}, saved, ['priority']);
+  }),
+
+  savePulse: inWeek(async ({ world, user, diary, plan: { cycle, pulse }, pick }) => {
+    const note = pick % 2 ? world.newText() : undefined;
+    const energy = !pulse || pick % 3 === 0 ? 1 + (pick % 5) : undefined;
+    const progress = { [RATED_GOALS[pick % 3]]: pick % 11 || null };
+    const seen = textsOnScreen('Pulse', pulse);
+    const saved = await savePulse(diary, cycle.id, { note, energy, progress }, seen);
+    if (saved.updatedAt === pulse?.updatedAt) return;
+    const [was, now] = [fieldsOf(pulse ?? { note: '' }), fieldsOf(saved)];
+    const changed = ['note', 'energy', ...RATED_GOALS].filter((name) => was[name] !== now[name]);
     return {
+      id: saved.id,
       note(ledger) {
-        ledger.sawDestroyed(user, id, pulse ? [pulse.note, ...pulse.otherTexts] : []);
-        ledger.wrote(user, id, text);
+        ledger.sawDestroyed(
+          user,
+          saved.id,
+          seen.filter((text) => text !== saved.note),
+        );
+        if (note || (saved.note && user.isReleased)) ledger.wrote(user, saved.id, saved.note);
+        ledger.fields.note(user, saved, changed);
+        if (!pulse) ledger.firstPulses.push(saved);
       },
     };
   }),

@@ -10,7 +10,12 @@ const STEPS = { ...ENTRY_STEPS, ...PLANNING_STEPS, ...MISHAP_STEPS };
 
 /** How much more often than the others these are drawn. */
 const WEIGHTS = {
-  save: 9,
+  save: 6,
+  saveInColour: 3,
+  saveSameWords: 2,
+  recolour: 4,
+  changePlan: 4,
+  changeSetting: 2,
   clear: 3,
   move: 5,
   undo: 4,
@@ -33,22 +38,30 @@ const stepName = fc.constantFrom(
   ...Object.keys(STEPS).flatMap((name) => Array(WEIGHTS[name] ?? 1).fill(name)),
 );
 
-const scenario = fc.record({
-  deletes: fc.constantFrom(false, false, false, true),
-  skews: fc.array(fc.constantFrom(...SKEWS), { minLength: 3, maxLength: 3 }),
-  /** Each is a step's name, the phone that takes it, and a number that settles its choices. */
-  steps: fc.array(fc.tuple(stepName, fc.nat(2), fc.nat(41)), { maxLength: 160, size: 'max' }),
-});
+const scenarioOf = (maxLength: number) =>
+  fc.record({
+    deletes: fc.constantFrom(false, false, false, true),
+    hasReleasedPhone: fc.constantFrom(false, false, true),
+    skews: fc.array(fc.constantFrom(...SKEWS), { minLength: 3, maxLength: 3 }),
+    /** Each is a step's name, the phone that takes it, and a number that settles its choices. */
+    steps: fc.array(fc.tuple(stepName, fc.nat(2), fc.nat(41)), { maxLength, size: 'max' }),
+  });
 
 /** Plays random scenarios against the real server, and throws at the first that breaks a promise. */
-export async function simulate(options: { runs: number; seed: number; replay?: string }) {
+export async function simulate(options: {
+  runs: number;
+  steps: number;
+  seed: number;
+  replay?: string;
+}) {
   let clock = newClock();
   const server = await startStandIn({ now: () => clock.now() });
 
-  async function play({ deletes, skews, steps }) {
+  async function play({ deletes, hasReleasedPhone, skews, steps }) {
     await server.reset();
     clock = newClock();
     const world = new World(server, clock, deletes);
+    world.users[2].line.isReleased = hasReleasedPhone;
     try {
       for (const [index, { phone }] of world.users.entries()) {
         phone.skew = skews[index];
@@ -64,7 +77,7 @@ export async function simulate(options: { runs: number; seed: number; replay?: s
   }
 
   try {
-    await fc.assert(fc.asyncProperty(scenario, play), {
+    await fc.assert(fc.asyncProperty(scenarioOf(options.steps), play), {
       numRuns: options.runs,
       seed: options.seed,
       ...(options.replay ? { path: options.replay } : { endOnFailure: true }),

@@ -1,0 +1,50 @@
+const NOT_FIELDS = ['updatedAt', 'sync', 'otherTexts', 'progress', 'createdAt', 'late', 'filledBy'];
+
+/** A record's fields, with each of a pulse's ratings as one. */
+export function fieldsOf(record) {
+  const fields = Object.entries(record).filter(([name]) => !NOT_FIELDS.includes(name));
+  return { ...Object.fromEntries(fields), ...record.progress };
+}
+
+/** Which fields each edit meant to change, for checking that only a later change undid one. */
+export class FieldLog {
+  private changes = new Map<string, { at: string; value: unknown; isCertain: boolean }[]>();
+  private leftOut = new Set<string>();
+
+  /** `saved` is the record after the edit. The edit changed `names`, and may have changed `others`. */
+  note(user, saved, names: string[], others: string[] = []) {
+    const fields = fieldsOf(saved);
+    // The released app's push changes all that it carries.
+    const certain = user.isReleased
+      ? Object.keys(fields).filter((name) => name !== 'priority')
+      : names;
+    for (const name of new Set([...certain, ...names, ...others])) {
+      const key = `${saved.id} ${name}`;
+      const change = {
+        at: saved.updatedAt,
+        value: fields[name],
+        isCertain: certain.includes(name),
+      };
+      this.changes.set(key, [...(this.changes.get(key) ?? []), change]);
+    }
+  }
+
+  leaveOut(id: string) {
+    this.leftOut.add(id);
+  }
+
+  /** The fields of a record that do not hold what their latest change gave them. */
+  undoneIn(record): string[] {
+    if (this.leftOut.has(record.id)) return [];
+    const fields = fieldsOf(record);
+    return [...this.changes].flatMap(([key, changes]) => {
+      const [id, name] = key.split(' ');
+      const latest = changes
+        .flatMap(({ at, isCertain }) => (isCertain ? at : []))
+        .sort()
+        .at(-1);
+      if (id !== record.id || !latest) return [];
+      return changes.some(({ at, value }) => at >= latest && value === fields[name]) ? [] : name;
+    });
+  }
+}
