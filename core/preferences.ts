@@ -11,5 +11,7 @@ export const DEFAULT_PREFERENCES: Preferences = { paperTone: 'cream', pulseRemin
 export function preferencesIn(settings?: Preferences & { deleted: boolean }): Preferences {
   const { paperTone, pulseReminder } =
     settings && !settings.deleted ? settings : DEFAULT_PREFERENCES;
-  return { paperTone, pulseReminder };
+  // A later release may have tones that this one cannot draw.
+  const isKnown = PAPER_TONES.includes(paperTone);
+  return { paperTone: isKnown ? paperTone : DEFAULT_PREFERENCES.paperTone, pulseReminder };
 }

@@ -3,7 +3,6 @@ export type Stamp = string;
 
 /** The stamp of what the app wrote by itself, so that any edit, clear or close beats it. */
 export const AUTOMATIC_STAMP: Stamp = '1970-01-01T00:00:00.000Z';
-export const UNTYPED_STAMP = AUTOMATIC_STAMP;
 
 /** No four-digit year follows this, so later stamps add decimal places to it. */
 export const LAST_MILLISECOND = '9999-12-31T23:59:59.999';

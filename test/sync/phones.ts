@@ -118,3 +118,7 @@ export function wait(phone: TestPhone, ms: number) {
     while (phone.status.running);
   });
 }
+
+export async function syncInTurn(...phones: TestPhone[]) {
+  for (const phone of phones) await phone.sync();
+}

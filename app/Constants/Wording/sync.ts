@@ -3,6 +3,8 @@ export const SYNC = {
   badge: {
     pending: (count: number) => `${count} pending`,
     offline: () => 'offline',
+    signIn: () => 'sign in',
+    paused: () => 'paused',
     syncing: () => 'syncing',
     synced: () => 'synced',
   },
@@ -26,6 +28,13 @@ export const SYNC = {
   expired: (email: string) => `Your sign-in has expired. Sign in as ${email} to sync again.`,
   downloading: (percent: number) => `Loading your diary: ${percent}%`,
   erased: 'Your data was deleted at your request, so it has been removed from this phone too.',
+  conflicts: (count: number) =>
+    `Your devices disagree in ${count === 1 ? '1 place' : `${count} places`}. Nothing is lost: choose what to keep.`,
+  ofWeek: (checkIn: string, monday: string) => `${checkIn} · week of ${monday}`,
+  open: 'Open',
+  dismiss: 'Dismiss',
+  dismissTitle: 'Dismiss this text?',
+  dismissMessage: 'It goes from all your devices. What your diary shows there stays.',
   rejectedHeading: 'Not accepted by the server',
   entities: {
     DiaryEntry: 'Entry',
@@ -38,6 +47,7 @@ export const SYNC = {
     Reflection: 'Reflection',
     Settings: 'Settings',
   },
+  unknownEntity: 'From a newer version of the app',
   removal: 'Removed on this phone',
   discardTitle: 'Discard this change?',
   discardMessage: 'It is only on this phone. The server’s version will take its place.',

@@ -28,7 +28,7 @@ export async function openExpoConnection(fileName: string): Promise<SqlConnectio
     } catch (error) {
       // A failed statement reports its error again when it is next reset or finalised.
       statements.delete(sql);
-      await Promise.allSettled([statement.finalizeAsync()]);
+      await statement.finalizeAsync().catch(() => undefined);
       throw error;
     }
   }

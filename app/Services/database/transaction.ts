@@ -8,7 +8,7 @@ export async function inTransaction<T>(sql: SqlConnection, work: () => Promise<T
     return result;
   } catch (error) {
     // On a full disk SQLite has already rolled back, and the first error is the one to report.
-    await Promise.allSettled([sql.exec('ROLLBACK')]);
+    await sql.exec('ROLLBACK').catch(() => undefined);
     throw error;
   }
 }

@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 import { REFUSALS } from '@Constants/Wording/planning';
 import { cycleId } from '@Core/ids';
-import { UNTYPED_STAMP } from '@Core/stamps';
+import { AUTOMATIC_STAMP } from '@Core/stamps';
 import { nodeConnection } from '../../../test/nodeDiary';
 import { plannedWeek } from '../../../test/plannedWeek';
 import { submitReflection } from './checkIns';
@@ -15,7 +15,7 @@ test('a cycle starts once, on its Monday, with a stamp that any close beats', as
   expect(cycle).toMatchObject({
     weekStart: '2027-01-04',
     status: 'open',
-    updatedAt: UNTYPED_STAMP,
+    updatedAt: AUTOMATIC_STAMP,
   });
   setTime('2027-01-10T23:00');
   expect(await startCycle(diary)).toEqual(cycle);

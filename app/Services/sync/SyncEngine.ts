@@ -2,7 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import { RefusedError } from '@Services/api/failures';
 import type { Clock } from '@Services/api/Network';
 import type { Diary } from '@Services/database/Diary';
+import { fileNewlyKnown } from '@Services/database/records';
 import { oneAtATime } from '@Utils/oneAtATime';
+import { countConflicts } from './conflicts';
 import { listSendable, postponeItems, summariseOutbox, type OutboxItem } from './outbox';
 import { discardRejected, releaseRejected } from './rejections';
 import type { SyncLink } from './SyncLink';
@@ -26,6 +28,7 @@ export class SyncEngine {
   private failures = 0;
   private inFront = true;
   private stopped = false;
+  private hasFiled = false;
 
   constructor(
     private readonly diary: Diary,
@@ -95,6 +98,7 @@ export class SyncEngine {
     const stored = await this.diary
       .read(async (reader) => ({
         ...(await summariseOutbox(reader)),
+        conflicts: await countConflicts(reader),
         lastSyncedAt: (await readSyncState(reader)).lastSyncedAt ?? null,
       }))
       .catch(() => ({ problem: 'storage' as const }));
@@ -115,6 +119,8 @@ export class SyncEngine {
     this.status.setState({ running: true });
     let problem: SyncStatus['problem'] = null;
     try {
+      if (!this.hasFiled) await this.diary.write(fileNewlyKnown);
+      this.hasFiled = true;
       await syncOnce(this.link);
       await this.carryOn();
     } catch (error) {
@@ -142,7 +148,7 @@ export class SyncEngine {
     this.runAfter(wait);
     const until = new Date(this.clock.now().getTime() + wait);
     // The timer is what retries, so a full disk does no harm here.
-    await Promise.allSettled([this.diary.write((writer) => postponeItems(writer, until))]);
+    await this.diary.write((writer) => postponeItems(writer, until)).catch(() => undefined);
   }
 
   private async hasSendable(): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { UNTYPED_STAMP, type Stamp } from '@Core/stamps';
+import { AUTOMATIC_STAMP, type Stamp } from '@Core/stamps';
 import type { PushItem } from '@Core/wire';
 import type { Reader, Writer } from '@Services/database/Diary';
 import type { SqlValue } from '@Services/database/SqlConnection';
@@ -82,7 +82,7 @@ export async function summariseOutbox({ sql }: Reader): Promise<OutboxSummary> {
        max(next_try_at) AS nextTryAt
      FROM outbox WHERE rejection IS NOT NULL OR entity = 'Cycle' 
        OR payload ->> 'updatedAt' > ? AND payload ->> '$.sync.refills' IS NULL`,
-    UNTYPED_STAMP,
+    AUTOMATIC_STAMP,
   );
   return summary ?? { pending: 0, rejected: 0, nextTryAt: null };
 }

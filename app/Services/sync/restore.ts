@@ -1,4 +1,4 @@
-import { UNTYPED_STAMP } from '@Core/stamps';
+import { AUTOMATIC_STAMP } from '@Core/stamps';
 import type { Writer } from '@Services/database/Diary';
 import { readSyncState, syncState } from './syncState';
 
@@ -17,7 +17,7 @@ export async function resendIfRestored(writer: Writer, syncEpoch: string): Promi
      SELECT item.value, entity, records.id, iif(data ->> 'deleted', 'delete', 'upsert'),
        json_insert(data, '$.sync.asOf', data ->> 'updatedAt'), ?
      FROM json_each(?) AS item JOIN records ON records.id = item.key`,
-    UNTYPED_STAMP,
+    AUTOMATIC_STAMP,
     JSON.stringify(Object.fromEntries(records.map(({ id }) => [id, writer.newId()]))),
   );
   await syncState.set(writer, { ...state, syncEpoch, since: undefined });

@@ -11,6 +11,8 @@ export interface SyncStatus extends OutboxSummary {
   problem: SyncProblem | null;
   lastSyncedAt: Stamp | null;
   download: Download | null;
+  /** Records with texts from another phone that await a decision. */
+  conflicts: number;
 }
 
 export const INITIAL_STATUS: SyncStatus = {
@@ -21,6 +23,7 @@ export const INITIAL_STATUS: SyncStatus = {
   problem: null,
   lastSyncedAt: null,
   download: null,
+  conflicts: 0,
 };
 
 export function problemOf(error: unknown): SyncProblem {
@@ -29,11 +32,12 @@ export function problemOf(error: unknown): SyncProblem {
   return error instanceof RefusedError ? 'server' : 'storage';
 }
 
-export type BadgeState = 'pending' | 'offline' | 'syncing' | 'synced';
+export type BadgeState = 'pending' | 'offline' | 'signIn' | 'paused' | 'syncing' | 'synced';
 
 /** `syncing` is a phone that does not have the whole diary yet. */
 export function badgeStateOf({ pending, problem, lastSyncedAt, download }: SyncStatus): BadgeState {
   if (pending > 0) return 'pending';
-  if (problem) return 'offline';
+  if (problem === 'signInExpired') return 'signIn';
+  if (problem) return problem === 'storage' ? 'paused' : 'offline';
   return download || !lastSyncedAt ? 'syncing' : 'synced';
 }

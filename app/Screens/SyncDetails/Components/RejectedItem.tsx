@@ -1,19 +1,17 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
-import { SPACE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { SYNC } from '@Constants/Wording/sync';
-import type { SyncedRecord } from '@Core/entities';
-import { useAccount } from '@Hooks/useAccount';
-import { useConfirm } from '@Hooks/useConfirm';
+import { isKnownEntity, type SyncedRecord } from '@Core/entities';
 import type { OutboxItem } from '@Services/sync/outbox';
 import { dateLabel, hourLabel } from '@Utils/dateLabels';
-import { showToast, showWriteFailure } from '@Utils/toasts';
+import { useRejected } from '../hooks/useRejected';
+import { useStyles } from '../styles';
 
 function placeOf({ entity, payload }: OutboxItem): string {
+  if (!isKnownEntity(entity)) return SYNC.unknownEntity;
   const date = 'date' in payload ? dateLabel(payload.date, 'EEE d MMM yyyy') : '';
   const slot = 'slot' in payload ? `${hourLabel(payload.hour)} ${payload.slot}` : '';
   return [SYNC.entities[entity], date, slot].filter(Boolean).join(' · ');
@@ -28,23 +26,9 @@ function wordsOf(record: SyncedRecord): string {
 }
 
 export function RejectedItem({ item }: { item: OutboxItem }) {
-  const { sync } = useAccount();
-  const confirm = useConfirm();
-  const [discarding, setDiscarding] = useState(false);
-  const words = wordsOf(item.payload);
-
-  async function discard() {
-    const confirmed = await confirm({
-      title: SYNC.discardTitle,
-      message: SYNC.discardMessage,
-      confirmLabel: COMMON.discard,
-      destructive: true,
-    });
-    if (!confirmed) return;
-    setDiscarding(true);
-    await sync.discard(item).catch(() => showToast(SYNC.discardFailed));
-    setDiscarding(false);
-  }
+  const styles = useStyles();
+  const { isDiscarding, retry, discard } = useRejected(item);
+  const words = isKnownEntity(item.entity) ? wordsOf(item.payload) : '';
 
   return (
     <Card role="group" aria-label={placeOf(item)}>
@@ -59,14 +43,14 @@ export function RejectedItem({ item }: { item: OutboxItem }) {
         <Button
           kind="plain"
           label={COMMON.retry}
-          disabled={discarding}
-          onPress={() => sync.retry(item).catch(showWriteFailure)}
+          disabled={isDiscarding}
+          onPress={retry}
           style={styles.action}
         />
         <Button
           kind="danger"
           label={COMMON.discard}
-          busy={discarding}
+          busy={isDiscarding}
           onPress={discard}
           style={styles.action}
         />
@@ -74,8 +58,3 @@ export function RejectedItem({ item }: { item: OutboxItem }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACE.s },
-  action: { flex: 1 },
-});

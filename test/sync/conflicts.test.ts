@@ -1,0 +1,185 @@
+import { dismissConflict, listConflicts } from '@Services/sync/conflicts';
+import { savePulse } from '@Services/planning/checkIns';
+import { startCycle } from '@Services/planning/cycles';
+import { driveEditor } from '../driveEditor';
+import { seedRecords } from '../serverRecords';
+import { accountPerTest, syncInTurn } from './phones';
+
+const account = accountPerTest();
+const at = (hour) => ({ date: '2027-01-06', hour, slot: 'A' });
+
+const edit = (hour, ...events) => [{ type: 'open', at: at(hour) }, ...events, { type: 'save' }];
+const words = (text) => ({ type: 'type', text });
+const colour = (id) => ({ type: 'pickSegment', id });
+const move = (from, to) => [{ type: 'move', from: { ...at(from), hours: 1 }, to: at(to) }];
+
+let a, b;
+beforeEach(async () => {
+  [a, b] = [await account.phone(), await account.phone()];
+});
+
+/** Each act is a second after the one before, on whichever phone. */
+function act(phone, events) {
+  a.skew = b.skew += 1000;
+  return driveEditor(phone.diary).send(...events);
+}
+
+/** 09:00 to 11:00 as "text/segment (other texts)". */
+async function morning(phone) {
+  const slots = await Promise.all(
+    [9, 10, 11].map((hour) => driveEditor(phone.diary).slot(at(hour))),
+  );
+  return slots.map(({ entry, otherTexts }) =>
+    [entry && `${entry.text}/${entry.segmentId}`, otherTexts.length > 0 && `(${otherTexts})`]
+      .filter(Boolean)
+      .join(' '),
+  );
+}
+
+const ORDERS = [
+  ['first', 'first'],
+  ['first', 'last'],
+  ['last', 'first'],
+  ['last', 'last'],
+];
+
+describe.each(ORDERS)('when one phone acts %s and syncs %s', (acts, syncs) => {
+  async function meet(one, other) {
+    const deeds = [() => act(a, one), () => act(b, other)];
+    for (const deed of acts === 'first' ? deeds : deeds.reverse()) await deed();
+    await (syncs === 'first' ? syncInTurn(a, b, a) : syncInTurn(b, a, b));
+    expect(await morning(b)).toEqual(await morning(a));
+    return morning(a);
+  }
+
+  test.each([
+    [
+      'a rewording and a recolouring',
+      edit(9, words('Swim')),
+      edit(9, colour('fun')),
+      ['Swim/fun', '', ''],
+    ],
+    ['a move and a rewording', move(9, 10), edit(9, words('Swim')), ['Swim/health', '(Gym)', '']],
+    ['a move and a clear', move(9, 10), edit(9, words('')), ['', '(Gym)', '']],
+    ['a move and a recolouring', move(9, 10), edit(9, colour('fun')), ['', 'Gym/fun', '']],
+    ['the same move twice', move(9, 10), move(9, 10), ['', 'Gym/health', '']],
+    [
+      'two moves in a row and a clear',
+      [...move(9, 10), ...move(10, 11)],
+      edit(9, words('')),
+      ['', '', '(Gym)'],
+    ],
+    [
+      'two moves in a row and a recolouring',
+      [...move(9, 10), ...move(10, 11)],
+      edit(9, colour('fun')),
+      ['', '', 'Gym/fun'],
+    ],
+    [
+      'different moves',
+      move(9, 10),
+      move(9, 11),
+      acts === 'first' ? ['', '(Gym)', 'Gym/health'] : ['', 'Gym/health', '(Gym)'],
+    ],
+  ])('%s', async (_, one, other, expected) => {
+    await act(a, edit(9, words('Gym'), colour('health')));
+    await syncInTurn(a, b);
+    expect(await meet(one, other)).toEqual(expected);
+  });
+
+  test('a recolouring follows its entry through a swap', async () => {
+    await act(a, [
+      ...edit(9, words('Gym'), colour('health')),
+      ...edit(10, words('Call'), colour('family')),
+    ]);
+    await syncInTurn(a, b);
+    expect(await meet(move(9, 10), edit(9, colour('fun')))).toEqual(['Call/family', 'Gym/fun', '']);
+  });
+
+  test('moving its own words leaves the same words of the other in place', async () => {
+    const own = [...edit(9, words('Gym'), colour('health')), ...move(9, 10)];
+    expect(await meet(own, edit(9, words('Gym'), colour('fun')))).toEqual([
+      'Gym/fun',
+      'Gym/health',
+      '',
+    ]);
+  });
+});
+
+test('"Use this" brings back the text in its own colour, also after an Undo', async () => {
+  await act(a, edit(9, words('Gym'), colour('health')));
+  await act(b, edit(9, words('Call'), colour('family')));
+  await syncInTurn(a, b);
+  const useGym = edit(9, { type: 'useOtherText', text: 'Gym' });
+  await act(b, [...useGym, { type: 'undo' }]);
+  await syncInTurn(b, a);
+  expect(await morning(a)).toEqual(['Call/family (Gym)', '', '']);
+  await act(a, useGym);
+  await syncInTurn(a, b);
+  expect(await morning(b)).toEqual(['Gym/health', '', '']);
+});
+
+test('words whose move gave way can be taken where they were going', async () => {
+  await act(a, edit(9, words('Gym'), colour('health')));
+  await syncInTurn(a, b);
+  await act(a, move(9, 10));
+  await act(b, edit(9, words('')));
+  await syncInTurn(a, b);
+  await act(b, edit(10, { type: 'useOtherText', text: 'Gym' }));
+  await syncInTurn(b, a);
+  expect(await morning(a)).toEqual(['', 'Gym/health', '']);
+});
+
+test('conflicts on any date are listed on every phone until they are dismissed', async () => {
+  const longAgo = { ...at(9), date: '2019-03-04' };
+  b.skew = 1000;
+  for (const [phone, text] of [
+    [a, 'Gym'],
+    [b, 'Swim'],
+  ]) {
+    await phone.save(longAgo, text);
+    await savePulse(phone.diary, (await startCycle(phone.diary)).id, { energy: 3, note: text }, []);
+  }
+  await syncInTurn(a, b, a);
+  const conflicts = await a.diary.read((reader) => listConflicts(reader, 50));
+  expect(conflicts).toMatchObject([
+    { entity: 'Pulse', weekStart: '2027-01-04', otherTexts: ['Gym'] },
+    { entity: 'DiaryEntry', ...longAgo, otherTexts: ['Gym'] },
+  ]);
+  expect(b.status.conflicts).toBe(2);
+  for (const conflict of conflicts) await dismissConflict(a.diary, conflict);
+  await syncInTurn(a, b);
+  expect([b.status.conflicts, await b.texts()]).toEqual([0, ['Swim']]);
+});
+
+test.each(['up to date', 'behind'])(
+  'a restore brings back no corrected or cleared text, if the phone that is %s syncs first',
+  async (first) => {
+    await act(a, [...edit(9, words('Gmy')), ...edit(10, words('Secret'))]);
+    await a.sync();
+    const backup = await account.server.backup();
+    await act(a, edit(9, words('Gyn')));
+    await syncInTurn(a, b);
+    await act(a, [...edit(9, words('Gym')), ...edit(10, words(''))]);
+    await a.sync();
+    await account.server.restore(backup);
+    await (first === 'behind' ? syncInTurn(b, a, b) : syncInTurn(a, b, a));
+    expect([await account.serverTexts(), await b.texts()]).toEqual([['Gym'], ['Gym']]);
+  },
+);
+
+test('a slot with the last possible stamp can still be edited', async () => {
+  const updatedAt = '9999-12-31T23:59:59.999Z';
+  await seedRecords(account.server, account.email, [
+    { entity: 'DiaryEntry', ...at(9), text: 'Zumba', updatedAt },
+  ]);
+  for (const [phone, text] of [
+    [a, 'Swim'],
+    [b, 'Gym'],
+  ]) {
+    await phone.sync();
+    await act(phone, edit(9, words(text)));
+    await phone.sync();
+    expect([phone.badge, await account.serverTexts()]).toEqual(['synced', [text]]);
+  }
+});
