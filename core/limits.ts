@@ -16,6 +16,8 @@ export const SYNC_LIMITS = {
   pushBytes: 4 * 1024 * 1024,
   /** JSON values of any kind, counted through every list and map. */
   pushValues: 60_000,
+  /** Of stored records that one push may merge into. */
+  pushMergedBytes: 16 * 1024 * 1024,
   recordValues: 5000,
   recordDepth: 16,
   recordBytes: 128 * 1024,

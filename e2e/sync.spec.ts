@@ -66,6 +66,44 @@ test('the sheet says what waits and why, and Sync now sends it', async ({ openPh
   await expect(sheet).toContainText('Everything on this phone is on the server');
 });
 
+test('the sheet leads to a displaced text on any date, until it is used or dismissed', async ({
+  openPhone,
+  seed,
+}) => {
+  const written = (date, text, segmentId, updatedAt) => ({
+    entity: 'DiaryEntry',
+    date,
+    hour: 9,
+    slot: 'A',
+    text,
+    segmentId,
+    updatedAt,
+  });
+  await seed(
+    EMAIL,
+    ['2026-03-04', '2026-11-20'].flatMap((date) => [
+      written(date, 'Swim with Sam', 'health', '2026-12-01T09:00:00Z'),
+      written(date, 'Emails', 'career', '2026-12-01T10:00:00Z'),
+    ]),
+  );
+  const page = await openPhone();
+  await expectSynced(page);
+  await badge(page).click();
+  const sheet = page.getByRole('dialog', { name: 'Sync' });
+  await expect(sheet).toContainText(/disagree in 2 places.*Swim with Sam/);
+  await expectAccessible(page);
+  await page.screenshot({ path: '/tmp/sync_sheet.png' }); //SHOT
+  await button(page, 'Open Wed 4 Mar 2026 · 09:00 slot A').click();
+  await button(page, 'Use this').click();
+  await button(page, 'Save').click();
+  await expect(slot(page, 9)).toHaveAccessibleName('09:00 slot A, Swim with Sam, Health');
+
+  await badge(page).click();
+  await button(page, 'Dismiss Fri 20 Nov 2026 · 09:00 slot A').click();
+  await button(page, 'Dismiss').click();
+  await expect(sheet).toContainText('Everything on this phone is on the server');
+});
+
 test('rejected items show their reason, Retry and Discard', async ({
   openPhone,
   serverRecords,
@@ -96,7 +134,10 @@ test('rejected items show their reason, Retry and Discard', async ({
   expect(textsOf(await serverRecords(EMAIL))).toEqual(['Emails', 'Gym']);
 });
 
-test('a first sync shows progress, and Day can be typed in', async ({ openPhone, seed }) => {
+test('a first sync shows today before the past, and Day can be typed in', async ({
+  openPhone,
+  seed,
+}) => {
   const length = SYNC_LIMITS.pullRows * 1.25;
   const old = (n: number) => ({ date: shiftDate('2027-01-06', n + 1 - length), hour: 12 });
   await seed(
@@ -116,8 +157,8 @@ test('a first sync shows progress, and Day can be typed in', async ({ openPhone,
   await expect(page.getByText('Loading your diary: 80%')).toBeVisible();
   await expectBadge(page, 'syncing');
   await writeEntry(page, 9, 'Gym');
-  release();
   await expect(slot(page, 12)).toContainText('Lunch');
+  release();
   await expectSynced(page);
   await expect(page.getByText('Loading your diary')).toBeHidden();
 });

@@ -34,7 +34,7 @@ const WITHOUT_RULE = {
     code: 'new Map(stored)',
     becomes: 'new Map([...stored].filter(([name]) => incoming.has(name) || name.includes("/")))',
   },
-  17: { file: 'core/merge/moves.ts', code: 'if (moves.length === 0)', becomes: '' },
+  17: { file: 'core/merge/moves.ts', code: 'move ?? from', becomes: 'false' },
   18: {
     file: 'core/merge/writings.ts',
     code: '({ writtenAt }) => writtenAt === at',

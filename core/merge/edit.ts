@@ -14,7 +14,7 @@ import {
   typedTextOf,
   type State,
 } from './state';
-import { fateOf, fatesOf, lastGone, mergeTexts } from './writings';
+import { fateOf, fatesOf, lastGone, mergeTexts, removalOf } from './writings';
 
 export interface Edit {
   at: Stamp;
@@ -24,6 +24,8 @@ export interface Edit {
   restates?: readonly string[];
   /** An entry's words that it takes to another slot, where they are written at the same stamp. */
   moves?: { text: string; to: SlotAddress };
+  /** The routine's fill that the slot showed, which may not have been stored. */
+  fill?: string;
   /** Texts that it puts back in `otherTexts`, with their segments. */
   offers?: { text: string; segmentId?: string | null }[];
 }
@@ -50,7 +52,7 @@ export function editedRecord<E extends Entity>(
   ];
   const parts = editedParts(entity, before.parts, fields, { at, restates });
   const shown = {
-    before: typedTextOf(entity, stored ?? { deleted: true }),
+    before: edit.fill ?? typedTextOf(entity, stored ?? { deleted: true }),
     now: typedTextOf(entity, fields),
   };
   const fates =
@@ -114,10 +116,14 @@ function editedParts(entity: Entity, before: Parts, fields: Fields, { at, restat
   return parts;
 }
 
-function fatesOfDismissal({ writings }: State, shown: string, { at, replaces }: Edit): Fate[] {
+function fatesOfDismissal(
+  { writings, fates }: State,
+  shown: string,
+  { at, replaces }: Edit,
+): Fate[] {
   return writings
     .filter(({ text }) => text !== shown && replaces?.includes(text))
-    .map((writing) => fateOf(writing, 'replaced', at));
+    .map((writing) => removalOf(writing, fates, at));
 }
 
 function fatesOfRewrite(
@@ -144,7 +150,7 @@ function fatesOfRewrite(
       return { ...fateOf(writing, 'moved', at), move };
     }
     if (writing.text === shown.now || replaces.includes(writing.text)) {
-      return fateOf(writing, 'replaced', at);
+      return fateOf(writing, isOnOffer ? 'dismissed' : 'replaced', at);
     }
     return moves && !isOnOffer ? fateOf(writing, 'leftOnOffer', at) : [];
   });

@@ -4,7 +4,7 @@ import { AUTOMATIC_STAMP, isLater, laterOf, type Stamp } from '../stamps';
 import { keepFillWhole } from './entries';
 import { mergeParts } from './parts';
 import { notesOf, recordOf, stateOf, typedTextOf, type State } from './state';
-import { fateOf, lastGone, mergeTexts, type Texts } from './writings';
+import { fateOf, lastGone, mergeTexts, removalOf, type Texts } from './writings';
 
 /**
  * The one merge, for the server and for local saves. Each field takes its newer value, and a text
@@ -65,7 +65,10 @@ function textsByName(
     writings: writings.filter(
       ({ text }) => text === shown.sent || !(named.has(text) || known.has(text)),
     ),
-    fates: [...replaced, ...gone].map((writing) => fateOf(writing, 'replaced', at)),
+    fates: [
+      ...replaced.map((writing) => removalOf(writing, held.fates, at)),
+      ...gone.map((writing) => fateOf(writing, 'replaced', at)),
+    ],
   };
 }
 

@@ -1,5 +1,6 @@
 import { entryId } from '../ids';
 import type { DiaryEntry } from '../records';
+import type { SlotAddress } from '../slots';
 import { AUTOMATIC_STAMP, isLater, laterOf, stampAfter } from '../stamps';
 import { DETAILS } from './entries';
 import type { Fate, SyncNotes } from './notes';
@@ -14,31 +15,44 @@ type Move = Fate & Required<Pick<Fate, 'move'>>;
 const isMove = (fate: Fate): fate is Move => fate.move !== undefined;
 const fatesIn = (entry?: DiaryEntry) => (entry && notesOf(entry)?.fates) ?? [];
 
-/** A move gives way to an edit or a clear of the same words, and to a later move of them. */
-function lostMoves(fates: Fate[]): Move[] {
-  const beats = (rival: Fate, move: Move) =>
-    rival.writtenAt === move.writtenAt &&
-    rival.checksum === move.checksum &&
-    (isMove(rival) ? fates.indexOf(rival) > fates.indexOf(move) : rival.kind !== 'leftOnOffer');
-  return fates.filter(isMove).filter((move) => fates.some((rival) => beats(rival, move)));
-}
+const areOfOneWriting = (one: Fate, other: Fate) =>
+  one.writtenAt === other.writtenAt && one.checksum === other.checksum;
 
-/** A record for the move's destination that by itself changes nothing there. */
-function destinationOf(userId: string, { move: { date, hour, slot } }: Move): DiaryEntry {
+/** A record for a slot that by itself changes nothing there. */
+function blankAt(userId: string, { date, hour, slot }: SlotAddress): DiaryEntry {
   const place = { id: entryId(userId, { date, hour, slot }), userId, date, hour, slot };
   const empty = { text: '', segmentId: null, taskId: null, fromRoutineId: null, otherTexts: [] };
   return { ...place, ...empty, deleted: true, updatedAt: AUTOMATIC_STAMP };
 }
 
-/** Takes the moved words out of the slot, and leaves them on offer there. */
-function withdrawal(userId: string, move: Move): DiaryEntry {
-  const fate: Fate = {
-    writtenAt: move.at,
-    checksum: move.checksum,
-    kind: 'withdrawn',
-    at: move.at,
-  };
-  return { ...destinationOf(userId, move), sync: { asOf: AUTOMATIC_STAMP, fates: [fate] } };
+/** A move gives way to an edit or a clear of the same words, and to a later move of them. */
+function givesWay(move: Move, fates: Fate[]): boolean {
+  const isBeatenBy = (rival: Fate) =>
+    isMove(rival) ? fates.indexOf(rival) > fates.indexOf(move) : rival.kind !== 'leftOnOffer';
+  return fates.some((rival) => areOfOneWriting(rival, move) && isBeatenBy(rival));
+}
+
+/** The fates in other slots that follow from an entry's own. */
+function fatesElsewhere(entry: DiaryEntry): DiaryEntry[] {
+  const { userId, date, hour, slot } = entry;
+  const fates = fatesIn(entry);
+  const noting = (address: SlotAddress, fate: Fate) => ({
+    ...blankAt(userId, address),
+    sync: { asOf: AUTOMATIC_STAMP, fates: [fate] },
+  });
+
+  return fates.flatMap((own) => {
+    const { writtenAt, checksum, at, from } = own;
+    if (isMove(own) && givesWay(own, fates)) {
+      const here = { date, hour, slot, writtenAt };
+      return noting(own.move, { writtenAt: at, checksum, kind: 'withdrawn', at, from: here });
+    }
+    // Words were replaced here before their move gave way, so the move that won gives way too.
+    const isReplaced = (other: Fate) => other.kind === 'replaced' && areOfOneWriting(other, own);
+    return from && fates.some(isReplaced)
+      ? noting(from, { writtenAt: from.writtenAt, checksum, kind: 'replaced', at })
+      : [];
+  });
 }
 
 /** Repeats at the destination a change of colour or link that the move had not seen. */
@@ -52,7 +66,7 @@ function forwardedDetails(source: DiaryEntry, moves: Move[]): DiaryEntry[] {
         const changedAt = { text: move.at, [name]: updatedAt };
         const sync: SyncNotes = { asOf: updatedAt, since: AUTOMATIC_STAMP, changedAt };
         const content = { text: writing.text, deleted: false, [name]: detail.value };
-        return [{ ...destinationOf(source.userId, move), ...content, updatedAt, sync }];
+        return [{ ...blankAt(source.userId, move.move), ...content, updatedAt, sync }];
       }),
     ),
   );
@@ -64,13 +78,11 @@ export function consequencesOfMoves(
   incoming: DiaryEntry,
   merged: DiaryEntry,
 ): DiaryEntry[] {
+  if (!fatesIn(merged).some(({ move, from }) => move ?? from)) return [];
   const moves = fatesIn(merged).filter(isMove);
-  if (moves.length === 0) return [];
-  const passedOn = new Set(lostMoves(fatesIn(stored)).map((move) => JSON.stringify(move)));
+  const passedOn = new Set(stored && fatesElsewhere(stored).map((one) => JSON.stringify(one)));
   return [
-    ...lostMoves(fatesIn(merged))
-      .filter((move) => !passedOn.has(JSON.stringify(move)))
-      .map((move) => withdrawal(merged.userId, move)),
+    ...fatesElsewhere(merged).filter((one) => !passedOn.has(JSON.stringify(one))),
     ...(stored ? forwardedDetails(stored, moves) : []),
     ...forwardedDetails(incoming, moves),
   ];

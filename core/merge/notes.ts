@@ -10,9 +10,16 @@ const link = z.nullable(idField);
 const fateSchema = z.object({
   writtenAt: stampField,
   checksum: z.string().check(z.maxLength(8)),
-  /** The last two leave the text in `otherTexts`: its move lost, or the entry over it moved. */
-  kind: z.enum(['replaced', 'moved', 'withdrawn', 'leftOnOffer']),
+  /**
+   * `withdrawn` and `leftOnOffer` keep the text in `otherTexts`, until it is `dismissed`: its move
+   * gave way, or the entry over it moved.
+   */
+  kind: z.enum(['replaced', 'moved', 'withdrawn', 'leftOnOffer', 'dismissed']),
   at: stampField,
+  /** Where withdrawn words came from, and when they were written there. */
+  from: z.optional(
+    z.object({ date: dateField, hour: hourField, slot: slotField, writtenAt: stampField }),
+  ),
   /** Where a move went, and the stamps of the details that it took along. */
   move: z.optional(
     z.object({

@@ -22,6 +22,11 @@ export function fatesOf({ text, at }: Writing, fates: Fate[]): Fate[] {
   return ofThatMoment.filter((fate) => fate.checksum === checksum);
 }
 
+/** The fate of a writing that a record still holds, when a user removes it. */
+export function removalOf(writing: Writing, fates: Fate[], at: Stamp): Fate {
+  return fateOf(writing, fatesOf(writing, fates).length > 0 ? 'dismissed' : 'replaced', at);
+}
+
 /** The latest writing of this text that has gone, for an edit that was begun before it went. */
 export function lastGone(text: string, fates: Fate[]): Writing | undefined {
   const checksum = checksumOf(text);
@@ -40,8 +45,8 @@ const inOrder = <T extends { at: Stamp }>(byKey: Map<string, T>) =>
     .sort(([a, one], [b, other]) => compareStamps(one.at, other.at) || compareText(a, b))
     .map(([, value]) => value);
 
-const fateKey = ({ writtenAt, checksum, kind, at, move }: Fate) =>
-  JSON.stringify([writtenAt, checksum, kind, at, move]);
+const fateKey = ({ writtenAt, checksum, kind, at, move, from }: Fate) =>
+  JSON.stringify([writtenAt, checksum, kind, at, move, from]);
 
 /** Both lists come back oldest first. */
 export function mergeTexts(...sides: Texts[]): Texts {
@@ -61,6 +66,6 @@ export function mergeTexts(...sides: Texts[]): Texts {
     });
   }
   const isKept = (writing: Writing) =>
-    !fatesOf(writing, fates).some(({ kind }) => kind === 'replaced' || kind === 'moved');
+    fatesOf(writing, fates).every(({ kind }) => kind === 'withdrawn' || kind === 'leftOnOffer');
   return { writings: inOrder(writings).filter(isKept), fates: fates.slice(-SYNC_LIMITS.fates) };
 }

@@ -66,6 +66,7 @@ export class LockedRows {
   /** Null where there is no such row. */
   private readonly known = new Map<string, RowContent | null>();
   private readonly unsaved = new Map<string, RecordRow>();
+  bytesReadSingly = 0;
 
   private constructor(
     private readonly queries: Queries,
@@ -90,7 +91,9 @@ export class LockedRows {
 
   async get(key: string): Promise<RowContent | undefined> {
     if (this.known.has(key)) return this.known.get(key) ?? undefined;
-    return (await findRow(this.queries, [{ userId: this.userId, key }]))[0];
+    const [row] = await findRow(this.queries, [{ userId: this.userId, key }]);
+    this.bytesReadSingly += row?.body.length ?? 0;
+    return row;
   }
 
   /** Gives the row a new server time, so that every phone pulls it. */

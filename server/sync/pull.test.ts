@@ -1,7 +1,7 @@
 import { SYNC_LIMITS } from '@Core/limits';
 import { pullResponseSchema } from '@Core/wire';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
-import { entryItem, entryItems, inBatches } from '../../test/pushItems';
+import { entryItem, entryItems, inBatches, oneOfEach } from '../../test/pushItems';
 
 describe.each(ENGINES)('pull on %s', (engine) => {
   let clock = '2027-01-07T12:00:00.000Z';
@@ -53,6 +53,23 @@ describe.each(ENGINES)('pull on %s', (engine) => {
       texts.map((text, index) => entryItem(phone.userId, { hour: 9 + index, text })),
     );
     expect(await phone.records()).toMatchObject(texts.map((text) => ({ text })));
+  });
+
+  test('`around` brings three weeks, routines, settings and an open cycle, and keeps the cursor', async () => {
+    const phone = await signedIn(server);
+    const query = { around: '2027-03-10' };
+    expect(await phone.records(query)).toEqual([]);
+    const { DiaryEntry: old, ...planned } = oneOfEach(phone.userId);
+    const [before, first, last, after] = ['02-28', '03-01', '03-21', '03-22'].map((day) =>
+      entryItem(phone.userId, { date: `2027-${day}` }),
+    );
+    const wanted = [...Object.values(planned), first, last];
+    await phone.push([old, before, after, ...wanted]);
+    expect((await phone.pull(query)).body).toMatchObject({
+      since: '1970-01-01T00:00:00.000Z',
+      remaining: wanted.length + 3,
+      changes: wanted.map(({ payload }) => ({ record: payload })),
+    });
   });
 
   test('a cursor that is not a time is refused by name', async () => {

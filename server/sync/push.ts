@@ -5,6 +5,7 @@ import { consequencesOfMoves } from '@Core/merge/moves';
 import type { DiaryEntry } from '@Core/records';
 import type { Stamp } from '@Core/stamps';
 import type { PushResponse } from '@Core/wire';
+import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { lockDiary, refuseIfErased } from './diaries';
 import { bytesOf, LockedRows } from './LockedRows';
@@ -103,6 +104,9 @@ export function push(
     const consequences: DiaryEntry[] = [];
 
     for (const [index, item] of items.entries()) {
+      if (rows.bytesReadSingly > SYNC_LIMITS.pushMergedBytes) {
+        throw new HttpError(413, 'too_large', 'These records are too large to merge in one push');
+      }
       const id = sentIdOf(request.items[index]);
       const reason = typeof item === 'string' ? item : await applyItem(rows, item, consequences);
       results.push(reason ? { id, status: 'rejected', reason } : { id, status: 'accepted' });

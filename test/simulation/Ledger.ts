@@ -16,6 +16,10 @@ export class Ledger {
   private debts = new Map<string, Debt>();
   /** Texts that someone cleared or typed over, as against moved. */
   private destroyed = new Set<string>();
+  /** Those of them that were a slot's own entry, and not on offer beside it. */
+  readonly takenOffGrid = new Set<string>();
+  /** Slots that were cleared at some time. */
+  readonly cleared = new Set<string>();
   /** How many entries have been made with each text. A move makes none. */
   private copies = new Map<string, number>();
   /** Records that a user wrote or cleared, which no fill or default may hold in the end. */
@@ -77,7 +81,10 @@ export class Ledger {
   /** The texts that are back in a place where they were written once and seen to go. */
   returns(held: Map<string, string[]>): string[] {
     return [...this.debts.values()]
-      .filter(({ timesWritten, sawItGo }) => timesWritten === 1 && sawItGo.size > 0)
+      .filter(
+        ({ timesWritten, sawItGo }) =>
+          timesWritten === 1 && [...sawItGo].some((user) => !user.isReleased),
+      )
       .filter(({ place, text }) => held.get(place)?.includes(text))
       .map(({ text }) => text);
   }
@@ -86,7 +93,8 @@ export class Ledger {
   surplus(onGrid: string[]): string[] {
     return onGrid.filter(
       (text, index) =>
-        this.copies.get(text) === 1 && (this.destroyed.has(text) || onGrid.indexOf(text) < index),
+        this.copies.get(text) === 1 &&
+        (this.takenOffGrid.has(text) || onGrid.indexOf(text) < index),
     );
   }
 

@@ -79,9 +79,14 @@ function noteWrite(world: World, user: User, address, write, before, seen: strin
   const gone = seen.filter((text) => text !== content?.text && text !== saved.text);
   if (movedTo) for (const text of gone) ledger.sawMoved(user, id, text);
   else ledger.sawDestroyed(user, id, gone);
+  if (!movedTo && !user.isReleased && gone.includes(before?.text))
+    ledger.takenOffGrid.add(before.text);
+  if (!content) ledger.cleared.add(id);
+  // Undo has given these words back to their routine.
+  if (content?.fromRoutineId) ledger.sawDestroyed(user, id, [content.text]);
   for (const text of putBack) ledger.wrote(user, id, text);
   if (movedFrom || movedTo || content?.fromRoutineId) ledger.fields.leaveOut(id);
-  if (isAutomatic(saved)) return;
+  if (isAutomatic(saved) || (content?.fromRoutineId && saved.deleted)) return;
 
   // Words are also written anew when a fill, or an entry that has just gone, is recoloured.
   const isReworded = content?.text !== showed?.text;

@@ -1,6 +1,7 @@
 import { dismissConflict, listConflicts } from '@Services/sync/conflicts';
 import { savePulse } from '@Services/planning/checkIns';
 import { startCycle } from '@Services/planning/cycles';
+import { saveRoutine } from '@Services/routines/routines';
 import { driveEditor } from '../driveEditor';
 import { seedRecords } from '../serverRecords';
 import { accountPerTest, syncInTurn } from './phones';
@@ -62,6 +63,12 @@ describe.each(ORDERS)('when one phone acts %s and syncs %s', (acts, syncs) => {
     ['a move and a rewording', move(9, 10), edit(9, words('Swim')), ['Swim/health', '(Gym)', '']],
     ['a move and a clear', move(9, 10), edit(9, words('')), ['', '(Gym)', '']],
     ['a move and a recolouring', move(9, 10), edit(9, colour('fun')), ['', 'Gym/fun', '']],
+    [
+      'a move, and another that is then cleared',
+      move(9, 10),
+      [...move(9, 11), ...edit(11, words(''))],
+      ['', '(Gym)', ''],
+    ],
     ['the same move twice', move(9, 10), move(9, 10), ['', 'Gym/health', '']],
     [
       'two moves in a row and a clear',
@@ -128,6 +135,32 @@ test('words whose move gave way can be taken where they were going', async () =>
   await act(b, edit(10, { type: 'useOtherText', text: 'Gym' }));
   await syncInTurn(b, a);
   expect(await morning(a)).toEqual(['', 'Gym/health', '']);
+});
+
+test('dismissing the words of the earlier of two moves leaves the later', async () => {
+  await act(a, edit(9, words('Gym'), colour('health')));
+  await syncInTurn(a, b);
+  await act(a, move(9, 10));
+  await act(b, move(9, 11));
+  await syncInTurn(a, b);
+  await act(b, edit(10));
+  await b.sync();
+  expect(await morning(b)).toEqual(['', '', 'Gym/health']);
+});
+
+test('a fill that was cleared and given back can be moved with no conflict', async () => {
+  const [from, to] = [9, 10].map((hour) => ({ ...at(hour), date: '2027-01-07' }));
+  await saveRoutine(a.diary, {
+    ...at(9),
+    text: 'Gym',
+    weekdays: [4],
+    segmentId: null,
+    active: true,
+  });
+  await act(a, [{ type: 'open', at: from }, { type: 'clear' }, { type: 'undo' }]);
+  await act(a, [{ type: 'move', from: { ...from, hours: 1 }, to }]);
+  await a.sync();
+  expect(await a.entry(to)).toMatchObject({ text: 'Gym', otherTexts: [] });
 });
 
 test('conflicts on any date are listed on every phone until they are dismissed', async () => {

@@ -49,6 +49,7 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
       at: (movedFrom ?? movedTo) && movedAt,
       restates: movedFrom ? CONTENT_PARTS : clears ? ['text'] : [],
       moves: movedTo && shown ? { text: shown.text, to: movedTo } : undefined,
+      fill: shown?.fromRoutineId ? shown.text : undefined,
       offers: write.otherTexts?.map((text) => ({ text, segmentId: segments.get(text) })),
     });
     const refills = returnedFill && edited.deleted && address.date <= calendarDateOf(writer.now());
