@@ -92,7 +92,6 @@ test('the sheet leads to a displaced text on any date, until it is used or dismi
   const sheet = page.getByRole('dialog', { name: 'Sync' });
   await expect(sheet).toContainText(/disagree in 2 places.*Swim with Sam/);
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/sync_sheet.png' }); //SHOT
   await button(page, 'Open Wed 4 Mar 2026 · 09:00 slot A').click();
   await button(page, 'Use this').click();
   await button(page, 'Save').click();

@@ -1,4 +1,5 @@
 // Runs the sync simulation: [--runs N] [--steps N] [--seed N] [--replay PATH] [--without RULE]
+// `--routines` plays weeks of routine edits in place of one afternoon of everything.
 // `--replay` takes the path that a failure printed, and shrinks that scenario.
 // `--without` takes a rule of docs/sync.md out of the bundled copy, to show that the run then fails.
 import { readFileSync } from 'node:fs';
@@ -34,6 +35,11 @@ const WITHOUT_RULE = {
     code: 'new Map(stored)',
     becomes: 'new Map([...stored].filter(([name]) => incoming.has(name) || name.includes("/")))',
   },
+  16: {
+    file: 'core/routineHistory.ts',
+    code: 'startOf(version, routine) <= diaryHour(date, hour)',
+    becomes: 'true',
+  },
   17: { file: 'core/merge/moves.ts', code: 'move ?? from', becomes: 'false' },
   18: {
     file: 'core/merge/writings.ts',
@@ -54,6 +60,7 @@ const { values } = parseArgs({
     seed: { type: 'string', default: '1' },
     replay: { type: 'string' },
     without: { type: 'string' },
+    routines: { type: 'boolean' },
   },
 });
 const removal = WITHOUT_RULE[values.without];
@@ -69,9 +76,10 @@ function removeRule({ onLoad }) {
   );
 }
 
-const outfile = resolve(`dist/simulation/without-${values.without ?? 'nothing'}.mjs`);
+const entry = values.routines ? 'routineWeeks' : 'simulate';
+const outfile = resolve(`dist/simulation/${entry}-without-${values.without ?? 'nothing'}.mjs`);
 await build({
-  entryPoints: ['test/simulation/simulate.ts'],
+  entryPoints: [`test/simulation/${entry}.ts`],
   outfile,
   bundle: true,
   platform: 'node',
