@@ -1,27 +1,25 @@
-import { isEmptyHour, statesAt, type DaySlots } from './day';
-import { FIRST_HOUR, HOURS } from './slots';
+import { statesAt, type DaySlots } from './day';
+import { HOURS } from './slots';
 
 /**
- * The empty hours that have passed since the last one the user logged. A routine's fill is not
- * logging, but until something is logged the first fill marks the start of the day.
+ * The hours that each segment fills, in the segments' order; then those with no known segment.
+ * Two entries in one hour have half of it each, so the parts add up to the hours logged.
  */
-export function hoursToCatchUp(slots: DaySlots, clockHour: number): number[] {
-  const passed = HOURS.filter((hour) => hour < clockHour);
-  const isLogged = (hour: number) =>
-    statesAt(slots, hour).some(({ entry }) => entry && !entry.fromRoutineId);
-  const start =
-    passed.filter(isLogged).at(-1) ??
-    passed.find((hour) => !isEmptyHour(slots, hour)) ??
-    FIRST_HOUR;
-  return passed.filter((hour) => hour >= start && isEmptyHour(slots, hour));
-}
-
-/** How many slots each segment fills, in the segments' order; then those with no known segment. */
-export function countBySegment<S extends { id: string }>(slots: DaySlots, segments: readonly S[]) {
-  const filled = Object.values(slots).flatMap((state) =>
-    state?.entry ? [segments.find(({ id }) => id === state.entry?.segmentId)] : [],
-  );
+export function hoursBySegment<S extends { id: string }>(
+  days: readonly DaySlots[],
+  segments: readonly S[],
+) {
+  const totals = new Map<S | undefined, number>();
+  for (const slots of days) {
+    for (const hour of HOURS) {
+      const entries = statesAt(slots, hour).flatMap(({ entry }) => entry ?? []);
+      for (const { segmentId } of entries) {
+        const segment = segments.find(({ id }) => id === segmentId);
+        totals.set(segment, (totals.get(segment) ?? 0) + 1 / entries.length);
+      }
+    }
+  }
   return [...segments, undefined]
-    .map((segment) => ({ segment, count: filled.filter((found) => found === segment).length }))
-    .filter(({ count }) => count > 0);
+    .map((segment) => ({ segment, hours: totals.get(segment) ?? 0 }))
+    .filter(({ hours }) => hours > 0);
 }

@@ -49,11 +49,12 @@ for (const [paperTone, width] of [
       { entity: 'Settings', paperTone, pulseReminder: false },
       routine(10, 'Commute', { slot: 'B' }),
       entry(11, 'Swim', null, { slot: 'B', otherTexts: ['Run'] }),
+      ...[6, 7, 8].map((hour) => entry(hour, 'A long run of hours. '.repeat(4), 's4')),
       ...COLOURS.map((colour, index) => entry(9 + index, colour, `s${index}`)),
     ]);
     const page = await openPhone({ viewport: { width, height: 844 } });
     await expectSlot(page, 14, '#008A00, Area 5');
-    await button(page, 'Slots by segment').click();
+    await button(page, /by segment$/).click();
     await expectUsable(page);
 
     await openSlot(page, 11, 'B');
@@ -69,6 +70,9 @@ for (const [paperTone, width] of [
     await button(page, 'Cancel').click();
     await button(page, /Choose a date/).click();
     await expect(radio(page, 'January')).toBeChecked();
+    await expectUsable(page);
+    await page.getByRole('textbox', { name: 'Search entries' }).fill('#');
+    await expect(button(page, /^#FF0000, Area 3/)).toBeVisible();
     await expectUsable(page);
   });
 }

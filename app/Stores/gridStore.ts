@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { FIRST_HOUR } from '@Core/slots';
 import type { Span } from '@Core/spans';
 import type { DayTask } from '@Services/planning/dayTasks';
 
@@ -9,25 +10,38 @@ export type Held = { text: string; segmentId: string | null } & (
 
 interface GridState {
   held: Held | null;
-  /** Held under a finger, not waiting for a tap. */
+  /** A finger is down, carrying what is held or else selecting hours. */
   dragging: boolean;
-  /** The `slotKey` under the finger. */
-  over: string | null;
+  /** The hours that a drag would end on, or that a search has led to. */
+  outlined: Span | null;
+  /** The first row whose text has not scrolled off. */
+  topHour: number;
   /** A request to scroll an hour into view. Each is a new object. */
   reveal: { hour: number } | null;
 }
 
+const POINTING_MS = 2000;
+
 export const useGridStore = create<GridState>(() => ({
   held: null,
   dragging: false,
-  over: null,
+  outlined: null,
+  topHour: FIRST_HOUR,
   reveal: null,
 }));
 
 export function letGo(): void {
-  useGridStore.setState({ held: null, dragging: false, over: null });
+  useGridStore.setState({ held: null, dragging: false, outlined: null });
 }
 
 export function revealHour(hour: number): void {
   useGridStore.setState({ reveal: { hour } });
+}
+
+/** Scrolls to a span and outlines it for a moment. */
+export function pointOut(span: Span): void {
+  useGridStore.setState({ outlined: span, reveal: { hour: span.hour } });
+  setTimeout(() => {
+    if (useGridStore.getState().outlined === span) useGridStore.setState({ outlined: null });
+  }, POINTING_MS);
 }

@@ -1,61 +1,82 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@Components/AboveKeyboard';
 import { AppText } from '@Components/AppText';
 import { Backdrop } from '@Components/Backdrop';
 import { Blur } from '@Components/Blur';
-import { Button } from '@Components/Button';
-import { shieldTap } from '@Components/TapShield';
+import { IconButton } from '@Components/IconButton';
+import { TextBox } from '@Components/TextBox';
+import { COMMON } from '@Constants/Wording/common';
 import { DAY } from '@Constants/Wording/day';
-import type { CalendarDate } from '@Core/calendar';
-import { useDayStore } from '@Hooks/useDay';
-import { useDismiss } from '@Hooks/useDismiss';
-import { useClockStore } from '@Stores/clockStore';
+import { isBlank } from '@Core/text';
+import type { StackScreenProps } from '@Types/navigation';
 import { dateLabel } from '@Utils/dateLabels';
-import { MonthChoices } from './Components/MonthChoices';
-import { MonthGrid } from './Components/MonthGrid';
-import { YearChoices } from './Components/YearChoices';
+import { Calendar } from './Components/Calendar';
+import { SearchResults } from './Components/SearchResults';
+import { usePicking } from './hooks/usePicking';
 import { useStyles } from './styles';
 
-/** Years, months and days are all on show, so that any date is at most three more taps away. */
-export function DatePicker() {
+function Choices({ dismiss, pickDate, pickToday, pickEntry }: ReturnType<typeof usePicking>) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const days = useDayStore();
-  const dismiss = useDismiss();
-  const today = useClockStore((clock) => clock.today);
-  const [selected] = useState(days.state.getState().date);
-  const [year, setYear] = useState(selected.slice(0, 4));
-  const [month, setMonth] = useState(selected.slice(5, 7));
-  const first = `${year}-${month}-01`;
+  const [typed, setTyped] = useState('');
+  return (
+    <>
+      <View style={styles.search}>
+        <TextBox
+          aria-label={DAY.search}
+          placeholder={DAY.search}
+          value={typed}
+          onChangeText={setTyped}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={styles.searchField}
+        />
+        <IconButton
+          icon={typed ? 'close-circle' : 'close'}
+          label={typed ? DAY.clearSearch : COMMON.cancel}
+          onPress={typed ? () => setTyped('') : dismiss}
+        />
+      </View>
+      <View style={styles.body}>
+        {isBlank(typed) ? (
+          <Calendar onPick={pickDate} onToday={pickToday} />
+        ) : (
+          <SearchResults typed={typed} onPick={pickEntry} />
+        )}
+      </View>
+    </>
+  );
+}
 
-  const pick = (date: CalendarDate, event: GestureResponderEvent) => {
-    shieldTap(event);
-    void days.show(date);
-    dismiss();
-  };
+/** Finds a date by the calendar or by what was written, to go there or to copy from it. */
+export function DatePicker({ route }: StackScreenProps<'DatePicker'>) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const copyTo = route.params?.copyTo;
+  const picking = usePicking(copyTo);
 
   return (
-    <Blur style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
-      <Backdrop onPress={dismiss} style={StyleSheet.absoluteFill} />
-      <View
-        role="dialog"
-        aria-label={DAY.chooseDate}
-        onAccessibilityEscape={dismiss}
-        style={styles.card}
-      >
-        <ScrollView>
-          <View style={styles.header}>
-            <AppText variant="heading" role="heading" style={styles.title}>
-              {dateLabel(first, 'MMMM yyyy')}
-            </AppText>
-            <Button kind="link" label={DAY.today} onPress={(event) => pick(today, event)} />
+    <Blur style={styles.fills}>
+      <AboveKeyboard>
+        <View style={[styles.screen, { paddingTop: top }]}>
+          <Backdrop onPress={picking.dismiss} style={StyleSheet.absoluteFill} />
+          <View
+            role="dialog"
+            aria-label={copyTo ? DAY.copyFrom : DAY.chooseDate}
+            onAccessibilityEscape={picking.dismiss}
+            style={styles.card}
+          >
+            {copyTo && (
+              <AppText variant="caption" style={styles.purpose}>
+                {DAY.copyInto(dateLabel(copyTo, 'EEE d MMMM'))}
+              </AppText>
+            )}
+            <Choices {...picking} />
           </View>
-          <YearChoices year={year} thisYear={today.slice(0, 4)} onPick={setYear} />
-          <MonthChoices month={month} onPick={setMonth} />
-          <MonthGrid first={first} selected={selected} today={today} onPick={pick} />
-        </ScrollView>
-      </View>
+        </View>
+      </AboveKeyboard>
     </Blur>
   );
 }

@@ -6,7 +6,6 @@ import { useDay, useDayStore } from '@Hooks/useDay';
 import { DaySummary } from './Components/DaySummary';
 import { DayTitle } from './Components/DayTitle';
 import { DragGhost } from './Components/DragGhost';
-import { HoldingNote } from './Components/HoldingNote';
 import { HourGrid } from './Components/HourGrid';
 import { SyncBanner } from './Components/SyncBanner';
 import { TaskStrip } from './Components/TaskStrip';
@@ -25,14 +24,13 @@ export function Day() {
 
   const retry = () => void days.show(days.state.getState().date);
   return (
-    <View style={[styles.screen, { paddingTop: top + SPACE.s }]}>
+    <View style={[styles.fills, { paddingTop: top + SPACE.s }]}>
       <DayTitle />
       <SyncBanner />
       <WeekdayStrip />
       <DaySummary />
       <TaskStrip drag={drag} />
       {readFailed ? <ReadFailure onRetry={retry} /> : <HourGrid drag={drag} />}
-      <HoldingNote />
       <DragGhost drag={drag} />
     </View>
   );

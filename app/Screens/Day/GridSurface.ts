@@ -1,48 +1,68 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { View } from 'react-native';
-import { FIRST_HOUR, HOURS, nearestRow, type SlotPosition } from '@Core/slots';
+import { TARGET } from '@Constants/Theme';
+import type { DaySlots } from '@Core/day';
+import { FIRST_HOUR, HOURS, LAST_HOUR, nearestRow, type Slot } from '@Core/slots';
+import { useGridStore } from '@Stores/gridStore';
+import { SLOT_GAP, widthOfA, type Columns } from './slotWidths';
 
 export interface Point {
   x: number;
   y: number;
 }
 
+/** A place in the grid. On an hour's label there is no slot. */
+export interface Spot {
+  hour: number;
+  slot?: Slot;
+}
+
 interface GridParts {
   frame: View;
   list: FlashListRef<number>;
-  labelWidth: number;
+  columns: Columns;
   /** How much of the frame lies under the tab bar. */
   covered: number;
 }
 
-const EDGE = 48;
-const SCROLL_PER_FRAME = 9;
+/** Less than half a row, so that the middle of every whole row is still. */
+const EDGE = 24;
+/** With less of a row than this in view, its last line of text is cut. */
+const READABLE = 32;
 
 /** The grid's geometry: which slot is at a point of the window, and scrolling to an hour. */
 export class GridSurface {
   private parts?: GridParts;
   private origin: Point = { x: 0, y: 0 };
+  private offset = 0;
+  /** The first row that starts in view, and where it was in the list. */
+  private anchor = { hour: FIRST_HOUR, top: 0 };
 
-  attach(parts: GridParts): void {
+  /** Returns how to detach. */
+  attach(parts: GridParts): () => void {
     this.parts = parts;
+    return () => (this.parts = undefined);
   }
 
-  /** Finds the grid in the window. What is above it can change height, so call it on each touch. */
+  /** Finds the grid on the page. On Android, `measureInWindow` can leave out the status bar. */
   locate(): void {
-    this.parts?.frame.measureInWindow((x, y) => (this.origin = { x, y }));
+    this.parts?.frame.measure((_x, _y, _width, _height, x, y) => (this.origin = { x, y }));
   }
 
-  isOnLabel({ x }: Point): boolean {
-    return x - this.origin.x < (this.parts?.labelWidth ?? 0);
+  /** The row at a point, or the nearest one in view. */
+  hourNear({ y }: Point): number {
+    const inList = this.offset + Math.min(Math.max(y - this.origin.y, 0), this.height);
+    return HOURS.find((hour) => this.row(hour).bottom > inList) ?? LAST_HOUR;
   }
 
-  slotAt(point: Point): SlotPosition | undefined {
+  spotAt(point: Point, slots: DaySlots): Spot | undefined {
     const y = point.y - this.origin.y;
     if (!this.parts || y < 0 || y > this.height) return undefined;
-    const { list, labelWidth } = this.parts;
-    const hour = HOURS.find((row) => this.rowSpan(row).bottom > y + this.offset);
-    const middle = (labelWidth + list.getWindowSize().width) / 2;
-    return hour ? { hour, slot: point.x - this.origin.x < middle ? 'A' : 'B' } : undefined;
+    const { columns } = this.parts;
+    const hour = this.hourNear(point);
+    const x = point.x - this.origin.x - columns.label;
+    if (x < 0) return { hour };
+    return { hour, slot: x < widthOfA(slots, hour, columns) + SLOT_GAP / 2 ? 'A' : 'B' };
   }
 
   /** From -1 at the top edge to 1 at the bottom one, and 0 between. */
@@ -53,28 +73,40 @@ export class GridSurface {
     return fromBottom < EDGE ? Math.min(1, 1 - fromBottom / EDGE) : 0;
   }
 
-  scrollBy(push: number): void {
-    if (push !== 0) this.scrollTo(this.offset + push * SCROLL_PER_FRAME);
+  scrollBy(distance: number): void {
+    this.scrollTo(this.offset + distance);
   }
 
   /** Brings an hour into view unless it is there already, low enough to show the ones before. */
   reveal(hour: number): void {
-    const { top, bottom } = this.rowSpan(nearestRow(hour));
-    if (top >= this.offset && bottom <= this.offset + this.height - EDGE) return;
-    const aim = top - this.height * 0.6;
-    const rowTops = HOURS.map((row) => this.rowSpan(row).top);
-    this.scrollTo(rowTops.find((rowTop) => rowTop >= aim) ?? top);
+    const { top, bottom } = this.row(nearestRow(hour));
+    const clear = this.height - TARGET;
+    if (top >= this.offset && bottom <= this.offset + clear) return;
+    const aim = Math.min(top, Math.max(top - this.height * 0.6, bottom - clear));
+    this.scrollTo(HOURS.map((row) => this.row(row).top).find((rowTop) => rowTop >= aim) ?? top);
+  }
+
+  noteScroll(offset = this.parts?.list.getAbsoluteLastScrollOffset() ?? 0): void {
+    this.offset = offset;
+    const hour = HOURS.find((row) => this.row(row).top >= offset) ?? LAST_HOUR;
+    this.anchor = { hour, top: this.row(hour).top };
+    const topHour = HOURS.find((row) => this.row(row).bottom - offset >= READABLE) ?? LAST_HOUR;
+    if (topHour !== useGridStore.getState().topHour) useGridStore.setState({ topHour });
+  }
+
+  /** Keeps the same hours in view when rows above them have grown or shrunk. */
+  keepPlace(): void {
+    const shift = this.row(this.anchor.hour).top - this.anchor.top;
+    if (Math.abs(shift) < 1) return;
+    this.noteScroll(Math.max(0, this.offset + shift));
+    this.scrollTo(this.offset);
   }
 
   private get height(): number {
     return this.parts ? this.parts.list.getWindowSize().height - this.parts.covered : 0;
   }
 
-  private get offset(): number {
-    return this.parts?.list.getAbsoluteLastScrollOffset() ?? 0;
-  }
-
-  private rowSpan(hour: number) {
+  private row(hour: number) {
     const { y = 0, height = 0 } = this.parts?.list.getLayout(hour - FIRST_HOUR) ?? {};
     return { top: y, bottom: y + height };
   }

@@ -1,73 +1,132 @@
 import { RADIUS, SPACE, TARGET } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
+import { withAlpha } from '@Utils/colours';
+import { MARK_SIZE, SLOT_GAP, SLOT_PADDING } from './slotWidths';
 
 /** The header leaves the screen to the grid, so its text grows less than the entries' does. */
-export const HEADER_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
+export const MOST_HEADER_SCALE = 1.3;
+export const HEADER_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: MOST_HEADER_SCALE } as const;
+
+/** Nine targets of 44 need 396 points, so the week overlaps the arrows' edges to fit in 390. */
+export const WEEK_OVERLAP = 3;
+export const GHOST_WIDTH = 150;
+
+const RULE = 1;
+const CELL = { height: 46, margin: 3, padding: 5 };
 
 export const useStyles = themedStyles((palette) => ({
-  screen: { flex: 1 },
+  fills: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+  wholeLine: { width: '100%' },
+
   titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.l,
+  },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  badge: {
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.field,
+  },
+  banner: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+
+  strip: { flexDirection: 'row', alignItems: 'center', marginTop: 2 },
+  week: { flex: 1, flexDirection: 'row', marginHorizontal: -WEEK_OVERLAP },
+
+  summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.l },
+  bar: { flex: 1, minWidth: 64, marginRight: SPACE.s },
+  legend: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
+  catchUp: { textAlign: 'right' },
+  dismiss: { paddingLeft: SPACE.s },
+  tool: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  namedTool: { flexShrink: 1, paddingLeft: SPACE.xs, paddingRight: SPACE.l },
+  holding: {
+    minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
+    backgroundColor: palette.accentWash,
   },
-  title: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  shrinks: { flexShrink: 1 },
-
-  strip: { flexDirection: 'row', alignItems: 'center', marginTop: SPACE.xs },
-  // Nine targets of 44 need 396 points, so the week overlaps the arrows' edges to fit in 390.
-  week: { marginHorizontal: -3 },
-  weekdays: { flexGrow: 1 },
-
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.l },
-  barTarget: { flex: 1 },
-  bar: {
-    height: 8,
-    flexDirection: 'row',
-    gap: 2,
-    borderRadius: RADIUS.pill,
-    overflow: 'hidden',
-    backgroundColor: palette.field,
-  },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACE.m,
-    rowGap: SPACE.xs,
-    paddingHorizontal: SPACE.l,
-    paddingBottom: SPACE.s,
-  },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
-  nowButton: { marginRight: -SPACE.m, marginLeft: -SPACE.s },
 
   tasks: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACE.s,
     paddingLeft: SPACE.l,
     marginBottom: SPACE.xs,
   },
-  tasksLabel: { maxWidth: 60 },
-  taskChips: { gap: 6, paddingLeft: SPACE.xs, paddingRight: SPACE.l },
   taskChip: { maxWidth: 220 },
-  holding: {
+  taskChips: { gap: 6, paddingRight: SPACE.l },
+
+  grid: { flex: 1, borderTopWidth: RULE, borderColor: palette.rule, userSelect: 'none' },
+  unseen: { opacity: 0 },
+  row: {
+    flexDirection: 'row',
+    paddingRight: SPACE.s,
+    borderBottomWidth: RULE,
+    borderColor: palette.rule,
+    minHeight: CELL.height + 2 * CELL.margin + RULE,
+  },
+  now: { backgroundColor: palette.accentWash },
+  nowMark: {
     position: 'absolute',
-    left: SPACE.s,
-    right: SPACE.s,
-    minHeight: TARGET + SPACE.m,
-    justifyContent: 'center',
-    backgroundColor: palette.page,
+    top: 0,
+    bottom: 0,
+    width: 3,
+    backgroundColor: palette.accentText,
+  },
+  hourLabel: { alignItems: 'center', justifyContent: 'flex-start', paddingTop: SPACE.l + 1 },
+  slotGap: { width: RULE, marginHorizontal: (SLOT_GAP - RULE) / 2, marginVertical: SPACE.m },
+  divider: { backgroundColor: palette.rule },
+
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+    marginVertical: CELL.margin,
+    paddingVertical: CELL.padding,
+    paddingHorizontal: SLOT_PADDING,
+    borderRadius: RADIUS.card - 3,
+  },
+  // Each hour draws its own part of a run within its own row, where Android delivers touches.
+  joinsAbove: {
+    marginTop: 0,
+    paddingTop: CELL.padding + CELL.margin,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
+  joinsBelow: {
+    marginBottom: -RULE,
+    paddingBottom: CELL.padding + CELL.margin + RULE,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  runReminder: { position: 'absolute', left: SLOT_PADDING, right: SLOT_PADDING },
+  marks: { maxHeight: 2 * MARK_SIZE + SPACE.xs, flexWrap: 'wrap' },
+  draft: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: palette.muted },
+  open: { borderWidth: 1.5, borderColor: withAlpha(palette.accentText, 0.35) },
+  outlined: {
+    outlineWidth: 3,
+    outlineStyle: 'solid',
+    outlineColor: palette.accentText,
+    outlineOffset: -2,
   },
 
-  grid: { flex: 1, borderTopWidth: 1, borderColor: palette.rule, userSelect: 'none' },
-  unseen: { opacity: 0 },
   ghost: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   ghostCard: {
-    width: 150,
-    marginLeft: -75,
-    marginTop: -64,
-    padding: SPACE.m,
+    width: GHOST_WIDTH,
+    marginTop: -80,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
     borderRadius: RADIUS.card,
     boxShadow: `0 4px 12px ${palette.scrim}`,
   },

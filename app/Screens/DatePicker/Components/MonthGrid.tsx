@@ -1,8 +1,8 @@
-import { View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
-import { DateCircle } from '@Components/DateCircle';
-import { Touchable } from '@Components/Touchable';
+import { DateButton } from '@Components/DateButton';
 import { shiftDate, weekOf, type CalendarDate } from '@Core/calendar';
+import { useDateMarks } from '@Hooks/useDateMarks';
 import { dateLabel } from '@Utils/dateLabels';
 import { useStyles } from '../styles';
 
@@ -12,12 +12,12 @@ const WEEKS = [0, 1, 2, 3, 4, 5];
 interface MonthGridProps {
   first: CalendarDate;
   selected: CalendarDate;
-  today: CalendarDate;
-  onPick: (date: CalendarDate, event: GestureResponderEvent) => void;
+  onPick: (date: CalendarDate) => void;
 }
 
-export function MonthGrid({ first, selected, today, onPick }: MonthGridProps) {
+export function MonthGrid({ first, selected, onPick }: MonthGridProps) {
   const styles = useStyles();
+  const marks = useDateMarks(first, 31);
   return (
     <>
       <View aria-hidden style={styles.weekdays}>
@@ -37,16 +37,17 @@ export function MonthGrid({ first, selected, today, onPick }: MonthGridProps) {
         <View key={week} style={styles.week}>
           {weekOf(shiftDate(first, 7 * week)).map((date) =>
             date.slice(0, 7) === first.slice(0, 7) ? (
-              <Touchable
+              <DateButton
                 key={date}
+                date={date}
+                mark={marks?.[date]}
+                isSelected={date === selected}
                 aria-label={dateLabel(date, 'EEEE d MMMM yyyy')}
-                onPress={(event) => onPick(date, event)}
+                onPress={() => onPick(date)}
                 style={styles.day}
-              >
-                <DateCircle date={date} isSelected={date === selected} isToday={date === today} />
-              </Touchable>
+              />
             ) : (
-              <View key={date} style={styles.day} />
+              <View key={date} style={styles.otherMonth} />
             ),
           )}
         </View>

@@ -26,6 +26,7 @@ export function YearChoices({ year, thisYear, onPick }: YearChoicesProps) {
     <ScrollView
       ref={scroller}
       horizontal
+      keyboardShouldPersistTaps="handled"
       role="radiogroup"
       aria-label={DAY.year}
       showsHorizontalScrollIndicator={false}

@@ -1,79 +1,93 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { Button } from '@Components/Button';
-import { Chip } from '@Components/Chip';
-import { IconButton } from '@Components/IconButton';
-import { shieldTap } from '@Components/TapShield';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '@Components/AppText';
+import { HoursBar, HoursLegend } from '@Components/HoursBar';
+import { Icon } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
-import { hoursToCatchUp } from '@Core/daySummary';
 import { useDay, useDayStore } from '@Hooks/useDay';
 import { useTheme } from '@Hooks/useTheme';
-import { tickClock, useClockStore } from '@Stores/clockStore';
-import { revealHour } from '@Stores/gridStore';
-import { useTapSlot } from '../hooks/useTapSlot';
-import { HEADER_TEXT, useStyles } from '../styles';
-import { SegmentBar, SegmentLegend } from './SegmentBar';
+import { useGridStore } from '@Stores/gridStore';
+import { useCatchUp } from '../hooks/useCatchUp';
+import { HEADER_TEXT, MOST_HEADER_SCALE, useStyles } from '../styles';
+import { HoldingNote } from './HoldingNote';
 
-function CatchUp() {
-  const tapSlot = useTapSlot();
-  const { today, hour } = useClockStore();
-  const hours = useDay(
-    useShallow(({ date, days }) => {
-      const slots = date === today && days[date]?.slots;
-      return slots ? hoursToCatchUp(slots, hour) : [];
-    }),
-  );
-  const [first] = hours;
-  if (first === undefined) return null;
-  return (
-    <Button
-      kind="link"
-      label={DAY.toCatchUp(hours.length)}
-      maxTextScale={HEADER_TEXT.maxFontSizeMultiplier}
-      style={{ flexShrink: 1 }}
-      onPress={(event) => {
-        shieldTap(event);
-        tapSlot(first);
-      }}
-    />
-  );
-}
+const FITS_LARGER_OFFER = 320;
 
-function TodayButton() {
+function CatchUp({ label, open, dismiss }: NonNullable<ReturnType<typeof useCatchUp>>) {
   const styles = useStyles();
-  const palette = useTheme();
-  const days = useDayStore();
-  const today = useClockStore((clock) => clock.today);
-  const isOnToday = useDay(({ date }) => date === today);
-
-  // On today itself there is nowhere to go but the current hour.
-  const onPress = () =>
-    isOnToday ? revealHour(tickClock().hour) : void days.show(tickClock().today);
-  return isOnToday ? (
-    <IconButton
-      icon="locate-outline"
-      label={DAY.today}
-      colour={palette.muted}
-      onPress={onPress}
-      style={styles.nowButton}
-    />
-  ) : (
-    <Chip icon="locate-outline" label={DAY.today} onPress={onPress} />
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / Math.min(fontScale, MOST_HEADER_SCALE) >= FITS_LARGER_OFFER;
+  return (
+    <>
+      <Touchable aria-label={label} onPress={open} style={styles.shrinks}>
+        <AppText
+          variant={hasRoom ? 'caption' : 'small'}
+          ink="accentText"
+          maxFontSizeMultiplier={MOST_HEADER_SCALE}
+          style={styles.catchUp}
+        >
+          {/* "Yesterday:" takes a line of its own, which leaves the bar its width. */}
+          {hasRoom ? label.replace(': ', ':\n') : label}
+        </AppText>
+      </Touchable>
+      <Touchable aria-label={DAY.dismissCatchUp} onPress={dismiss} style={styles.dismiss}>
+        <Icon name="close" size={16} colour={useTheme().muted} />
+      </Touchable>
+    </>
   );
 }
 
+const CopyButton = memo(function CopyButton({ hasRoom }: { hasRoom: boolean }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const days = useDayStore();
+  return (
+    <Touchable
+      aria-label={DAY.copyFrom}
+      onPress={() => navigation.navigate('DatePicker', { copyTo: days.state.getState().date })}
+      style={[styles.tool, hasRoom && styles.namedTool]}
+    >
+      <Icon name="copy-outline" size={18} colour={useTheme().accentText} />
+      {hasRoom && (
+        <AppText variant="caption" ink="accentText" {...HEADER_TEXT}>
+          {DAY.copyFrom}
+        </AppText>
+      )}
+    </Touchable>
+  );
+});
+
+/** The day's bar, and ways to fill it. While something is held, its note takes their place. */
 export function DaySummary() {
   const styles = useStyles();
   const [showsLegend, setShowsLegend] = useState(false);
+  const days = [useDay((state) => state.days[state.date]?.slots) ?? {}];
+  const held = useGridStore((grid) => (grid.dragging ? null : grid.held));
+  const catchUp = useCatchUp();
+
   return (
     <>
-      <View style={styles.summary}>
-        <SegmentBar expanded={showsLegend} onPress={() => setShowsLegend(!showsLegend)} />
-        <CatchUp />
-        <TodayButton />
-      </View>
-      {showsLegend && <SegmentLegend />}
+      {held ? (
+        <HoldingNote held={held} />
+      ) : (
+        <View style={styles.summary}>
+          <HoursBar
+            days={days}
+            aria-expanded={showsLegend}
+            onPress={() => setShowsLegend(!showsLegend)}
+            style={styles.bar}
+          />
+          {catchUp && <CatchUp {...catchUp} />}
+          <CopyButton hasRoom={!catchUp} />
+        </View>
+      )}
+      {showsLegend && (
+        <View style={styles.legend}>
+          <HoursLegend days={days} />
+        </View>
+      )}
     </>
   );
 }

@@ -4,33 +4,49 @@ import { AppText } from '@Components/AppText';
 import { MAX_APP_WIDTH } from '@Constants/Theme';
 import { useSegment } from '@Hooks/useSegment';
 import { useTheme } from '@Hooks/useTheme';
-import { useGridStore, type Held } from '@Stores/gridStore';
+import { useGridStore } from '@Stores/gridStore';
+import { spanLabel } from '@Utils/changeLabels';
 import { inkOn } from '@Utils/colours';
 import type { GridDrag } from '../GridDrag';
-import { useStyles } from '../styles';
+import { GHOST_WIDTH, useStyles } from '../styles';
 
-function Ghost({ held, drag: { finger } }: { held: Held; drag: GridDrag }) {
+function Ghost({ drag: { finger } }: { drag: GridDrag }) {
   const styles = useStyles();
   const palette = useTheme();
-  const fill = useSegment(held.segmentId)?.colour ?? palette.field;
-  const margin = Math.max(0, useWindowDimensions().width - MAX_APP_WIDTH) / 2;
+  const held = useGridStore((grid) => grid.held);
+  const hours = useGridStore(({ outlined }) => outlined && spanLabel(outlined));
+  const fill = useSegment(held?.segmentId)?.colour ?? (held ? palette.field : palette.accent);
+  const { width } = useWindowDimensions();
+  const margin = Math.max(0, width - MAX_APP_WIDTH) / 2;
+  const furthest = width - 2 * margin - GHOST_WIDTH;
+  const leftOfFinger = margin + GHOST_WIDTH / 2;
   const following = useAnimatedStyle(() => ({
-    transform: [{ translateX: finger.get().x - margin }, { translateY: finger.get().y }],
+    transform: [
+      { translateX: Math.min(Math.max(0, finger.get().x - leftOfFinger), furthest) },
+      { translateY: finger.get().y },
+    ],
   }));
+  const line = { colour: inkOn(fill), numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
   return (
     <Animated.View aria-hidden style={[styles.ghost, following]}>
       <View style={[styles.ghostCard, { backgroundColor: fill }]}>
-        <AppText variant="caption" colour={inkOn(fill)} numberOfLines={1}>
-          {held.text}
-        </AppText>
+        {held && (
+          <AppText variant="caption" {...line}>
+            {held.text}
+          </AppText>
+        )}
+        {hours && (
+          <AppText variant={held ? 'small' : 'caption'} {...line}>
+            {hours}
+          </AppText>
+        )}
       </View>
     </Animated.View>
   );
 }
 
-/** What is being dragged, drawn above the finger. */
+/** What is being dragged and the hours that it is over, drawn above the finger. */
 export function DragGhost({ drag }: { drag: GridDrag }) {
-  const held = useGridStore((state) => (state.dragging ? state.held : null));
-  return held && <Ghost held={held} drag={drag} />;
+  return useGridStore((grid) => grid.dragging) && <Ghost drag={drag} />;
 }

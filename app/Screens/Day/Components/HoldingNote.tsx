@@ -1,34 +1,39 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Note } from '@Components/Note';
-import { SPACE } from '@Constants/Theme';
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Icon } from '@Components/Icon';
+import { shieldTap } from '@Components/TapShield';
 import { COMMON } from '@Constants/Wording/common';
 import { DAY } from '@Constants/Wording/day';
-import { letGo, useGridStore } from '@Stores/gridStore';
+import { letGo, type Held } from '@Stores/gridStore';
 import { abridge } from '@Utils/abridge';
-import { useStyles } from '../styles';
+import { MOST_HEADER_SCALE, useStyles } from '../styles';
 
-const SHOWN_LENGTH = 24;
+const SHOWN_LENGTH = 16;
 
-/** Says what the next tap will place. It lies over the title, so that the grid does not shift. */
-export function HoldingNote() {
+/** Says what the next tap will place. */
+export function HoldingNote({ held }: { held: Held }) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const text = useGridStore(({ held, dragging }) => (dragging ? undefined : held?.text));
-  const message = text && DAY.tapToMove(abridge(text, SHOWN_LENGTH));
+  const text = abridge(held.text, SHOWN_LENGTH);
+  const message = held.from ? DAY.tapToMove(text, held.from.hours) : DAY.tapToPlace(text);
 
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
-  if (!message) return null;
   return (
-    <View role="status" style={[styles.holding, { top: top + SPACE.xs }]}>
-      <Note
-        icon="hand-left-outline"
-        text={message}
-        action={{ label: COMMON.cancel, onPress: letGo }}
+    <View role="status" style={styles.holding}>
+      <Icon name="hand-left-outline" size={18} />
+      <AppText variant="caption" maxFontSizeMultiplier={MOST_HEADER_SCALE} style={styles.fills}>
+        {message}
+      </AppText>
+      <Button
+        kind="link"
+        label={COMMON.cancel}
+        maxTextScale={MOST_HEADER_SCALE}
+        onPress={() => {
+          shieldTap();
+          letGo();
+        }}
       />
     </View>
   );

@@ -1,73 +1,72 @@
-import { memo } from 'react';
+import { useFlashListContext } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
-import { SPACE } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
+import { isEmptyHour } from '@Core/day';
 import { useDay } from '@Hooks/useDay';
-import { themedStyles } from '@Hooks/useTheme';
 import { useClockStore } from '@Stores/clockStore';
 import { hourLabel } from '@Utils/dateLabels';
-import { SlotCell, type PressSlot } from './SlotCell';
+import type { TapSlot } from '../hooks/useTapSlot';
+import { MOST_LABEL_SCALE, widthOfA, type Columns } from '../slotWidths';
+import { useStyles } from '../styles';
+import { SlotCell } from './SlotCell';
 
 interface HourRowProps {
   hour: number;
-  labelWidth: number;
-  labelScale: number;
-  onPress: PressSlot;
+  columns: Columns;
+  onPress: TapSlot;
 }
 
-export const HourRow = memo(function HourRow(props: HourRowProps) {
-  const { hour, labelWidth, labelScale, onPress } = props;
+const HourLabel = memo(function HourLabel(props: HourRowProps & { isNow: boolean }) {
+  const { hour, columns, isNow, onPress } = props;
+  const label = hourLabel(hour);
+  return (
+    <Touchable
+      aria-label={isNow ? `${DAY.logHour(label)}, ${DAY.currentHour}` : DAY.logHour(label)}
+      onPress={() => onPress(hour)}
+      style={[useStyles().hourLabel, { width: columns.label }]}
+    >
+      <AppText
+        variant="caption"
+        ink={isNow ? 'accentText' : 'muted'}
+        maxFontSizeMultiplier={MOST_LABEL_SCALE}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
+export const HourRow = memo(function HourRow({ hour, columns, onPress }: HourRowProps) {
   const styles = useStyles();
   const dateIfNow = useClockStore((clock) => (clock.hour === hour ? clock.today : null));
-  const isNow = useDay(({ date }) => date === dateIfNow);
-  const label = hourLabel(hour);
+  const { isNow, isEmpty, width } = useDay(
+    useShallow(({ date, days }) => ({
+      isNow: date === dateIfNow,
+      isEmpty: isEmptyHour(days[date]?.slots ?? {}, hour),
+      width: widthOfA(days[date]?.slots, hour, columns),
+    })),
+  );
+
+  // New widths mean that a long text has come or gone. Untold, the list would move the rows below
+  // a frame late.
+  const list = useFlashListContext();
+  const measuredAt = useRef(width);
+  useLayoutEffect(() => {
+    if (measuredAt.current !== width) list?.layout();
+    measuredAt.current = width;
+  }, [list, width]);
 
   return (
     <View style={[styles.row, isNow && styles.now]}>
       {isNow && <View style={styles.nowMark} />}
-      <Touchable
-        aria-label={isNow ? `${DAY.logHour(label)}, ${DAY.currentHour}` : DAY.logHour(label)}
-        onPress={(event) => onPress(event, hour)}
-        style={[styles.label, { width: labelWidth }]}
-      >
-        <AppText
-          variant="caption"
-          ink={isNow ? 'accentText' : 'muted'}
-          maxFontSizeMultiplier={labelScale}
-        >
-          {label}
-        </AppText>
-      </Touchable>
-      <SlotCell hour={hour} slot="A" onPress={onPress} />
-      <View style={styles.divider} />
+      <HourLabel hour={hour} columns={columns} isNow={isNow} onPress={onPress} />
+      <SlotCell hour={hour} slot="A" width={width} onPress={onPress} />
+      <View style={[styles.slotGap, isEmpty && styles.divider]} />
       <SlotCell hour={hour} slot="B" onPress={onPress} />
     </View>
   );
 });
-
-const useStyles = themedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    paddingVertical: SPACE.xs,
-    paddingRight: SPACE.s,
-    borderBottomWidth: 1,
-    borderColor: palette.rule,
-  },
-  now: { position: 'relative', backgroundColor: palette.accentWash },
-  nowMark: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: 3,
-    backgroundColor: palette.accentText,
-  },
-  label: { alignItems: 'center' },
-  divider: {
-    width: 1,
-    marginHorizontal: 3,
-    marginVertical: SPACE.s,
-    backgroundColor: palette.rule,
-  },
-}));

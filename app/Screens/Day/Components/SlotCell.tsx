@@ -1,118 +1,124 @@
 import { memo } from 'react';
-import { PixelRatio, View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SPACE, TYPE } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { DAY } from '@Constants/Wording/day';
-import { slotAt, type SlotState } from '@Core/day';
-import { slotKey, type Slot } from '@Core/slots';
+import type { Slot } from '@Core/slots';
 import { useDay } from '@Hooks/useDay';
 import { useSegment } from '@Hooks/useSegment';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
-import { fillStyle } from '@Utils/cachedStyles';
+import { fillStyle, stylePer } from '@Utils/cachedStyles';
 import { inkOn, withAlpha } from '@Utils/colours';
 import { slotLabel } from '@Utils/dateLabels';
-
-export type PressSlot = (event: GestureResponderEvent, hour: number, slot?: Slot) => void;
+import { useSlotHighlight } from '../hooks/useSlotHighlight';
+import type { TapSlot } from '../hooks/useTapSlot';
+import { lookOf, type SlotLook } from '../slotLook';
+import { MARK_SIZE } from '../slotWidths';
+import { useStyles } from '../styles';
 
 interface SlotCellProps {
   hour: number;
   slot: Slot;
-  onPress: PressSlot;
+  /** Without one, the cell takes the rest of its row. */
+  width?: number;
+  onPress: TapSlot;
 }
 
 interface Mark {
   icon: IconName;
   /** Left out where the slot's name already says it. */
   says?: string;
+  isHidden?: boolean;
 }
 
-function marksOf({ entry, draft, otherTexts, rejected }: SlotState, taskDone?: boolean): Mark[] {
+function marksOf(look: SlotLook): Mark[] {
+  const isHidden = look.isMarkedAbove;
   const marks: (Mark | false)[] = [
-    rejected && { icon: 'alert-circle', says: DAY.rejected },
-    otherTexts.length > 0 && { icon: 'git-compare-outline', says: COMMON.alsoWritten },
-    draft ? { icon: 'create-outline' } : Boolean(entry?.fromRoutineId) && { icon: 'repeat' },
-    taskDone === true && { icon: 'checkmark-circle', says: DAY.taskDone },
-    taskDone === false && { icon: 'ellipse-outline', says: DAY.taskToDo },
+    look.isRejected && { icon: 'alert-circle', says: DAY.rejected },
+    look.isInConflict && { icon: 'git-compare-outline', says: COMMON.alsoWritten },
+    look.isDraft && { icon: 'create-outline' },
+    look.isRoutine && { icon: 'repeat', isHidden },
+    look.isTaskDone === true && { icon: 'checkmark-circle', says: DAY.taskDone, isHidden },
+    look.isTaskDone === false && { icon: 'ellipse-outline', says: DAY.taskToDo, isHidden },
   ];
   return marks.filter((mark) => mark !== false);
 }
 
-export const SlotCell = memo(function SlotCell({ hour, slot, onPress }: SlotCellProps) {
+const widthStyle = stylePer((width: number) => ({ width, flexShrink: 1 }));
+
+/** Repeats a run's text in its first row on screen. It takes no room, so no row moves. */
+function RunReminder({ hour, look, ink }: { hour: number; look: SlotLook; ink: string }) {
+  const styles = useStyles();
+  const isFirstInView = useGridStore(
+    ({ topHour }) => topHour === hour || (topHour === hour + 1 && !look.joinsBelow),
+  );
+  if (!isFirstInView) return null;
+  return (
+    <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.runReminder}>
+      {look.text}
+    </AppText>
+  );
+}
+
+export const SlotCell = memo(function SlotCell({ hour, slot, width, onPress }: SlotCellProps) {
   const styles = useStyles();
   const palette = useTheme();
-  const key = slotKey({ hour, slot });
-  const state = useDay(({ date, days }) => slotAt(days[date]?.slots, { hour, slot }));
-  const { entry, draft } = state;
-  const shown = draft?.values ?? entry;
-  const segment = useSegment(shown?.segmentId);
-  const taskDone = useDay(
-    ({ date, days }) => days[date]?.tasks.find(({ id }) => id === shown?.taskId)?.done,
-  );
-  const part = useGridStore(({ held, over }) => {
-    if (!held) return undefined;
-    if (held.from && slotKey(held.from) === key) return 'lifted';
-    return over === key ? 'target' : shown ? undefined : 'open';
-  });
+  const look = useDay(useShallow(({ date, days }) => lookOf(days[date], { hour, slot })));
+  const segment = useSegment(look.segmentId);
+  const isFilled = look.text !== undefined;
+  const highlight = useSlotHighlight({ hour, slot }, isFilled);
 
   const solid = segment?.colour ?? palette.field;
-  const fill = draft ? withAlpha(solid, 0.2) : entry ? solid : undefined;
-  const ink = entry && !draft && segment ? inkOn(solid) : palette.ink;
-  const marks = marksOf(state, taskDone);
+  const isFaint = look.isDraft || highlight === 'lifted';
+  const ink = isFilled && segment && !isFaint ? inkOn(solid) : palette.ink;
+  const marks = marksOf(look);
+  const marksId = `marks-${hour}${slot}`;
   const hint = marks.flatMap(({ says }) => says ?? []).join('. ') || undefined;
-  const kind = draft ? DAY.draft : entry?.fromRoutineId && DAY.routine;
-  const name = [slotLabel({ hour, slot }), shown?.text.trim() ?? DAY.empty, segment?.name, kind];
+  const kind = look.isDraft ? DAY.draft : look.isRoutine && DAY.routine;
+  const name = [slotLabel({ hour, slot }), look.text ?? DAY.empty, segment?.name, kind];
 
   return (
     <Touchable
       aria-label={name.filter(Boolean).join(', ')}
       accessibilityHint={hint}
-      aria-describedby={hint && `marks-${key}`}
-      onPress={(event) => onPress(event, hour, slot)}
-      style={[styles.cell, fillStyle(fill), draft && styles.draft, part && styles[part]]}
+      aria-describedby={hint && marksId}
+      onPress={() => onPress(hour, slot)}
+      style={[
+        styles.cell,
+        widthStyle(width) ?? styles.fills,
+        isFilled && fillStyle(isFaint ? withAlpha(solid, 0.25) : solid),
+        look.joinsAbove && styles.joinsAbove,
+        look.joinsBelow && styles.joinsBelow,
+        look.isDraft && styles.draft,
+        highlight === 'open' && styles.open,
+        highlight === 'outlined' && styles.outlined,
+      ]}
     >
-      {shown && (
-        <AppText variant="caption" colour={ink} numberOfLines={2} style={styles.text}>
-          {shown.text}
+      {look.joinsAbove && <RunReminder hour={hour} look={look} ink={ink} />}
+      {isFilled && !look.joinsAbove && (
+        <AppText variant="caption" colour={ink} style={styles.fills}>
+          {look.textUnderDraft === undefined ? (
+            look.text
+          ) : (
+            <>
+              {look.text}
+              <AppText variant="small">{`\n${DAY.underDraft(look.textUnderDraft)}`}</AppText>
+            </>
+          )}
         </AppText>
       )}
       {marks.length > 0 && (
-        <View id={`marks-${key}`} role="img" aria-hidden aria-label={hint} style={styles.marks}>
-          {marks.map(({ icon }) => (
-            <Icon key={icon} name={icon} size={16} colour={ink} />
-          ))}
+        <View id={marksId} role="img" aria-hidden aria-label={hint} style={styles.marks}>
+          {marks.map(
+            ({ icon, isHidden }) =>
+              !isHidden && <Icon key={icon} name={icon} size={MARK_SIZE} colour={ink} />,
+          )}
         </View>
       )}
     </Touchable>
   );
 });
-
-const useStyles = themedStyles((palette) => ({
-  // Always as tall as two lines, so that no entry and no change of day moves the rows.
-  cell: {
-    flex: 1,
-    minHeight: 2 * TYPE.caption.lineHeight * Math.max(1, PixelRatio.getFontScale()) + 11,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.s,
-    borderRadius: RADIUS.card - 3,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
-  },
-  text: { flex: 1 },
-  marks: { maxHeight: 32, flexWrap: 'wrap' },
-  draft: { borderStyle: 'dashed', borderColor: palette.muted },
-  open: { borderColor: withAlpha(palette.accentText, 0.35) },
-  lifted: { borderStyle: 'dashed', borderColor: palette.ink },
-  target: {
-    borderColor: palette.accentText,
-    outlineWidth: 2,
-    outlineStyle: 'solid',
-    outlineColor: palette.accentText,
-  },
-}));

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SPACE } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
 import { useSyncStatus } from '@Hooks/useAccount';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTheme } from '@Hooks/useTheme';
 import { badgeStateOf, type SyncStatus } from '@Services/sync/syncStatus';
+import { HEADER_TEXT, useStyles } from '../styles';
 
 function iconOf(status: SyncStatus): IconName {
   if (status.rejected > 0) return 'alert-circle-outline';
@@ -16,7 +16,7 @@ function iconOf(status: SyncStatus): IconName {
   return badgeStateOf(status) === 'syncing' ? 'cloud-download-outline' : 'cloud-done-outline';
 }
 
-export function SyncBadge() {
+export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
   const styles = useStyles();
   const palette = useTheme();
   const navigation = useNavigation();
@@ -29,24 +29,14 @@ export function SyncBadge() {
       aria-label={SYNC.badgeName(label)}
       onPress={() => navigation.navigate('SyncDetails')}
     >
-      <View style={styles.pill}>
-        <Icon name={icon} size={16} colour={colour} />
-        <AppText variant="caption" colour={colour} numberOfLines={1}>
+      <View style={styles.badge}>
+        {(hasIcon || icon === 'alert-circle-outline') && (
+          <Icon name={icon} size={16} colour={colour} />
+        )}
+        <AppText variant="caption" colour={colour} {...HEADER_TEXT}>
           {label}
         </AppText>
       </View>
     </Touchable>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  pill: {
-    minHeight: 32,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.m,
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.field,
-  },
-}));

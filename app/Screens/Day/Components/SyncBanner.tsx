@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Note } from '@Components/Note';
-import { SPACE } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
 import { useSyncStatus } from '@Hooks/useAccount';
+import { useStyles } from '../styles';
 
 /** Says why Day may be incomplete: the sign-in has expired, or a long download is under way. */
 export function SyncBanner() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const expired = useSyncStatus((status) => status.problem === 'signInExpired');
   const download = useSyncStatus((status) => status.download);
@@ -27,7 +28,3 @@ export function SyncBanner() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
-});

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@Components/AppText';
@@ -7,12 +7,23 @@ import { DAY } from '@Constants/Wording/day';
 import { useDay } from '@Hooks/useDay';
 import { useSegment } from '@Hooks/useSegment';
 import type { DayTask } from '@Services/planning/dayTasks';
+import { useClockStore } from '@Stores/clockStore';
 import { letGo, useGridStore } from '@Stores/gridStore';
 import type { GridDrag } from '../GridDrag';
-import { carrying, LONG_PRESS_MS } from '../hooks/useDrag';
+import { dragWith, LONG_PRESS_MS } from '../hooks/useDrag';
 import { HEADER_TEXT, useStyles } from '../styles';
 
-function TaskChip({ task, drag }: { task: DayTask; drag: GridDrag }) {
+// Less than the 8 to 10 points sideways at which a phone starts to scroll the strip, so that a
+// pull on a slant drags too.
+const PULL = 4;
+
+interface TaskChipProps {
+  task: DayTask;
+  drag: GridDrag;
+  stripScrolls: boolean;
+}
+
+const TaskChip = memo(function TaskChip({ task, drag, stripScrolls }: TaskChipProps) {
   const styles = useStyles();
   const isHeld = useGridStore(({ held }) => held?.task?.id === task.id);
   const colour = useSegment(task.segmentId)?.colour;
@@ -22,24 +33,26 @@ function TaskChip({ task, drag }: { task: DayTask; drag: GridDrag }) {
     const pickUp = () => useGridStore.setState({ held });
     // Pulling down drags at once; sideways scrolls the strip, unless the chip was held first.
     const pans = [
-      Gesture.Pan().activeOffsetY(10).failOffsetX([-24, 24]),
+      Gesture.Pan().activeOffsetY(PULL),
       Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS),
     ];
     return {
       pickUp,
-      gesture: Gesture.Race(...pans.map((pan) => carrying(pan, drag, pickUp, held))),
+      gesture: Gesture.Race(...pans.map((pan) => dragWith(pan, drag, pickUp, held))),
     };
   }, [drag, task]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
+    <GestureDetector gesture={gesture} touchAction={stripScrolls ? 'pan-x' : 'none'}>
       <View collapsable={false}>
         <Chip
           label={task.title}
+          aria-label={task.done ? DAY.doneTask(task.title) : task.title}
           aria-pressed={isHeld}
           accessibilityState={{ selected: isHeld }}
           accessibilityHint={DAY.placeHint}
-          colour={colour}
+          colour={isHeld ? undefined : colour}
+          icon={isHeld ? 'hand-left-outline' : task.done ? 'checkmark-circle' : undefined}
           selected={isHeld}
           style={styles.taskChip}
           onPress={() => !drag.isBusy && (isHeld ? letGo() : pickUp())}
@@ -47,7 +60,7 @@ function TaskChip({ task, drag }: { task: DayTask; drag: GridDrag }) {
       </View>
     </GestureDetector>
   );
-}
+});
 
 /** Unchanged during a drag, or a sync could take away the chip that carries the gesture. */
 function useSteadyTasks(): DayTask[] | undefined {
@@ -62,26 +75,29 @@ function useSteadyTasks(): DayTask[] | undefined {
 export function TaskStrip({ drag }: { drag: GridDrag }) {
   const styles = useStyles();
   const tasks = useSteadyTasks();
+  const today = useClockStore((clock) => clock.today);
+  const label = useDay(({ date }) => (date === today ? DAY.todaysTasks : DAY.tasks));
+  const [width, setWidth] = useState(0);
+  const [chipsWidth, setChipsWidth] = useState(0);
   if (!tasks?.length) return null;
+  const scrolls = chipsWidth > width + 1;
   return (
-    <View role="group" aria-label={DAY.tasks} style={styles.tasks}>
-      <AppText
-        variant="small"
-        ink="muted"
-        {...HEADER_TEXT}
-        numberOfLines={2}
-        style={styles.tasksLabel}
-      >
-        {DAY.tasks}
+    <View role="group" aria-label={label} style={styles.tasks}>
+      <AppText variant="small" ink="muted" {...HEADER_TEXT} numberOfLines={2}>
+        {label.replace(' ', '\n')}
       </AppText>
       <ScrollView
         horizontal
+        scrollEnabled={scrolls}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(contentWidth) => setChipsWidth(contentWidth)}
+        style={styles.fills}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.taskChips}
       >
         {/* Keyed by place, so that a change of day keeps each chip and its gestures. */}
         {tasks.map((task, place) => (
-          <TaskChip key={place} task={task} drag={drag} />
+          <TaskChip key={place} task={task} drag={drag} stripScrolls={scrolls} />
         ))}
       </ScrollView>
     </View>

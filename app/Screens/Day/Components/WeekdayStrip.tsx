@@ -1,21 +1,22 @@
-import { memo, useEffect, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@Components/IconButton';
 import { WeekdayButton } from '@Components/WeekdayButton';
 import { TARGET } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
 import { mondayOf, shiftDate, weekdayOf, weekOf, type CalendarDate } from '@Core/calendar';
+import { useDateMarks } from '@Hooks/useDateMarks';
 import { useDay, useDayStore } from '@Hooks/useDay';
-import { useStyles } from '../styles';
+import type { DateMark } from '@Services/entries/overview';
+import { useStyles, WEEK_OVERLAP } from '../styles';
 
-const FITS_WHOLE_WEEK = 390;
-
-const Weekday = memo(function Weekday({ date }: { date: CalendarDate }) {
+const Weekday = memo(function Weekday({ date, mark }: { date: CalendarDate; mark?: DateMark }) {
   const days = useDayStore();
   const isSelected = useDay((state) => state.date === date);
   return (
     <WeekdayButton
       date={date}
+      mark={mark}
       isSelected={isSelected}
       aria-current={isSelected ? 'date' : undefined}
       accessibilityState={{ selected: isSelected }}
@@ -24,39 +25,34 @@ const Weekday = memo(function Weekday({ date }: { date: CalendarDate }) {
   );
 });
 
-export function WeekdayStrip() {
+/** The week of the date on show. A narrow phone has as many whole days as fit, around that date. */
+function Weekdays() {
   const styles = useStyles();
-  const days = useDayStore();
+  const room = useWindowDimensions().width - 2 * (TARGET - WEEK_OVERLAP);
+  const count = Math.min(7, Math.floor(room / TARGET));
   const monday = useDay(({ date }) => mondayOf(date));
-  const scroller = useRef<ScrollView>(null);
-  const { width } = useWindowDimensions();
-  const step = (by: number) => void days.show(shiftDate(days.state.getState().date, by));
-
-  // On a narrow phone the week scrolls, rather than shrink its targets.
-  useEffect(() => {
-    if (width >= FITS_WHOLE_WEEK) return;
-    const centre = (date: CalendarDate) => {
-      const x = (weekdayOf(date) - 0.5) * TARGET - (width - 2 * TARGET) / 2;
-      scroller.current?.scrollTo({ x: Math.max(0, x), animated: false });
-    };
-    centre(days.state.getState().date);
-    return days.state.subscribe(({ date }, before) => date !== before.date && centre(date));
-  }, [days, width]);
-
+  const skipped = useDay(({ date }) =>
+    Math.max(0, Math.min(weekdayOf(date) - 1 - Math.floor(count / 2), 7 - count)),
+  );
+  const marks = useDateMarks(monday, 7);
   return (
-    <View style={styles.strip}>
-      <IconButton icon="chevron-back" label={DAY.previousDay} onPress={() => step(-1)} />
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.week}
-        contentContainerStyle={styles.weekdays}
-      >
-        {weekOf(monday).map((date, index) => (
-          <Weekday key={index} date={date} />
+    <View style={styles.week}>
+      {weekOf(monday)
+        .slice(skipped, skipped + count)
+        .map((date, place) => (
+          <Weekday key={place} date={date} mark={marks?.[date]} />
         ))}
-      </ScrollView>
+    </View>
+  );
+}
+
+export function WeekdayStrip() {
+  const days = useDayStore();
+  const step = (by: number) => void days.show(shiftDate(days.state.getState().date, by));
+  return (
+    <View style={useStyles().strip}>
+      <IconButton icon="chevron-back" label={DAY.previousDay} onPress={() => step(-1)} />
+      <Weekdays />
       <IconButton icon="chevron-forward" label={DAY.nextDay} onPress={() => step(1)} />
     </View>
   );

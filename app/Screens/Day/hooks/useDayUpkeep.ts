@@ -4,11 +4,20 @@ import { useDayStore } from '@Hooks/useDay';
 import { useDiary } from '@Hooks/useDiary';
 import { storeFills } from '@Services/entries/routineFills';
 import { useClockStore } from '@Stores/clockStore';
-import { letGo, revealHour } from '@Stores/gridStore';
+import type { DayState } from '@Stores/dayStore';
+import { letGo, revealHour, useGridStore } from '@Stores/gridStore';
 import { phraseStoreOf } from '@Stores/phraseStore';
 import { hideToast, showWriteFailure } from '@Utils/toasts';
 
 const SUGGESTIONS_DELAY_MS = 200;
+
+/** An entry that waits for a tap can go to any date. A drag ends with its day, a task with its chip. */
+function releaseIfGone({ date, days }: DayState, before: DayState): void {
+  const { held, dragging, outlined } = useGridStore.getState();
+  const isDragOver = date !== before.date && (dragging || (outlined && !held));
+  const isTaskGone = held?.task && !days[date]?.unplacedTasks.some(({ id }) => id === held.task.id);
+  if (isDragOver || (isTaskGone && !dragging)) letGo();
+}
 
 /** What Day does unasked: it stores routine fills, follows the clock and readies suggestions. */
 export function useDayUpkeep(): void {
@@ -34,7 +43,7 @@ export function useDayUpkeep(): void {
   useEffect(() => {
     const timer = setTimeout(() => phraseStoreOf(diary), SUGGESTIONS_DELAY_MS);
     const stops = [
-      days.state.subscribe((now, before) => now.date !== before.date && letGo()),
+      days.state.subscribe(releaseIfGone),
       useClockStore.subscribe(({ today, hour }, before) => {
         if (days.state.getState().date !== before.today) return;
         if (today !== before.today) void days.show(today);

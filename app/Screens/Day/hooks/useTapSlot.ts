@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { shieldTap } from '@Components/TapShield';
 import { slotToOpen } from '@Core/day';
 import type { Slot } from '@Core/slots';
 import { useDayStore } from '@Hooks/useDay';
 import { useEditor } from '@Hooks/useEditor';
 import { useGridStore } from '@Stores/gridStore';
+import { landingOf } from '../landing';
 import { putDown } from '../putDown';
 
 export type TapSlot = (hour: number, slot?: Slot) => void;
@@ -22,9 +24,12 @@ export function useTapSlot(): TapSlot {
       const slots = held[date]?.slots ?? (await days.readSlots(date));
       const grid = useGridStore.getState();
       if (!slots || date !== days.state.getState().date) return;
-      const position = slot ? { hour, slot } : slotToOpen(slots, hour);
-      if (grid.held) putDown(days, grid.held, position);
-      else if (navigation.isFocused()) send({ type: 'open', at: { date, ...position } });
+      if (grid.held) {
+        shieldTap();
+        await putDown(days, grid.held, landingOf(grid.held, date, slots, { hour, slot }));
+      } else if (navigation.isFocused()) {
+        send({ type: 'open', at: { date, hour, slot: slot ?? slotToOpen(slots, hour).slot } });
+      }
     },
     [days, navigation, send],
   );

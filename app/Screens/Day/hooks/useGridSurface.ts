@@ -1,0 +1,54 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, type View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_APP_WIDTH, TAB_BAR } from '@Constants/Theme';
+import { useClockStore } from '@Stores/clockStore';
+import { useGridStore } from '@Stores/gridStore';
+import type { GridSurface } from '../GridSurface';
+import { columnsFor } from '../slotWidths';
+
+/** Ties the surface to the list and the frame around it. It is ready once at the current hour. */
+export function useGridSurface(surface: GridSurface) {
+  const { bottom } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = useMemo(
+    () => columnsFor(Math.min(width, MAX_APP_WIDTH), fontScale),
+    [width, fontScale],
+  );
+  const frame = useRef<View>(null);
+  const list = useRef<FlashListRef<number>>(null);
+  const [isReady, setReady] = useState(false);
+
+  useLayoutEffect(() => {
+    if (!frame.current || !list.current) return;
+    const covered = bottom + TAB_BAR.height;
+    return surface.attach({ frame: frame.current, list: list.current, columns, covered });
+  }, [surface, bottom, columns]);
+
+  useEffect(
+    () =>
+      useGridStore.subscribe(({ reveal }, before) => {
+        // The request often comes with a change of day or of text, whose rows are laid out first.
+        if (reveal && reveal !== before.reveal)
+          requestAnimationFrame(() => surface.reveal(reveal.hour));
+      }),
+    [surface],
+  );
+
+  return {
+    columns,
+    isReady,
+    frameProps: { ref: frame, onLayout: () => surface.locate() },
+    listProps: {
+      ref: list,
+      scrollEventThrottle: 16,
+      onScroll: () => surface.noteScroll(),
+      onCommitLayoutEffect: () => surface.keepPlace(),
+      onLoad() {
+        surface.reveal(useClockStore.getState().hour);
+        setReady(true);
+      },
+    },
+  };
+}

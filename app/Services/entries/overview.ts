@@ -1,0 +1,47 @@
+import { shiftDate, weekOf, type CalendarDate } from '@Core/calendar';
+import type { LoggedDay } from '@Core/catchUp';
+import type { DaySlots } from '@Core/day';
+import type { Reader } from '../database/Diary';
+import { readDay } from './readDay';
+
+export type DateMark = 'entries' | 'draft';
+
+// A routine's fill is left out: it says nothing of whether the user kept the diary that day.
+const WRITTEN_BETWEEN = `records INDEXED BY records_by_scope
+  WHERE entity = 'DiaryEntry' AND scope BETWEEN ? AND ?
+    AND phrase IS NOT NULL AND data ->> 'fromRoutineId' IS NULL`;
+
+/** Which of these dates hold a draft, or failing that an entry. */
+export async function readDateMarks(
+  { sql }: Reader,
+  from: CalendarDate,
+  to: CalendarDate,
+): Promise<Partial<Record<CalendarDate, DateMark>>> {
+  const rows = await sql.all<{ date: CalendarDate; mark: DateMark }>(
+    `SELECT scope AS date, 'entries' AS mark FROM ${WRITTEN_BETWEEN}
+     UNION SELECT scope, 'draft' FROM drafts
+       WHERE scope BETWEEN ? AND ? AND data ->> '$.values.slot' IS NOT NULL
+     ORDER BY mark DESC`,
+    ...[from, to, from, to],
+  );
+  return Object.fromEntries(rows.map(({ date, mark }) => [date, mark]));
+}
+
+const RECENT_DAYS = 28;
+
+/** When each day that the user wrote in began and ended, over the four weeks before `today`. */
+export function readLoggedDays({ sql }: Reader, today: CalendarDate): Promise<LoggedDay[]> {
+  return sql.all<LoggedDay>(
+    `SELECT scope AS date, min(data ->> 'hour') AS first, max(data ->> 'hour') AS last
+     FROM ${WRITTEN_BETWEEN} GROUP BY scope`,
+    shiftDate(today, -RECENT_DAYS),
+    shiftDate(today, -1),
+  );
+}
+
+/** The week's seven days, each as Day shows it. */
+export async function readWeekSlots(reader: Reader, weekStart: CalendarDate): Promise<DaySlots[]> {
+  const days: DaySlots[] = [];
+  for (const date of weekOf(weekStart)) days.push((await readDay(reader, date)).slots);
+  return days;
+}

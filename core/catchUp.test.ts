@@ -1,0 +1,61 @@
+import { gapsOn, slotToLog, wakingDate } from './catchUp';
+import { BLANK_SLOT } from './day';
+import { slotKey } from './slots';
+
+const [TUESDAY, WEDNESDAY, SATURDAY] = ['2027-01-05', '2027-01-06', '2027-01-09'];
+
+/** "9A 10B?" is an entry at 09:00 in A and a draft at 10:00 in B. */
+const day = (keys) =>
+  Object.fromEntries(
+    (keys.match(/\S+/g) ?? []).map((key) => [
+      key.replace('?', ''),
+      { ...BLANK_SLOT, [key.endsWith('?') ? 'draft' : 'entry']: {} },
+    ]),
+  );
+const december = (dates, first, last) =>
+  dates.map((date) => ({ date: `2026-12-${date}`, first, last }));
+const OFFICE = [...december([21, 22, 23], 7, 20), ...december([24], 5, 22)];
+const LATE = december([21, 22, 23], 12, 22);
+
+const gaps = (date, keys, history, today, hour) =>
+  gapsOn(date, day(keys), history, { today, hour }).map(slotKey).join(' ');
+
+test.each([
+  ['the hours before a planned entry', '8A 14A', [], 15, '9A 10A 11A 12A 13A'],
+  ['those hours when the plan is all there is', '14A', [], 15, '9A 10A 11A 12A 13A'],
+  ['from the usual start, not the earliest', '9A', OFFICE, 11, '7A 8A 10A'],
+  ['from an entry before the usual start', '5A', OFFICE, 8, '6A 7A'],
+  ['nothing before a late riser is up', '', LATE, 12, ''],
+  ['a draft, even beside an entry', '9A? 10A 10B? 11B', [], 12, '9A 10B'],
+  ['up to the last row', '12A 13A 14A 15A 16A 17A 18A 19A 20A', LATE, 23, '21A 22A'],
+])('today counts %s', (_, keys, history, hour, expected) => {
+  expect(gaps(WEDNESDAY, keys, history, WEDNESDAY, hour)).toBe(expected);
+});
+
+test('a weekend starts when weekends do', () => {
+  const history = [...OFFICE, ...december([19, 20, 26], 10, 22)];
+  expect(gaps(SATURDAY, '', history, SATURDAY, 11)).toBe('10A');
+});
+
+test('yesterday ends when days usually do', () => {
+  const keys = '7A 8A 9A 10A 11A 13A 14A 15A 16A 17A 18A';
+  expect(gaps(TUESDAY, keys, OFFICE, WEDNESDAY, 8)).toBe('12A 19A 20A');
+});
+
+test('the day turns at 05:00', () => {
+  const dates = [0, 4, 5, 23].map((hour) => wakingDate({ today: WEDNESDAY, hour }));
+  expect(dates).toEqual([TUESDAY, TUESDAY, WEDNESDAY, WEDNESDAY]);
+});
+
+test.each([
+  [13, '13A', '13B'],
+  [23, '', '22A'],
+  [0, '', '18A'],
+  [0, '7A', '18A'],
+  [0, '9A 15A', '16A'],
+  [0, '9A 18A 19A 22A', '20A'],
+  [4, '18A 19A 19B?', '19B'],
+  [4, '18A 19A 20A 21A 22A', '22B'],
+])('at %i o’clock with "%s", "+" leads to %s', (hour, keys, expected) => {
+  expect(slotKey(slotToLog(day(keys), hour))).toBe(expected);
+});

@@ -1,0 +1,224 @@
+import { openPhone, seed } from '../native/journey';
+import { entry, seedWeek, slotName, SYNC_MS, writeEntry } from './steps';
+
+const [MONDAY, YESTERDAY] = ['2027-01-04', '2027-01-05'];
+
+const hours = (first, last) => Array.from({ length: last - first + 1 }, (_, row) => first + row);
+const run = (first, last, text, fields = {}) =>
+  hours(first, last).map((hour) => entry(hour, text, fields));
+const column = (phone, first, last, slot = 'A') =>
+  hours(first, last).map((hour) => phone.slot(hour, slot));
+const hintOf = (phone, name) => phone.control(name).props.accessibilityHint;
+
+const DAY_PARTS =
+  /^(Day|DayTitle|DaySummary|HoursBar|Weekdays?|TaskStrip|HourGrid|HourRow|HourLabel|SlotCell|FlashList)$/;
+
+async function repaints(phone, steps) {
+  const counts = {};
+  for (const name of (await phone.count(steps)).renders) {
+    if (DAY_PARTS.test(name)) counts[name] = (counts[name] ?? 0) + 1;
+  }
+  return counts;
+}
+
+describe('dragging', () => {
+  test('a run moves whole from any of its hours, and stops at the end of the day', async () => {
+    await seed(run(9, 11, 'Work'));
+    const phone = await openPhone();
+    await phone.drag(slotName(10), slotName(11));
+    expect(column(phone, 9, 13)).toEqual(['empty', 'Work', 'Work', 'Work', 'empty']);
+    await phone.drag(slotName(10), slotName(22, 'B'));
+    expect(column(phone, 19, 22, 'B')).toEqual(['empty', 'Work', 'Work', 'Work']);
+  });
+
+  test.each([
+    [9, 12],
+    [12, 9],
+  ])('from the empty %i to %i selects those hours', async (from, to) => {
+    const phone = await openPhone();
+    await phone.drag(slotName(from, 'B'), slotName(to, 'B'));
+    await phone.type('Radio');
+    await phone.tap('Save 4 hours');
+    expect(column(phone, 9, 12, 'B')).toEqual(Array(4).fill('Radio'));
+  });
+
+  test('a drag that the system cancels changes nothing', async () => {
+    await seed([entry(9, 'Gym')]);
+    const phone = await openPhone();
+    await phone.drag(slotName(9), slotName(11), { isCancelled: true });
+    await writeEntry(phone, 10, 'Bus');
+    expect(column(phone, 9, 11)).toEqual(['Gym', 'Bus', 'empty']);
+  });
+
+  test('a drop on an hour’s label takes its free slot', async () => {
+    await seed([entry(9, 'Gym'), entry(10, 'Bus')]);
+    const phone = await openPhone();
+    await phone.swipe(slotName(9), { x: -110, y: 56, holdMs: 600 });
+    expect([phone.slot(9), phone.slot(10), phone.slot(10, 'B')]).toEqual(['empty', 'Bus', 'Gym']);
+  });
+
+  test('only a long, level swipe turns the day', async () => {
+    const phone = await openPhone();
+    await phone.swipe(slotName(9), { x: 40 });
+    await phone.swipe(slotName(9), { x: 90, y: 200 });
+    expect(phone).toShow(/^Wed 6 Jan/);
+    await phone.swipe(slotName(9), { x: 120, y: 20 });
+    expect(phone).toShow(/^Tue 5 Jan/);
+  });
+});
+
+test('a move is carried to another date, by a swipe or the picker', async () => {
+  await seed([entry(9, 'Dentist')]);
+  const phone = await openPhone();
+  await phone.tap(slotName(9));
+  await phone.tap('Move');
+  await phone.swipe(slotName(12), { x: -120 });
+  await phone.tap(/Choose a date/);
+  await phone.tap('Friday 22 January 2027');
+  await phone.tap(slotName(9));
+  expect(phone.slot(9)).toBe('Dentist');
+  await phone.tap('Today');
+  expect(phone.slot(9)).toBe('empty');
+});
+
+test('two taps copy a day into the empty slots, and one undoes it', async () => {
+  await seed([...run(9, 11, 'Early shift', { date: MONDAY }), entry(10, 'Dentist')]);
+  const phone = await openPhone();
+  await phone.tap('Copy from…');
+  await phone.tap('Monday 4 January 2027');
+  expect(phone).toShow(/^Wed 6 Jan/);
+  expect(column(phone, 9, 11)).toEqual(['Early shift', 'Dentist', 'Early shift']);
+  await phone.tap('Undo');
+  expect(column(phone, 9, 11)).toEqual(['empty', 'Dentist', 'empty']);
+});
+
+test('a search result opens on the first tap, with the keyboard up', async () => {
+  await seed(run(18, 19, 'Café with Zoë', { date: '2021-03-09' }));
+  const phone = await openPhone();
+  await phone.tap(/Choose a date/);
+  await phone.fill('Search entries', 'tea');
+  await phone.wait();
+  expect(phone).toShow(/^No entry matches/);
+  await phone.tap('Clear search');
+  await phone.type('zoe');
+  await phone.tap('Café with Zoë, Tue 9 Mar 2021, 18:00–20:00');
+  expect(phone.slot(19)).toBe('Café with Zoë');
+});
+
+describe('catching up', () => {
+  test('"+" after midnight opens the evening just ended', async () => {
+    await seed(run(9, 19, 'Work', { date: YESTERDAY }));
+    const phone = await openPhone({ at: '2027-01-06T00:20' });
+    await phone.tap('Log an hour');
+    await phone.type('Film');
+    await phone.tap('Save');
+    expect(phone).toShow(/^Tue 5 Jan/);
+    expect(phone.slot(20)).toBe('Film');
+  });
+
+  test('today’s gaps come first, then yesterday’s', async () => {
+    await seed([...run(9, 19, 'Work', { date: YESTERDAY }), ...run(10, 12, 'Planned')]);
+    const phone = await openPhone();
+    await phone.tap('1 hour to catch up');
+    await phone.type('Gym');
+    await phone.tap('Save');
+    expect(phone.slot(9)).toBe('Gym');
+    await phone.tap('Yesterday: 3 hours to catch up');
+    await phone.type('Film');
+    await phone.tap('Save');
+    expect(phone).toShow(/^Tue 5 Jan/);
+    expect(phone.slot(20)).toBe('Film');
+    expect(phone).toShow('2 hours to catch up');
+  });
+
+  test('dismissing lasts over a restart, until the next morning', async () => {
+    const phone = await openPhone();
+    await phone.tap('Dismiss for today');
+    expect(phone).not.toShow(/to catch up/);
+    await phone.restart();
+    expect(phone).not.toShow(/to catch up/);
+    jest.setSystemTime(new Date(2027, 0, 7, 11, 5));
+    await phone.restart();
+    expect(phone).toShow('2 hours to catch up');
+  });
+});
+
+test('the strip and the picker mark dates with entries, and with a draft', async () => {
+  await seed([entry(9, 'Gym', { date: MONDAY }), entry(9, 'Physio')]);
+  const phone = await openPhone();
+  await phone.tap(slotName(9));
+  await phone.replaceText('zz');
+  await phone.tap('Close');
+  expect(phone).toShow(/Was: Physio/);
+  const marks = (year) =>
+    ['Monday 4', 'Tuesday 5', 'Wednesday 6'].map((day) => hintOf(phone, `${day} January${year}`));
+  expect(marks('')).toEqual(['Has entries', undefined, 'Has a draft']);
+  await phone.tap(/Choose a date/);
+  expect(marks(' 2027')).toEqual(['Has entries', undefined, 'Has a draft']);
+  await phone.tap('Cancel');
+  await phone.tap(slotName(9));
+  await phone.tap('Save');
+  expect(marks('')).toEqual(['Has entries', undefined, 'Has entries']);
+});
+
+test('the bar counts hours, and names each segment’s', async () => {
+  await seed([...run(9, 11, 'Work', { segmentId: 'career' }), entry(9, 'Radio', { slot: 'B' })]);
+  const phone = await openPhone();
+  await phone.tap('3 hours logged, by segment');
+  expect(phone).toShow('Career 2.5 hours');
+  expect(phone).toShow('No segment 0.5 hours');
+});
+
+test('only today’s tasks are called so, and only a done one has a tick', async () => {
+  await seedWeek();
+  const phone = await openPhone();
+  const icons = (name) =>
+    phone
+      .control(name)
+      .findAll(({ props }) => props.size && props.name)
+      .map(({ props }) => props.name);
+  expect(phone).toShow("Today's tasks");
+  expect(icons('Row, done')).toEqual(['checkmark-circle']);
+  await phone.tap('Next day');
+  expect(phone).not.toShow("Today's tasks");
+  await phone.tap('Stretch');
+  expect(icons('Stretch')).toEqual(['hand-left-outline']);
+  await phone.tap('Next day');
+  expect(phone).not.toShow(/^Tap a slot/);
+});
+
+describe('repainting', () => {
+  test('opening, typing in and closing the editor repaints nothing of Day', async () => {
+    const phone = await openPhone();
+    await phone.wait(SYNC_MS);
+    const visit = async () => {
+      await phone.tap(slotName(9));
+      await phone.tap('Close');
+      await phone.tap(slotName(15));
+      await phone.type('Gym');
+    };
+    expect(await repaints(phone, visit)).toEqual({});
+  });
+
+  test.each([1, 8])('saving %i hours repaints those cells alone', async (count) => {
+    const phone = await openPhone();
+    await phone.drag(slotName(14), slotName(13 + count));
+    await phone.type('Work');
+    const counts = await repaints(phone, () => phone.tap(/^Save( 8 hours)?$/));
+    expect(counts).toMatchObject({ SlotCell: count, HourRow: count });
+    for (const part of ['Day', 'HourGrid', 'FlashList', 'HourLabel'])
+      expect(counts).not.toHaveProperty(part);
+  });
+
+  test('a change of day repaints the cells that differ', async () => {
+    await seed([
+      ...run(9, 16, 'Work'),
+      ...run(9, 16, 'Work', { date: YESTERDAY }),
+      entry(18, 'Gym'),
+    ]);
+    const phone = await openPhone();
+    const counts = await repaints(phone, () => phone.tap('Previous day'));
+    expect(counts.SlotCell).toBe(1);
+    expect(counts).not.toHaveProperty('FlashList');
+  });
+});
