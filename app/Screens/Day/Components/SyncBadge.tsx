@@ -11,8 +11,10 @@ import { HEADER_TEXT, useStyles } from '../styles';
 
 function iconOf(status: SyncStatus): IconName {
   if (status.rejected > 0) return 'alert-circle-outline';
+  if (status.problem === 'signInExpired') return 'log-in-outline';
   if (status.problem) return 'cloud-offline-outline';
   if (status.pending > 0) return 'cloud-upload-outline';
+  if (status.conflicts > 0) return 'git-compare-outline';
   return badgeStateOf(status) === 'syncing' ? 'cloud-download-outline' : 'cloud-done-outline';
 }
 
@@ -22,6 +24,8 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
   const navigation = useNavigation();
   const label = useSyncStatus((status) => SYNC.badge[badgeStateOf(status)](status.pending));
   const icon = useSyncStatus(iconOf);
+  // The words leave these out, so even a narrow badge shows them.
+  const needsIcon = useSyncStatus((status) => status.rejected + status.conflicts > 0);
   const colour = useSyncStatus((status) => status.rejected > 0) ? palette.danger : palette.ink;
 
   return (
@@ -30,9 +34,7 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
       onPress={() => navigation.navigate('SyncDetails')}
     >
       <View style={styles.badge}>
-        {(hasIcon || icon === 'alert-circle-outline') && (
-          <Icon name={icon} size={16} colour={colour} />
-        )}
+        {(hasIcon || needsIcon) && <Icon name={icon} size={16} colour={colour} />}
         <AppText variant="caption" colour={colour} {...HEADER_TEXT}>
           {label}
         </AppText>
