@@ -1,3 +1,5 @@
+import { reduceEditor } from '@Core/editor/reduceEditor';
+import { changeSlots } from '@Services/entries/changeSlots';
 import { dismissConflict, listConflicts } from '@Services/sync/conflicts';
 import { savePulse } from '@Services/planning/checkIns';
 import { startCycle } from '@Services/planning/cycles';
@@ -146,6 +148,17 @@ test('dismissing the words of the earlier of two moves leaves the later', async 
   await act(b, edit(10));
   await b.sync();
   expect(await morning(b)).toEqual(['', '', 'Gym/health']);
+});
+
+test('recolouring words just as a pull displaces them keeps them on offer', async () => {
+  await act(a, edit(9, words('Gym')));
+  await act(b, edit(9, words('Swim')));
+  const editor = driveEditor(a.diary);
+  await editor.send({ type: 'open', at: at(9) }, colour('fun'));
+  const days = { [at(9).date]: await editor.day(at(9).date) };
+  await syncInTurn(b, a);
+  await changeSlots(a.diary, reduceEditor(editor.state, { type: 'save' }, days).changes);
+  expect(await morning(a)).toEqual(['Swim/fun (Gym)', '', '']);
 });
 
 test('a fill that was cleared and given back can be moved with no conflict', async () => {

@@ -45,7 +45,8 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
     const segments = new Map(Object.entries(write.otherSegments ?? {}));
     const clears = shown && !content;
     const edited = await editOver(writer, 'DiaryEntry', stored, fields, {
-      replaces,
+      // Words that the user kept are not replaced, even if a pull has just displaced them.
+      replaces: replaces.filter((text) => text === fields.text || text !== content?.text),
       at: (movedFrom ?? movedTo) && movedAt,
       restates: movedFrom ? CONTENT_PARTS : clears ? ['text'] : [],
       moves: movedTo && shown ? { text: shown.text, to: movedTo } : undefined,
