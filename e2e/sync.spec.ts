@@ -37,15 +37,20 @@ test('check 9: offline sync', async ({ openPhone, serverRecords }) => {
   expect(textsOf(await serverRecords(EMAIL, 'DiaryEntry'))).toEqual(['Emails', 'Gym']);
 });
 
-test('a second browser gets an entry at launch, and the next on return', async ({ openPhone }) => {
+test('a second browser gets an entry at launch, and the next on return', async ({
+  openPhone,
+  serverRecords,
+}) => {
+  const expectOnServer = (count) =>
+    expect.poll(() => serverRecords(EMAIL, 'DiaryEntry')).toHaveLength(count);
   const first = await openPhone();
   await writeEntry(first, 9, 'Gym');
-  await expectSynced(first);
+  await expectOnServer(1);
   const second = await openPhone();
   await expect(slot(second, 9)).toContainText('Gym');
 
   await writeEntry(first, 10, 'Emails');
-  await expectSynced(first);
+  await expectOnServer(2);
   await leaveAndReturn(second);
   await expect(slot(second, 10)).toContainText('Emails');
 });
@@ -99,7 +104,7 @@ test('the sheet leads to a displaced text on any date, until it is used or dismi
 
   await badge(page).click();
   await button(page, 'Dismiss Fri 20 Nov 2026 · 09:00 slot A').click();
-  await button(page, 'Dismiss').click();
+  await button(page, 'Dismiss text').click();
   await expect(sheet).toContainText('Everything on this phone is on the server');
 });
 

@@ -33,6 +33,7 @@ export const SYNC = {
   ofWeek: (checkIn: string, monday: string) => `${checkIn} · week of ${monday}`,
   open: 'Open',
   dismiss: 'Dismiss',
+  dismissConfirm: 'Dismiss text',
   dismissTitle: 'Dismiss this text?',
   dismissMessage: 'It goes from all your devices. What your diary shows there stays.',
   rejectedHeading: 'Not accepted by the server',

@@ -30,7 +30,7 @@ export function useConflict(conflict: Conflict) {
     const confirmed = await confirm({
       title: SYNC.dismissTitle,
       message: SYNC.dismissMessage,
-      confirmLabel: SYNC.dismiss,
+      confirmLabel: SYNC.dismissConfirm,
       destructive: true,
     });
     if (confirmed) await dismissConflict(diary, conflict).catch(showWriteFailure);
