@@ -57,6 +57,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     './plugins/withoutBackup',
+    './plugins/withLaunchShortcut',
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 180, backgroundColor: ACCENT },
@@ -64,8 +65,12 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-build-properties',
-      // Gradle resolves this from android/app.
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        // Gradle resolves this from android/app.
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        // An app built for iOS 27 is stopped at launch unless it uses scenes.
+        ios: { enableSceneSupport: true },
+      },
     ],
   ],
 };

@@ -23,6 +23,7 @@ const has = (path, text) => assert.ok(read(path).includes(text), `${path} lacks 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const RESOURCES = 'android/app/src/main/res';
 const IOS_APP = 'ios/HourlyDiary';
+const APP_DELEGATE = `${IOS_APP}/AppDelegate.swift`;
 
 test('package.json is left as it was', () => assert.equal(read('package.json'), manifestBefore));
 
@@ -33,6 +34,27 @@ test('both apps have their id, and the scheme that sign-in returns to', () => {
   assert.match(
     read(`${IOS_APP}/Info.plist`),
     /URLSchemes<\/key>\s*<array>\s*<string>app.hourlydiary</,
+  );
+});
+
+test('the iPhone app starts from a scene, and only from there', () => {
+  assert.match(
+    read(`${IOS_APP}/Info.plist`),
+    /UIApplicationSceneManifest<.*UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate</s,
+  );
+  has(APP_DELEGATE, 'class SceneDelegate: ExpoAppSceneDelegate');
+  has(APP_DELEGATE, 'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  assert.doesNotMatch(read(APP_DELEGATE), /startReactNative/);
+});
+
+test('a shortcut that opens the app is passed to entry points that the library still has', () => {
+  const library = 'node_modules/expo-quick-actions';
+  has(APP_DELEGATE, 'didFinishLaunchingWithOptions: [.shortcutItem: item]');
+  has(`${library}/ios/AppDelegate.swift`, 'launchOptions?[.shortcutItem]');
+  has('android/app/src/main/java/app/hourlydiary/MainActivity.kt', 'handleShortcutIntent(intent)');
+  has(
+    `${library}/android/src/main/java/expo/modules.quickactions/ExpoQuickActionsModule.kt`,
+    'fun handleShortcutIntent(intent: Intent)',
   );
 });
 
@@ -60,7 +82,7 @@ test('the diary stays out of backups', () => {
   has(MANIFEST, 'android:allowBackup="false"');
   has(MANIFEST, 'android:dataExtractionRules="@xml/no_backup"');
   has(`${RESOURCES}/xml/no_backup.xml`, '<exclude domain="file" path="." />');
-  has(`${IOS_APP}/AppDelegate.swift`, 'isExcludedFromBackup = true');
+  has(APP_DELEGATE, 'isExcludedFromBackup = true');
   // The folder that is marked must still be the one that expo-sqlite uses.
   has(
     'node_modules/expo-sqlite/ios/SQLiteModule.swift',

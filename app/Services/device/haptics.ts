@@ -2,5 +2,5 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 export function lightTap(): void {
   // A phone that cannot vibrate is no reason to fail what the user did.
-  void Promise.allSettled([impactAsync(ImpactFeedbackStyle.Light)]);
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
 }

@@ -3,16 +3,26 @@ import { DAY } from '@Constants/Wording/day';
 
 const LOG_THIS_HOUR = { id: 'log-this-hour', title: DAY.quickAction, icon: 'compose' };
 
-let launchAction = QuickActions.initial;
+let listener: (() => void) | undefined;
+let isWaiting = QuickActions.initial?.id === LOG_THIS_HOUR.id;
 
-/** Puts "Log this hour" on the app's icon, and reports each use, the one that launched it too. */
-export function onLogThisHour(listener: () => void): () => void {
-  const handle = (action?: QuickActions.Action) => {
-    if (action?.id === LOG_THIS_HOUR.id) listener();
-  };
-  void Promise.allSettled([QuickActions.setItems([LOG_THIS_HOUR])]);
-  handle(launchAction);
-  launchAction = undefined;
-  const subscription = QuickActions.addListener(handle);
-  return () => subscription.remove();
+function deliver(): void {
+  if (!isWaiting || !listener) return;
+  isWaiting = false;
+  listener();
+}
+
+// Never removed: on Android JavaScript outlives the screens, and a shortcut may bring them back.
+QuickActions.addListener(({ id }) => {
+  isWaiting = id === LOG_THIS_HOUR.id;
+  deliver();
+});
+
+/** Puts "Log this hour" on the app's icon, and reports each use, the one that opened the app too. */
+export function onLogThisHour(next: () => void): () => void {
+  // A launcher may refuse shortcuts, and the app works without one.
+  QuickActions.setItems([LOG_THIS_HOUR]).catch(() => undefined);
+  listener = next;
+  deliver();
+  return () => (listener = undefined);
 }
