@@ -16,6 +16,8 @@ export function tickClock(): LocalTime {
 }
 
 export function followClock(): () => void {
+  // On Android the screens can be mounted again days after they went, in the same JavaScript.
+  tickClock();
   const timer = setInterval(tickClock, POLL_MS);
   const subscription = AppState.addEventListener('change', tickClock);
   return () => {
