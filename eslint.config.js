@@ -21,6 +21,43 @@ const zones = [
   { target: 'server', from: ['app', 'test'] },
 ];
 
+// Node and Chromium have all of these, so no test would notice one.
+const message = 'Hermes, which runs the app on phones, cannot be relied on to have this.';
+const NOT_IN_HERMES = {
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'Iterator', 'WebAssembly'].map((name) => ({ name, message })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      '.toSorted',
+      '.isWellFormed',
+      '.toWellFormed',
+      'globalThis.crypto',
+      'Array.fromAsync',
+      'Map.groupBy',
+      'Object.groupBy',
+      'Intl.ListFormat',
+      'Intl.PluralRules',
+      'Intl.RelativeTimeFormat',
+      'Intl.Segmenter',
+    ].map((name) => {
+      const [object, property] = name.split('.');
+      return { ...(object && { object }), property, message };
+    }),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      // Iterator helpers, such as `map.values().filter(…)`.
+      selector:
+        'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+      message,
+    },
+  ],
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', '.data', 'android', 'ios', 'test-results', 'playwright-report'] },
   expo,
@@ -54,6 +91,11 @@ module.exports = defineConfig([
     files: ['{app,core,server}/**'],
     ignores: TESTS,
     rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['{app,core}/**', 'App.tsx', 'index.ts'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: NOT_IN_HERMES,
   },
   {
     files: ['core/**', 'app/Services/**'],
