@@ -7,6 +7,7 @@ process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 
 /** A module as the current run of the app sees it. */
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would be the first run's
 export const loaded = (name) => require(name);
 
 /**
@@ -62,6 +63,11 @@ export class AppRun {
     if (this.screen) return;
     const element = loaded('react').createElement(this.root());
     this.screen = loaded('@testing-library/react-native').render(element);
+  }
+
+  hide() {
+    this.screen.unmount();
+    this.screen = undefined;
   }
 
   async wait(ms) {

@@ -11,8 +11,7 @@ const PAUSE_MS = 400;
 const KEY_MS = 80;
 const FRAME_MS = 16;
 
-const isControl = ({ type, props }) =>
-  typeof type === 'string' && (props.onStartShouldSetResponder || type === 'RCTSwitch');
+const isControl = ({ type, props }) => typeof type === 'string' && props.onStartShouldSetResponder;
 
 /** A phone with the whole app on it, and a person's hands. Controls go by their accessible names. */
 export class Phone {
@@ -119,7 +118,7 @@ export class Phone {
       this.run.post(() => void fireEvent(control, type, event));
     };
     if (control.type === 'TextInput') control.parent.instance.takeFocus();
-    else if (control.type === 'RCTSwitch') fire('change', { value: !control.props.value });
+    else if (control.type.endsWith('Switch')) fire('change', { value: !control.props.value });
     else if (this.keyboard.isUp && scrollViewTakesTap(control)) this.keyboard.field.blur();
     else fire('press', { pageX, pageY, timestamp: performance.now() });
     return this.wait(pause);
@@ -189,8 +188,7 @@ export class Phone {
   // The app's life
 
   /** Starts the app's JavaScript with no screen, as Android does for a notification. */
-  startInBackground(launchedBy = {}) {
-    this.system.launchedBy = launchedBy;
+  start() {
     this.run = new AppRun();
     installNativeSide(this.run, this);
     loaded('../../index');
@@ -199,13 +197,16 @@ export class Phone {
   /** Opens the app by its icon, a `url` or a `shortcut`, whether or not it is running. */
   async open({ url, shortcut } = {}) {
     const { system } = this;
-    if (!this.run) {
-      system.appState = 'active';
-      this.startInBackground({ url, shortcut });
-    } else if (!this.run.screen) system.launchedBy = { url, shortcut };
+    system.latestLink = url ?? system.latestLink;
+    if (!this.run?.screen) system.launchedBy = { url, shortcut };
     else if (url) system.send('url', { url });
-    else if (shortcut) system.send('onQuickAction', shortcut);
-    system.setAppState('active');
+    if (this.run) {
+      if (shortcut) system.send('onQuickAction', shortcut);
+      system.setAppState('active');
+    } else {
+      system.appState = 'active';
+      this.start();
+    }
     // A run that has no screen yet hears that it is active before anything is mounted.
     await this.wait(0);
     this.run.show();
@@ -216,6 +217,13 @@ export class Phone {
   leave(pause = PAUSE_MS) {
     this.system.setAppState('background');
     return this.wait(pause);
+  }
+
+  /** Android ends the activity, which unmounts every screen and leaves JavaScript running. */
+  async endActivity() {
+    await this.leave();
+    this.run.hide();
+    await this.wait();
   }
 
   kill() {

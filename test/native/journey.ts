@@ -4,6 +4,7 @@ import { Phone } from './Phone';
 
 export { IS_ANDROID };
 export const EMAIL = 'client@example.com';
+export const PRIVACY_POLICY = 'https://example.com/privacy';
 const WEDNESDAY = '2027-01-06T13:20';
 
 /** The real server, shared by a file's journeys and emptied after each. */
@@ -16,7 +17,7 @@ let phone;
 
 beforeAll(async () => {
   serverSide = await globalThis.loadServerSide();
-  Object.assign(server, await serverSide.startStandIn());
+  Object.assign(server, await serverSide.startStandIn({ privacyPolicyUrl: PRIVACY_POLICY }));
   for (const level of ['warn', 'error']) {
     jest.spyOn(console, level).mockImplementation((...parts) => faults.push(format(...parts)));
   }
@@ -63,16 +64,21 @@ export async function openPhone(options = {}) {
   return phone;
 }
 
-/** Enters an address and its code on the page that the app opened, and follows the page's link back. */
-export async function finishSignIn(email = EMAIL) {
-  const { url, close } = phone.system.browser;
+/** Enters an address and its code on a page that the app opened, and gives the link back to the app. */
+export async function fillHostedPage({ url } = phone.system.browser, email = EMAIL) {
   const flow = serverSide.signInFlow(server.url, server.fetch);
   await flow.open(Object.fromEntries(new URL(url).searchParams));
   await flow.sendCode(email);
-  const link = (await flow.enterCode(email, server.lastCode(email))).headers.get('location');
+  return (await flow.enterCode(email, server.lastCode(email))).headers.get('location');
+}
+
+/** Fills in the open page, and comes back the way the platform does. */
+export async function finishSignIn(email = EMAIL) {
+  const { browser } = phone.system;
+  const url = await fillHostedPage(browser, email);
   phone.system.browser = null;
-  if (IS_ANDROID) await phone.open({ url: link });
-  else phone.run.post(() => close({ type: 'success', url: link }));
+  if (IS_ANDROID) await phone.open({ url });
+  else phone.run.post(() => browser.close({ type: 'success', url }));
   await phone.wait();
-  return link;
+  return url;
 }

@@ -6,8 +6,10 @@ export const IS_ANDROID = process.env.EXPO_OS === 'android';
 export class System {
   appState = 'background';
   isConnected = true;
-  /** The link or the icon's shortcut that started this run of the app. */
+  /** The shortcut and the link that the app's screens were opened with. */
   launchedBy = {};
+  /** The last link that this run was given, whether or not JavaScript was listening. */
+  latestLink = null;
   shortcuts = [];
   /** The sign-in page, while one is open: its `url`, and on iOS how to `close` it. */
   browser = null;
@@ -24,7 +26,7 @@ export class System {
     this.events = new EventEmitter();
     // An iPhone's sign-in sheet belongs to the app. Android's tab belongs to the browser.
     run.onKill(() => {
-      this.appState = 'background';
+      Object.assign(this, { appState: 'background', launchedBy: {}, latestLink: null });
       if (!IS_ANDROID) this.browser = null;
     });
   }
@@ -74,9 +76,19 @@ export class System {
     };
   }
 
-  quickActionsModule() {
+  expoLinkingModule() {
     return {
-      initial: this.launchedBy.shortcut,
+      getLinkingURL: () => this.latestLink,
+      clearInitialURL: () => void (this.latestLink = null),
+    };
+  }
+
+  quickActionsModule() {
+    const system = this;
+    return {
+      get initial() {
+        return system.launchedBy.shortcut;
+      },
       setItems: this.run.async((items) => void (this.shortcuts = items)),
       addListener: this.listen,
     };

@@ -34,6 +34,7 @@ export function installNativeSide(run, phone) {
       ),
     },
     ExpoHaptics: system.hapticsModule(),
+    ExpoLinking: system.expoLinkingModule(),
     ExpoSecureStore: disk.secureStoreModule(run),
     ExpoSQLite: disk.sqliteModule(run),
     ExpoWebBrowser: system.webBrowserModule(),

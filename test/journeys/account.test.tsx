@@ -1,0 +1,23 @@
+import { EMAIL, openPhone, server } from '../native/journey';
+import { SYNC_MS } from './steps';
+
+test('a pull refreshes the platform’s data', async () => {
+  const phone = await openPhone();
+  await phone.tap('Account');
+  const plan = { plan: 'Coaching Plus', status: 'active', renewsAt: '2027-02-01' };
+  await server.platform('PUT', `/platform/accounts/${EMAIL}/subscription`, plan);
+  expect(phone).not.toShow(/Coaching Plus/);
+  await phone.pullToRefresh();
+  expect(phone).toShow(/Coaching Plus/);
+});
+
+test('signing out takes the tone and the reminders off the phone', async () => {
+  const phone = await openPhone();
+  const { deviceTone } = jest.requireActual('@Services/settings/deviceTone');
+  for (const name of ['Account', 'Dark', 'Wednesday reminder']) await phone.tap(name);
+  await phone.wait(SYNC_MS);
+  expect([deviceTone.read(), phone.notifications.triggers.size]).toEqual(['dark', 12]);
+  await phone.tap('Sign out');
+  expect(phone).toShow('Continue with email');
+  expect([deviceTone.read(), phone.notifications.triggers.size]).toEqual([null, 0]);
+});
