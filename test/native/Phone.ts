@@ -118,7 +118,8 @@ export class Phone {
       this.run.post(() => void fireEvent(control, type, event));
     };
     if (control.type === 'TextInput') control.parent.instance.takeFocus();
-    else if (control.type.endsWith('Switch')) fire('change', { value: !control.props.value });
+    else if (control.type.endsWith('Switch'))
+      fire('change', { value: !(control.props.on ?? control.props.value) });
     else if (this.keyboard.isUp && scrollViewTakesTap(control)) this.keyboard.field.blur();
     else fire('press', { pageX, pageY, timestamp: performance.now() });
     return this.wait(pause);
