@@ -49,7 +49,7 @@ const WITHOUT_RULE = {
   13: {
     file: 'app/Services/sync/typedSince.ts',
     code: 'newWords.get(value.trim())',
-    becomes: '({ words: value, typedAt: 1 })',
+    becomes: "(name === 'text' ? { words: value, typedAt: 1 } : undefined)",
   },
 };
 
