@@ -40,7 +40,7 @@ describe.each(ENGINES)('a restore over a live %s database', (engine) => {
     await setStatus(server, newcomer, 'trialing');
     const records = await phone.records();
 
-    expect(await examineBackup(server.database, backup)).toEqual({ knowsDeletions: true });
+    expect(await examineBackup(server.database, backup)).toMatchObject({ knowsDeletions: true });
     expect(await restore(server.database, backup)).toEqual({
       accounts: 1,
       records: 0,
@@ -160,7 +160,7 @@ describe.each(pairs)('a %s backup in a new %s database', (from, to) => {
     await early.push([entryItem(phone.userId, { text: 'From another phone' })]);
     await setStatus(fresh, phone, 'cancelled');
 
-    expect(await examineBackup(fresh.database, backup)).toEqual({ knowsDeletions: false });
+    expect(await examineBackup(fresh.database, backup)).toMatchObject({ knowsDeletions: false });
     await restore(fresh.database, backup);
     expect(await early.records()).toMatchObject([
       { text: 'Backed up', otherTexts: ['From another phone'] },

@@ -9,12 +9,18 @@ import { isErasedSince } from './restoreAccount';
 /** What to store, or undefined if the stored row already holds every change of the backup's. */
 function combine(stored: RowContent | undefined, saved: BackupRow): BackupRow | undefined {
   if (!stored) return saved;
+  if (stored.body === saved.body || stored.entity !== saved.entity) return undefined;
   const [storedItems, savedItems] = [stored.appliedItems.split(' '), saved.appliedItems.split(' ')];
   const items = [...new Set([...savedItems, ...storedItems])];
-  if (items.length === storedItems.length || stored.entity !== saved.entity) return undefined;
-  if (items.length === savedItems.length) return saved;
-  const merged = mergeRecord(saved.entity, JSON.parse(stored.body), JSON.parse(saved.body), []);
-  return { ...saved, body: JSON.stringify(merged), appliedItems: items.join(' ') };
+  // A row that has all of the other's items, and more, is a later version of it.
+  if (storedItems.length !== savedItems.length) {
+    if (items.length === storedItems.length) return undefined;
+    if (items.length === savedItems.length) return saved;
+  }
+  const body = JSON.stringify(
+    mergeRecord(saved.entity, JSON.parse(stored.body), JSON.parse(saved.body)),
+  );
+  return body === stored.body ? undefined : { ...saved, body, appliedItems: items.join(' ') };
 }
 
 /** Merges one page of a backup into its diary, as a push would. Returns how many rows changed. */

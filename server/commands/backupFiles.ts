@@ -6,7 +6,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import * as z from 'zod/mini';
 import { backUp } from '../backup/backup';
-import { examineBackup, restore } from '../backup/restore';
+import { examineBackup, prepareTables, restore } from '../backup/restore';
 import { readStorage } from '../config';
 import type { Database } from '../database/database';
 import { openDatabase, sqliteFileIn } from '../database/openDatabase';
@@ -110,7 +110,7 @@ interface RestoreOptions {
 export async function restoreFromFile(file: string, options: RestoreOptions) {
   const listed = options.deletions ? await readDeletionList(options.deletions) : [];
   const { accounts, records, deletions } = await withDatabase(async (database) => {
-    const { knowsDeletions } = await examineBackup(database, linesIn(file));
+    const { knowsDeletions, userIds } = await examineBackup(database, linesIn(file));
     if (!knowsDeletions && !options.deletions && !options['no-deletions']) {
       throw new OperatorError(
         'Nothing was restored. The backup is from another database, so this one cannot know who ' +
@@ -121,7 +121,9 @@ export async function restoreFromFile(file: string, options: RestoreOptions) {
     const time = new Date().toISOString().replace(/[-:.]/g, '');
     const beside = join(dirname(file), `before-restore-${time}.backup.gz`);
     await keepSafetyCopy(database, options['safety-copy'] ?? beside);
-    return restore(leavingTurns(database), linesIn(file), listed).catch((error) => {
+    const shared = leavingTurns(database);
+    await prepareTables(shared, userIds);
+    return restore(shared, linesIn(file), listed).catch((error) => {
       console.error('The restore stopped part-way. It is safe to run again.');
       throw error;
     });

@@ -6,7 +6,6 @@ import { OperatorError } from '../operatorError';
 import type { Database } from './database';
 import { liftTimeouts } from './postgres';
 import {
-  createRecordTable,
   hasTablePerDiary,
   platformTable,
   prepareRecordTable,
@@ -26,7 +25,27 @@ const MIGRATIONS: Record<string, Migration> = {
         .addColumn('lastServerTime', 'bigint', required)
         .addColumn('deletionRequestedAt', 'text')
         .execute();
-      await createRecordTable(schema, 'record');
+      await schema
+        .createTable('record')
+        .addColumn('userId', 'text', required)
+        .addColumn('key', 'text', required)
+        .addColumn('entity', 'text', required)
+        .addColumn('serverTime', 'bigint', required)
+        .addColumn('body', 'text', required)
+        .addColumn('appliedItems', 'text', required)
+        .addPrimaryKeyConstraint('record_key', ['userId', 'key'])
+        .execute();
+      await schema
+        .createIndex('record_by_time')
+        .on('record')
+        .columns(['userId', 'serverTime'])
+        .execute();
+      await schema
+        .createIndex('record_by_entity')
+        .on('record')
+        .columns(['userId', 'entity'])
+        .where('entity', '<>', sql.lit('DiaryEntry'))
+        .execute();
       await schema
         .createTable('platformData')
         .addColumn('userId', 'text', required)

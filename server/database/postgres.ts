@@ -76,7 +76,9 @@ export function openPostgres(url: string, log: (line: string) => void): Database
     undecoded: (text) => text,
     // Autovacuum reclaims deleted rows.
     scrub: async () => undefined,
-    check: async () => void (await sql`select 1`.execute(queries)),
+    async check() {
+      await queries.selectFrom('diary').select('userId').limit(1).execute();
+    },
     close: () => pool.end(),
   };
 }

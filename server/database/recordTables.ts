@@ -1,4 +1,4 @@
-import { sql, SqliteIntrospector, type ColumnDefinitionBuilder, type SchemaModule } from 'kysely';
+import { sql, SqliteIntrospector, type ColumnDefinitionBuilder } from 'kysely';
 import type { Queries } from './database';
 
 // SQLite leaves copies of rows in the pages that they have moved out of. A page belongs to one
@@ -18,43 +18,20 @@ export const platformTable = tableNamed('platformData');
 
 export const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
-/** The first migration uses this too, so give it a copy before changing the columns. */
-export async function createRecordTable(schema: SchemaModule, name: string) {
-  await schema
-    .createTable(name)
-    .ifNotExists()
-    .addColumn('userId', 'text', required)
-    .addColumn('key', 'text', required)
-    .addColumn('entity', 'text', required)
-    .addColumn('serverTime', 'bigint', required)
-    .addColumn('body', 'text', required)
-    .addColumn('appliedItems', 'text', required)
-    .addPrimaryKeyConstraint(`${name}_key`, ['userId', 'key'])
-    .execute();
-  const index = (suffix: string) => schema.createIndex(`${name}_${suffix}`).ifNotExists().on(name);
-  await index('by_time').columns(['userId', 'serverTime']).execute();
-  await index('by_entity')
-    .columns(['userId', 'entity'])
-    .where('entity', '<>', sql.lit('DiaryEntry'))
-    .execute();
-}
-
-async function createPlatformTable(schema: SchemaModule, name: string) {
-  await schema
-    .createTable(name)
-    .ifNotExists()
-    .addColumn('userId', 'text', required)
-    .addColumn('kind', 'text', required)
-    .addColumn('body', 'text', required)
-    .addColumn('updatedAt', 'bigint', required)
-    .addPrimaryKeyConstraint(`${name}_key`, ['userId', 'kind'])
-    .modifyEnd(sql`without rowid`)
-    .execute();
-}
-
 /** Gives a diary its tables, if it needs its own and has none yet. */
 export async function prepareRecordTable(queries: Queries, userId: string) {
   if (!hasTablePerDiary(queries)) return;
-  await createRecordTable(queries.schema, recordTable(queries, userId));
-  await createPlatformTable(queries.schema, platformTable(queries, userId));
+  const records = recordTable(queries, userId);
+  // The columns are the shared tables', in order. Rows lie by `serverTime`, as a pull reads them.
+  const statements = [
+    `create table if not exists ${records} (
+      userId text not null, key text not null, entity text not null, serverTime integer primary key,
+      body text not null, appliedItems text not null, unique (key, userId))`,
+    `create index if not exists ${records}_by_entity on ${records} (entity)
+      where entity <> 'DiaryEntry'`,
+    `create table if not exists ${platformTable(queries, userId)} (
+      userId text not null, kind text not null, body text not null, updatedAt integer not null,
+      primary key (userId, kind)) without rowid`,
+  ];
+  for (const statement of statements) await sql.raw(statement).execute(queries);
 }

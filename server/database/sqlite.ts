@@ -56,7 +56,10 @@ export function openSqlite(file: string): Database {
     setUp: (work) => work(),
     undecoded: (text) => sql`cast(${text} as blob)`,
     scrub: sqlite.memory ? async () => undefined : scrubber(sqlite, queries, console.error),
-    check: async () => (sqlite.memory ? undefined : checkRoom(file)),
+    async check() {
+      await queries.selectFrom('diary').select('userId').limit(1).execute();
+      if (!sqlite.memory) await checkRoom(file);
+    },
     close: () => queries.connection().execute(async () => void sqlite.close()),
   };
 }

@@ -21,8 +21,9 @@ async function liveRecords<E extends Entity>(queries: Queries, userId: string, e
     // Spelled out so that the index that leaves out entries is used.
     .where('entity', '<>', sql.lit('DiaryEntry'))
     .execute();
+  // The merge's notes are for phones.
   return rows
-    .map(({ body }) => JSON.parse(body) as RecordTypes[E])
+    .map(({ body }) => ({ ...JSON.parse(body), sync: undefined }) as RecordTypes[E])
     .filter(({ deleted }) => !deleted);
 }
 

@@ -66,7 +66,7 @@ describe.each(ENGINES)('the released %s database', (engine) => {
   });
 
   test('knows whether the released backup is its own', async () => {
-    expect(await examineBackup(server.database, backup)).toEqual({
+    expect(await examineBackup(server.database, backup)).toMatchObject({
       knowsDeletions: engine === 'sqlite',
     });
   });
