@@ -31,6 +31,8 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma('temp_store = MEMORY');
+  // Each user's pushes change the same few pages, so a longer log saves copying them over and over.
+  sqlite.pragma('wal_autocheckpoint = 1900');
   sqlite.pragma(`journal_size_limit = ${LOG_BYTES}`);
 
   // Each active diary has a few short statements of its own. Those for whole batches are large.
