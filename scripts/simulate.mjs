@@ -25,9 +25,9 @@ const WITHOUT_RULE = {
     becomes: '.filter(isKept).slice(-1)',
   },
   12: {
-    file: 'core/merge/writings.ts',
-    code: 'fates.slice(-SYNC_LIMITS.fates)',
-    becomes: 'fates.filter(({ at, kind }) => kind !== "replaced" || at === fates.at(-1).at)',
+    file: 'app/Services/sync/restore.ts',
+    code: 'json_insert(data,',
+    becomes: "json_insert(json_remove(data, '$.sync.fates'),",
   },
   14: { file: 'core/merge/edit.ts', code: 'new Set(restates)', becomes: 'new Set(stated.keys())' },
   15: {
@@ -43,8 +43,8 @@ const WITHOUT_RULE = {
   17: { file: 'core/merge/moves.ts', code: 'move ?? from', becomes: 'false' },
   18: {
     file: 'core/merge/writings.ts',
-    code: '({ writtenAt }) => writtenAt === at',
-    becomes: '(fate) => fate.writtenAt === at || fate.at > at',
+    code: 'fate.writtenAt === at && fate.tag === tag',
+    becomes: 'fate.writtenAt === at || fate.at > at',
   },
   13: {
     file: 'app/Services/sync/typedSince.ts',

@@ -18,6 +18,8 @@ import { fateOf, fatesOf, lastGone, mergeTexts, removalOf } from './writings';
 
 export interface Edit {
   at: Stamp;
+  /** Marks its words as this phone's. */
+  tag?: string;
   /** The texts that the user saw it replace. Any other that it displaces is kept. */
   replaces?: readonly string[];
   /** Fields that count as changed even if their value is the same. */
@@ -44,19 +46,21 @@ export function editedRecord<E extends Entity>(
   fields: Fields,
   edit: Edit,
 ): RecordTypes[E] {
-  const { at, offers = [] } = edit;
+  const { at, tag, offers = [] } = edit;
   const before = stored ? stateOf(entity, stored) : NOTHING;
   const restates = [
     ...(edit.restates ?? []),
     ...(edit.moves || (stored && showsAnother(entity, stored, before)) ? ['text'] : []),
   ];
   const parts = editedParts(entity, before.parts, fields, { at, restates });
+  const textPart = textPartOf(entity, parts);
+  if (textPart?.at === at && typedTextOf(entity, fields)) textPart.tag = tag;
   const shown = {
     before: edit.fill ?? typedTextOf(entity, stored ?? { deleted: true }),
     now: typedTextOf(entity, fields),
   };
   const fates =
-    textPartOf(entity, parts)?.at === at
+    textPart?.at === at
       ? fatesOfRewrite(before, shown, edit)
       : fatesOfDismissal(before, shown.now, edit);
   const offered = offers
@@ -64,6 +68,7 @@ export function editedRecord<E extends Entity>(
     .map(({ text, segmentId: value }): Writing => ({
       text,
       at,
+      tag,
       ...(value !== undefined && { segmentId: { value, at } }),
     }));
   const texts = mergeTexts(
@@ -77,8 +82,11 @@ export function editedRecord<E extends Entity>(
 function showsAnother(entity: Entity, stored: Fields, { parts, writings, fates }: State): boolean {
   if (entity !== 'DiaryEntry') return false;
   const [own] = ownWritings(entity, stored, parts);
-  const isStanding = ({ text, at }: Writing) =>
-    writings.some((one) => one.text === text && one.at === at && fatesOf(one, fates).length === 0);
+  const isStanding = ({ text, at, tag }: Writing) =>
+    writings.some(
+      (one) =>
+        one.text === text && one.at === at && one.tag === tag && fatesOf(one, fates).length === 0,
+    );
   const newest = typedTextOf(entity, parts.get('text')?.fields ?? {});
   return newest !== typedTextOf(entity, stored) || (own !== undefined && !isStanding(own));
 }
@@ -129,7 +137,7 @@ function fatesOfDismissal(
 function fatesOfRewrite(
   { writings, fates, parts }: State,
   shown: { before: string; now: string },
-  { at, replaces = [], moves }: Edit,
+  { at, tag, replaces = [], moves }: Edit,
 ): Fate[] {
   // A routine's fill, or words that went while the editor was open. Another phone may move either.
   const unlisted = replaces
@@ -146,7 +154,7 @@ function fatesOfRewrite(
       const [segmentId = AUTOMATIC_STAMP, taskId = AUTOMATIC_STAMP] = DETAILS.map(
         (name) => parts.get(name)?.at,
       );
-      const move = { date, hour, slot, took: { segmentId, taskId } };
+      const move = { date, hour, slot, ...(tag && { tag }), took: { segmentId, taskId } };
       return { ...fateOf(writing, 'moved', at), move };
     }
     if (writing.text === shown.now || replaces.includes(writing.text)) {

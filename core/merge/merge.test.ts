@@ -134,6 +134,7 @@ describe('edits on three phones', () => {
               const replaces = moves ? [moves.text] : textsOnScreen(entity, stored);
               const record = editedRecord(entity, stored, fields, {
                 at: stampEdit(new Date(at(second)), stored.updatedAt),
+                tag: `${phone}`,
                 replaces,
                 moves,
               });

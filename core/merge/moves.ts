@@ -44,13 +44,20 @@ function fatesElsewhere(entry: DiaryEntry): DiaryEntry[] {
   return fates.flatMap((own) => {
     const { writtenAt, checksum, at, from } = own;
     if (isMove(own) && givesWay(own, fates)) {
-      const here = { date, hour, slot, writtenAt };
-      return noting(own.move, { writtenAt: at, checksum, kind: 'withdrawn', at, from: here });
+      const here = { date, hour, slot, tag: own.tag, writtenAt };
+      return noting(own.move, {
+        writtenAt: at,
+        tag: own.move.tag,
+        checksum,
+        kind: 'withdrawn',
+        at,
+        from: here,
+      });
     }
     // Words were replaced here before their move gave way, so the move that won gives way too.
     const isReplaced = (other: Fate) => other.kind === 'replaced' && areOfOneWriting(other, own);
     return from && fates.some(isReplaced)
-      ? noting(from, { writtenAt: from.writtenAt, checksum, kind: 'replaced', at })
+      ? noting(from, { writtenAt: from.writtenAt, tag: from.tag, checksum, kind: 'replaced', at })
       : [];
   });
 }
@@ -64,7 +71,12 @@ function forwardedDetails(source: DiaryEntry, moves: Move[]): DiaryEntry[] {
         if (!detail || !isLater(detail.at, move.move.took[name])) return [];
         const updatedAt = laterOf(detail.at, stampAfter(move.at));
         const changedAt = { text: move.at, [name]: updatedAt };
-        const sync: SyncNotes = { asOf: updatedAt, since: AUTOMATIC_STAMP, changedAt };
+        const sync: SyncNotes = {
+          asOf: updatedAt,
+          since: AUTOMATIC_STAMP,
+          changedAt,
+          tag: move.move.tag,
+        };
         const content = { text: writing.text, deleted: false, [name]: detail.value };
         return [{ ...blankAt(source.userId, move.move), ...content, updatedAt, sync }];
       }),

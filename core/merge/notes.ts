@@ -5,10 +5,13 @@ import { isLater } from '../stamps';
 
 const segmentId = z.nullable(segmentIdField);
 const link = z.nullable(idField);
+/** Tells phones apart where two may give the same stamp to the same words. */
+const tag = z.optional(z.string().check(z.maxLength(12)));
 
 /** What became of one writing of a text. The text itself is not kept. */
 const fateSchema = z.object({
   writtenAt: stampField,
+  tag,
   checksum: z.string().check(z.maxLength(8)),
   /**
    * `withdrawn` and `leftOnOffer` keep the text in `otherTexts`, until it is `dismissed`: its move
@@ -18,7 +21,7 @@ const fateSchema = z.object({
   at: stampField,
   /** Where withdrawn words came from, and when they were written there. */
   from: z.optional(
-    z.object({ date: dateField, hour: hourField, slot: slotField, writtenAt: stampField }),
+    z.object({ date: dateField, hour: hourField, slot: slotField, tag, writtenAt: stampField }),
   ),
   /** Where a move went, and the stamps of the details that it took along. */
   move: z.optional(
@@ -26,6 +29,7 @@ const fateSchema = z.object({
       date: dateField,
       hour: hourField,
       slot: slotField,
+      tag,
       took: z.object({ segmentId: stampField, taskId: stampField }),
     }),
   ),
@@ -36,6 +40,7 @@ export function syncNotesField(text: z.ZodMiniString<string>) {
   const writing = z.object({
     text: text.check(z.minLength(1)),
     at: stampField,
+    tag,
     segmentId: z.optional(z.object({ value: segmentId, at: stampField })),
     taskId: z.optional(z.object({ value: link, at: stampField })),
   });
@@ -45,6 +50,7 @@ export function syncNotesField(text: z.ZodMiniString<string>) {
     /** When the fields not named in `changedAt` last changed. By default `asOf`. */
     since: z.optional(stampField),
     changedAt: z.optional(z.record(z.string(), stampField)),
+    tag,
     /** Every typed text that nobody has replaced, where the record's own fields do not say it. */
     writings: z.optional(z.array(writing)),
     fates: z.optional(z.array(fateSchema).check(z.maxLength(SYNC_LIMITS.fates))),

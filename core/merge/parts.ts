@@ -10,6 +10,7 @@ export interface Part {
   at: Stamp;
   /** Decides between two parts of the same stamp, ahead of their values. */
   rank?: number;
+  tag?: string;
 }
 
 /** By the name of the part's first field, or `field/key`. */
@@ -107,7 +108,12 @@ export function mergeParts(entity: Entity, stored: Parts, incoming: Parts, tiesB
     if (name === earliestWins) return compareValues(held, part) || byStamp;
     const byRank = (part.rank ?? 0) - (held.rank ?? 0);
     const areEdits = tiesByValue && part.at !== AUTOMATIC_STAMP;
-    return byStamp || (areEdits || part.rank ? byRank || compareValues(part, held) : 0);
+    return (
+      byStamp ||
+      (areEdits || part.rank
+        ? byRank || compareValues(part, held) || compareText(part.tag ?? '', held.tag ?? '')
+        : 0)
+    );
   }
 
   const merged = new Map(stored);

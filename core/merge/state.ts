@@ -26,7 +26,7 @@ export function typedTextOf(entity: Entity, fields: Fields): string {
 export function ownWritings(entity: Entity, fields: Fields, parts: Parts): Writing[] {
   const [text, part] = [typedTextOf(entity, fields), textPartOf(entity, parts)];
   if (!text || !part || isAutomaticPart(part)) return [];
-  const writing: Writing = { text, at: part.at };
+  const writing: Writing = { text, at: part.at, ...(part.tag && { tag: part.tag }) };
   for (const name of entity === 'DiaryEntry' ? DETAILS : []) {
     const at = parts.get(name)?.at;
     if (at) writing[name] = { value: fields[name] as string | null, at };
@@ -58,7 +58,7 @@ export function stateOf(entity: Entity, record: SyncedRecord): State {
   const newest = { ...fieldsOf(entity, record), ...(entity === 'DiaryEntry' && notes.covered) };
   const parts = splitFields(entity, newest, notes.since ?? updatedAt, notes.changedAt);
   const text = textPartOf(entity, parts);
-  if (text) text.rank = notes.refills;
+  if (text) Object.assign(text, { rank: notes.refills, tag: notes.tag });
   const writings = notes.writings ?? impliedWritings(entity, record, parts);
   return { updatedAt, parts, writings, fates: notes.fates ?? [] };
 }
@@ -82,6 +82,7 @@ export function recordOf<E extends Entity>(entity: E, state: State): RecordTypes
     record.otherTexts = [...others];
     const implied = impliedWritings(entity, record, parts);
     if (JSON.stringify(implied) !== JSON.stringify(writings)) notes.writings = writings;
+    if (text.tag) notes.tag = text.tag;
     if (fates.length > 0) notes.fates = fates;
   }
   if (Object.keys(notes).length > 0) record.sync = { asOf: updatedAt, ...notes };

@@ -11,12 +11,12 @@ export interface Texts {
   fates: Fate[];
 }
 
-export function fateOf({ text, at: writtenAt }: Writing, kind: Fate['kind'], at: Stamp): Fate {
-  return { writtenAt, checksum: checksumOf(text), kind, at };
+export function fateOf({ text, at: writtenAt, tag }: Writing, kind: Fate['kind'], at: Stamp): Fate {
+  return { writtenAt, ...(tag && { tag }), checksum: checksumOf(text), kind, at };
 }
 
-export function fatesOf({ text, at }: Writing, fates: Fate[]): Fate[] {
-  const ofThatMoment = fates.filter(({ writtenAt }) => writtenAt === at);
+export function fatesOf({ text, at, tag }: Writing, fates: Fate[]): Fate[] {
+  const ofThatMoment = fates.filter((fate) => fate.writtenAt === at && fate.tag === tag);
   if (ofThatMoment.length === 0) return [];
   const checksum = checksumOf(text);
   return ofThatMoment.filter((fate) => fate.checksum === checksum);
@@ -31,7 +31,7 @@ export function removalOf(writing: Writing, fates: Fate[], at: Stamp): Fate {
 export function lastGone(text: string, fates: Fate[]): Writing | undefined {
   const checksum = checksumOf(text);
   const fate = fates.filter((one) => one.checksum === checksum).at(-1);
-  return fate && { text, at: fate.writtenAt };
+  return fate && { text, at: fate.writtenAt, tag: fate.tag };
 }
 
 function newerDetail(one: Writing['segmentId'], other: Writing['segmentId']) {
@@ -45,8 +45,8 @@ const inOrder = <T extends { at: Stamp }>(byKey: Map<string, T>) =>
     .sort(([a, one], [b, other]) => compareStamps(one.at, other.at) || compareText(a, b))
     .map(([, value]) => value);
 
-const fateKey = ({ writtenAt, checksum, kind, at, move, from }: Fate) =>
-  JSON.stringify([writtenAt, checksum, kind, at, move, from]);
+const fateKey = ({ writtenAt, tag, checksum, kind, at, move, from }: Fate) =>
+  JSON.stringify([writtenAt, tag, checksum, kind, at, move, from]);
 
 /** Both lists come back oldest first. */
 export function mergeTexts(...sides: Texts[]): Texts {
@@ -54,13 +54,15 @@ export function mergeTexts(...sides: Texts[]): Texts {
     new Map(sides.flatMap((side) => side.fates).map((fate) => [fateKey(fate), fate])),
   );
   const writings = new Map<string, Writing>();
-  for (const { text, at, ...details } of sides.flatMap((side) => side.writings)) {
-    const known = writings.get(at + text);
+  for (const { text, at, tag, ...details } of sides.flatMap((side) => side.writings)) {
+    const key = `${at} ${text} ${tag}`;
+    const known = writings.get(key);
     const segmentId = newerDetail(details.segmentId, known?.segmentId);
     const taskId = newerDetail(details.taskId, known?.taskId);
-    writings.set(at + text, {
+    writings.set(key, {
       text,
       at,
+      ...(tag && { tag }),
       ...(segmentId && { segmentId }),
       ...(taskId && { taskId }),
     });

@@ -41,6 +41,10 @@ export class User {
     return data && JSON.parse(data);
   }
 
+  get knownDeletion() {
+    return this.peek("SELECT data FROM stored_values WHERE name = 'sync'").deletionRequestedAt;
+  }
+
   stored(id: string) {
     return this.peek('SELECT data FROM records WHERE id = ?', id);
   }
@@ -104,8 +108,7 @@ export class World {
 
   /** Until a phone hears of a deletion, only the entries typed on it are promised to last. */
   isUpToDate(user: User) {
-    const known = user.peek("SELECT data FROM stored_values WHERE name = 'sync'");
-    return known.deletionRequestedAt === this.deletionRequestedAt;
+    return user.knownDeletion === this.deletionRequestedAt;
   }
 
   /** Runs one step. A phone that is killed in it, or meanwhile, is started again. */

@@ -39,7 +39,9 @@ export async function checkOutcome(world: World) {
 
 function checkTexts({ ledger, users, wasRestored }: World, records) {
   const held = new Map(records.map((record) => [record.id, textsHeld(record)]));
-  assertNone(ledger.losses(held), 'Text vanished unseen');
+  // A text is not offered beside a fill that says the same.
+  const shown = new Map(records.map(({ id, text }) => [id, [text, ...held.get(id)]]));
+  assertNone(ledger.losses(shown), 'Text vanished unseen');
   for (const [id, texts] of held) {
     const strays = texts.filter((text) => !ledger.wasWritten(id, text));
     assertNone(strays, 'A fill or deleted text was kept as if typed');

@@ -29,7 +29,7 @@ export async function readDays(user: User) {
 
 export async function sendEvents(world: World, user: User, events) {
   for (const event of events) {
-    const { visit } = user.editor;
+    const { visit, done } = user.editor;
     const { state, changes } = reduceEditor(user.editor, event, user.days);
     const before = changes.map(({ address }) => user.stored(idOf(user, address)));
     if (changes.length > 0) await changeSlots(user.phone.diary, changes);
@@ -41,7 +41,12 @@ export async function sendEvents(world: World, user: User, events) {
     }
     for (const [index, { address, entry, draft }] of changes.entries()) {
       const isTypedIn = visit && isSameAddress(visit.at, address);
-      const seen = isTypedIn ? user.seen : textOf(slotOn(user, address).entry);
+      // Undo takes back what its step wrote, even if another phone has displaced that since.
+      const undone =
+        event.type === 'undo' &&
+        done.at(-1).changes.find((one) => isSameAddress(one.address, address));
+      const onGrid = [slotOn(user, address).entry, undone?.entry?.shown].flatMap(textOf);
+      const seen = isTypedIn ? user.seen : onGrid;
       if (entry) noteWrite(world, user, address, entry, before[index], seen);
       if (draft) noteDraft(user, address, draft, isTypedIn, entry);
     }
@@ -52,7 +57,7 @@ export async function sendEvents(world: World, user: User, events) {
 }
 
 const draftKey = (user: User, address, draft) =>
-  `${idOf(user, address)} ${JSON.stringify(draft.values)}`;
+  `${user.knownDeletion} ${idOf(user, address)} ${JSON.stringify(draft.values)}`;
 
 function noteDraft(user: User, address, draft, isTypedIn: boolean, write) {
   const key = draftKey(user, address, draft);

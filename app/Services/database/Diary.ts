@@ -20,6 +20,8 @@ export interface DiaryOptions {
 export type Reader = Readonly<DiaryOptions>;
 
 export interface Writer extends Reader {
+  /** Random, and the same until the diary closes. */
+  tag: string;
   /** Tells subscribers about a change, once the transaction has committed. */
   touch(topic: Topic, scope?: string): void;
 }
@@ -29,7 +31,11 @@ export class Diary {
   private readonly enqueue = oneAtATime();
   private readonly listeners = new Set<(changes: Changes) => void>();
 
-  private constructor(private readonly options: DiaryOptions) {}
+  private readonly tag: string;
+
+  private constructor(private readonly options: DiaryOptions) {
+    this.tag = options.newId().slice(-6);
+  }
 
   static async open(options: DiaryOptions): Promise<Diary> {
     // FULL makes a returned save survive a power cut; secure_delete overwrites cleared text.
@@ -56,7 +62,9 @@ export class Diary {
       const changes = new Map<Topic, Set<string>>();
       const touch = (topic: Topic, scope = '') =>
         void changes.set(topic, (changes.get(topic) ?? new Set<string>()).add(scope));
-      const result = await inTransaction(this.options.sql, () => work({ ...this.options, touch }));
+      const result = await inTransaction(this.options.sql, () =>
+        work({ ...this.options, tag: this.tag, touch }),
+      );
       if (changes.size > 0) for (const listener of [...this.listeners]) listener(changes);
       return result;
     });

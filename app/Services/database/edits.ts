@@ -43,12 +43,15 @@ export async function editOver<E extends Entity>(
   changes: Partial<Unstamped<E>>,
   edit: Partial<Edit> = {},
 ): Promise<RecordTypes[E]> {
-  const { at = stampEdit(writer.now(), stored?.updatedAt), replaces = [] } = edit;
+  const now = writer.now();
+  const { at = stampEdit(now, stored?.updatedAt), replaces = [] } = edit;
   const fields = withChanges(entity, stored, changes);
   const dismisses = otherTextsOf(entity, stored).some((text) => replaces.includes(text));
   const doesMore = dismisses || edit.restates?.length || edit.offers?.length || edit.moves;
   if (stored && !doesMore && isEqual(fields, stored)) return stored;
-  const edited = editedRecord(entity, stored, fields, { ...edit, at });
+  // Two phones whose clocks are behind a record give their edits of it the same stamp.
+  const tag = edit.at || at !== now.toISOString() ? writer.tag : undefined;
+  const edited = editedRecord(entity, stored, fields, { ...edit, at, tag });
   return store(writer, entity, stored, edited, replaces);
 }
 
