@@ -93,8 +93,14 @@ function noteWrite(world: World, user: User, address, write, before, seen: strin
   if (movedFrom || movedTo || content?.fromRoutineId) ledger.fields.leaveOut(id);
   if (isAutomatic(saved) || (content?.fromRoutineId && saved.deleted)) return;
 
+  // Choosing what a pull has just brought changes nothing.
+  const wasPlain = before && !before.deleted && !isAutomatic(before);
+  const changes = (name: string) =>
+    (wasPlain ? [showed, before] : [showed]).every(
+      (old) => (old?.[name] ?? null) !== (content?.[name] ?? null),
+    );
   // Words are also written anew when a fill, or an entry that has just gone, is recoloured.
-  const isReworded = content?.text !== showed?.text;
+  const isReworded = changes('text');
   const isRestated = user.isReleased || stampOf('DiaryEntry', saved, 'text') === saved.updatedAt;
   if (content && (isReworded || isRestated)) {
     ledger.wrote(user, id, isReworded ? content.text : saved.text, { isMove: !!movedFrom });
@@ -103,9 +109,8 @@ function noteWrite(world: World, user: User, address, write, before, seen: strin
   if (!world.isUpToDate(user)) return ledger.fields.leaveOut(id);
 
   ledger.edited.add(id);
-  const isRecoloured = content && content.segmentId !== showed?.segmentId;
+  const isRecoloured = content && changes('segmentId');
   const changed = [...(isReworded ? ['text'] : []), ...(isRecoloured ? ['segmentId'] : [])];
-  const wasPlain = before && !before.deleted && !isAutomatic(before);
   const confirmed = !wasPlain
     ? ['text', 'segmentId']
     : before.otherTexts.length
