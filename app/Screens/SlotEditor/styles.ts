@@ -93,6 +93,6 @@ export const useStyles = themedStyles((palette) => ({
   },
   tool: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   footer: { flexDirection: 'row', gap: SPACE.s },
-  save: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
-  saveAndNext: { flexGrow: 2, flexShrink: 1 },
+  save: { flexGrow: 1, flexShrink: 1, minWidth: '30%', paddingHorizontal: SPACE.s },
+  saveAndNext: { flexGrow: 2, flexShrink: 1, paddingHorizontal: SPACE.s },
 }));
