@@ -10,9 +10,8 @@ export const PINNED_LINE = { numberOfLines: 1, maxFontSizeMultiplier: PINNED_TEX
 export const HOUR_WIDTH = TARGET + 2;
 
 const FIELD_BORDER = 2;
-const FIELD_PADDING = 10;
-/** What the field adds to the height of its lines. */
-export const FIELD_FRAME = 2 * (FIELD_BORDER + FIELD_PADDING);
+/** The space above and below the field's lines. */
+export const FIELD_INSET = 10;
 
 export const useStyles = themedStyles((palette) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
@@ -55,16 +54,18 @@ export const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     borderColor: palette.accentText,
     backgroundColor: palette.field,
-    paddingVertical: FIELD_PADDING,
     paddingLeft: SPACE.m,
   },
-  // The frame has the padding, or lines that scroll would show in it, sliced.
+  // The inset is a clear border, since lines that scroll would show in padding, sliced.
   input: {
     minHeight: 0,
     paddingVertical: 0,
     paddingTop: 0,
     paddingHorizontal: 0,
     borderWidth: 0,
+    borderTopWidth: FIELD_INSET,
+    borderBottomWidth: FIELD_INSET,
+    borderColor: 'transparent',
     borderRadius: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -15,7 +15,7 @@ import { useEntryInput } from '../hooks/useEntryInput';
 import { useInputs, type InputEvents } from '../hooks/useInputs';
 import { BodyHeight } from '../hooks/useSteadyHeight';
 import { useTint, useVisit } from '../hooks/useVisit';
-import { FIELD_FRAME, useStyles } from '../styles';
+import { FIELD_INSET, useStyles } from '../styles';
 
 /** Past this, smaller type lets the longest entry show whole above the keyboard. */
 const LONG_TEXT = 120;
@@ -57,10 +57,8 @@ function useLines(text: string): TextStyle {
   const type = text.length > LONG_TEXT ? TYPE.body : TYPE.heading;
   if (room === undefined) return type;
   const line = type.lineHeight * fontScale;
-  return {
-    ...type,
-    maxHeight: line * Math.max(1, Math.floor((room - FIELD_FRAME - TARGET) / line)),
-  };
+  const lines = Math.max(1, Math.floor((room - 2 * FIELD_INSET - TARGET) / line));
+  return { ...type, maxHeight: lines * line + 2 * FIELD_INSET };
 }
 
 export function EntryField() {
