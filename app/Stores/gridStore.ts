@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { FIRST_HOUR } from '@Core/slots';
+import { FIRST_HOUR, LAST_HOUR } from '@Core/slots';
 import type { Span } from '@Core/spans';
 import type { DayTask } from '@Services/planning/dayTasks';
 
@@ -16,6 +16,8 @@ interface GridState {
   outlined: Span | null;
   /** The first row whose text has not scrolled off. */
   topHour: number;
+  /** The last row of which anything shows. */
+  bottomHour: number;
   /** A request to scroll an hour into view. Each is a new object. */
   reveal: { hour: number } | null;
 }
@@ -27,6 +29,7 @@ export const useGridStore = create<GridState>(() => ({
   dragging: false,
   outlined: null,
   topHour: FIRST_HOUR,
+  bottomHour: LAST_HOUR,
   reveal: null,
 }));
 

@@ -11,7 +11,7 @@ const column = (phone, first, last, slot = 'A') =>
 const hintOf = (phone, name) => phone.control(name).props.accessibilityHint;
 
 const DAY_PARTS =
-  /^(Day|DayTitle|DaySummary|HoursBar|Weekdays?|TaskStrip|HourGrid|HourRow|HourLabel|SlotCell|FlashList)$/;
+  /^(Day|DayTitle|DaySummary|HoursBar|Weekdays?|TaskStrip|HourGrid|Row|HourLabel|SlotCell|FlashList)$/;
 
 async function repaints(phone, steps) {
   const counts = {};
@@ -205,7 +205,7 @@ describe('repainting', () => {
     await phone.drag(slotName(14), slotName(13 + count));
     await phone.type('Work');
     const counts = await repaints(phone, () => phone.tap(/^Save( 8 hours)?$/));
-    expect(counts).toMatchObject({ SlotCell: count, HourRow: count });
+    expect(counts).toMatchObject({ SlotCell: count, Row: count });
     for (const part of ['Day', 'HourGrid', 'FlashList', 'HourLabel'])
       expect(counts).not.toHaveProperty(part);
   });

@@ -91,15 +91,18 @@ export class GridSurface {
     const hour = HOURS.find((row) => this.row(row).top >= offset) ?? LAST_HOUR;
     this.anchor = { hour, top: this.row(hour).top };
     const topHour = HOURS.find((row) => this.row(row).bottom - offset >= READABLE) ?? LAST_HOUR;
-    if (topHour !== useGridStore.getState().topHour) useGridStore.setState({ topHour });
+    const bottomHour = this.hourNear({ x: 0, y: Infinity });
+    const known = useGridStore.getState();
+    if (topHour !== known.topHour || bottomHour !== known.bottomHour) {
+      useGridStore.setState({ topHour, bottomHour });
+    }
   }
 
   /** Keeps the same hours in view when rows above them have grown or shrunk. */
   keepPlace(): void {
     const shift = this.row(this.anchor.hour).top - this.anchor.top;
-    if (Math.abs(shift) < 1) return;
     this.noteScroll(Math.max(0, this.offset + shift));
-    this.scrollTo(this.offset);
+    if (Math.abs(shift) >= 1) this.scrollTo(this.offset);
   }
 
   private get height(): number {

@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useRef, type Ref } from 'react';
+import { FlatList, View } from 'react-native';
 import { AppText } from '@Components/AppText';
-import { Loaded } from '@Components/Loaded';
+import { ReadFailure } from '@Components/ReadFailure';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
 import { useSegment } from '@Hooks/useSegment';
@@ -15,8 +14,6 @@ import { useSearch } from '../hooks/useSearch';
 import { useStyles } from '../styles';
 
 type PickFound = (found: Found) => void;
-
-const FROM_THE_TOP = { disabled: true };
 
 const FoundRow = memo(function FoundRow({ found, onPick }: { found: Found; onPick: PickFound }) {
   const styles = useStyles();
@@ -38,34 +35,40 @@ const FoundRow = memo(function FoundRow({ found, onPick }: { found: Found; onPic
   );
 });
 
-export function SearchResults({ typed, onPick }: { typed: string; onPick: PickFound }) {
+interface FoundListProps {
+  found: Found[];
+  onPick: PickFound;
+  onEndReached: () => void;
+  ref: Ref<FlatList<Found>>;
+}
+
+// Not a FlashList, which would measure its rows and render again for every letter typed.
+const FoundList = memo(function FoundList({ found, onPick, ...rest }: FoundListProps) {
   const styles = useStyles();
-  const list = useRef<FlashListRef<Found>>(null);
-  const { result, findMore } = useSearch(typed);
-  const renderItem = useCallback(
-    ({ item }: { item: Found }) => <FoundRow found={item} onPick={onPick} />,
-    [onPick],
+  return (
+    <FlatList
+      data={found}
+      renderItem={({ item }) => <FoundRow found={item} onPick={onPick} />}
+      initialNumToRender={9}
+      windowSize={2}
+      onEndReachedThreshold={0.5}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={
+        <AppText role="status" ink="muted" style={styles.nothingFound}>
+          {DAY.nothingFound}
+        </AppText>
+      }
+      {...rest}
+    />
   );
+});
+
+export function SearchResults({ typed, onPick }: { typed: string; onPick: PickFound }) {
+  const list = useRef<FlatList<Found>>(null);
+  const { result, findMore } = useSearch(typed);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
 
-  return (
-    <Loaded result={result}>
-      {({ found }) => (
-        <FlashList
-          ref={list}
-          data={found}
-          renderItem={renderItem}
-          onEndReached={findMore}
-          drawDistance={100}
-          maintainVisibleContentPosition={FROM_THE_TOP}
-          keyboardShouldPersistTaps="handled"
-          ListEmptyComponent={
-            <AppText role="status" ink="muted" style={styles.nothingFound}>
-              {DAY.nothingFound}
-            </AppText>
-          }
-        />
-      )}
-    </Loaded>
-  );
+  if (result.isError) return <ReadFailure onRetry={() => void result.refetch()} />;
+  const found = result.data?.found;
+  return found && <FoundList ref={list} found={found} onPick={onPick} onEndReached={findMore} />;
 }

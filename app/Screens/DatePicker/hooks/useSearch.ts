@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDiaryQuery } from '@Hooks/useDiaryQuery';
 import { searchEntries } from '@Services/entries/searchEntries';
 
-const FIRST_HOURS = 60;
+const FIRST_HOURS = 30;
 
 /** The entries that match, with more of them each time that the end of the list is reached. */
 export function useSearch(typed: string) {
@@ -14,10 +14,9 @@ export function useSearch(typed: string) {
   const isSearching = result.isPending || result.isPlaceholderData;
   if (asked.typed !== typed && !isSearching) setAsked({ typed, hours: FIRST_HOURS });
 
-  return {
-    result,
-    findMore() {
-      if (result.data?.hasMore && !isSearching) setAsked({ ...asked, hours: 2 * asked.hours });
-    },
-  };
+  const hasMore = result.data?.hasMore;
+  const findMore = useCallback(() => {
+    if (hasMore) setAsked((last) => ({ ...last, hours: 2 * last.hours }));
+  }, [hasMore]);
+  return { result, findMore };
 }

@@ -1,15 +1,16 @@
 import { useFlashListContext } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useRef } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
-import { isEmptyHour } from '@Core/day';
 import { useDay } from '@Hooks/useDay';
 import { useClockStore } from '@Stores/clockStore';
+import { useGridStore } from '@Stores/gridStore';
 import { hourLabel } from '@Utils/dateLabels';
 import type { TapSlot } from '../hooks/useTapSlot';
+import { lookOf, type SlotLook } from '../slotLook';
 import { MOST_LABEL_SCALE, widthOfA, type Columns } from '../slotWidths';
 import { useStyles } from '../styles';
 import { SlotCell } from './SlotCell';
@@ -40,16 +41,16 @@ const HourLabel = memo(function HourLabel(props: HourRowProps & { isNow: boolean
   );
 });
 
-export const HourRow = memo(function HourRow({ hour, columns, onPress }: HourRowProps) {
+interface RowProps extends HourRowProps {
+  isNow: boolean;
+  width: number;
+  a: SlotLook;
+  b: SlotLook;
+}
+
+const Row = memo(function Row({ hour, columns, isNow, width, a, b, onPress }: RowProps) {
   const styles = useStyles();
-  const dateIfNow = useClockStore((clock) => (clock.hour === hour ? clock.today : null));
-  const { isNow, isEmpty, width } = useDay(
-    useShallow(({ date, days }) => ({
-      isNow: date === dateIfNow,
-      isEmpty: isEmptyHour(days[date]?.slots ?? {}, hour),
-      width: widthOfA(days[date]?.slots, hour, columns),
-    })),
-  );
+  const isEmpty = a.text === undefined && b.text === undefined;
 
   // New widths mean that a long text has come or gone. Untold, the list would move the rows below
   // a frame late.
@@ -64,9 +65,30 @@ export const HourRow = memo(function HourRow({ hour, columns, onPress }: HourRow
     <View style={[styles.row, isNow && styles.now]}>
       {isNow && <View style={styles.nowMark} />}
       <HourLabel hour={hour} columns={columns} isNow={isNow} onPress={onPress} />
-      <SlotCell hour={hour} slot="A" width={width} onPress={onPress} />
+      <SlotCell hour={hour} slot="A" width={width} onPress={onPress} {...a} />
       <View style={[styles.slotGap, isEmpty && styles.divider]} />
-      <SlotCell hour={hour} slot="B" onPress={onPress} />
+      <SlotCell hour={hour} slot="B" onPress={onPress} {...b} />
     </View>
   );
+}, isEqual);
+
+/** Works out what an hour shows, and repaints its row only if that differs. */
+export const HourRow = memo(function HourRow(props: HourRowProps) {
+  const { hour, columns } = props;
+  const dateIfNow = useClockStore((clock) => (clock.hour === hour ? clock.today : null));
+  const isNow = useDay(({ date }) => date === dateIfNow);
+  const latest = useDay(({ date, days }) => days[date]);
+  // Rows that cannot be seen follow just after the others have been painted.
+  const deferred = useDeferredValue(latest);
+  const isInView = useGridStore((grid) => hour >= grid.topHour - 1 && hour <= grid.bottomHour);
+  const day = isInView ? latest : deferred;
+  const shown = useMemo(
+    () => ({
+      width: widthOfA(day?.slots, hour, columns),
+      a: lookOf(day, { hour, slot: 'A' }),
+      b: lookOf(day, { hour, slot: 'B' }),
+    }),
+    [day, hour, columns],
+  );
+  return <Row {...props} {...shown} isNow={isNow} />;
 });

@@ -1,13 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { COMMON } from '@Constants/Wording/common';
 import { DAY } from '@Constants/Wording/day';
 import type { Slot } from '@Core/slots';
-import { useDay } from '@Hooks/useDay';
 import { useSegment } from '@Hooks/useSegment';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
@@ -16,11 +14,11 @@ import { inkOn, withAlpha } from '@Utils/colours';
 import { slotLabel } from '@Utils/dateLabels';
 import { useSlotHighlight } from '../hooks/useSlotHighlight';
 import type { TapSlot } from '../hooks/useTapSlot';
-import { lookOf, type SlotLook } from '../slotLook';
+import type { SlotLook } from '../slotLook';
 import { MARK_SIZE } from '../slotWidths';
 import { useStyles } from '../styles';
 
-interface SlotCellProps {
+interface SlotCellProps extends SlotLook {
   hour: number;
   slot: Slot;
   /** Without one, the cell takes the rest of its row. */
@@ -64,10 +62,10 @@ function RunReminder({ hour, look, ink }: { hour: number; look: SlotLook; ink: s
   );
 }
 
-export const SlotCell = memo(function SlotCell({ hour, slot, width, onPress }: SlotCellProps) {
+export const SlotCell = memo(function SlotCell(props: SlotCellProps) {
+  const { hour, slot, width, onPress, ...look } = props;
   const styles = useStyles();
   const palette = useTheme();
-  const look = useDay(useShallow(({ date, days }) => lookOf(days[date], { hour, slot })));
   const segment = useSegment(look.segmentId);
   const isFilled = look.text !== undefined;
   const highlight = useSlotHighlight({ hour, slot }, isFilled);
