@@ -6,7 +6,8 @@ import { slotsAfter, type SlotChange } from '@Core/slotChanges';
 import { slotKey, type SlotAddress } from '@Core/slots';
 import type { Changes, Diary, Topic } from '@Services/database/Diary';
 import { changeSlots } from '@Services/entries/changeSlots';
-import { readDay, readUnplaced, type DayView } from '@Services/entries/readDay';
+import { readDay, type DayView } from '@Services/entries/readDay';
+import { readUnplaced } from '@Services/planning/tasks';
 import { keepIfEqual } from '@Utils/keepIfEqual';
 import { useClockStore } from './clockStore';
 import { perDiary } from './diaryStore';
@@ -116,11 +117,11 @@ export class DayStore {
     const dates = changes.get('DiaryEntry');
     for (const [date, day] of Object.entries(this.state.getState().days)) {
       if (anyDay || dates?.has(date) || changes.get('Drafts')?.has(date)) void this.load(date);
-      else if (dates && day?.tasks.length) void this.checkPlacing(date, day);
+      else if (dates && day?.tasks.some(({ done }) => done)) void this.checkPlacing(date, day);
     }
   }
 
-  /** An entry on another date can place or free one of this date's tasks, but seldom does. */
+  /** An entry on another date can place or free a task of this date that is done, but seldom does. */
   private async checkPlacing(date: CalendarDate, { tasks, unplacedTasks }: DayView): Promise<void> {
     const found = await this.diary
       .read((reader) => readUnplaced(reader, date, tasks))

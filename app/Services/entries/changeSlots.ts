@@ -3,6 +3,7 @@ import type { SlotChange } from '@Core/slotChanges';
 import type { SlotAddress } from '@Core/slots';
 import type { Diary, Writer } from '../database/Diary';
 import { deleteDraft, putDraft } from '../database/drafts';
+import { moveTasksWithEntries } from '../planning/tasks';
 import { noteTypedTexts } from './typedTexts';
 import { writeEntries } from './writeEntries';
 
@@ -15,6 +16,7 @@ export function changeSlots(
   return diary.write(async (writer) => {
     await noteTypedTexts(writer, changes);
     await writeEntries(writer, changes);
+    await moveTasksWithEntries(writer, changes);
     for (const { address, entry, draft } of changes) {
       if (draft === undefined) continue;
       await writeDraft(writer, address, draft);

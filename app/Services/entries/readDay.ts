@@ -5,6 +5,7 @@ import { slotKey, type SlotPosition } from '@Core/slots';
 import type { Reader } from '../database/Diary';
 import { listDrafts } from '../database/drafts';
 import { findDayTasks, listDayTasks, type DayTask } from '../planning/dayTasks';
+import { readUnplaced } from '../planning/tasks';
 import { readWithFills } from './routineFills';
 
 export interface DayView {
@@ -16,32 +17,21 @@ export interface DayView {
   awaitsFills: boolean;
 }
 
-async function selectIds({ sql }: Reader, query: string, among: string[]) {
-  if (among.length === 0) return new Set<string>();
-  return new Set((await sql.all<{ id: string }>(query, JSON.stringify(among))).map(({ id }) => id));
-}
-
 const REJECTED = `SELECT record_id AS id FROM outbox
   WHERE record_id IN (SELECT value FROM json_each(?)) AND rejection IS NOT NULL`;
 
-// A cleared entry links to nothing, and an entry on any date places its task.
-const PLACED = `SELECT data ->> 'taskId' AS id FROM records
-  WHERE data ->> 'taskId' IS NOT NULL AND data ->> 'taskId' IN (SELECT value FROM json_each(?))`;
-
 const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
 
-/** The tasks dated `date` that are in no slot. */
-export async function readUnplaced(reader: Reader, date: CalendarDate, tasks: DayTask[]) {
-  const dated = tasks.filter((task) => task.date === date);
-  const placed = await selectIds(reader, PLACED, idsOf(dated));
-  return dated.filter(({ id }) => !placed.has(id));
+async function rejectedAmong({ sql }: Reader, ids: string[]) {
+  if (ids.length === 0) return new Set<string>();
+  return new Set(idsOf(await sql.all<{ id: string }>(REJECTED, JSON.stringify(ids))));
 }
 
 /** Everything that Day and the Slot editor show of a date. It writes nothing. */
 export async function readDay(reader: Reader, date: CalendarDate): Promise<DayView> {
   const { entries, fills } = await readWithFills(reader, date);
   const drafts = await listDrafts<EntryDraft['values']>(reader, date);
-  const rejected = await selectIds(reader, REJECTED, idsOf(entries));
+  const rejected = await rejectedAmong(reader, idsOf(entries));
 
   const slots: DaySlots = {};
   const show = (position: SlotPosition, part: Partial<SlotState>) =>
