@@ -7,7 +7,8 @@ const globals = require('globals');
 const LAYERS = [
   ['app/Routes'],
   ['app/Screens'],
-  ['app/Components', 'app/Hooks'],
+  ['app/Components'],
+  ['app/Hooks'],
   ['app/Stores'],
   ['app/Services'],
   ['app/Constants', 'app/Types', 'app/Utils'],

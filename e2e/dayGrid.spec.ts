@@ -1,7 +1,6 @@
 import {
   closeWith,
   entry,
-  expectEditorAt,
   expectSlot,
   field,
   finger,

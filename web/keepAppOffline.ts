@@ -23,7 +23,10 @@ export function keepAppOffline(workers: ServiceWorkerContainer): void {
 
   // Without a connection this fails, and is tried again when the user next comes back.
   const check = () =>
-    void Promise.allSettled([workers.register('/sw.js').then((worker) => worker.update())]);
+    void workers
+      .register('/sw.js')
+      .then((worker) => worker.update())
+      .catch(() => undefined);
   addEventListener('load', check);
   document.addEventListener('visibilitychange', () => document.hidden || check());
 }

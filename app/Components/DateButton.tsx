@@ -6,6 +6,7 @@ import type { CalendarDate } from '@Core/calendar';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import type { DateMark } from '@Services/entries/overview';
 import { useClockStore } from '@Stores/clockStore';
+import { dateLabel } from '@Utils/dateLabels';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -64,3 +65,14 @@ const useStyles = themedStyles((palette) => ({
   entries: { bottom: 4, width: 4, height: 4, backgroundColor: palette.muted },
   draft: { bottom: 1, width: 8, height: 8, borderWidth: 2, borderColor: palette.accentText },
 }));
+
+/** One of a week's seven days in a row. */
+export function WeekdayButton(props: DateButtonProps) {
+  return (
+    <DateButton aria-label={dateLabel(props.date, 'EEEE d MMMM')} {...props}>
+      <AppText variant="small" ink="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {dateLabel(props.date, 'EEE')}
+      </AppText>
+    </DateButton>
+  );
+}

@@ -1,6 +1,6 @@
 import { COMMON, FORM } from '@Constants/Wording/common';
+import { useDiary } from '@Hooks/useAccount';
 import { useConfirm } from '@Hooks/useConfirm';
-import { useDiary } from '@Hooks/useDiary';
 import { discardFormDraft, type FormDraft } from '@Services/database/formDrafts';
 import { showWriteFailure } from '@Utils/toasts';
 import { Note } from './Note';

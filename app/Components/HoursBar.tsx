@@ -4,7 +4,7 @@ import { DAY } from '@Constants/Wording/day';
 import type { DaySlots } from '@Core/day';
 import { hoursBySegment } from '@Core/daySummary';
 import { HOURS } from '@Core/slots';
-import { useSegments } from '@Hooks/useSegments';
+import { useSegments } from '@Hooks/usePlatform';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { AppText } from './AppText';
 import { Dot } from './Dot';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { COMMON } from '@Constants/Wording/common';
 import type { Segment } from '@Core/platformData';
-import { useSegments } from '@Hooks/useSegments';
+import { useSegments } from '@Hooks/usePlatform';
 import { themedStyles } from '@Hooks/useTheme';
 import { Chip } from './Chip';
 

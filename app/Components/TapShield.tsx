@@ -26,7 +26,7 @@ function noteTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): bool
  * nothing. Every change of screen does this by itself. Call it where a tap puts something new under
  * the finger within one screen, such as the next hour's suggestion.
  */
-export function shieldTap(_event?: unknown): void {
+export function shieldTap(): void {
   if (!lastTap || performance.now() - lastTap.time > LATEST_EFFECT_MS) return;
   useShield.setState(lastTap.spot, true);
   lastTap = undefined;

@@ -14,3 +14,5 @@ export function useAccount(): OpenAccount {
 export function useSyncStatus<T>(select: (status: SyncStatus) => T): T {
   return useStore(useAccount().sync.status, select);
 }
+
+export const useDiary = () => useAccount().diary;

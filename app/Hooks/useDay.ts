@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
+import { tickClock } from '@Stores/clockStore';
 import { dayStoreOf, type DayState, type DayStore } from '@Stores/dayStore';
-import { useDiary } from './useDiary';
+import { revealHour } from '@Stores/gridStore';
+import { useDiary } from './useAccount';
 
 export function useDayStore(): DayStore {
   return dayStoreOf(useDiary());
@@ -9,4 +11,14 @@ export function useDayStore(): DayStore {
 /** Repaints only when the selected part changes. */
 export function useDay<T>(select: (state: DayState) => T): T {
   return useStore(useDayStore().state, select);
+}
+
+/** Turns Day to today, with the current hour in view. */
+export function useShowNow(): () => Promise<void> {
+  const days = useDayStore();
+  return async () => {
+    const { today, hour } = tickClock();
+    await days.show(today);
+    revealHour(hour);
+  };
 }

@@ -1,7 +1,10 @@
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { shiftDate, type CalendarDate } from '@Core/calendar';
 import type { Reader, Topic } from '@Services/database/Diary';
+import { readDateMarks } from '@Services/entries/overview';
+import { listRoutines } from '@Services/routines/routines';
 import { queriesOf } from '@Stores/queries';
-import { useDiary } from './useDiary';
+import { useDiary } from './useAccount';
 
 /**
  * Reads from the phone's database, and again after each write to one of `topics`. `queryKey` names
@@ -18,4 +21,13 @@ export function useDiaryQuery<T>(
     { queryKey, queryFn, meta: { topics }, placeholderData: keepPreviousData },
     queriesOf(diary),
   );
+}
+
+export const useRoutines = () => useDiaryQuery(['routines'], ['Routine'], listRoutines);
+
+/** What each of `days` dates holds, from `first` on. Undefined until that has been read. */
+export function useDateMarks(first: CalendarDate, days: number) {
+  return useDiaryQuery(['dateMarks', first, days], ['DiaryEntry', 'Drafts'], (reader) =>
+    readDateMarks(reader, first, shiftDate(first, days - 1)),
+  ).data;
 }

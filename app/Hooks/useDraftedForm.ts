@@ -15,8 +15,8 @@ import {
 import { changedFields, withChanges } from '@Utils/changedFields';
 import { writeFailureMessage } from '@Utils/failures';
 import { latestToast, showToast, withdrawToast, type ToastMessage } from '@Utils/toasts';
+import { useDiary } from './useAccount';
 import { useConfirm } from './useConfirm';
-import { useDiary } from './useDiary';
 
 interface FormOptions<Values extends FieldValues> {
   schema: z.ZodMiniType<Values, FieldValues>;

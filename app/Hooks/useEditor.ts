@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { editorStoreOf, type EditorView, type SendToEditor } from '@Stores/editorStore';
-import { useDiary } from './useDiary';
+import { useDiary } from './useAccount';
 
 export const useEditorStore = () => editorStoreOf(useDiary());
 

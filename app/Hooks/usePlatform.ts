@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { STARTER_SEGMENTS } from '@Core/platformData';
+import type { Segment } from '@Core/platformData';
 import type { PlatformData } from '@Services/platform/PlatformCache';
 import { platformQuery, queriesOf } from '@Stores/queries';
 import { useAccount, useSyncStatus } from './useAccount';
@@ -29,4 +31,12 @@ export function usePlatformRefresh() {
       setAskedFor(false);
     },
   };
+}
+
+/** The account's segments. The array keeps its identity until they change. */
+export const useSegments = () => usePlatform((data) => data.segments?.value ?? STARTER_SEGMENTS);
+
+/** Undefined for no segment, and for one that has vanished from the platform. */
+export function useSegment(id: string | null | undefined): Segment | undefined {
+  return useSegments().find((segment) => segment.id === id);
 }

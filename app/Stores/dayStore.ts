@@ -8,7 +8,7 @@ import type { Changes, Diary, Topic } from '@Services/database/Diary';
 import { changeSlots } from '@Services/entries/changeSlots';
 import { readDay, type DayView } from '@Services/entries/readDay';
 import { readUnplaced } from '@Services/planning/tasks';
-import { keepIfEqual } from '@Utils/keepIfEqual';
+import { keepIfEqual } from '@Utils/changedFields';
 import { useClockStore } from './clockStore';
 import { perDiary } from './diaryStore';
 

@@ -10,7 +10,7 @@ export type Held = { text: string; segmentId: string | null } & (
 
 interface GridState {
   held: Held | null;
-  /** A finger is down, carrying what is held or else selecting hours. */
+  /** A finger is down, moving what is held or else selecting hours. */
   dragging: boolean;
   /** The hours that a drag would end on, or that a search has led to. */
   outlined: Span | null;

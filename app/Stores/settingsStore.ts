@@ -34,7 +34,10 @@ function followDiary(diary: Diary): () => void {
   let current = true;
   // If the read fails, the device stays as it is until the next one.
   const load = () =>
-    void Promise.allSettled([diary.read(readSettings).then((found) => current && apply(found))]);
+    void diary.read(readSettings).then(
+      (found) => current && apply(found),
+      () => undefined,
+    );
   const stops = [
     diary.subscribe((changes) => changes.has('Settings') && load()),
     // Tops the reminders up, and notices a new time zone or permission.

@@ -24,3 +24,8 @@ export function withChanges<T extends object>(before: T, changes: object = {}): 
   });
   return { ...before, ...Object.fromEntries(changed) };
 }
+
+/** The held value if the new one is equal to it, so that whatever shows it need not repaint. */
+export function keepIfEqual<T>(held: T | undefined, next: T): T {
+  return isEqual(held, next) ? (held as T) : next;
+}

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { DAY } from '@Constants/Wording/day';
-import { daysBetween, noonOf, type CalendarDate } from '@Core/calendar';
+import { daysBetween, noonOf, type CalendarDate, mondayOf, shiftDate } from '@Core/calendar';
 import type { SlotPosition } from '@Core/slots';
 
 /** Formats a date with a date-fns pattern. */
@@ -26,3 +26,20 @@ export const hourLabel = (hour: number) => `${String(hour).padStart(2, '0')}:00`
 
 /** "09:00 slot A". */
 export const slotLabel = ({ hour, slot }: SlotPosition) => DAY.slotName(hourLabel(hour), slot);
+
+/** "4–10 January", or "28 Dec – 3 Jan" across two months. */
+export function weekLabel(weekStart: CalendarDate): string {
+  const sunday = shiftDate(weekStart, 6);
+  return dateLabel(weekStart, 'M') === dateLabel(sunday, 'M')
+    ? `${dateLabel(weekStart, 'd')}–${dateLabel(sunday, 'd MMMM')}`
+    : `${dateLabel(weekStart, 'd MMM')} – ${dateLabel(sunday, 'd MMM')}`;
+}
+
+export function relativeWeekLabel(weekStart: CalendarDate, today: CalendarDate): string {
+  const weeks = daysBetween(mondayOf(today), weekStart) / 7;
+  if (Math.abs(weeks) <= 1)
+    return weeks === 0 ? 'This week' : weeks < 0 ? 'Last week' : 'Next week';
+  const distance = weeks < 0 ? `${-weeks} weeks ago` : `In ${weeks} weeks`;
+  const year = dateLabel(shiftDate(weekStart, 6), 'yyyy');
+  return year === dateLabel(today, 'yyyy') ? distance : `${distance}, ${year}`;
+}

@@ -1,8 +1,8 @@
 import { COMMON } from '@Constants/Wording/common';
 
 /** A write that a rule forbids. Its message is written for the user. */
-export class Refusal extends Error {}
+export class NotAllowedError extends Error {}
 
 export function writeFailureMessage(error: unknown): string {
-  return error instanceof Refusal ? error.message : COMMON.writeFailed;
+  return error instanceof NotAllowedError ? error.message : COMMON.writeFailed;
 }

@@ -3,7 +3,8 @@ export function oneAtATime() {
   let last: Promise<unknown> = Promise.resolve();
   return <T>(work: () => Promise<T>): Promise<T> => {
     const result = last.then(work);
-    last = Promise.allSettled([result]).then(() => undefined);
+    // The caller gets the failure, and the queue goes on.
+    last = result.catch(() => undefined);
     return result;
   };
 }

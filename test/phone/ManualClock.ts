@@ -1,5 +1,5 @@
 /** Lets every promise that waits on nothing but other promises run to its end. */
-export const settle = () => new Promise((done) => setImmediate(done));
+export const flushPromises = () => new Promise((done) => setImmediate(done));
 
 /** Time that moves only when a test moves it. */
 export class ManualClock {
@@ -19,7 +19,7 @@ export class ManualClock {
   };
 
   /** Fires the timers that fall due, in order, and waits for `afterEach` between them. */
-  async advance(ms: number, afterEach: () => Promise<unknown> = settle) {
+  async advance(ms: number, afterEach: () => Promise<unknown> = flushPromises) {
     const end = this.time + ms;
     for (;;) {
       const [next] = [...this.timers].sort((a, b) => a.due - b.due);

@@ -1,4 +1,4 @@
-import { settle } from '../phone/ManualClock';
+import { flushPromises } from '../phone/ManualClock';
 import type { StandIn } from '../standIn';
 
 const refusal = (status: number) => ({ status, body: { error: 'refused', message: `${status}` } });
@@ -59,13 +59,13 @@ export class Line {
   async answer({ status, body }) {
     const text = async () => (body ? JSON.stringify(body) : '<html>');
     this.inFlight.shift()?.resolve({ ok: status < 300, status, headers: new Headers(), text });
-    await settle();
+    await flushPromises();
   }
 
   /** Loses the requests in flight, or their answers if the server has had them. */
   async cut() {
     for (const { reject } of this.inFlight.splice(0)) reject(new TypeError('Connection lost'));
-    await settle();
+    await flushPromises();
   }
 
   async repeatPush(pick: number) {
@@ -78,6 +78,6 @@ export class Line {
   }
 
   async drain() {
-    for (await settle(); !this.isIdle;) await this.move();
+    for (await flushPromises(); !this.isIdle;) await this.move();
   }
 }

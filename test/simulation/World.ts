@@ -1,7 +1,7 @@
 import { CLOSED_EDITOR } from '@Core/editor/reduceEditor';
 import { listRejected } from '@Services/sync/outbox';
 import { KilledError } from '../phone/AppProcess';
-import { ManualClock, settle } from '../phone/ManualClock';
+import { ManualClock, flushPromises } from '../phone/ManualClock';
 import { TestPhone } from '../phone/TestPhone';
 import type { StandIn } from '../standIn';
 import { Ledger } from './Ledger';
@@ -116,7 +116,7 @@ export class World {
     await step().catch((error) => {
       if (!(error instanceof KilledError)) throw error;
     });
-    await settle();
+    await flushPromises();
     for (const user of this.users) {
       if (!user.phone.process.alive) await user.restart();
       await user.noticeErasure();

@@ -1,6 +1,6 @@
 import { textsOnScreen } from '@Core/merge';
 import { listRejected } from '@Services/sync/outbox';
-import { settle } from '../phone/ManualClock';
+import { flushPromises } from '../phone/ManualClock';
 import { deleteElsewhere } from './deletions';
 import { FAULTS } from './Line';
 import type { User, World } from './World';
@@ -14,7 +14,7 @@ const WAITS = [200, 5000, 31_000];
 
 async function ensureSyncing({ phone, line }: User) {
   if (line.isIdle) void phone.sync();
-  await settle();
+  await flushPromises();
 }
 
 export const MISHAP_STEPS = {

@@ -7,11 +7,10 @@ import { packAnswers } from '@Core/reflectionText';
 import { savePulse, submitReflection } from '@Services/planning/checkIns';
 import { skipReflection, startCycle } from '@Services/planning/cycles';
 import { addPlanItem, changePlanItem, deletePlanItem } from '@Services/planning/planItems';
-import { setTaskDone } from '@Services/planning/tasks';
 import { readWeekView } from '@Services/planning/weekView';
 import { deleteRoutine, listRoutines, saveRoutine } from '@Services/routines/routines';
 import { changeSettings } from '@Services/settings/settings';
-import { Refusal } from '@Utils/failures';
+import { NotAllowedError } from '@Utils/failures';
 import { seedRecords } from '../serverRecords';
 import { POSITIONS } from './entrySteps';
 import { fieldsOf } from './FieldLog';
@@ -35,7 +34,7 @@ const inWeek = (act) => async (world: World, user: User, pick: number) => {
     // Its new words outlive the deletion, in a record that is written afresh.
     else if (noted?.id) world.ledger.fields.leaveOut(noted.id);
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof NotAllowedError)) throw error;
   }
 };
 

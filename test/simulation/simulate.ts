@@ -43,7 +43,7 @@ const scenarioOf = (maxLength: number) =>
     deletes: fc.constantFrom(false, false, false, true),
     hasReleasedPhone: fc.constantFrom(false, false, true),
     skews: fc.array(fc.constantFrom(...SKEWS), { minLength: 3, maxLength: 3 }),
-    /** Each is a step's name, the phone that takes it, and a number that settles its choices. */
+    /** Each is a step's name, the phone that takes it, and a number that decides its choices. */
     steps: fc.array(fc.tuple(stepName, fc.nat(2), fc.nat(41)), { maxLength, size: 'max' }),
   });
 

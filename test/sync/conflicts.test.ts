@@ -1,9 +1,9 @@
 import { reduceEditor } from '@Core/editor/reduceEditor';
 import { changeSlots } from '@Services/entries/changeSlots';
-import { dismissConflict, listConflicts } from '@Services/sync/conflicts';
 import { savePulse } from '@Services/planning/checkIns';
 import { startCycle } from '@Services/planning/cycles';
 import { saveRoutine } from '@Services/routines/routines';
+import { dismissConflict, listConflicts } from '@Services/sync/conflicts';
 import { driveEditor } from '../driveEditor';
 import { seedRecords } from '../serverRecords';
 import { accountPerTest, syncInTurn } from './phones';

@@ -5,7 +5,7 @@ import { textsOnScreen } from '@Core/merge';
 import { editRecord } from '@Services/database/edits';
 import { getRecord, listLive } from '@Services/database/records';
 import { badgeStateOf } from '@Services/sync/syncStatus';
-import { ManualClock, settle } from '../phone/ManualClock';
+import { ManualClock, flushPromises } from '../phone/ManualClock';
 import { TestPhone } from '../phone/TestPhone';
 import { pullRecords, seedRecords } from '../serverRecords';
 import { startStandIn } from '../standIn';
@@ -114,7 +114,7 @@ export function accountPerTest() {
 /** Lets time pass, and lets each sync that the phone starts by itself run to its end. */
 export function wait(phone: TestPhone, ms: number) {
   return phone.clock.advance(ms, async () => {
-    do await settle();
+    do await flushPromises();
     while (phone.status.running);
   });
 }

@@ -1,6 +1,6 @@
 import { entryId } from '@Core/ids';
 import { seedRecord } from '@Services/database/edits';
-import { settle } from '../phone/ManualClock';
+import { flushPromises } from '../phone/ManualClock';
 import { accountPerTest, refusal, wait } from './phones';
 
 const account = accountPerTest();
@@ -98,7 +98,7 @@ test('a request that hangs is given up after 30 s and tried again', async () => 
   await phone.save(9, 'Gym');
   phone.intercept('/sync/push', () => new Promise(() => undefined));
   const hanging = phone.sync();
-  await settle();
+  await flushPromises();
   await account.clock.advance(30_000);
   await hanging;
   await wait(phone, 5000);
@@ -110,7 +110,7 @@ test('only one sync runs at a time, and many requests for one become one more', 
   let again;
   phone.intercept('/sync/pull', async (pass) => {
     again = Promise.all([phone.sync(), phone.sync(), phone.sync()]);
-    await settle();
+    await flushPromises();
     expect(phone.requests).toHaveLength(1);
     return pass();
   });

@@ -1,6 +1,6 @@
 import { storedSession, storeSession } from '@Services/account/Device';
 import { forgetUnopened } from '@Services/account/OpenAccount';
-import { settle } from '../phone/ManualClock';
+import { flushPromises } from '../phone/ManualClock';
 import { accountPerTest, loseAnswer, refusal, wait } from './phones';
 
 const account = accountPerTest();
@@ -132,7 +132,7 @@ test('a refresh that ends after sign-out does not sign the user back in', async 
   await expireToken(phone);
   phone.intercept(REFRESH, (pass) => pass().finally(() => phone.account.signOut()));
   await phone.sync();
-  await settle();
+  await flushPromises();
   expect(phone.keychain).toBeNull();
 });
 

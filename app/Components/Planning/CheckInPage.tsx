@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CHECK_IN, FORM_NAMES } from '@Constants/Wording/planning';
 import type { StackScreenProps } from '@Types/navigation';
-import { weekLabel } from '@Utils/weekLabels';
+import { weekLabel } from '@Utils/dateLabels';
 import { Button } from '../Button';
 import { FailureNote } from '../FormNotes';
 import { Page } from '../Page';

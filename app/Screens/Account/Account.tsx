@@ -7,7 +7,7 @@ import { ButtonRow } from '@Components/SettingRow';
 import { ACCOUNT } from '@Constants/Wording/account';
 import { ROUTINES } from '@Constants/Wording/routines';
 import type { Preferences } from '@Core/preferences';
-import { useDiary } from '@Hooks/useDiary';
+import { useDiary } from '@Hooks/useAccount';
 import { useTheme } from '@Hooks/useTheme';
 import { changeSettings } from '@Services/settings/settings';
 import { showWriteFailure } from '@Utils/toasts';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ReadFailure } from '@Components/ReadFailure';
+import { ReadFailure } from '@Components/Loaded';
 import { SPACE } from '@Constants/Theme';
 import { useDay, useDayStore } from '@Hooks/useDay';
 import { DaySummary } from './Components/DaySummary';

@@ -5,7 +5,7 @@ import { Loaded } from '@Components/Loaded';
 import { Page } from '@Components/Page';
 import { ROUTINES } from '@Constants/Wording/routines';
 import { clashesOf, fieldsOf, routineRuns } from '@Core/routines';
-import { useRoutines } from '@Hooks/useRoutines';
+import { useRoutines } from '@Hooks/useDiaryQuery';
 import type { StackScreenProps } from '@Types/navigation';
 import { RoutineDrafts } from './Components/RoutineDrafts';
 import { RoutineRow } from './Components/RoutineRow';

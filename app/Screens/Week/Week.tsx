@@ -3,11 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@Components/IconButton';
 import { Loaded } from '@Components/Loaded';
 import { PageHeader } from '@Components/PageHeader';
+import { WeekHours } from '@Components/WeekHours';
 import { SPACE, TAB_BAR_CLEARANCE } from '@Constants/Theme';
 import { WEEK } from '@Constants/Wording/planning';
 import { mondayOf } from '@Core/calendar';
 import { useClockStore } from '@Stores/clockStore';
-import { relativeWeekLabel, weekLabel } from '@Utils/weekLabels';
+import { relativeWeekLabel, weekLabel } from '@Utils/dateLabels';
 import { GoalList } from './Components/GoalList';
 import { NoCycle } from './Components/NoCycle';
 import { WeekNotes } from './Components/WeekNotes';
@@ -42,7 +43,12 @@ export function Week() {
       </PageHeader>
       <Loaded result={result}>
         {(view) => {
-          const notes = <WeekNotes view={view} today={today} onShowCurrent={showCurrent} />;
+          const notes = (
+            <>
+              {weekStart <= today && <WeekHours weekStart={weekStart} />}
+              <WeekNotes view={view} today={today} onShowCurrent={showCurrent} />
+            </>
+          );
           return view.plan ? (
             <GoalList key={weekStart} plan={view.plan} notes={notes} padding={padding} />
           ) : (

@@ -1,8 +1,8 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
+import { Spinner } from '@Components/Loaded';
 import { Note } from '@Components/Note';
 import { PlatformPage, SubscribeNote } from '@Components/PlatformPage';
-import { Spinner } from '@Components/Spinner';
 import { COMMON } from '@Constants/Wording/common';
 import { WHEEL } from '@Constants/Wording/wheel';
 import { usePlatform, usePlatformRefresh } from '@Hooks/usePlatform';

@@ -1,5 +1,5 @@
 import type { SqlConnection } from './SqlConnection';
-import { inTransaction } from './transaction';
+import { inTransaction } from './SqlConnection';
 
 /** Migration n takes `user_version` from n - 1 to n. A released one never changes. */
 const MIGRATIONS = [

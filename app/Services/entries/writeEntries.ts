@@ -7,7 +7,7 @@ import { CONTENT_PARTS } from '@Core/merge/entries';
 import type { DiaryEntry } from '@Core/records';
 import type { EntryWrite, SlotChange } from '@Core/slotChanges';
 import { AUTOMATIC_STAMP, laterOf, stampEdit } from '@Core/stamps';
-import { Refusal } from '@Utils/failures';
+import { NotAllowedError } from '@Utils/failures';
 import type { Writer } from '../database/Diary';
 import { editOver } from '../database/edits';
 import { getRecords } from '../database/records';
@@ -37,7 +37,7 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
     // A pull can land between the tap on Undo and this transaction.
     const isUnseen =
       stored && !stored.deleted && !stored.fromRoutineId && stored.text !== shown?.text;
-    if (write.isUndo && isUnseen) throw new Refusal(CHANGES.justChanged);
+    if (write.isUndo && isUnseen) throw new NotAllowedError(CHANGES.justChanged);
 
     const { content, filledBy, returnedFill } = await ownershipAfter(writer, stored, write);
     const kept = contentAfter(stored, { ...write, content });

@@ -1,12 +1,12 @@
 import { REFUSALS } from '@Constants/Wording/planning';
 import type { Entity, RecordTypes } from '@Core/entities';
 import type { Cycle } from '@Core/records';
-import { Refusal } from '@Utils/failures';
+import { NotAllowedError } from '@Utils/failures';
 import type { Reader } from '../database/Diary';
 import { getRecord } from '../database/records';
 
 export function refuse(reason: keyof typeof REFUSALS): never {
-  throw new Refusal(REFUSALS[reason]);
+  throw new NotAllowedError(REFUSALS[reason]);
 }
 
 export async function requireLive<E extends Entity>(reader: Reader, entity: E, id: string) {

@@ -11,7 +11,7 @@ import { meResponseSchema, segmentsResponseSchema, snapshotResponseSchema } from
 import type { ApiClient } from '@Services/api/ApiClient';
 import type { Diary } from '@Services/database/Diary';
 import { storedValue } from '@Services/database/storedValues';
-import { keepIfEqual } from '@Utils/keepIfEqual';
+import { keepIfEqual } from '@Utils/changedFields';
 
 /** Where the plan comes from. It is managed on the web, so the app only reads it. */
 export interface SubscriptionSource {

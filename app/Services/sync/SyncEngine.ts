@@ -3,12 +3,14 @@ import { RefusedError } from '@Services/api/failures';
 import type { Clock } from '@Services/api/Network';
 import type { Diary } from '@Services/database/Diary';
 import { fileNewlyKnown } from '@Services/database/records';
+import { forgetTypingAfter } from '@Services/database/typing';
 import { oneAtATime } from '@Utils/oneAtATime';
 import { countConflicts } from './conflicts';
 import { listSendable, postponeItems, summariseOutbox, type OutboxItem } from './outbox';
+import { pullChanges } from './pull';
+import { pushOutbox } from './push';
 import { discardRejected, releaseRejected } from './rejections';
 import type { SyncLink } from './SyncLink';
-import { syncOnce } from './syncOnce';
 import { readSyncState } from './syncState';
 import { INITIAL_STATUS, problemOf, type SyncStatus } from './syncStatus';
 
@@ -159,4 +161,12 @@ export class SyncEngine {
     this.cancelTimer?.();
     if (!this.stopped) this.cancelTimer = this.clock.after(ms, () => void this.syncNow());
   }
+}
+
+/** Pushes, then pulls, starting again after a restore. Throws if it cannot finish. */
+function syncOnce(link: SyncLink): Promise<void> {
+  return forgetTypingAfter(link.diary, async () => {
+    do await pushOutbox(link);
+    while ((await pullChanges(link)) !== 'finished');
+  });
 }

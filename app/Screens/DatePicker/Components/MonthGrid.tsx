@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { DateButton } from '@Components/DateButton';
 import { shiftDate, weekOf, type CalendarDate } from '@Core/calendar';
-import { useDateMarks } from '@Hooks/useDateMarks';
+import { useDateMarks } from '@Hooks/useDiaryQuery';
 import { dateLabel } from '@Utils/dateLabels';
 import { useStyles } from '../styles';
 

@@ -1,10 +1,10 @@
 import { memo, useEffect, useRef, type Ref } from 'react';
 import { FlatList, View } from 'react-native';
 import { AppText } from '@Components/AppText';
-import { ReadFailure } from '@Components/ReadFailure';
+import { ReadFailure } from '@Components/Loaded';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import type { Found } from '@Services/entries/searchEntries';
 import { fillStyle } from '@Utils/cachedStyles';

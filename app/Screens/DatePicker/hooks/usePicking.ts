@@ -1,9 +1,8 @@
 import type { CalendarDate } from '@Core/calendar';
 import type { Span } from '@Core/spans';
-import { useDayStore } from '@Hooks/useDay';
+import { useDayStore, useShowNow } from '@Hooks/useDay';
 import { useDismiss } from '@Hooks/useDismiss';
 import { useEditor } from '@Hooks/useEditor';
-import { useShowNow } from '@Hooks/useShowNow';
 import { tickClock } from '@Stores/clockStore';
 import { pointOut } from '@Stores/gridStore';
 

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '@Components/AppText';
 import { MAX_APP_WIDTH } from '@Constants/Theme';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
 import { spanLabel } from '@Utils/changeLabels';

@@ -6,7 +6,7 @@ import { Touchable } from '@Components/Touchable';
 import { COMMON } from '@Constants/Wording/common';
 import { DAY } from '@Constants/Wording/day';
 import type { Slot } from '@Core/slots';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
 import { fillStyle, stylePer } from '@Utils/cachedStyles';

@@ -5,7 +5,7 @@ import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { DAY } from '@Constants/Wording/day';
 import { useDay } from '@Hooks/useDay';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 import type { DayTask } from '@Services/planning/dayTasks';
 import { useClockStore } from '@Stores/clockStore';
 import { letGo, useGridStore } from '@Stores/gridStore';

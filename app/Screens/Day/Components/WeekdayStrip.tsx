@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { WeekdayButton } from '@Components/DateButton';
 import { IconButton } from '@Components/IconButton';
-import { WeekdayButton } from '@Components/WeekdayButton';
 import { TARGET } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
 import { mondayOf, shiftDate, weekdayOf, weekOf, type CalendarDate } from '@Core/calendar';
-import { useDateMarks } from '@Hooks/useDateMarks';
 import { useDay, useDayStore } from '@Hooks/useDay';
+import { useDateMarks } from '@Hooks/useDiaryQuery';
 import type { DateMark } from '@Services/entries/overview';
 import { useStyles, WEEK_OVERLAP } from '../styles';
 

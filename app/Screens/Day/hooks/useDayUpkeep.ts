@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
+import { useDiary } from '@Hooks/useAccount';
 import { useDayStore } from '@Hooks/useDay';
-import { useDiary } from '@Hooks/useDiary';
 import { storeFills } from '@Services/entries/routineFills';
 import { useClockStore } from '@Stores/clockStore';
 import type { DayState } from '@Stores/dayStore';

@@ -3,7 +3,7 @@ import { PLAN } from '@Constants/Wording/planning';
 import { mondayOf } from '@Core/calendar';
 import type { PlanItemPlace } from '@Core/plan';
 import { actionSchema, dailyTaskSchema, goalSchema } from '@Core/records';
-import { useDiary } from '@Hooks/useDiary';
+import { useDiary } from '@Hooks/useAccount';
 import { useDraftedForm } from '@Hooks/useDraftedForm';
 import type { PlanItemFields, PlanItemView } from '@Services/planning/forms';
 import {

@@ -7,7 +7,7 @@ import { OtherTexts } from '@Components/OtherTexts';
 import { CheckInPage } from '@Components/Planning/CheckInPage';
 import { PULSE } from '@Constants/Wording/planning';
 import { TEXT_LIMITS } from '@Core/limits';
-import { useSegments } from '@Hooks/useSegments';
+import { useSegments } from '@Hooks/usePlatform';
 import type { PulseFields } from '@Services/planning/checkIns';
 import type { CheckInView } from '@Services/planning/forms';
 import { usePulseForm } from '../hooks/usePulseForm';

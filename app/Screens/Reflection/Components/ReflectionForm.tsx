@@ -4,6 +4,7 @@ import { Note } from '@Components/Note';
 import { OtherTexts } from '@Components/OtherTexts';
 import { CheckInPage } from '@Components/Planning/CheckInPage';
 import { Completion } from '@Components/Planning/Completion';
+import { WeekHours } from '@Components/WeekHours';
 import { describeAnswers, QUESTIONS, REFLECTION } from '@Constants/Wording/planning';
 import { TEXT_LIMITS } from '@Core/limits';
 import { unpackAnswers, type ReflectionAnswers } from '@Core/reflectionText';
@@ -16,6 +17,7 @@ export function ReflectionForm({ view }: { view: CheckInView<ReflectionAnswers> 
     <CheckInPage onSubmit={form.submit} failure={form.failure}>
       <DraftNote {...form.restoredDraft} />
       <Completion plan={view} />
+      <WeekHours startsOpen weekStart={view.cycle.weekStart} />
       <Note icon="lock-closed-outline" text={REFLECTION.closesCycle} />
       {QUESTIONS.map((question) => (
         <FormField

@@ -4,6 +4,7 @@ import { DraftNote } from '@Components/FormNotes';
 import { OtherTexts } from '@Components/OtherTexts';
 import { Answer } from '@Components/Planning/Answer';
 import { Completion } from '@Components/Planning/Completion';
+import { WeekHours } from '@Components/WeekHours';
 import { CHECK_IN, describeAnswers, QUESTIONS, REFLECTION } from '@Constants/Wording/planning';
 import type { ReflectionAnswers } from '@Core/reflectionText';
 import type { CheckInView } from '@Services/planning/forms';
@@ -22,6 +23,7 @@ export function ReflectionSummary({ draft, ...plan }: CheckInView<ReflectionAnsw
   return (
     <>
       <Completion plan={plan} />
+      <WeekHours startsOpen weekStart={plan.cycle.weekStart} />
       {reflection && answers(reflection, REFLECTION.unanswered)}
       <OtherTexts texts={reflection?.otherTexts ?? []} display={describeAnswers} />
       <DraftNote draft={draft} text={CHECK_IN.strandedDraft} />

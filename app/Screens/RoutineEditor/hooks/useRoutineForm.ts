@@ -4,7 +4,7 @@ import { wholeNumberField } from '@Core/fields';
 import { routineSchema } from '@Core/records';
 import type { RoutineFields } from '@Core/routines';
 import { HOURS } from '@Core/slots';
-import { useDiary } from '@Hooks/useDiary';
+import { useDiary } from '@Hooks/useAccount';
 import { useDraftedForm } from '@Hooks/useDraftedForm';
 import type { RoutineFormView } from '@Services/routines/routineForm';
 import { deleteRoutine, restoreRoutine, saveRoutine } from '@Services/routines/routines';

@@ -4,7 +4,7 @@ import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { ROUTINES } from '@Constants/Wording/routines';
 import type { RoutineClash, RoutineFields } from '@Core/routines';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
 import { hourLabel } from '@Utils/dateLabels';

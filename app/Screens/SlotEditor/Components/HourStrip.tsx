@@ -7,7 +7,7 @@ import { slotAt, type SlotState } from '@Core/day';
 import { HOURS } from '@Core/slots';
 import { useDay } from '@Hooks/useDay';
 import { useEditorStore, useEditorView } from '@Hooks/useEditor';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { fillStyle } from '@Utils/cachedStyles';
 import { hourLabel } from '@Utils/dateLabels';

@@ -1,10 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { EDITOR } from '@Constants/Wording/editor';
+import { useDiary } from '@Hooks/useAccount';
 import { useDay } from '@Hooks/useDay';
-import { useDiary } from '@Hooks/useDiary';
 import { useEditorStore } from '@Hooks/useEditor';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 import type { DayTask } from '@Services/planning/dayTasks';
 import { setTaskDone } from '@Services/planning/tasks';
 import { writeFailureMessage } from '@Utils/failures';

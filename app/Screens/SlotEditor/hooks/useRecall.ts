@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
-import { useDiary } from '@Hooks/useDiary';
+import { useDiary } from '@Hooks/useAccount';
 import { useEditorStore } from '@Hooks/useEditor';
-import { useSegments } from '@Hooks/useSegments';
+import { useSegments } from '@Hooks/usePlatform';
 import { phraseStoreOf } from '@Stores/phraseStore';
 
 export type Recall = (text: string) => string | null;

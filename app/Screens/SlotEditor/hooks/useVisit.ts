@@ -2,7 +2,7 @@ import { CLOSED_EDITOR, reduceEditor } from '@Core/editor/reduceEditor';
 import type { Visit } from '@Core/editor/types';
 import { FIRST_HOUR } from '@Core/slots';
 import { useEditorView } from '@Hooks/useEditor';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 
 const ANYWHERE = { date: '2000-01-01', hour: FIRST_HOUR, slot: 'A' } as const;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { SYNC } from '@Constants/Wording/sync';
-import { useDiary } from '@Hooks/useDiary';
+import { useDiary } from '@Hooks/useAccount';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useDayStore } from '@Hooks/useDay';
 import { useEditor } from '@Hooks/useEditor';

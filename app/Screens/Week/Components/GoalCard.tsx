@@ -6,7 +6,7 @@ import { Icon } from '@Components/Icon';
 import { PLAN } from '@Constants/Wording/planning';
 import type { PlannedGoal } from '@Core/plan';
 import type { Cycle } from '@Core/records';
-import { useSegment } from '@Hooks/useSegment';
+import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
 import { useStyles } from '../styles';

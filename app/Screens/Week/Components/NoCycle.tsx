@@ -2,7 +2,7 @@ import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { WEEK } from '@Constants/Wording/planning';
 import type { CycleStanding } from '@Core/cycles';
-import { weekLabel } from '@Utils/weekLabels';
+import { weekLabel } from '@Utils/dateLabels';
 import { StartButton } from './StartButton';
 
 interface NoCycleProps {

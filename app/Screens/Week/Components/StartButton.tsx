@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
 import { WEEK } from '@Constants/Wording/planning';
 import type { CalendarDate } from '@Core/calendar';
-import { useDiary } from '@Hooks/useDiary';
+import { useDiary } from '@Hooks/useAccount';
 import { startCycle } from '@Services/planning/cycles';
 import { useClockStore } from '@Stores/clockStore';
 import { showWriteFailure } from '@Utils/toasts';

@@ -4,7 +4,7 @@ import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { PLAN } from '@Constants/Wording/planning';
 import type { DailyTask } from '@Core/records';
-import { useDiary } from '@Hooks/useDiary';
+import { useDiary } from '@Hooks/useAccount';
 import { useTheme } from '@Hooks/useTheme';
 import { setTaskDone } from '@Services/planning/tasks';
 import { useClockStore } from '@Stores/clockStore';

@@ -6,7 +6,7 @@ import { isOverdue } from '@Core/cycles';
 import type { CheckIn, PlanItemPlace } from '@Core/plan';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import type { WeekView } from '@Services/planning/weekView';
-import { weekLabel } from '@Utils/weekLabels';
+import { weekLabel } from '@Utils/dateLabels';
 import { StartButton } from './StartButton';
 
 interface WeekNotesProps {

@@ -1,4 +1,4 @@
-import { relativeWeekLabel, weekLabel } from './weekLabels';
+import { relativeWeekLabel, weekLabel } from './dateLabels';
 
 test.each([
   ['2027-01-04', '4–10 January', 'This week'],

@@ -1,3 +1,0 @@
-import { useAccount } from './useAccount';
-
-export const useDiary = () => useAccount().diary;
