@@ -33,6 +33,8 @@ const screensOn = (platform) => ({
 
 module.exports = {
   testTimeout: 180_000,
+  // Each launch in a journey loads the app afresh, and Node is slow to free the last one.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       // Rules, services and the server. They run as ES modules, which better-auth requires.

@@ -36,9 +36,9 @@ export function Sheet({ title, header, children }: SheetProps) {
       Gesture.Pan()
         .activeOffsetY(12)
         .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
-        .onEnd(({ translationY, velocityY }) => {
-          if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY)
-            scheduleOnRN(dismiss);
+        .onEnd(({ translationY, velocityY }, wasReleased) => {
+          const isFarOrFast = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+          if (wasReleased && isFarOrFast) scheduleOnRN(dismiss);
           pulled.set(withTiming(0, { duration: 150 }));
         }),
     [dismiss, pulled],

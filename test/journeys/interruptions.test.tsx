@@ -30,6 +30,19 @@ test('an entry keeps its last key when the app is killed while it is typed', asy
   expect(phone.keyboard.focused.text).toBe('Call Sam');
 });
 
+if (IS_ANDROID) {
+  test('a change of text size, which restarts the activity, leaves the editor usable', async () => {
+    const phone = await openPhone();
+    await phone.tap(slotName(9));
+    await phone.type('Call');
+    await phone.endActivity();
+    await phone.open();
+    expect(phone.slot(9)).toBe('Call, draft');
+    await phone.tap(slotName(9));
+    expect(phone.keyboard.focused.text).toBe('Call');
+  });
+}
+
 test('a reflection keeps its last key when the app is killed while it is typed', async () => {
   await seedWeek();
   const phone = await openPhone({ at: '2027-01-10T15:00' });
