@@ -18,6 +18,7 @@ function smallTargets(page) {
     .locator('button, [role=radio], [role=tab], [role=checkbox], textarea')
     .evaluateAll((all) =>
       all
+        .filter((one) => one.checkVisibility())
         .map((one) => ({ name: one.ariaLabel, box: one.getBoundingClientRect() }))
         .filter(({ name, box }) => name !== 'Close' && Math.min(box.width, box.height) < 43.99)
         .map(({ name }) => name),

@@ -178,6 +178,7 @@ test('midnight ends a drag, and slots still open', async ({ openPhone, seed }) =
   await seedTasks(seed, EMAIL, 'Book physio');
   const page = await openPhone({ at: '2027-01-06T23:59' });
   const touch = await lift(page, button(page, 'Book physio'), 'Book physio');
+  await touch.moveTo(await centreOf(slot(page, 20)));
   await moveClock(page, '2027-01-07T00:01');
   await expect(page.getByText('Book physio')).toHaveCount(0);
   await touch.up();

@@ -1,11 +1,13 @@
 import { changeSlots } from '@Services/entries/changeSlots';
+import { setTaskDone } from '@Services/planning/tasks';
 import { plannedWeek } from '../../test/plannedWeek';
 import { useClockStore } from './clockStore';
 import { DayStore } from './dayStore';
 
-test("an entry on a far date places and frees today's task", async () => {
+test("an entry on a far date places and frees a task of today's that is done", async () => {
   useClockStore.setState({ today: '2027-01-06', hour: 13 });
   const { diary, task } = await plannedWeek();
+  await setTaskDone(diary, task.id, true);
   const days = new DayStore(diary);
   await days.opened;
   const unplaced = () => days.state.getState().days['2027-01-06'].unplacedTasks.map(({ id }) => id);

@@ -10,8 +10,8 @@ let state, days;
 beforeEach(() => {
   state = CLOSED_EDITOR;
   days = {
-    [TODAY]: { slots: {}, unplacedTasks: [TASK] },
-    [TOMORROW]: { slots: {}, unplacedTasks: [] },
+    [TODAY]: { slots: {}, tasks: [TASK], unplacedTasks: [TASK] },
+    [TOMORROW]: { slots: {}, tasks: [], unplacedTasks: [] },
   };
 });
 

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { TYPE } from '@Constants/Theme';
 import { openPhone } from '../native/journey';
 import { selfAndAncestors } from '../native/touches';
 import { SCREENS, SUNDAY } from './screens';
@@ -17,7 +18,9 @@ function textThatCannotGrow({ screen }) {
       const needed = styleOf(text).fontSize * Math.min(2, maxFontSizeMultiplier);
       const boxes = [...selfAndAncestors(text)].filter(({ type }) => typeof type === 'string');
       const isTooLow = ({ height, maxHeight }) => height < needed || maxHeight < needed;
-      return !allowFontScaling || boxes.map(styleOf).some(isTooLow);
+      // Day's date sizes itself to the line.
+      const isFixed = !allowFontScaling && styleOf(text).lineHeight <= TYPE.title.lineHeight;
+      return isFixed || boxes.map(styleOf).some(isTooLow);
     })
     .map(({ props }) => props.children);
 }
