@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
@@ -6,6 +7,7 @@ import { inkOn } from '@Utils/colours';
 import { AppText } from './AppText';
 import { Dot } from './Dot';
 import { Icon, type IconName } from './Icon';
+import { Springy } from './Springy';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends TouchableProps {
@@ -17,6 +19,11 @@ interface ChipProps extends TouchableProps {
   /** For chips that stretch to fill a row, so that more of them fit in it. */
   snug?: boolean;
 }
+
+/** An offer springs as it appears. Only its ground does, so that a new label costs no more. */
+const Swell = memo(function Swell({ fill }: { fill: string }) {
+  return <Springy motion="swell" style={[useStyles().ground, fillStyle(fill)]} />;
+});
 
 /**
  * A pill, with any children after its label. With the role `radio` or `checkbox`, `selected` is
@@ -37,6 +44,7 @@ export function Chip({ label, colour, icon, selected, snug, style, children, ...
       {...rest}
     >
       <View style={[styles.pill, snug && styles.snug, fillStyle(fill)]}>
+        {!rest.role && <Swell fill={fill} />}
         {mark ? <Icon name={mark} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
           {label}
@@ -58,6 +66,7 @@ const useStyles = themedStyles(() => ({
     paddingHorizontal: SPACE.s + 2,
     borderRadius: RADIUS.pill,
   },
+  ground: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
   snug: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 }));

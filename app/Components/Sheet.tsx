@@ -10,10 +10,12 @@ import { themedStyles } from '@Hooks/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
+import { Springy } from './Springy';
 import { ScreenToast } from './Toast';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
+const ROUNDED_TOP = { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet };
 
 interface SheetProps {
   title: string;
@@ -59,9 +61,11 @@ export function Sheet({ title, header, children }: SheetProps) {
             following,
           ]}
         >
+          <Springy motion="rise" style={styles.edge}>
+            <View style={styles.handle} />
+          </Springy>
           <GestureDetector gesture={swipe}>
-            <View collapsable={false}>
-              <View style={styles.handle} />
+            <View collapsable={false} style={styles.grip}>
               {header ?? (
                 <AppText variant="title" role="heading" style={styles.title}>
                   {title}
@@ -82,10 +86,20 @@ const useStyles = themedStyles((palette) => ({
     flexShrink: 1,
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
+    ...ROUNDED_TOP,
     backgroundColor: palette.page,
   },
+  edge: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 2 * RADIUS.sheet,
+    ...ROUNDED_TOP,
+    backgroundColor: palette.page,
+    pointerEvents: 'none',
+  },
+  grip: { paddingTop: SPACE.m },
   handle: {
     alignSelf: 'center',
     width: 36,
