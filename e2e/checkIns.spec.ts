@@ -1,4 +1,5 @@
 import { packAnswers } from '@Core/reflectionText';
+import { entry } from './support/diary';
 import { button, EMAIL, expect, moveClock, openTab, restart } from './support/fixtures';
 import { doubleTap, field, radio, shown, SUNDAY_AFTERNOON, test, tick } from './support/planning';
 
@@ -31,6 +32,20 @@ test('check 7: pulse availability', async ({ openWeek, serverRecords }) => {
   await expect
     .poll(() => serverRecords(EMAIL, 'Pulse'))
     .toMatchObject([{ energy: 4, late: false }]);
+});
+
+test('Week and Reflection sum the hours of that week alone', async ({ openWeek, seed }) => {
+  await seed(EMAIL, [
+    entry(9, 'Gym', 'health', { date: '2027-01-03' }),
+    entry(9, 'Gym', 'health', { date: '2027-01-04' }),
+    entry(9, 'Walk', 'health'),
+    entry(9, 'Call', 'career', { slot: 'B' }),
+  ]);
+  const page = await openWeek({ at: SUNDAY_AFTERNOON });
+  await expect(button(page, '2 hours logged, by segment')).toBeVisible();
+  await button(page, 'Reflect').click();
+  await expect(shown(page, 'Health 1.5 hours')).toBeVisible();
+  await expect(shown(page, 'Career 0.5 hours')).toBeVisible();
 });
 
 test('check 8: reflection', async ({ openWeek, serverRecords }) => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
@@ -25,7 +26,7 @@ function useShares(days: readonly DaySlots[]) {
 }
 
 /** The hours logged on some days, by segment. It is full when all of their hours are. */
-export function HoursBar({ days, ...rest }: DaysProps & TouchableProps) {
+export const HoursBar = memo(function HoursBar({ days, ...rest }: DaysProps & TouchableProps) {
   const styles = useStyles();
   const shares = useShares(days);
   const logged = shares.reduce((sum, { hours }) => sum + hours, 0);
@@ -43,7 +44,7 @@ export function HoursBar({ days, ...rest }: DaysProps & TouchableProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 /** Names the colours of an `HoursBar`. */
 export function HoursLegend({ days }: DaysProps) {

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { STARTER_SEGMENTS } from '@Core/platformData';
-import type { Segment } from '@Core/platformData';
+import { STARTER_SEGMENTS, type Segment } from '@Core/platformData';
 import type { PlatformData } from '@Services/platform/PlatformCache';
 import { platformQuery, queriesOf } from '@Stores/queries';
 import { useAccount, useSyncStatus } from './useAccount';

@@ -9,6 +9,8 @@ export type Held = { text: string; segmentId: string | null } & (
 );
 
 interface GridState {
+  /** The rows have been measured and scrolled to the current hour. */
+  isDrawn: boolean;
   held: Held | null;
   /** A finger is down, moving what is held or else selecting hours. */
   dragging: boolean;
@@ -25,6 +27,7 @@ interface GridState {
 const POINTING_MS = 2000;
 
 export const useGridStore = create<GridState>(() => ({
+  isDrawn: false,
   held: null,
   dragging: false,
   outlined: null,

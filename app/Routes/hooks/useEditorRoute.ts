@@ -1,7 +1,7 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useEditorStore } from '@Hooks/useEditor';
-import { revealHour } from '@Stores/gridStore';
+import { revealHour, useGridStore } from '@Stores/gridStore';
 
 /** Long enough for Day to be painted and a save to be stored, and shorter than aiming a tap. */
 const IDLE_MS = 200;
@@ -16,21 +16,23 @@ export function useEditorRoute(): void {
 
   useEffect(() => {
     const isShown = () => navigation.getState()?.routes.at(-1)?.name === 'SlotEditor';
-    const buildAhead = () =>
-      setTimeout(
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const buildAhead = () => {
+      clearTimeout(timer);
+      timer = setTimeout(
         () => isShown() || navigation.dispatch(CommonActions.preload('SlotEditor')),
         IDLE_MS,
       );
-    let timer = buildAhead();
+    };
 
     const stops = [
+      useGridStore.subscribe((grid, before) => grid.isDrawn && !before.isDrawn && buildAhead()),
       view.subscribe(({ editor: { visit } }, { editor: { visit: left } }) => {
         if (visit && !left) navigation.navigate('SlotEditor');
         if (visit || !left) return;
         if (isShown()) navigation.dispatch(StackActions.pop());
         revealHour(left.at.hour);
-        clearTimeout(timer);
-        timer = buildAhead();
+        buildAhead();
       }),
       // Back, the backdrop and a swipe take the route away first.
       navigation.addListener('state', () => {

@@ -1,8 +1,7 @@
 import type { Entity } from '@Core/entities';
 import { oneAtATime } from '@Utils/oneAtATime';
 import { migrate } from './migrations';
-import type { SqlConnection } from './SqlConnection';
-import { inTransaction } from './SqlConnection';
+import { inTransaction, type SqlConnection } from './SqlConnection';
 
 /** What a write can touch. `Outbox` is an item queued; `Rejections` is one refused or retried. */
 export type Topic = Entity | 'Drafts' | 'Outbox' | 'Rejections' | 'Values';

@@ -1,5 +1,4 @@
-import type { SqlConnection } from './SqlConnection';
-import { inTransaction } from './SqlConnection';
+import { inTransaction, type SqlConnection } from './SqlConnection';
 
 /** Migration n takes `user_version` from n - 1 to n. A released one never changes. */
 const MIGRATIONS = [

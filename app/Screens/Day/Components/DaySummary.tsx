@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { HoursBar, HoursLegend } from '@Components/HoursBar';
@@ -15,7 +15,11 @@ import { HoldingNote } from './HoldingNote';
 
 const FITS_LARGER_OFFER = 320;
 
-function CatchUp({ label, open, dismiss }: NonNullable<ReturnType<typeof useCatchUp>>) {
+const CatchUp = memo(function CatchUp({
+  label,
+  open,
+  dismiss,
+}: NonNullable<ReturnType<typeof useCatchUp>>) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const hasRoom = width / Math.min(fontScale, MOST_HEADER_SCALE) >= FITS_LARGER_OFFER;
@@ -37,7 +41,7 @@ function CatchUp({ label, open, dismiss }: NonNullable<ReturnType<typeof useCatc
       </Touchable>
     </>
   );
-}
+});
 
 const CopyButton = memo(function CopyButton({ hasRoom }: { hasRoom: boolean }) {
   const styles = useStyles();
@@ -63,7 +67,10 @@ const CopyButton = memo(function CopyButton({ hasRoom }: { hasRoom: boolean }) {
 export function DaySummary() {
   const styles = useStyles();
   const [showsLegend, setShowsLegend] = useState(false);
-  const days = [useDay((state) => state.days[state.date]?.slots) ?? {}];
+  // The entry that was saved is painted first, and the sums just after.
+  const slots = useDeferredValue(useDay((state) => state.days[state.date]?.slots));
+  const days = useMemo(() => [slots ?? {}], [slots]);
+  const toggleLegend = useCallback(() => setShowsLegend((shows) => !shows), []);
   const held = useGridStore((grid) => (grid.dragging ? null : grid.held));
   const catchUp = useCatchUp();
 
@@ -76,7 +83,7 @@ export function DaySummary() {
           <HoursBar
             days={days}
             aria-expanded={showsLegend}
-            onPress={() => setShowsLegend(!showsLegend)}
+            onPress={toggleLegend}
             style={styles.bar}
           />
           {catchUp && <CatchUp {...catchUp} />}

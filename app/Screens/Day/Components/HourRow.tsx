@@ -6,6 +6,7 @@ import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
 import { useDay } from '@Hooks/useDay';
+import { useEditorStore } from '@Hooks/useEditor';
 import { useClockStore } from '@Stores/clockStore';
 import { useGridStore } from '@Stores/gridStore';
 import { hourLabel } from '@Utils/dateLabels';
@@ -78,9 +79,12 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
   const dateIfNow = useClockStore((clock) => (clock.hour === hour ? clock.today : null));
   const isNow = useDay(({ date }) => date === dateIfNow);
   const latest = useDay(({ date, days }) => days[date]);
-  // Rows that cannot be seen follow just after the others have been painted.
+  // A row that is off screen or behind the editor follows just after the rest has been painted.
+  // Either way it ends on the latest day, so it need not repaint when it comes into view.
   const deferred = useDeferredValue(latest);
-  const isInView = useGridStore((grid) => hour >= grid.topHour - 1 && hour <= grid.bottomHour);
+  const { topHour, bottomHour } = useGridStore.getState();
+  const { visit } = useEditorStore().view.getState().editor;
+  const isInView = !visit && hour >= topHour - 1 && hour <= bottomHour;
   const day = isInView ? latest : deferred;
   const shown = useMemo(
     () => ({

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { shieldTap } from '@Components/TapShield';
 import { DAY } from '@Constants/Wording/day';
 import { shiftDate, type CalendarDate } from '@Core/calendar';
@@ -16,7 +16,7 @@ const dismissedOn = storedValue<CalendarDate>('catchUpDismissedOn');
 function useGaps(date: CalendarDate, history: LoggedDay[] | undefined) {
   const today = useClockStore((clock) => clock.today);
   const hour = useClockStore((clock) => clock.hour);
-  const slots = useDay(({ days }) => days[date]?.slots);
+  const slots = useDeferredValue(useDay(({ days }) => days[date]?.slots));
   return useMemo(
     () => (slots && history ? gapsOn(date, slots, history, { today, hour }) : []),
     [date, slots, history, today, hour],
@@ -42,20 +42,22 @@ export function useCatchUp() {
   const date = shown === today && todays.length > 0 ? today : yesterday;
   const gaps = date === today ? todays : yesterdays;
   const [first] = gaps;
-  if (!first || data?.dismissedOn === waking || (shown !== today && shown !== yesterday))
-    return null;
+  const isOffered = data?.dismissedOn !== waking && (shown === today || shown === yesterday);
 
-  return {
-    label: (date === shown ? DAY.toCatchUp : DAY.toCatchUpYesterday)(gaps.length),
-    open() {
-      void days.show(date);
-      send({ type: 'open', at: { date, ...first } });
-    },
-    dismiss() {
-      shieldTap();
-      days.diary
-        .write((writer) => dismissedOn.set(writer, waking))
-        .then(() => refetch(), showWriteFailure);
-    },
-  };
+  return useMemo(() => {
+    if (!first || !isOffered) return null;
+    return {
+      label: (date === shown ? DAY.toCatchUp : DAY.toCatchUpYesterday)(gaps.length),
+      open() {
+        void days.show(date);
+        send({ type: 'open', at: { date, ...first } });
+      },
+      dismiss() {
+        shieldTap();
+        days.diary
+          .write((writer) => dismissedOn.set(writer, waking))
+          .then(() => refetch(), showWriteFailure);
+      },
+    };
+  }, [date, days, first, gaps, isOffered, refetch, send, shown, waking]);
 }

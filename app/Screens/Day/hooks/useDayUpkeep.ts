@@ -6,10 +6,7 @@ import { storeFills } from '@Services/entries/routineFills';
 import { useClockStore } from '@Stores/clockStore';
 import type { DayState } from '@Stores/dayStore';
 import { letGo, revealHour, useGridStore } from '@Stores/gridStore';
-import { phraseStoreOf } from '@Stores/phraseStore';
 import { hideToast, showWriteFailure } from '@Utils/toasts';
-
-const SUGGESTIONS_DELAY_MS = 200;
 
 /** An entry that waits for a tap can go to any date. A drag ends with its day, a task with its chip. */
 function releaseIfGone({ date, days }: DayState, before: DayState): void {
@@ -19,7 +16,7 @@ function releaseIfGone({ date, days }: DayState, before: DayState): void {
   if (isDragOver || (isTaskGone && !dragging)) letGo();
 }
 
-/** What Day does unasked: it stores routine fills, follows the clock and readies suggestions. */
+/** What Day does unasked: it stores routine fills and follows the clock. */
 export function useDayUpkeep(): void {
   const diary = useDiary();
   const days = useDayStore();
@@ -41,7 +38,6 @@ export function useDayUpkeep(): void {
   );
 
   useEffect(() => {
-    const timer = setTimeout(() => phraseStoreOf(diary), SUGGESTIONS_DELAY_MS);
     const stops = [
       days.state.subscribe(releaseIfGone),
       useClockStore.subscribe(({ today, hour }, before) => {
@@ -50,10 +46,10 @@ export function useDayUpkeep(): void {
         // More than one hour at a step means that the app was away.
         if (today !== before.today || hour - before.hour > 1) revealHour(hour);
       }),
-      () => clearTimeout(timer),
+
       letGo,
       hideToast,
     ];
     return () => stops.forEach((stop) => stop());
-  }, [days, diary]);
+  }, [days]);
 }

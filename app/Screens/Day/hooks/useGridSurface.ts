@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_APP_WIDTH, TAB_BAR } from '@Constants/Theme';
@@ -18,7 +18,8 @@ export function useGridSurface(surface: GridSurface) {
   );
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<number>>(null);
-  const [isReady, setReady] = useState(false);
+  const isReady = useGridStore((grid) => grid.isDrawn);
+  useEffect(() => () => useGridStore.setState({ isDrawn: false }), []);
 
   useLayoutEffect(() => {
     if (!frame.current || !list.current) return;
@@ -47,7 +48,8 @@ export function useGridSurface(surface: GridSurface) {
       onCommitLayoutEffect: () => surface.keepPlace(),
       onLoad() {
         surface.reveal(useClockStore.getState().hour);
-        setReady(true);
+
+        useGridStore.setState({ isDrawn: true });
       },
     },
   };

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
@@ -69,6 +69,8 @@ export function OfferRow({ choosingTask, onTaskChosen }: OfferRowProps) {
   const isLinked = useVisit(({ values }) => values.taskId !== null);
   const isSaved = useVisit(({ saved }) => saved !== null);
   const choosingEnd = useVisit((visit) => visit.choosingEnd);
+  // The field takes the keyboard first, and the chips follow while that rises.
+  const hasOpened = useDeferredValue(useEditorView(({ editor }) => editor.visit !== null));
 
   return (
     <ScrollView
@@ -82,7 +84,7 @@ export function OfferRow({ choosingTask, onTaskChosen }: OfferRowProps) {
       {hasNotice && <UndoNotice />}
       {!choosingTask && (choosingEnd ? <SpanRemark /> : isSaved && <WholeRunChip />)}
       {(choosingTask || isLinked) && <TaskLinks choosing={choosingTask} onChosen={onTaskChosen} />}
-      {!choosingTask && !isNote && <PhraseChips />}
+      {hasOpened && !choosingTask && !isNote && <PhraseChips />}
     </ScrollView>
   );
 }

@@ -42,7 +42,8 @@ function routeEvents({ view, send }: ReturnType<typeof editorStoreOf>, recall: R
       type(wasIgnored ? handedOver.text + text : text);
     },
     key(visitId, key) {
-      if ([...key].length === 1) noteLate(visitId, ({ keys }) => ({ keys: keys + key }));
+      if (isOpen(visitId) || [...key].length !== 1) return;
+      noteLate(visitId, ({ keys }) => ({ keys: keys + key }));
     },
     submit(visitId) {
       if (isOpen(visitId)) send({ type: 'saveAndNext' });
