@@ -44,13 +44,12 @@ export function withoutSpentSteps(state: EditorState): EditorState {
     : state;
 }
 
-/** A routine may have filled the slot since, but nobody has written in it. */
+/** Nobody has written in the slot since, or cleared it. A routine's fill counts as empty. */
 function isAsLeft({ entry }: SlotState, change: SlotChange): boolean {
-  return (
-    !change.entry ||
-    Boolean(entry?.fromRoutineId) ||
-    isSameContent(entry, change.entry.shown ?? null)
-  );
+  if (!change.entry) return true;
+  const left = change.entry.shown ?? null;
+  const wasVacant = !left || left.fromRoutineId !== null;
+  return (wasVacant && Boolean(entry?.fromRoutineId)) || isSameContent(entry, left);
 }
 
 /** A step's change, for the slot as it is now. */

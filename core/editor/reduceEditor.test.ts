@@ -125,6 +125,14 @@ describe('the field', () => {
     });
   });
 
+  test('Undo revives nothing that another phone has cleared, even once a routine fills the slot', () => {
+    write(9, 'Gym');
+    send(move(9, 1, at(10)));
+    days[TODAY].slots['10A'].entry = { ...entryAt('10A'), text: 'Walk', fromRoutineId: 'routine' };
+    send('undo');
+    expect([entryAt('9A'), entryAt('10A').text]).toEqual([null, 'Walk']);
+  });
+
   test('"Use this" brings the text with its own segment', () => {
     send(open(9), type('Gym'), pick('health'), 'save');
     Object.assign(days[TODAY].slots['9A'], {
