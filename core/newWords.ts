@@ -1,3 +1,6 @@
+import { stampOf } from './merge';
+import type { DiaryEntry } from './records';
+import { isSameAddress } from './slots';
 import { isBlank } from './text';
 
 /** One change that the keyboard made to a field. */
@@ -52,4 +55,24 @@ export function newWordsIn(typings: readonly Typing[]) {
     }
   }
   return found;
+}
+
+/** The ids of the entries that these edits gave words to, other than by moving older ones there. */
+export function slotsWrittenBy(edits: readonly DiaryEntry[]): Set<string> {
+  const rewordings = edits.filter((edit) => stampOf('DiaryEntry', edit, 'text') === edit.updatedAt);
+  const moves = edits.flatMap(({ id, updatedAt, sync }) =>
+    (sync?.fates ?? []).flatMap(({ move, at, writtenAt }) =>
+      move && at === updatedAt ? { from: id, writtenAt, to: move, at } : [],
+    ),
+  );
+  function isNew(edit: DiaryEntry): boolean {
+    const move = moves.find(({ to, at }) => at === edit.updatedAt && isSameAddress(to, edit));
+    return (
+      !move ||
+      rewordings.some(
+        (one) => one.id === move.from && one.updatedAt === move.writtenAt && isNew(one),
+      )
+    );
+  }
+  return new Set(rewordings.filter((edit) => !edit.deleted && isNew(edit)).map(({ id }) => id));
 }

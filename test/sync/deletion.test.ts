@@ -98,6 +98,22 @@ test.each([0, -9000, 9000])(
   },
 );
 
+test('typing an old entry’s words in another slot keeps only the new entry', async () => {
+  const phone = await account.phone();
+  for (const hour of [8, 9]) await write(phone, hour, 'Gym');
+  await phone.sync();
+  await deleteElsewhere(phone);
+  await write(phone, 10, 'Gym');
+  const move = (from, to) => ({ type: 'move', from: { ...at(from), hours: 1 }, to: at(to) });
+  const recolour = (hour) => [open(hour), { type: 'pickSegment', id: 'fun' }, SAVE];
+  await act(phone, ...recolour(8), move(9, 12), move(12, 13));
+  await act(phone, ...recolour(10), move(10, 15), move(15, 16), ...recolour(16));
+  await survivors(phone);
+  expect(await pullRecords(account.server, account.email)).toMatchObject([
+    { hour: 16, text: 'Gym' },
+  ]);
+});
+
 test.each([
   ['moved', [{ type: 'move', from: { ...at(8), hours: 1 }, to: at(12) }]],
   ['recoloured', [open(8), { type: 'pickSegment', id: 'fun' }, SAVE]],

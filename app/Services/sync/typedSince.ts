@@ -1,9 +1,11 @@
 import { SIGN_IN } from '@Constants/Wording/signIn';
 import type { Entity } from '@Core/entities';
-import { newWordsIn } from '@Core/newWords';
+import { newWordsIn, slotsWrittenBy } from '@Core/newWords';
+import type { DiaryEntry } from '@Core/records';
 import type { Reader, Writer } from '@Services/database/Diary';
 import { putDraft, type Draft } from '@Services/database/drafts';
 import { editRecord, seedRecord, type Unstamped } from '@Services/database/edits';
+import { selectData } from '@Services/database/records';
 import { listTypingAfter, noteTyping, TEXT_FIELDS } from '@Services/database/typing';
 
 // What outlives a deletion: the words typed since, in just enough of a record or draft to show them.
@@ -61,6 +63,9 @@ function keepNewWords(source: Fields, newWords: NewWords): Kept {
 const parentOf = ({ actionId, goalId, cycleId, parentId }: Fields) =>
   actionId ?? goalId ?? cycleId ?? parentId;
 
+const ENTRY_EDITS = `SELECT payload AS data FROM outbox
+  WHERE entity = 'DiaryEntry' AND queued_at > ?`;
+
 export async function gatherTypedSince(reader: Reader, erasedAt: number): Promise<TypedSince> {
   const { sql } = reader;
   const newWords = newWordsIn(await listTypingAfter(reader, erasedAt));
@@ -80,11 +85,15 @@ export async function gatherTypedSince(reader: Reader, erasedAt: number): Promis
     });
   }
 
+  const since = new Date(erasedAt).toISOString();
   const edited = await sql.all<Row>(
     'SELECT * FROM records WHERE id IN (SELECT record_id FROM outbox WHERE queued_at > ?)',
-    new Date(erasedAt).toISOString(),
+    since,
   );
-  for (const { id, data } of edited) {
+  const written = slotsWrittenBy(await selectData<DiaryEntry>(reader, ENTRY_EDITS, since));
+  for (const { id, entity, data } of edited) {
+    // An old entry stays old even if the same words have since been typed in another slot.
+    if (entity === 'DiaryEntry' && !written.has(id)) continue;
     const { fields, typedAt } = keepNewWords(JSON.parse(data), newWords);
     if (typedAt && !fields.deleted) await keep(id, typedAt);
   }
