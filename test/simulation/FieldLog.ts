@@ -14,18 +14,25 @@ export class FieldLog {
   /** `saved` is the record after the edit. The edit changed `names`, and may have changed `others`. */
   note(user, saved, names: string[], others: string[] = []) {
     const fields = fieldsOf(saved);
-    // The released app's push changes all that it carries.
-    const certain = user.isReleased
+    // The released app's push may change all that it carries.
+    const carried = user.isReleased
       ? Object.keys(fields).filter((name) => name !== 'priority')
-      : names;
-    for (const name of new Set([...certain, ...names, ...others])) {
+      : [];
+    for (const name of new Set([...carried, ...names, ...others])) {
       const key = `${saved.id} ${name}`;
       const change = {
         at: saved.updatedAt,
         value: fields[name],
-        isCertain: certain.includes(name),
+        isCertain: names.includes(name),
       };
       this.changes.set(key, [...(this.changes.get(key) ?? []), change]);
+    }
+  }
+
+  /** The changes up to this stamp were to an entry that has been cleared, so none is owed. */
+  waive(id: string, name: string, upTo: string) {
+    for (const change of this.changes.get(`${id} ${name}`) ?? []) {
+      if (change.at <= upTo) change.isCertain = false;
     }
   }
 

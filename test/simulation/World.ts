@@ -117,10 +117,10 @@ export class World {
       if (!(error instanceof KilledError)) throw error;
     });
     await flushPromises();
+    await this.clock.advance(20);
     for (const user of this.users) {
       if (!user.phone.process.alive) await user.restart();
       await user.noticeErasure();
     }
-    await this.clock.advance(20);
   }
 }

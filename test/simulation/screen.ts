@@ -87,6 +87,8 @@ function noteWrite(world: World, user: User, address, write, before, seen: strin
   if (!movedTo && !user.isReleased && gone.includes(before?.text))
     ledger.takenOffGrid.add(before.text);
   if (!content) ledger.cleared.add(id);
+  if (!content && before)
+    ledger.fields.waive(id, 'segmentId', stampOf('DiaryEntry', before, 'segmentId'));
   // Undo has given these words back to their routine.
   if (content?.fromRoutineId) ledger.sawDestroyed(user, id, [content.text]);
   for (const text of putBack) ledger.wrote(user, id, text);
