@@ -14,7 +14,7 @@ export class FieldLog {
   /** `saved` is the record after the edit. The edit changed `names`, and may have changed `others`. */
   note(user, saved, names: string[], others: string[] = []) {
     const fields = fieldsOf(saved);
-    // The released app's push may change all that it carries.
+    // The released app's push may change all that it carries, and nothing that it leaves out.
     const carried = user.isReleased
       ? Object.keys(fields).filter((name) => name !== 'priority')
       : [];
@@ -23,7 +23,7 @@ export class FieldLog {
       const change = {
         at: saved.updatedAt,
         value: fields[name],
-        isCertain: names.includes(name),
+        isCertain: names.includes(name) && (!user.isReleased || name in fields),
       };
       this.changes.set(key, [...(this.changes.get(key) ?? []), change]);
     }
