@@ -46,7 +46,6 @@ export function useDayUpkeep(): void {
         // More than one hour at a step means that the app was away.
         if (today !== before.today || hour - before.hour > 1) revealHour(hour);
       }),
-
       letGo,
       hideToast,
     ];

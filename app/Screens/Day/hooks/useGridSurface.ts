@@ -48,7 +48,6 @@ export function useGridSurface(surface: GridSurface) {
       onCommitLayoutEffect: () => surface.keepPlace(),
       onLoad() {
         surface.reveal(useClockStore.getState().hour);
-
         useGridStore.setState({ isDrawn: true });
       },
     },
