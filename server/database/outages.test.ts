@@ -45,11 +45,12 @@ describe('SQLite', () => {
 
     await limitPages(1);
     const answers = await Promise.all(items.map((item) => phone.push([item])));
-    expect(answers.at(-1)).toMatchObject({ status: 503, body: { error: 'cannot_store' } });
+    // Which entries still fit in the pages in use depends on their ids.
+    const refused = answers.filter(({ status }) => status !== 200);
+    const reasons = refused.map(({ status, body }) => `${status} ${body.error}`);
+    expect(new Set(reasons)).toEqual(new Set(['503 cannot_store']));
     expect(server.logs.filter((line) => !line.includes('disk is full'))).toEqual([]);
-    expect(await phone.records()).toHaveLength(
-      answers.filter(({ status }) => status === 200).length,
-    );
+    expect(await phone.records()).toHaveLength(items.length - refused.length);
     expect([await health(), await health()]).toEqual([503, 503]);
 
     await limitPages(1e6);
