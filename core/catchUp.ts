@@ -1,6 +1,14 @@
-import { shiftDate, weekdayOf, type CalendarDate, type LocalTime } from './calendar';
+import { localTimeOf, shiftDate, weekdayOf, type CalendarDate, type LocalTime } from './calendar';
 import { isEmptyHour, slotAt, slotToOpen, type DaySlots } from './day';
-import { FIRST_HOUR, HOURS, LAST_HOUR, nearestRow, SLOTS, type SlotPosition } from './slots';
+import {
+  FIRST_HOUR,
+  HOURS,
+  LAST_HOUR,
+  nearestRow,
+  SLOTS,
+  type SlotAddress,
+  type SlotPosition,
+} from './slots';
 
 /** The first and the last hour that hold an entry on a date. */
 export interface LoggedDay {
@@ -13,6 +21,8 @@ const DAYS_TO_A_HABIT = 3;
 /** Until the diary shows a habit, a day is taken to have started by this hour. */
 const LATEST_START = 9;
 const EVENING = 18;
+/** This early in an hour, there is nothing to say about it yet. */
+const FIRST_MINUTES = 15;
 
 const isWeekend = (date: CalendarDate) => weekdayOf(date) > 5;
 
@@ -53,6 +63,13 @@ export function gapsOn(
   const first = Math.min(usual.first, ...used);
   const last = date === now.today ? now.hour - 1 : Math.max(usual.last, ...used);
   return HOURS.flatMap((hour) => (hour >= first && hour <= last && gapAt(slots, hour)) || []);
+}
+
+/** Whether going on from a slot to a later hour leaves what has happened for what has not. */
+export function passesNow(from: SlotAddress, nextHour: number, now: Date): boolean {
+  const { today, hour } = localTimeOf(now);
+  const lastToLog = now.getMinutes() < FIRST_MINUTES ? hour - 1 : hour;
+  return from.date === today && from.hour <= hour && nextHour > lastToLog;
 }
 
 /** Where "+" leads among the slots of the waking date. */

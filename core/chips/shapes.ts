@@ -15,7 +15,7 @@ export interface Room {
   chosenHours?: number;
 }
 
-const PLAIN: Shape = { hours: 1 };
+export const PLAIN: Shape = { hours: 1 };
 const MOST_SHAPES = 3;
 /** Not having to type is worth about this many taps. */
 const TYPING_TAPS = 1.5;
@@ -26,6 +26,12 @@ const DETOUR_TAPS = 2;
 const BROKEN_HABIT = 0.25;
 
 export const isPlain = ({ hours, beside }: Shape) => hours === 1 && !beside;
+
+/** The runs that would meet nothing in their way, shortest first. */
+export function freeLengths({ isFree, chosenHours }: Room): number[] {
+  const longest = chosenHours ? 1 : [...isFree, false].indexOf(false);
+  return Array.from({ length: longest - 1 }, (_, index) => index + 2);
+}
 
 /** About how many taps a chip spares someone who wants this precedent again; 0 if it is wrong. */
 function tapsSpared({ hours, beside }: Shape, wanted: Precedent, { chosenHours }: Room): number {
@@ -62,11 +68,10 @@ function isUsual(shape: Shape, precedents: Precedent[], room: Room): boolean {
 export function shapesOf(
   precedents: Precedent[],
   room: Room,
-  isTyping: boolean,
+  among: 'usual' | 'any',
 ): Map<Shape, number> {
-  // Typing leaves the row nearly empty, and says that the habits on show were not right.
   const others = runsAndPairs(precedents, room).filter(
-    (shape) => isTyping || isUsual(shape, precedents, room),
+    (shape) => among === 'any' || isUsual(shape, precedents, room),
   );
   if (others.length === 0) return new Map([[PLAIN, TYPING_TAPS]]);
 
@@ -88,6 +93,5 @@ export function shapesOf(
     worths.set(shape, worth);
     for (const one of cases) one.spared = Math.max(one.spared, tapsSpared(shape, one.wanted, room));
   }
-  const least = isTyping ? Math.max(...worths.values()) : TYPING_TAPS * BROKEN_HABIT;
-  return worths.set(PLAIN, Math.max(worths.get(PLAIN) ?? 0, least));
+  return worths.set(PLAIN, Math.max(worths.get(PLAIN) ?? 0, TYPING_TAPS * BROKEN_HABIT));
 }

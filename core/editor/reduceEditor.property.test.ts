@@ -27,6 +27,7 @@ const text = fc.oneof(
 const words = { text: phrase, segmentId: fc.option(segment) };
 const event = (type, fields = {}) => fc.record({ type: fc.constant(type), ...fields });
 
+const now = fc.tuple(date, hour).map(([day, at]) => new Date(`${day}T${at}:30`));
 const open = event('open', { at: address });
 const typing = event('type', { text, recalled: fc.option(segment) });
 const LOOKING = [
@@ -45,9 +46,10 @@ const anyEvent = fc.oneof(
   ...['save', 'clear', 'emptyField', 'discardDraft', 'redo'].map((type) => event(type)),
   event('pickSegment', { id: segment }),
   event('correct', { text: phrase }),
-  event('takeOffer', { offer: fc.record(words) }),
+  event('takeOffer', { offer: fc.record(words), now }),
   event('takeOffer', { offer: fc.record({ ...words, hours: fc.integer({ min: 2, max: 5 }) }) }),
   event('takeOffer', { offer: fc.record({ ...words, beside: fc.record(words) }) }),
+  event('takeRun', { hours: fc.integer({ min: 2, max: 5 }), now }),
   { arbitrary: event('move', { from: span, to: address }), weight: 3 },
   event('copyDay', { from: date, to: date }),
 );

@@ -277,3 +277,40 @@ test.each([
 ])('late typing from %j to %j is parted', (left, last, keys, own, next) => {
   expect(splitLateTyping({ left, last, keys })).toEqual({ own, next });
 });
+
+describe('after a chip', () => {
+  const now = (time, date = TODAY) => new Date(`${date}T${time}`);
+
+  test.each([
+    ['the present hour', 13, now('13:40'), undefined],
+    ['the hour just ended', 13, now('14:14'), undefined],
+    ['an hour before one that is well under way', 13, now('14:15'), 14],
+    ['a plan for later', 15, now('14:05'), 16],
+    ['the same hour of another day', 13, now('13:40', TOMORROW), 14],
+  ])('for %s, the sheet stays only if there is more to log', (_, hour, time, next) => {
+    const { report } = send(open(hour), { ...chip('Lunch'), now: time });
+    expect([day(), state.visit?.at.hour]).toEqual([[`${hour}A Lunch`], next]);
+    expect(report?.type).toBe(next ? undefined : 'did');
+  });
+
+  test("the present hour's slot B still leads to its empty A, and Return always goes on", () => {
+    send(open(13, 1, 'B'), { ...chip('Radio'), now: now('13:40') });
+    expect(state.visit.at).toEqual(at(13));
+    send(type('Lunch'), 'saveAndNext');
+    expect(state.visit.at).toEqual(at(14));
+  });
+
+  test('a pair taken in slot B goes on in slot A', () => {
+    send(open(8, 1, 'B'), chip('Podcast', { beside: { text: 'Commute', segmentId: null } }));
+    expect([day(), state.visit.at]).toEqual([['8A Commute', '8B Podcast'], at(9)]);
+  });
+
+  test('a run of the typed text fills only free hours, with its colour and one Undo', () => {
+    write(10, 'Vet');
+    send(open(9), type('Course '), pick('growth'), { type: 'takeRun', hours: 3 });
+    expect(day()).toEqual(['9A Course', '10A Vet', '11A Course']);
+    expect([entryAt('11A').segmentId, state.visit.at]).toEqual(['growth', at(12)]);
+    send('undo');
+    expect(day()).toEqual(['10A Vet']);
+  });
+});

@@ -81,6 +81,7 @@ function outcomeOf(state: EditorState, event: EditorEvent, days: KnownDays): Out
     case 'save':
     case 'saveAndNext':
     case 'takeOffer':
+    case 'takeRun':
     case 'clear':
     case 'goTo':
     case 'handOver':

@@ -1,3 +1,4 @@
+import { passesNow } from '../catchUp';
 import { isFree, isSameContent, nextFreeSlot, type EntryContent, type SlotState } from '../day';
 import { diaryEntrySchema } from '../records';
 import { overwrite, slotsAfter, type SlotChange } from '../slotChanges';
@@ -93,11 +94,23 @@ function saveOnTheWay(state: EditorState, days: KnownDays, visit: Visit): Outcom
   );
 }
 
-function thenNext(outcome: Outcome, days: KnownDays, { date, hour, slot, hours }: Span): Outcome {
+function thenNext(outcome: Outcome, days: KnownDays, span: Span, now?: Date): Outcome {
+  const { date, hour, slot, hours } = span;
   const slots = slotsAfter(date, days[date]?.slots ?? {}, outcome.changes);
   const next = nextFreeSlot(slots, { hour, slot }, hours);
-  return next ? thenVisit(outcome, days, { date, ...next }) : thenClose(outcome);
+  if (!next) return thenClose(outcome);
+  const deed = outcome.state.done.at(-1);
+  if (deed && now && next.hour >= hour + hours && passesNow(span, next.hour, now)) {
+    // The sheet goes unasked, so even one new entry is reported, with its Undo.
+    return { ...thenClose(outcome), report: { type: 'did', deed } };
+  }
+  return thenVisit(outcome, days, { date, ...next });
 }
+
+const runFrom = ({ at }: Visit, hours = 1): Span => ({
+  ...at,
+  hours: Math.min(hours, LAST_HOUR + 1 - at.hour),
+});
 
 /** Whether a chip saves at once. It never does over a lone entry, or over words it would discard. */
 function savesAtOnce({ saved, span, values }: Visit, { text }: Offer): boolean {
@@ -109,14 +122,18 @@ function savesAtOnce({ saved, span, values }: Visit, { text }: Offer): boolean {
   );
 }
 
-function takeOffer(state: EditorState, days: KnownDays, visit: Visit, offer: Offer): Outcome {
+function takeOffer(
+  state: EditorState,
+  days: KnownDays,
+  visit: Visit,
+  { offer, now }: Extract<LeavingEvent, { type: 'takeOffer' }>,
+): Outcome {
   const offered = offeredIn(visit, offer);
   if (!savesAtOnce(visit, offer)) return replaceField(state, days, offered);
 
   // Hours that the user chose are all written. Those that a chip brings, only where they are free.
   const isChosen = visit.span.hours > 1;
-  const hours = Math.min(offer.hours ?? 1, LAST_HOUR + 1 - visit.at.hour);
-  const span = isChosen ? visit.span : { ...visit.at, hours };
+  const span = isChosen ? visit.span : runFrom(visit, offer.hours);
   const changes = spanChanges(state, days, { ...offered, span }, isChosen ? EVERY_HOUR : isFree);
   const texts = [offer.text];
   if (offer.beside) {
@@ -130,11 +147,9 @@ function takeOffer(state: EditorState, days: KnownDays, visit: Visit, offer: Off
     changes.push(...beside);
     if (beside.length > 0) texts.push(text);
   }
-  return thenNext(
-    record(state, days, { kind: 'saved', span, text: texts.join(' + ') }, changes),
-    days,
-    span,
-  );
+  const saved = record(state, days, { kind: 'saved', span, text: texts.join(' + ') }, changes);
+  // A pair logs its hours whole, so the next hour begins as any does, in slot A.
+  return thenNext(saved, days, offer.beside ? { ...span, slot: 'A' } : span, now);
 }
 
 /** Writes plain entries, with no task link, in those of the slots that are free. */
@@ -172,11 +187,11 @@ export function leave(
 ): Outcome {
   if (event.type === 'close') return thenClose({ state, changes: keptDraft(visit) });
   if (event.type === 'clear') return thenClose(clear(state, days, visit));
-  if (event.type === 'takeOffer') return takeOffer(state, days, visit, event.offer);
+  if (event.type === 'takeOffer') return takeOffer(state, days, visit, event);
 
   const refuse = (refused: Visit['refused']) =>
     unchanged({ ...state, visit: { ...visit, refused } });
-  const isSave = event.type === 'save' || event.type === 'saveAndNext';
+  const isSave = event.type !== 'goTo' && event.type !== 'handOver';
   if ((isSave || visit.touched) && !isValid(visit.values.text)) return refuse('invalidText');
 
   switch (event.type) {
@@ -184,6 +199,10 @@ export function leave(
       return thenClose(saveField(state, days, visit, EVERY_HOUR));
     case 'saveAndNext':
       return thenNext(saveField(state, days, visit, EVERY_HOUR), days, visit.span);
+    case 'takeRun': {
+      const span = runFrom(visit, event.hours);
+      return thenNext(saveField(state, days, { ...visit, span }, isFree), days, span, event.now);
+    }
     case 'goTo':
       return thenVisit(saveOnTheWay(state, days, visit), days, {
         ...event.position,

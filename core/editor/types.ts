@@ -114,7 +114,10 @@ export type SpanEvent =
 export type LeavingEvent =
   | { type: 'save' }
   | { type: 'saveAndNext' }
-  | { type: 'takeOffer'; offer: Offer }
+  /** Given the time, a chip that catches up with it closes the sheet. */
+  | { type: 'takeOffer'; offer: Offer; now?: Date }
+  /** The chip that saves the field's own text for some hours. */
+  | { type: 'takeRun'; hours: number; now?: Date }
   | { type: 'clear' }
   | { type: 'goTo'; position: SlotPosition }
   | { type: 'handOver'; to: 'move' | 'routine' }

@@ -1,5 +1,6 @@
 export const CHIPS = {
   name: (what: string) => `Use ${what}`,
+  save: (until: string) => `Save ${until}`,
   sameAs: (hour: string) => `Same as ${hour}`,
   until: (hour: string) => `until ${hour}`,
   and: '+',

@@ -9,6 +9,9 @@ export const PINNED_LINE = { numberOfLines: 1, maxFontSizeMultiplier: PINNED_TEX
 
 export const HOUR_WIDTH = TARGET + 2;
 
+const CHIP_GAP = 6;
+const SEAM = 2;
+
 const FIELD_BORDER = 2;
 /** The space above and below the field's lines. */
 export const FIELD_INSET = 10;
@@ -79,9 +82,10 @@ export const useStyles = themedStyles((palette) => ({
   scrolled: { flexGrow: 1 },
   options: { flexGrow: 1, paddingHorizontal: SPACE.l, paddingTop: SPACE.xs, gap: SPACE.xs },
   chipRow: { flexGrow: 0, marginHorizontal: -SPACE.l },
-  chips: { alignItems: 'center', gap: 6, paddingHorizontal: SPACE.l },
+  chips: { alignItems: 'center', gap: CHIP_GAP, paddingHorizontal: SPACE.l },
   roomForChips: { minHeight: TARGET },
   taskChip: { maxWidth: 190 },
+  joinedChip: { marginLeft: SEAM - CHIP_GAP },
   chipWords: { flexShrink: 1 },
   chipEnd: { flexShrink: 0 },
   remark: { maxWidth: 200 },

@@ -1,10 +1,8 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { EDITOR } from '@Constants/Wording/editor';
-import type { Offer } from '@Core/editor/types';
-import { tidyText } from '@Core/text';
 import { useEditor, useEditorView } from '@Hooks/useEditor';
 import { useScrollBack } from '../hooks/useScrollBack';
 import { useVisit } from '../hooks/useVisit';
@@ -43,17 +41,6 @@ function UndoNotice() {
   );
 }
 
-function PhraseChips() {
-  const send = useEditor();
-  const at = useVisit((visit) => visit.span);
-  // An entry's own text is not a search.
-  const typed = useVisit(({ values: { text }, saved }) =>
-    text === saved?.text ? '' : tidyText(text),
-  );
-  const take = useCallback((offer: Offer) => send({ type: 'takeOffer', offer }), [send]);
-  return <Suggestions span={at} typed={typed} onTake={take} />;
-}
-
 const anyEvent = () => true;
 
 interface OfferRowProps {
@@ -84,7 +71,7 @@ export function OfferRow({ choosingTask, onTaskChosen }: OfferRowProps) {
       {hasNotice && <UndoNotice />}
       {!choosingTask && (choosingEnd ? <SpanRemark /> : isSaved && <WholeRunChip />)}
       {(choosingTask || isLinked) && <TaskLinks choosing={choosingTask} onChosen={onTaskChosen} />}
-      {hasOpened && !choosingTask && !isNote && <PhraseChips />}
+      {hasOpened && !choosingTask && !isNote && <Suggestions />}
     </ScrollView>
   );
 }
