@@ -1,4 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -25,11 +26,20 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The panel of a route in the stack’s group of sheets. */
-export function Sheet({ title, header, children }: SheetProps) {
+function Edge() {
+  const styles = useStyles();
+  return (
+    <Springy motion="rise" isUnseen={!useIsFocused()} style={styles.edge}>
+      <View style={styles.handle} />
+    </Springy>
+  );
+}
+
+const Panel = memo(function Panel(props: SheetProps & { dismiss: () => void }) {
+  const { title, header, children, dismiss } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const dismiss = useDismiss();
+
   const pulled = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
 
@@ -61,9 +71,7 @@ export function Sheet({ title, header, children }: SheetProps) {
             following,
           ]}
         >
-          <Springy motion="rise" style={styles.edge}>
-            <View style={styles.handle} />
-          </Springy>
+          <Edge />
           <GestureDetector gesture={swipe}>
             <View collapsable={false} style={styles.grip}>
               {header ?? (
@@ -75,9 +83,14 @@ export function Sheet({ title, header, children }: SheetProps) {
           </GestureDetector>
           {children}
         </Animated.View>
-      </AboveKeyboard>
+      </AboveKeyboard>{' '}
     </View>
   );
+});
+
+/** The panel of a route in the stack’s group of sheets. */
+export function Sheet(props: SheetProps) {
+  return <Panel {...props} dismiss={useDismiss()} />;
 }
 
 const useStyles = themedStyles((palette) => ({

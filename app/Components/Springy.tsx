@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createCSSAnimatedComponent, css, useReducedMotion } from 'react-native-reanimated';
@@ -20,12 +19,18 @@ const SPRINGS = {
   swell: spring((stretch) => ({ scale: 1 + 0.06 * stretch })),
 };
 
+interface SpringyProps extends ViewProps {
+  motion: keyof typeof SPRINGS;
+  /** For one that is built before it is seen. */
+  isUnseen?: boolean;
+}
+
 /**
- * Springs once as it appears, or as its screen comes to the front, just after that is painted.
+ * Springs once as it appears, just after that is painted.
  * Use it within or beside a control, never around one, so that no target moves under a finger.
  */
-export function Springy({ motion, style, ...rest }: ViewProps & { motion: keyof typeof SPRINGS }) {
-  const isShown = useDeferredValue(useIsFocused(), false);
+export function Springy({ motion, isUnseen, style, ...rest }: SpringyProps) {
+  const isShown = useDeferredValue(!isUnseen, false);
   const isStill = useReducedMotion() || !isShown;
   return <AnimatedView style={[style, !isStill && SPRINGS[motion]]} {...rest} />;
 }

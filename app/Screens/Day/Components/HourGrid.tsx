@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback } from 'react';
+import { memo, useCallback, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_BAR_CLEARANCE } from '@Constants/Theme';
 import { HOURS } from '@Core/slots';
+import { useGridStore } from '@Stores/gridStore';
 import type { GridDrag } from '../GridDrag';
 import { useGridGestures } from '../hooks/useGridGestures';
 import { useGridSurface } from '../hooks/useGridSurface';
@@ -19,10 +20,21 @@ const ALL_ROWS = {
   maintainVisibleContentPosition: { disabled: true },
 };
 
+/** Hides the rows until they are in place. Showing them then does not render the list again. */
+function Sliding({ style, children }: ComponentProps<typeof Animated.View>) {
+  const styles = useStyles();
+  const isDrawn = useGridStore((grid) => grid.isDrawn);
+  return (
+    <Animated.View style={[styles.fills, !isDrawn && styles.unseen, style]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 export const HourGrid = memo(function HourGrid({ drag }: { drag: GridDrag }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { frameProps, listProps, columns, isReady } = useGridSurface(drag.surface);
+  const { frameProps, listProps, columns } = useGridSurface(drag.surface);
   const { gesture, sliding, onPress } = useGridGestures(drag);
 
   const renderItem = useCallback(
@@ -32,8 +44,8 @@ export const HourGrid = memo(function HourGrid({ drag }: { drag: GridDrag }) {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={[styles.grid, !isReady && styles.unseen]} {...frameProps}>
-        <Animated.View style={[styles.fills, sliding]}>
+      <View collapsable={false} style={styles.grid} {...frameProps}>
+        <Sliding style={sliding}>
           <FlashList
             data={HOURS}
             renderItem={renderItem}
@@ -42,7 +54,7 @@ export const HourGrid = memo(function HourGrid({ drag }: { drag: GridDrag }) {
             {...ALL_ROWS}
             {...listProps}
           />
-        </Animated.View>
+        </Sliding>
       </View>
     </GestureDetector>
   );

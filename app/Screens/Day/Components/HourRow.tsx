@@ -1,11 +1,10 @@
 import { useFlashListContext } from '@shopify/flash-list';
-import isEqual from 'fast-deep-equal';
-import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
-import { useDay } from '@Hooks/useDay';
+import { useDerivedFromDay } from '@Hooks/useDay';
 import { useEditorStore } from '@Hooks/useEditor';
 import { useClockStore } from '@Stores/clockStore';
 import { useGridStore } from '@Stores/gridStore';
@@ -71,28 +70,23 @@ const Row = memo(function Row({ hour, columns, isNow, width, a, b, onPress }: Ro
       <SlotCell hour={hour} slot="B" onPress={onPress} {...b} />
     </View>
   );
-}, isEqual);
+});
 
 /** Works out what an hour shows, and repaints its row only if that differs. */
 export const HourRow = memo(function HourRow(props: HourRowProps) {
   const { hour, columns } = props;
   const dateIfNow = useClockStore((clock) => (clock.hour === hour ? clock.today : null));
-  const isNow = useDay(({ date }) => date === dateIfNow);
-  const latest = useDay(({ date, days }) => days[date]);
+  const latest = useDerivedFromDay(({ date, days }) => ({
+    isNow: date === dateIfNow,
+    width: widthOfA(days[date]?.slots, hour, columns),
+    a: lookOf(days[date], { hour, slot: 'A' }),
+    b: lookOf(days[date], { hour, slot: 'B' }),
+  }));
   // A row that is off screen or behind the editor follows just after the rest has been painted.
   // Either way it ends on the latest day, so it need not repaint when it comes into view.
   const deferred = useDeferredValue(latest);
   const { topHour, bottomHour } = useGridStore.getState();
   const { visit } = useEditorStore().view.getState().editor;
   const isInView = !visit && hour >= topHour - 1 && hour <= bottomHour;
-  const day = isInView ? latest : deferred;
-  const shown = useMemo(
-    () => ({
-      width: widthOfA(day?.slots, hour, columns),
-      a: lookOf(day, { hour, slot: 'A' }),
-      b: lookOf(day, { hour, slot: 'B' }),
-    }),
-    [day, hour, columns],
-  );
-  return <Row {...props} {...shown} isNow={isNow} />;
+  return <Row {...props} {...(isInView ? latest : deferred)} />;
 });

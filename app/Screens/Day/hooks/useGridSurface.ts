@@ -18,7 +18,7 @@ export function useGridSurface(surface: GridSurface) {
   );
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<number>>(null);
-  const isReady = useGridStore((grid) => grid.isDrawn);
+
   useEffect(() => () => useGridStore.setState({ isDrawn: false }), []);
 
   useLayoutEffect(() => {
@@ -39,7 +39,7 @@ export function useGridSurface(surface: GridSurface) {
 
   return {
     columns,
-    isReady,
+
     frameProps: { ref: frame, onLayout: () => surface.locate() },
     listProps: {
       ref: list,

@@ -1,5 +1,5 @@
-import { use } from 'react';
-import { useWindowDimensions, View, type StyleProp, type TextStyle } from 'react-native';
+import { memo, use } from 'react';
+import { useWindowDimensions, View, type TextStyle } from 'react-native';
 import { IconButton } from '@Components/IconButton';
 import { LengthNote } from '@Components/LengthNote';
 import { TextBox } from '@Components/TextBox';
@@ -20,6 +20,17 @@ import { FIELD_INSET, useStyles } from '../styles';
 /** Past this, smaller type lets the longest entry show whole above the keyboard. */
 const LONG_TEXT = 120;
 
+/** The type, and as many whole lines as leave a row of the options in reach. */
+function useLines(text: string): TextStyle {
+  const room = use(BodyHeight);
+  const { fontScale } = useWindowDimensions();
+  const type = text.length > LONG_TEXT ? TYPE.body : TYPE.heading;
+  if (room === undefined) return type;
+  const line = type.lineHeight * fontScale;
+  const lines = Math.max(1, Math.floor((room - 2 * FIELD_INSET - TARGET) / line));
+  return { ...type, maxHeight: lines * line + 2 * FIELD_INSET };
+}
+
 interface InputProps {
   visitId: number;
   text: string;
@@ -27,12 +38,12 @@ interface InputProps {
   isLeft: boolean;
   events: InputEvents;
   tint?: string;
-  style: StyleProp<TextStyle>;
 }
 
-function Input({ visitId, text, isLeft, events, tint, style }: InputProps) {
+const Input = memo(function Input({ visitId, text, isLeft, events, tint }: InputProps) {
   const styles = useStyles();
   const { ref, props } = useEntryInput(visitId, text, events);
+  const lines = useLines(text);
   return (
     <TextBox
       ref={ref}
@@ -45,30 +56,36 @@ function Input({ visitId, text, isLeft, events, tint, style }: InputProps) {
       onChangeText={(changed) => events.change(visitId, changed)}
       onBlur={() => events.blur(visitId)}
       {...props}
-      style={[styles.input, style, props.style, isLeft && styles.leftInput]}
+      style={[
+        styles.input,
+        lines,
+        text !== '' && styles.besideEmptyButton,
+        props.style,
+        isLeft && styles.leftInput,
+      ]}
     />
   );
-}
+});
 
-/** The type, and as many whole lines as leave a row of the options in reach. */
-function useLines(text: string): TextStyle {
-  const room = use(BodyHeight);
-  const { fontScale } = useWindowDimensions();
-  const type = text.length > LONG_TEXT ? TYPE.body : TYPE.heading;
-  if (room === undefined) return type;
-  const line = type.lineHeight * fontScale;
-  const lines = Math.max(1, Math.floor((room - 2 * FIELD_INSET - TARGET) / line));
-  return { ...type, maxHeight: lines * line + 2 * FIELD_INSET };
-}
+const EmptyButton = memo(function EmptyButton() {
+  const send = useEditor();
+  return (
+    <View style={useStyles().emptyButton} {...KEEPS_FOCUS}>
+      <IconButton
+        icon="close-circle"
+        label={EDITOR.emptyField}
+        colour={useTheme().muted}
+        onPress={() => send({ type: 'emptyField' })}
+      />
+    </View>
+  );
+});
 
 export function EntryField() {
   const styles = useStyles();
-  const palette = useTheme();
-  const send = useEditor();
   const text = useVisit(({ values }) => values.text);
   const tint = useTint();
   const { inputs, events } = useInputs();
-  const style = [useLines(text), text !== '' && styles.besideEmptyButton];
 
   return (
     <>
@@ -76,18 +93,9 @@ export function EntryField() {
         style={[styles.field, tint && { borderColor: tint, backgroundColor: withAlpha(tint, 0.2) }]}
       >
         {inputs.map((input) => (
-          <Input key={input.visitId} {...input} events={events} tint={tint} style={style} />
+          <Input key={input.visitId} {...input} events={events} tint={tint} />
         ))}
-        {text !== '' && (
-          <View style={styles.emptyButton} {...KEEPS_FOCUS}>
-            <IconButton
-              icon="close-circle"
-              label={EDITOR.emptyField}
-              colour={palette.muted}
-              onPress={() => send({ type: 'emptyField' })}
-            />
-          </View>
-        )}
+        {text !== '' && <EmptyButton />}
       </View>
       <LengthNote text={text} limit={TEXT_LIMITS.entry} error={useEntryError()} />
     </>

@@ -1,10 +1,10 @@
-import { memo, useDeferredValue } from 'react';
+import { createContext, memo, use, useDeferredValue, type PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { EDITOR } from '@Constants/Wording/editor';
-import { slotAt, type SlotState } from '@Core/day';
-import { HOURS } from '@Core/slots';
+import { slotAt, type DaySlots, type SlotState } from '@Core/day';
+import { HOURS, SLOTS } from '@Core/slots';
 import { useDay } from '@Hooks/useDay';
 import { useEditorStore, useEditorView } from '@Hooks/useEditor';
 import { useSegment } from '@Hooks/usePlatform';
@@ -22,10 +22,16 @@ const SlotMark = memo(function SlotMark({ slot: { entry, draft } }: { slot: Slot
   return <View style={[styles.slotMark, fillStyle(colour), draft && styles.draftMark]} />;
 });
 
+/** Only the marks read the day's slots, so that a change of day repaints no button. */
+const Slots = createContext<DaySlots | undefined>(undefined);
+
+const SlotMarks = memo(function SlotMarks({ hour }: { hour: number }) {
+  const slots = use(Slots);
+  return SLOTS.map((slot) => <SlotMark key={slot} slot={slotAt(slots, { hour, slot })} />);
+});
+
 interface HourProps {
   hour: number;
-  slotA: SlotState;
-  slotB: SlotState;
   isInSpan: boolean;
   isFirst: boolean;
   isLast: boolean;
@@ -35,7 +41,7 @@ interface HourProps {
 }
 
 const Hour = memo(function Hour(props: HourProps) {
-  const { hour, slotA, slotB, isInSpan, isFirst, isLast, isEnd, disabled } = props;
+  const { hour, isInSpan, isFirst, isLast, isEnd, disabled } = props;
   const styles = useStyles();
   const { view, send } = useEditorStore();
 
@@ -62,8 +68,7 @@ const Hour = memo(function Hour(props: HourProps) {
         {hourLabel(hour).slice(0, 2)}
       </AppText>
       <View style={styles.slotMarks}>
-        <SlotMark slot={slotA} />
-        <SlotMark slot={slotB} />
+        <SlotMarks hour={hour} />
       </View>
     </Touchable>
   );
@@ -72,16 +77,13 @@ const Hour = memo(function Hour(props: HourProps) {
 function Hours() {
   const span = useVisit((visit) => visit.span);
   const choosingEnd = useVisit((visit) => visit.choosingEnd);
-  // While the sheet waits unseen, the strip follows the date on show, which it will most likely get.
-  const date = useEditorView(({ editor }) => editor.visit?.at.date);
-  const slots = useDeferredValue(useDay((state) => state.days[date ?? state.date]?.slots));
+
   const last = span.hour + span.hours - 1;
   return HOURS.map((hour) => (
     <Hour
       key={hour}
       hour={hour}
-      slotA={slotAt(slots, { hour, slot: 'A' })}
-      slotB={slotAt(slots, { hour, slot: 'B' })}
+
       isInSpan={hour >= span.hour && hour <= last}
       isFirst={hour === span.hour}
       isLast={hour === last}
@@ -91,7 +93,18 @@ function Hours() {
   ));
 }
 
-const ALL_HOURS = <Hours />;
+/** While the sheet waits unseen, the strip follows the date on show, which it will most likely get. */
+function WithSlots({ children }: PropsWithChildren) {
+  const date = useEditorView(({ editor }) => editor.visit?.at.date);
+  const slots = useDeferredValue(useDay((state) => state.days[date ?? state.date]?.slots));
+  return <Slots value={slots}>{children}</Slots>;
+}
+
+const ALL_HOURS = (
+  <WithSlots>
+    <Hours />
+  </WithSlots>
+);
 
 /** The day's hours, each with its two slots. A tap goes to one, or ends the span there. */
 export function HourStrip() {
