@@ -62,6 +62,7 @@ export const ENTRY_STEPS = {
     { type: 'endSpan', lastHour: hour + 1 },
     SAVE,
   ]),
+  takeRun: inEditor((world) => [typing(world), { type: 'takeRun', hours: 2 }, { type: 'close' }]),
   takePair: inEditor((world) => [
     { type: 'takeOffer', offer: { ...words(world), hours: 2, beside: words(world) } },
     { type: 'close' },

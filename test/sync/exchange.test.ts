@@ -126,6 +126,23 @@ test('a new phone shows progress on its first sync and can be typed in meanwhile
   expect(await phone.texts()).toHaveLength(total + 1);
 });
 
+test('a new phone has this week after one request, and misses no edit made just after it', async () => {
+  await account.seedEntries(30 * 36);
+  const [old, fresh] = [await account.phone(), await account.phone()];
+  await old.sync();
+  let early;
+  fresh.intercept('/sync/pull', async (pass) => {
+    early = await Promise.all([0, 29 * 36].map((n) => fresh.entry(pastSlot(n))));
+    await old.save(pastSlot(0), 'Reworded');
+    await old.sync();
+    return pass();
+  });
+  fresh.intercept('/sync/pull', (pass) => pass());
+  await fresh.sync();
+  expect(early.map((entry) => entry?.text)).toEqual(['Old 0', undefined]);
+  expect(await fresh.entry(pastSlot(0))).toMatchObject({ text: 'Reworded' });
+});
+
 test('a first sync that is killed goes on from its last page', async () => {
   await account.seedEntries(SYNC_LIMITS.pullRows + 1);
   const phone = await account.phone();

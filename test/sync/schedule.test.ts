@@ -60,6 +60,7 @@ test('a 429 waits for as long as the server asks', async () => {
 
 test('it pulls every 30 s in front, even while failing, and not in the background', async () => {
   const phone = await account.phone();
+  await phone.sync();
   expect(await gapsBetween(phone, '/sync/pull', (pass) => pass(), 60_000)).toEqual([30, 30]);
   expect(await gapsBetween(phone, '/sync/pull', () => refusal(503), 95_000)).toEqual([
     5, 30, 30, 30,
@@ -107,6 +108,8 @@ test('a request that hangs is given up after 30 s and tried again', async () => 
 
 test('only one sync runs at a time, and many requests for one become one more', async () => {
   const phone = await account.phone();
+  await phone.sync();
+  phone.requests = [];
   let again;
   phone.intercept('/sync/pull', async (pass) => {
     again = Promise.all([phone.sync(), phone.sync(), phone.sync()]);

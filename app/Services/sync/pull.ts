@@ -33,16 +33,16 @@ export async function pullChanges(link: SyncLink): Promise<'finished' | 'restore
       return true;
     });
 
-  let page = await ask({ since: state.since });
-  const total = page.changes.length + page.remaining;
-  if (page.remaining > 0) {
-    // Pages come oldest first, so a long download brings what is on screen ahead of them.
+  // Pages come oldest first, so a first or long download brings what is on screen ahead of them.
+  let page = state.since ? await ask({ since: state.since }) : undefined;
+  if (!page || page.remaining > 0) {
     const thisWeek = await ask({ around: calendarDateOf(diary.now()) });
     if (!(await store(thisWeek, {}))) return 'restored';
-    const newer = new Set(thisWeek.changes.map(({ record }) => record.id));
-    page.changes = page.changes.filter(({ record }) => !newer.has(record.id));
-    await link.onProgress({ done: 0, total });
+    // Asked for afterwards, so that it holds no older copy of what has just been stored.
+    page = await ask({ since: state.since });
   }
+  const total = page.changes.length + page.remaining;
+  if (page.remaining > 0) await link.onProgress({ done: 0, total });
 
   for (;;) {
     const { since, remaining } = page;
