@@ -104,32 +104,41 @@ interface EndingChipProps {
   /** The chip that it ends. Without one, it ends the text in the field. */
   of?: Suggestion;
   at: SlotPosition;
-  /** The chip before has said "until", so the hour is enough. */
-  isBrief: boolean;
+  /** The ending before it in the row. */
+  after?: Ending;
   isLast: boolean;
 }
 
 /** Reads on from the chip before, to which it is joined: "Work", "until 12:00", "13:00". */
 export const EndingChip = memo(function EndingChip(props: EndingChipProps) {
-  const { ending, of, at, isBrief, isLast } = props;
+  const { ending, of, at, after, isLast } = props;
   const { beside, hours = 1 } = ending;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const take = useTake();
   const offer = of && { ...of, ...ending };
   const until = untilOf(ending, at);
-  const isJoined = Boolean(of) || isBrief;
+  // Joined to a pair, a run would read as a run of that pair.
+  const isApart = Boolean(after?.beside);
+  const isJoined = Boolean(of ?? after) && !isApart;
   return (
-    <Chip
-      label={beside ? CHIPS.and : isBrief ? hourLabel(at.hour + hours) : until}
-      aria-label={offer ? nameOf(offer, at) : CHIPS.save(until)}
-      joinsPrevious={isJoined}
-      joinsNext={!isLast}
-      style={[isJoined && styles.joinedChip, beside && { maxWidth: fontScale * WIDEST.habit }]}
-      onPress={() => take(offer ? { type: 'takeOffer', offer } : { type: 'takeRun', hours })}
-    >
-      {beside && <Companion {...beside} />}
-      {beside && until !== '' && <Whole text={until} />}
-    </Chip>
+    <>
+      {isApart && (
+        <AppText variant="small" ink="muted">
+          {CHIPS.or}
+        </AppText>
+      )}
+      <Chip
+        label={beside ? CHIPS.and : after && isJoined ? hourLabel(at.hour + hours) : until}
+        aria-label={offer ? nameOf(offer, at) : CHIPS.save(until)}
+        joinsPrevious={isJoined}
+        joinsNext={!isLast && !beside}
+        style={[isJoined && styles.joinedChip, beside && { maxWidth: fontScale * WIDEST.habit }]}
+        onPress={() => take(offer ? { type: 'takeOffer', offer } : { type: 'takeRun', hours })}
+      >
+        {beside && <Companion {...beside} />}
+        {beside && until !== '' && <Whole text={until} />}
+      </Chip>
+    </>
   );
 }, isEqual);

@@ -41,7 +41,7 @@ export function Suggestions() {
           ending={ending}
           of={first}
           at={span}
-          isBrief={place > 0 && !endings[place - 1]?.beside}
+          after={endings[place - 1]}
           isLast={place === endings.length - 1}
         />
       ))}
