@@ -83,7 +83,7 @@ const Panel = memo(function Panel(props: SheetProps & { dismiss: () => void }) {
           </GestureDetector>
           {children}
         </Animated.View>
-      </AboveKeyboard>{' '}
+      </AboveKeyboard>
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { countRenders } from './countRenders';
+import { watchCommits } from './watchCommits';
 
 const FRAME_MS = 16;
 
@@ -27,7 +27,7 @@ export class AppRun {
 
   constructor() {
     jest.resetModules();
-    countRenders((name) => this.log.renders.push(name));
+    watchCommits((name) => this.log.renders.push(name));
     jest.doMock('react-native/Libraries/ReactNative/AppRegistry', () => ({
       AppRegistry: {
         registerComponent: (_name, provide) => void (this.root = provide),
