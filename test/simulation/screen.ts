@@ -113,11 +113,12 @@ function noteWrite(world: World, user: User, address, write, before, seen: strin
   ledger.edited.add(id);
   const isRecoloured = content && changes('segmentId');
   const changed = [...(isReworded ? ['text'] : []), ...(isRecoloured ? ['segmentId'] : [])];
-  const confirmed = !wasPlain
-    ? ['text', 'segmentId']
-    : before.otherTexts.length
-      ? ['segmentId']
-      : [];
+  const confirmed =
+    !wasPlain || showed?.fromRoutineId
+      ? ['text', 'segmentId']
+      : before.otherTexts.length
+        ? ['segmentId']
+        : [];
   ledger.fields.note(user, saved, changed, confirmed);
 }
 

@@ -229,3 +229,19 @@ test('a slot with the last possible stamp can still be edited', async () => {
     expect([phone.badge, await account.serverTexts()]).toEqual(['synced', [text]]);
   }
 });
+
+test.each(['before', 'after'])(
+  'a recoloured fill becomes an entry, and offers words that are pulled just %s',
+  async (pulled) => {
+    await saveRoutine(a.diary, { text: 'Walk', hour: 9, weekdays: [3] });
+    await act(b, edit(9, words('Gym')));
+    const editor = driveEditor(a.diary);
+    await editor.send({ type: 'open', at: at(9) }, colour('fun'));
+    const onScreen = { [at(9).date]: await editor.day(at(9).date) };
+    if (pulled === 'before') await syncInTurn(b, a);
+    a.skew += 1000;
+    await changeSlots(a.diary, reduceEditor(editor.state, { type: 'save' }, onScreen).changes);
+    await syncInTurn(b, a, b);
+    for (const phone of [a, b]) expect(await morning(phone)).toEqual(['Walk/fun (Gym)', '', '']);
+  },
+);
