@@ -34,17 +34,17 @@ export async function pullChanges(link: SyncLink): Promise<'finished' | 'restore
     });
 
   // Pages come oldest first, so a first or long download brings what is on screen ahead of them.
-  let page = state.since ? await ask({ since: state.since }) : undefined;
-  if (!page || page.remaining > 0) {
+  let first = state.since ? await ask({ since: state.since }) : undefined;
+  if (!first || first.remaining > 0) {
     const thisWeek = await ask({ around: calendarDateOf(diary.now()) });
     if (!(await store(thisWeek, {}))) return 'restored';
     // Asked for afterwards, so that it holds no older copy of what has just been stored.
-    page = await ask({ since: state.since });
+    first = await ask({ since: state.since });
   }
-  const total = page.changes.length + page.remaining;
-  if (page.remaining > 0) await link.onProgress({ done: 0, total });
+  const total = first.changes.length + first.remaining;
+  if (first.remaining > 0) await link.onProgress({ done: 0, total });
 
-  for (;;) {
+  for (let page = first; ;) {
     const { since, remaining } = page;
     const next = remaining > 0 ? ask({ since }) : undefined;
     const lastSyncedAt = next ? state.lastSyncedAt : diary.now().toISOString();
