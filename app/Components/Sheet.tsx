@@ -39,7 +39,6 @@ const Panel = memo(function Panel(props: SheetProps & { dismiss: () => void }) {
   const { title, header, children, dismiss } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-
   const pulled = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
 

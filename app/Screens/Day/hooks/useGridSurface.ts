@@ -18,7 +18,6 @@ export function useGridSurface(surface: GridSurface) {
   );
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<number>>(null);
-
   useEffect(() => () => useGridStore.setState({ isDrawn: false }), []);
 
   useLayoutEffect(() => {
@@ -39,7 +38,6 @@ export function useGridSurface(surface: GridSurface) {
 
   return {
     columns,
-
     frameProps: { ref: frame, onLayout: () => surface.locate() },
     listProps: {
       ref: list,

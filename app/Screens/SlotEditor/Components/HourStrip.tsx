@@ -77,13 +77,11 @@ const Hour = memo(function Hour(props: HourProps) {
 function Hours() {
   const span = useVisit((visit) => visit.span);
   const choosingEnd = useVisit((visit) => visit.choosingEnd);
-
   const last = span.hour + span.hours - 1;
   return HOURS.map((hour) => (
     <Hour
       key={hour}
       hour={hour}
-
       isInSpan={hour >= span.hour && hour <= last}
       isFirst={hour === span.hour}
       isLast={hour === last}
