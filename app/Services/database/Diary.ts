@@ -29,6 +29,7 @@ export interface Writer extends Reader {
 export class Diary {
   private readonly enqueue = oneAtATime();
   private readonly listeners = new Set<(changes: Changes) => void>();
+  private readonly newest = new Map<string, unknown>();
 
   private readonly tag: string;
 
@@ -57,15 +58,16 @@ export class Diary {
 
   /** Runs `work` in one transaction. It must not wait on `read` or `write`, which queue behind it. */
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    return this.enqueue(() => this.commit(work));
+  }
+
+  /** As `write`, but skipped if a newer one with this key is waiting, so keystrokes never pile up. */
+  writeNewest(key: string, work: (writer: Writer) => Promise<void>): Promise<void> {
+    this.newest.set(key, work);
     return this.enqueue(async () => {
-      const changes = new Map<Topic, Set<string>>();
-      const touch = (topic: Topic, scope = '') =>
-        void changes.set(topic, (changes.get(topic) ?? new Set<string>()).add(scope));
-      const result = await inTransaction(this.options.sql, () =>
-        work({ ...this.options, tag: this.tag, touch }),
-      );
-      if (changes.size > 0) for (const listener of [...this.listeners]) listener(changes);
-      return result;
+      if (this.newest.get(key) !== work) return;
+      this.newest.delete(key);
+      await this.commit(work);
     });
   }
 
@@ -77,5 +79,16 @@ export class Diary {
   close(): Promise<void> {
     this.listeners.clear();
     return this.enqueue(() => this.options.sql.close());
+  }
+
+  private async commit<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    const changes = new Map<Topic, Set<string>>();
+    const touch = (topic: Topic, scope = '') =>
+      void changes.set(topic, (changes.get(topic) ?? new Set<string>()).add(scope));
+    const result = await inTransaction(this.options.sql, () =>
+      work({ ...this.options, tag: this.tag, touch }),
+    );
+    if (changes.size > 0) for (const listener of [...this.listeners]) listener(changes);
+    return result;
   }
 }

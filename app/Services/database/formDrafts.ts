@@ -34,7 +34,7 @@ export function keepFormDraft(
   replaces: string[],
   typedOver?: object,
 ) {
-  return diary.write(async (writer) => {
+  return diary.writeNewest(id, async (writer) => {
     if (Object.keys(changes).length === 0) return deleteDraft(writer, id);
     const { stored } = await readFormDraft<object>(writer, { id, scope });
     if (typedOver) await noteTyping(writer, changes, stored?.values.changes, typedOver);
