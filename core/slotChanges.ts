@@ -9,6 +9,8 @@ export interface EntryWrite extends Partial<Pick<SlotState, 'otherTexts' | 'othe
   replaces: string[];
   /** What the slot showed, which for a routine's fill may not be stored. */
   shown?: EntryContent | null;
+  /** The content is another entry than the one shown, not that one reworded or recoloured. */
+  isNew?: boolean;
   /** It takes back an earlier write, and brings the `otherTexts` that the write dismissed. */
   isUndo?: boolean;
   /** Where the content came from, in a move. */

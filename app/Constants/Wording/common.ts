@@ -14,6 +14,7 @@ export const COMMON = {
   writeFailed: 'Not saved: this phone could not store it. Free some space and try again.',
   charactersLeft: (count: number) => `${count} left`,
   discard: 'Discard',
+  keepEditing: 'Keep editing',
   draftRestored: 'Draft, not saved yet',
   discardDraft: 'Discard draft',
   alsoWritten: 'Also written on another device',
@@ -30,5 +31,5 @@ const DISCARDING = {
 export const FORM = {
   textReplaced: 'Text replaced',
   discardQuestion: { ...DISCARDING, title: 'Discard this draft?' },
-  leaveQuestion: { ...DISCARDING, title: 'Discard your changes?', cancelLabel: 'Keep editing' },
+  leaveQuestion: { ...DISCARDING, title: 'Discard your changes?', cancelLabel: COMMON.keepEditing },
 } as const;
