@@ -10,7 +10,7 @@ export type TabRoutes = { Day: undefined; Week: undefined; Wheel: undefined; Acc
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SlotEditor: undefined;
-  DatePicker: { copyTo: CalendarDate } | undefined;
+  DatePicker: { copyTo?: CalendarDate; search?: boolean } | undefined;
   SyncDetails: undefined;
   Confirm: undefined;
   PlanEditor: PlanItemPlace;
