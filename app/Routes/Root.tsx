@@ -8,7 +8,6 @@ import { AccountContext, signOut, useAccountStore } from '@Stores/accountStore';
 import { followSignInLinks } from '@Stores/signInStore';
 import { AppStack } from './AppStack';
 import { CrashBoundary } from './Components/CrashBoundary';
-import { loadAhead } from './loadAhead';
 
 function Stage() {
   const state = useAccountStore();
@@ -56,7 +55,6 @@ function Stage() {
 }
 
 export function Root() {
-  useEffect(() => void loadAhead(), []);
   return (
     <CrashBoundary>
       <Stage />
