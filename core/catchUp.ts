@@ -1,11 +1,10 @@
 import { localTimeOf, shiftDate, weekdayOf, type CalendarDate, type LocalTime } from './calendar';
-import { isEmptyHour, slotAt, slotToOpen, type DaySlots } from './day';
+import { isEmptyHour, slotToOpen, type DaySlots } from './day';
 import {
   FIRST_HOUR,
   HOURS,
   LAST_HOUR,
   nearestRow,
-  SLOTS,
   type SlotAddress,
   type SlotPosition,
 } from './slots';
@@ -40,18 +39,12 @@ function usualHours(date: CalendarDate, history: readonly LoggedDay[]) {
     : { first: Math.min(LATEST_START, ...firsts), last: LAST_HOUR };
 }
 
-/** The slot that waits for the user in this hour: one with a draft, or A if the hour is empty. */
-function gapAt(slots: DaySlots, hour: number): SlotPosition | undefined {
-  const drafted = SLOTS.find((slot) => slotAt(slots, { hour, slot }).draft);
-  return drafted || isEmptyHour(slots, hour) ? { hour, slot: drafted ?? 'A' } : undefined;
-}
-
 /** The day that the user is living. Until the first row's hour, that is the one just ended. */
 export function wakingDate({ today, hour }: LocalTime): CalendarDate {
   return hour < FIRST_HOUR ? shiftDate(today, -1) : today;
 }
 
-/** A slot for each empty or draft hour that has passed, within the user's day. */
+/** Slot A of each empty hour that has passed, within the user's day. */
 export function gapsOn(
   date: CalendarDate,
   slots: DaySlots,
@@ -62,7 +55,8 @@ export function gapsOn(
   const used = HOURS.filter((hour) => !isEmptyHour(slots, hour));
   const first = Math.min(usual.first, ...used);
   const last = date === now.today ? now.hour - 1 : Math.max(usual.last, ...used);
-  return HOURS.flatMap((hour) => (hour >= first && hour <= last && gapAt(slots, hour)) || []);
+  const empty = HOURS.filter((hour) => hour >= first && hour <= last && isEmptyHour(slots, hour));
+  return empty.map((hour) => ({ hour, slot: 'A' }));
 }
 
 /** Whether going on from a slot to a later hour leaves what has happened for what has not. */
@@ -75,10 +69,9 @@ export function passesNow(from: SlotAddress, nextHour: number, now: Date): boole
 /** Where "+" leads among the slots of the waking date. */
 export function slotToLog(slots: DaySlots, clockHour: number): SlotPosition {
   if (clockHour >= FIRST_HOUR) return slotToOpen(slots, nearestRow(clockHour));
-  const gap = HOURS.find((hour) => hour >= EVENING && gapAt(slots, hour));
+  const gap = HOURS.find((hour) => hour >= EVENING && isEmptyHour(slots, hour));
   if (gap === undefined) return slotToOpen(slots, LAST_HOUR);
   // A diary that stops in the afternoon goes on from there.
-  const stop = HOURS.filter((hour) => hour >= 12 && hour < gap && !gapAt(slots, hour)).at(-1);
-  const hour = stop === undefined ? gap : stop + 1;
-  return gapAt(slots, hour) ?? slotToOpen(slots, hour);
+  const stop = HOURS.filter((hour) => hour >= 12 && hour < gap && !isEmptyHour(slots, hour)).at(-1);
+  return slotToOpen(slots, stop === undefined ? gap : stop + 1);
 }

@@ -4,7 +4,6 @@ import { RADIUS } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
 import type { CalendarDate } from '@Core/calendar';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import type { DateMark } from '@Services/entries/overview';
 import { useClockStore } from '@Stores/clockStore';
 import { dateLabel } from '@Utils/dateLabels';
 import { AppText } from './AppText';
@@ -13,17 +12,19 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface DateButtonProps extends TouchableProps {
   date: CalendarDate;
   isSelected: boolean;
-  /** Under the number: a dot for entries, a ring for a draft. */
-  mark?: DateMark;
+  /** Shown as a dot under the number. */
+  hasEntries?: boolean;
 }
 
 /** A day of the month, below any children: filled when selected, ringed when it is today. */
-export function DateButton({ date, isSelected, mark, style, children, ...rest }: DateButtonProps) {
+export function DateButton(props: DateButtonProps) {
+  const { date, isSelected, hasEntries, style, children, ...rest } = props;
   const styles = useStyles();
   const palette = useTheme();
   const markId = useId();
   const isToday = useClockStore(({ today }) => today === date);
-  const hint = mark && DAY.dateHolds[mark];
+  const hint = hasEntries ? DAY.hasEntries : undefined;
+  const ink = isSelected ? palette.onAccent : palette.ink;
   return (
     <Touchable
       accessibilityHint={hint}
@@ -33,37 +34,38 @@ export function DateButton({ date, isSelected, mark, style, children, ...rest }:
     >
       {children}
       <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
-        <AppText colour={isSelected ? palette.onAccent : palette.ink} maxFontSizeMultiplier={1.3}>
+        <AppText colour={ink} maxFontSizeMultiplier={1.3}>
           {Number(date.slice(-2))}
         </AppText>
+        {hasEntries && (
+          <View
+            id={markId}
+            role="img"
+            aria-hidden
+            aria-label={hint}
+            style={[styles.dot, { backgroundColor: ink }]}
+          />
+        )}
       </View>
-      {mark && (
-        <View
-          id={markId}
-          role="img"
-          aria-hidden
-          aria-label={hint}
-          style={[styles.mark, styles[mark]]}
-        />
-      )}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  button: { flex: 1, alignItems: 'center', paddingBottom: 10 },
+  button: { flex: 1, alignItems: 'center' },
   circle: {
-    width: 32,
-    height: 32,
+    width: 38,
+    height: 38,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
   },
-  today: { borderWidth: 1.5, borderColor: palette.accentText },
-  selected: { borderWidth: 0, backgroundColor: palette.accent },
-  mark: { position: 'absolute', borderRadius: RADIUS.pill },
-  entries: { bottom: 4, width: 4, height: 4, backgroundColor: palette.muted },
-  draft: { bottom: 1, width: 8, height: 8, borderWidth: 2, borderColor: palette.accentText },
+  today: { borderColor: palette.accentText },
+  selected: { borderColor: palette.accent, backgroundColor: palette.accent },
+  // Inside the circle, so that in a calendar it cannot be taken for the next row's.
+  dot: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: RADIUS.pill },
 }));
 
 /** One of a week's seven days in a row. */

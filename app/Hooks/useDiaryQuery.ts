@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
 import { shiftDate, type CalendarDate } from '@Core/calendar';
 import type { Reader, Topic } from '@Services/database/Diary';
-import { readDateMarks } from '@Services/entries/overview';
+import { readWrittenDates } from '@Services/entries/overview';
 import { listRoutines } from '@Services/routines/routines';
 import { queriesOf } from '@Stores/queries';
 import { useDiary } from './useAccount';
@@ -25,9 +25,10 @@ export function useDiaryQuery<T>(
 
 export const useRoutines = () => useDiaryQuery(['routines'], ['Routine'], listRoutines);
 
-/** What each of `days` dates holds, from `first` on. Undefined until that has been read. */
-export function useDateMarks(first: CalendarDate, days: number) {
-  return useDiaryQuery(['dateMarks', first, days], ['DiaryEntry', 'Drafts'], (reader) =>
-    readDateMarks(reader, first, shiftDate(first, days - 1)),
-  ).data;
+/** Which of `days` dates, from `first` on, the user wrote in. */
+export function useWrittenDates(first: CalendarDate, days: number): CalendarDate[] {
+  const { data = [] } = useDiaryQuery(['writtenDates', first, days], ['DiaryEntry'], (reader) =>
+    readWrittenDates(reader, first, shiftDate(first, days - 1)),
+  );
+  return data;
 }

@@ -3,10 +3,10 @@ import type { SlotAddress, SlotPosition } from '@Core/slots';
 import { areAlike, type Span } from '@Core/spans';
 import type { DayView } from '@Services/entries/readDay';
 
-/** Whether a slot is drawn in one block with the hour before. A draft stands alone. */
+/** Whether a slot is in one block with the hour before. */
 export function joinsAbove(slots: DaySlots | undefined, { hour, slot }: SlotPosition): boolean {
-  const [above, own] = [slotAt(slots, { hour: hour - 1, slot }), slotAt(slots, { hour, slot })];
-  return !above.draft && !own.draft && areAlike(above.entry, own.entry);
+  const entryAt = (at: number) => slotAt(slots, { hour: at, slot }).entry;
+  return areAlike(entryAt(hour - 1), entryAt(hour));
 }
 
 /** The hours that are drawn as one block with this slot. */
@@ -21,21 +21,18 @@ export type SlotLook = ReturnType<typeof lookOf>;
 
 /** All that a cell draws. It is flat, so that a cell repaints only if a value differs. */
 export function lookOf(day: DayView | undefined, { hour, slot }: SlotPosition) {
-  const { entry, draft, otherTexts, rejected } = slotAt(day?.slots, { hour, slot });
-  const shown = draft?.values ?? entry;
+  const { entry, otherTexts, rejected } = slotAt(day?.slots, { hour, slot });
   const continues = joinsAbove(day?.slots, { hour, slot });
   const above = continues ? slotAt(day?.slots, { hour: hour - 1, slot }).entry : null;
-  const isRoutine = !draft && Boolean(entry?.fromRoutineId);
+  const isRoutine = Boolean(entry?.fromRoutineId);
   return {
-    text: shown?.text.trim(),
-    textUnderDraft: draft && entry?.text !== draft.values.text ? entry?.text : undefined,
-    segmentId: shown?.segmentId,
-    isDraft: Boolean(draft),
+    text: entry?.text,
+    segmentId: entry?.segmentId,
     isRoutine,
     isRejected: rejected,
     isInConflict: otherTexts.length > 0,
     /** Undefined if no task is linked. */
-    isTaskDone: day?.tasks.find(({ id }) => id === shown?.taskId)?.done,
+    isTaskDone: day?.tasks.find(({ id }) => id === entry?.taskId)?.done,
     joinsAbove: continues,
     joinsBelow: joinsAbove(day?.slots, { hour: hour + 1, slot }),
     /** The block already shows this hour's routine and task marks. */

@@ -46,11 +46,11 @@ function rowsTiedTo(slots: DaySlots | undefined, hour: number): number[] {
 function needsOf(slots: DaySlots | undefined, rows: number[], slot: Slot, { letter }: Columns) {
   let [line, least] = [0, 0];
   for (const hour of rows) {
-    const { entry, draft } = slotAt(slots, { hour, slot });
+    const { entry } = slotAt(slots, { hour, slot });
     // A wide letter counts as two, and a line can break after it.
-    const text = (draft?.values ?? entry)?.text.replace(WIDE_LETTERS, 'x ');
+    const text = entry?.text.replace(WIDE_LETTERS, 'x ');
     if (!text) continue;
-    const hasMark = draft || entry?.fromRoutineId || entry?.taskId;
+    const hasMark = entry?.fromRoutineId || entry?.taskId;
     const around = 2 * SLOT_PADDING + (hasMark ? MARK_SIZE + SPACE.xs : 0);
     const words = text.split(/\s/).map(({ length }) => length);
     line = Math.max(line, text.length * letter);

@@ -112,7 +112,6 @@ export const useStyles = themedStyles((palette) => ({
   },
   runReminder: { position: 'absolute', left: SLOT_PADDING, right: SLOT_PADDING },
   marks: { maxHeight: 2 * MARK_SIZE + SPACE.xs, flexWrap: 'wrap' },
-  draft: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: palette.muted },
   open: { borderWidth: 1.5, borderColor: withAlpha(palette.accentText, 0.35) },
   outlined: {
     outlineWidth: 3,

@@ -4,27 +4,15 @@ import type { DaySlots } from '@Core/day';
 import type { Reader } from '../database/Diary';
 import { readDay } from './readDay';
 
-export type DateMark = 'entries' | 'draft';
-
 // A routine's fill is left out: it says nothing of whether the user kept the diary that day.
 const WRITTEN_BETWEEN = `records INDEXED BY records_by_scope
   WHERE entity = 'DiaryEntry' AND scope BETWEEN ? AND ?
     AND phrase IS NOT NULL AND data ->> 'fromRoutineId' IS NULL`;
 
-/** Which of these dates hold a draft, or failing that an entry. */
-export async function readDateMarks(
-  { sql }: Reader,
-  from: CalendarDate,
-  to: CalendarDate,
-): Promise<Partial<Record<CalendarDate, DateMark>>> {
-  const rows = await sql.all<{ date: CalendarDate; mark: DateMark }>(
-    `SELECT scope AS date, 'entries' AS mark FROM ${WRITTEN_BETWEEN}
-     UNION SELECT scope, 'draft' FROM drafts
-       WHERE scope BETWEEN ? AND ? AND data ->> '$.values.slot' IS NOT NULL
-     ORDER BY mark DESC`,
-    ...[from, to, from, to],
-  );
-  return Object.fromEntries(rows.map(({ date, mark }) => [date, mark]));
+/** The dates in this range that the user wrote in. */
+export async function readWrittenDates({ sql }: Reader, from: CalendarDate, to: CalendarDate) {
+  const query = `SELECT DISTINCT scope AS date FROM ${WRITTEN_BETWEEN}`;
+  return (await sql.all<{ date: CalendarDate }>(query, from, to)).map(({ date }) => date);
 }
 
 const RECENT_DAYS = 28;

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { DateButton } from '@Components/DateButton';
 import { shiftDate, weekOf, type CalendarDate } from '@Core/calendar';
-import { useDateMarks } from '@Hooks/useDiaryQuery';
+import { useWrittenDates } from '@Hooks/useDiaryQuery';
 import { dateLabel } from '@Utils/dateLabels';
 import { useStyles } from '../styles';
 
@@ -17,7 +17,7 @@ interface MonthGridProps {
 
 export function MonthGrid({ first, selected, onPick }: MonthGridProps) {
   const styles = useStyles();
-  const marks = useDateMarks(first, 31);
+  const written = useWrittenDates(first, 31);
   return (
     <>
       <View aria-hidden style={styles.weekdays}>
@@ -40,7 +40,7 @@ export function MonthGrid({ first, selected, onPick }: MonthGridProps) {
               <DateButton
                 key={date}
                 date={date}
-                mark={marks?.[date]}
+                hasEntries={written.includes(date)}
                 isSelected={date === selected}
                 aria-label={dateLabel(date, 'EEEE d MMMM yyyy')}
                 onPress={() => onPick(date)}

@@ -9,7 +9,6 @@ import type { Slot } from '@Core/slots';
 import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
-import { fillStyle, stylePer } from '@Utils/cachedStyles';
 import { inkOn, withAlpha } from '@Utils/colours';
 import { slotLabel } from '@Utils/dateLabels';
 import { useSlotHighlight } from '../hooks/useSlotHighlight';
@@ -38,15 +37,12 @@ function marksOf(look: SlotLook): Mark[] {
   const marks: (Mark | false)[] = [
     look.isRejected && { icon: 'alert-circle', says: DAY.rejected },
     look.isInConflict && { icon: 'git-compare-outline', says: COMMON.alsoWritten },
-    look.isDraft && { icon: 'create-outline' },
     look.isRoutine && { icon: 'repeat', isHidden },
     look.isTaskDone === true && { icon: 'checkmark-circle', says: DAY.taskDone, isHidden },
     look.isTaskDone === false && { icon: 'ellipse-outline', says: DAY.taskToDo, isHidden },
   ];
   return marks.filter((mark) => mark !== false);
 }
-
-const widthStyle = stylePer((width: number) => ({ width, flexShrink: 1 }));
 
 /** Repeats a run's text in its first row on screen. It takes no room, so no row moves. */
 function RunReminder({ hour, look, ink }: { hour: number; look: SlotLook; ink: string }) {
@@ -71,12 +67,12 @@ export const SlotCell = memo(function SlotCell(props: SlotCellProps) {
   const highlight = useSlotHighlight({ hour, slot }, isFilled);
 
   const solid = segment?.colour ?? palette.field;
-  const isFaint = look.isDraft || highlight === 'lifted';
+  const isFaint = highlight === 'lifted';
   const ink = isFilled && segment && !isFaint ? inkOn(solid) : palette.ink;
   const marks = marksOf(look);
   const marksId = `marks-${hour}${slot}`;
   const hint = marks.flatMap(({ says }) => says ?? []).join('. ') || undefined;
-  const kind = look.isDraft ? DAY.draft : look.isRoutine && DAY.routine;
+  const kind = look.isRoutine && DAY.routine;
   const name = [slotLabel({ hour, slot }), look.text ?? DAY.empty, segment?.name, kind];
 
   return (
@@ -87,11 +83,10 @@ export const SlotCell = memo(function SlotCell(props: SlotCellProps) {
       onPress={() => onPress(hour, slot)}
       style={[
         styles.cell,
-        widthStyle(width) ?? styles.fills,
-        isFilled && fillStyle(isFaint ? withAlpha(solid, 0.25) : solid),
+        width === undefined ? styles.fills : { width, flexShrink: 1 },
+        isFilled && { backgroundColor: isFaint ? withAlpha(solid, 0.25) : solid },
         look.joinsAbove && styles.joinsAbove,
         look.joinsBelow && styles.joinsBelow,
-        look.isDraft && styles.draft,
         highlight === 'open' && styles.open,
         highlight === 'outlined' && styles.outlined,
       ]}
@@ -99,14 +94,7 @@ export const SlotCell = memo(function SlotCell(props: SlotCellProps) {
       {look.joinsAbove && <RunReminder hour={hour} look={look} ink={ink} />}
       {isFilled && !look.joinsAbove && (
         <AppText variant="caption" colour={ink} style={styles.fills}>
-          {look.textUnderDraft === undefined ? (
-            look.text
-          ) : (
-            <>
-              {look.text}
-              <AppText variant="small">{`\n${DAY.underDraft(look.textUnderDraft)}`}</AppText>
-            </>
-          )}
+          {look.text}
         </AppText>
       )}
       {marks.length > 0 && (

@@ -6,17 +6,16 @@ import { TARGET } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
 import { mondayOf, shiftDate, weekdayOf, weekOf, type CalendarDate } from '@Core/calendar';
 import { useDay, useDayStore } from '@Hooks/useDay';
-import { useDateMarks } from '@Hooks/useDiaryQuery';
-import type { DateMark } from '@Services/entries/overview';
+import { useWrittenDates } from '@Hooks/useDiaryQuery';
 import { useStyles, WEEK_OVERLAP } from '../styles';
 
-const Weekday = memo(function Weekday({ date, mark }: { date: CalendarDate; mark?: DateMark }) {
+const Weekday = memo(function Weekday(props: { date: CalendarDate; hasEntries: boolean }) {
+  const { date } = props;
   const days = useDayStore();
   const isSelected = useDay((state) => state.date === date);
   return (
     <WeekdayButton
-      date={date}
-      mark={mark}
+      {...props}
       isSelected={isSelected}
       aria-current={isSelected ? 'date' : undefined}
       accessibilityState={{ selected: isSelected }}
@@ -34,13 +33,13 @@ function Weekdays() {
   const skipped = useDay(({ date }) =>
     Math.max(0, Math.min(weekdayOf(date) - 1 - Math.floor(count / 2), 7 - count)),
   );
-  const marks = useDateMarks(monday, 7);
+  const written = useWrittenDates(monday, 7);
   return (
     <View style={styles.week}>
       {weekOf(monday)
         .slice(skipped, skipped + count)
         .map((date, place) => (
-          <Weekday key={place} date={date} mark={marks?.[date]} />
+          <Weekday key={place} date={date} hasEntries={written.includes(date)} />
         ))}
     </View>
   );
