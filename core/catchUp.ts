@@ -1,4 +1,11 @@
-import { localTimeOf, shiftDate, weekdayOf, type CalendarDate, type LocalTime } from './calendar';
+import {
+  localTimeOf,
+  shiftDate,
+  wallClockOf,
+  weekdayOf,
+  type CalendarDate,
+  type LocalTime,
+} from './calendar';
 import { isEmptyHour, slotToOpen, type DaySlots } from './day';
 import {
   FIRST_HOUR,
@@ -62,7 +69,7 @@ export function gapsOn(
 /** Whether going on from a slot to a later hour leaves what has happened for what has not. */
 export function passesNow(from: SlotAddress, nextHour: number, now: Date): boolean {
   const { today, hour } = localTimeOf(now);
-  const lastToLog = now.getMinutes() < FIRST_MINUTES ? hour - 1 : hour;
+  const lastToLog = wallClockOf(now).getMinutes() < FIRST_MINUTES ? hour - 1 : hour;
   return from.date === today && from.hour <= hour && nextHour > lastToLog;
 }
 

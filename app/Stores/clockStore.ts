@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { localTimeOf, type LocalTime } from '@Core/calendar';
+import { followTimeZone, localTimeOf, type LocalTime } from '@Core/calendar';
 
 // Polling, unlike a timer set for the next hour, also follows a change of time or zone.
 const POLL_MS = 5000;
@@ -11,6 +11,7 @@ export const useClockStore = create(readClock);
 
 /** Brings the store up to the moment, and returns it. */
 export function tickClock(): LocalTime {
+  followTimeZone();
   useClockStore.setState(readClock());
   return useClockStore.getState();
 }

@@ -1,10 +1,11 @@
 import { format } from 'date-fns/format';
 import { DAY } from '@Constants/Wording/day';
-import { daysBetween, noonOf, type CalendarDate, mondayOf, shiftDate } from '@Core/calendar';
+import { daysBetween, mondayOf, shiftDate, wallClockOf, type CalendarDate } from '@Core/calendar';
 import type { SlotPosition } from '@Core/slots';
 
-/** Formats a date with a date-fns pattern. */
-export const dateLabel = (date: CalendarDate, pattern: string) => format(noonOf(date), pattern);
+/** Formats a date with a date-fns pattern. No daylight saving change skips noon. */
+export const dateLabel = (date: CalendarDate, pattern: string) =>
+  format(new Date(`${date}T12:00:00`), pattern);
 
 /** "Wed 6 January", or "Wed 6 Jan" when `brief`, with the year when it is not this one. */
 export function dayLabel(date: CalendarDate, today: CalendarDate, brief = false): string {
@@ -20,7 +21,8 @@ export function relativeDayLabel(date: CalendarDate, today: CalendarDate): strin
 }
 
 /** "6 Jan 2027, 13:20" in local time. */
-export const momentLabel = (stamp: string) => format(new Date(stamp), 'd MMM yyyy, HH:mm');
+export const momentLabel = (stamp: string) =>
+  format(wallClockOf(new Date(stamp)), 'd MMM yyyy, HH:mm');
 
 export const hourLabel = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 

@@ -2,10 +2,13 @@ import { EventEmitter } from 'node:events';
 
 export const IS_ANDROID = process.env.EXPO_OS === 'android';
 
+const { DateTimeFormat } = Intl;
+
 /** What the operating system tells the app and does for it, apart from storage and notifications. */
 export class System {
   appState = 'background';
   isConnected = true;
+  timeZone = new DateTimeFormat().resolvedOptions().timeZone;
   /** The shortcut and the link that the app's screens were opened with. */
   launchedBy = {};
   /** The last link that this run was given, whether or not JavaScript was listening. */
@@ -46,6 +49,14 @@ export class System {
   setConnected(isConnected) {
     this.isConnected = isConnected;
     this.run.emit('netInfo.networkStatusDidChange', this.connection());
+  }
+
+  /** As in Hermes, a new `Intl.DateTimeFormat` follows the phone's time zone, and `Date` never does. */
+  dateTimeFormat() {
+    const system = this;
+    return function (locale, options) {
+      return new DateTimeFormat(locale, { timeZone: system.timeZone, ...options });
+    };
   }
 
   appStateModule() {

@@ -12,6 +12,7 @@ export function installNativeSide(run, phone) {
   replaceViews(run, phone);
   replace('AppState/AppState', system.appStateModule());
   replace('Linking/Linking', system.linkingModule());
+  Intl.DateTimeFormat = system.dateTimeFormat();
 
   const { window } = system;
   const reactNativeModules = {
