@@ -1,8 +1,8 @@
 #!/usr/bin/env node
-import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { backUpToFile, restoreFromFile } from './commands/backupFiles';
+import { compact } from './commands/compact';
 import { sample } from './commands/sample';
 import { serve } from './commands/serve';
 import { OperatorError } from './operatorError';
@@ -15,6 +15,7 @@ const USAGE = `Usage:
       --deletions <file>         The deletion requests, which a new database cannot know
       --no-deletions             Say that there have been none since the backup
       --safety-copy <file>       Where to back the database up first (beside the backup)
+  hourly-diary compact           Clear now what deletions have left in free space
 
 Settings come from the environment:
   PORT           The port to listen on (3000)
@@ -36,7 +37,8 @@ async function run() {
   });
   const [command, argument, ...extra] = positionals;
   if (values.help) return console.log(USAGE);
-  if (!command) return serve(dirname(fileURLToPath(import.meta.url)));
+  if (!command) return serve(fileURLToPath(import.meta.url));
+  if (command === 'compact' && !argument) return compact();
   if (argument && extra.length === 0) {
     if (command === 'sample') return sample(argument);
     if (command === 'backup') return backUpToFile(argument);

@@ -6,7 +6,6 @@ import { ENGINES, newPostgresUrl } from '../test/engines';
 import { entryItem, entryItems } from '../test/pushItems';
 import { bundleServer } from '../test/serverProcess';
 import { openDatabase } from './database/openDatabase';
-import { recordTable } from './database/recordTables';
 import { keyOf } from './sync/recordKeys';
 
 const bundle = bundleServer();
@@ -52,7 +51,7 @@ describe.each(ENGINES)('with a 256 MB heap on %s', (engine) => {
 
   test('135 entries of 4 MB, as release 0.1.0 took, are pulled, backed up and restored', async () => {
     const { userId } = session;
-    const { queries, close } = await openDatabase({
+    const { queries, close } = openDatabase({
       dataDir: settings.DATA_DIR,
       databaseUrl: settings.DATABASE_URL,
     });
@@ -61,7 +60,7 @@ describe.each(ENGINES)('with a 256 MB heap on %s', (engine) => {
       const key = keyOf({ entity, record: payload });
       const body = JSON.stringify({ ...payload, otherTexts });
       const row = { userId, key, entity, serverTime: index + 1, body, appliedItems: randomUUID() };
-      await queries.insertInto(recordTable(queries, userId)).values(row).execute();
+      await queries.insertInto('record').values(row).execute();
     }
     await close();
 

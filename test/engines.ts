@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import pg from 'pg';
 import { openPostgres } from '../server/database/postgres';
 import { openSqlite } from '../server/database/sqlite';
@@ -16,7 +19,9 @@ export async function askPostgres(statement: string) {
 }
 
 const created: string[] = [];
+const folders: string[] = [];
 afterAll(async () => {
+  for (const folder of folders) rmSync(folder, { recursive: true });
   for (const name of created) await askPostgres(`drop database ${name} with (force)`);
 });
 
@@ -26,6 +31,14 @@ export async function newPostgresUrl() {
   await askPostgres(`create database ${name}`);
   created.push(name);
   return Object.assign(new URL(POSTGRES_URL ?? ''), { pathname: name }).href;
+}
+
+/** Where a server can keep its database on disk, until the test file ends. */
+export async function newStorage(engine: string) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'diary-'));
+  folders.push(dataDir);
+  const databaseUrl = engine === 'postgres' ? await newPostgresUrl() : undefined;
+  return { dataDir, databaseUrl, settings: { DATA_DIR: dataDir, DATABASE_URL: databaseUrl } };
 }
 
 export async function newDatabase(engine: string) {

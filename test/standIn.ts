@@ -9,9 +9,8 @@ import { backUp } from '../server/backup/backup';
 import { restore } from '../server/backup/restore';
 import type { Config } from '../server/config';
 import { createApi } from '../server/createApi';
-import type { Database } from '../server/database/database';
+import type { Database, Tables } from '../server/database/database';
 import { migrate } from '../server/database/migrations';
-import { hasTablePerDiary, platformTable, recordTable } from '../server/database/recordTables';
 import { openSqlite } from '../server/database/sqlite';
 import { listen } from '../server/listen';
 import { newSecret } from '../server/secrets';
@@ -94,15 +93,8 @@ export async function startStandIn(options: StandInOptions = {}) {
     return { status: response.statusCode, headers: response.headers, body: json };
   }
 
-  async function diaryTables() {
-    const { queries } = database;
-    const diaries = await queries.selectFrom('diary').select('userId').execute();
-    return new Set(
-      diaries.flatMap(({ userId }) => [
-        recordTable(queries, userId),
-        platformTable(queries, userId),
-      ]),
-    );
+  async function empty(...tables: (keyof Tables)[]) {
+    for (const table of tables) await database.queries.deleteFrom(table).execute();
   }
 
   const lastCode = (email: string) => codes.get(emailSchema.parse(email)) ?? '';
@@ -144,22 +136,13 @@ export async function startStandIn(options: StandInOptions = {}) {
       }),
     /** Loses every diary, then restores. Phones stay signed in, and see a new `syncEpoch`. */
     async restore(backup: string[], deletions?: DeletionRequest[]) {
-      for (const table of await diaryTables()) await database.queries.deleteFrom(table).execute();
+      await empty('record', 'platformData');
       await database.queries.updateTable('diary').set({ storedBytes: null }).execute();
       return restore(database, backup, deletions);
     },
 
     /** Removes every account, so that backups stay small over many runs. */
-    async reset() {
-      const { queries } = database;
-      for (const table of await diaryTables()) {
-        if (hasTablePerDiary(queries)) await queries.schema.dropTable(table).execute();
-        else await queries.deleteFrom(table).execute();
-      }
-      for (const table of ['diary', 'user', 'codeRequest'] as const) {
-        await queries.deleteFrom(table).execute();
-      }
-    },
+    reset: () => empty('record', 'platformData', 'diary', 'user', 'codeRequest'),
 
     async close() {
       await socket?.close(0);

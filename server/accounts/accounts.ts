@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import { v5 } from 'uuid';
 import * as z from 'zod/mini';
 import type { Queries } from '../database/database';
-import { prepareRecordTable } from '../database/recordTables';
 
 // Part of the stored format: changing it would part every user from their diary.
 const USER_NAMESPACE = '7b0f4a0e-5d0c-4f0b-9b58-2f6c1f3a8e41';
@@ -51,10 +50,9 @@ export function findAccount(queries: Queries, userId: string) {
 }
 
 export async function openDiary(queries: Queries, userId: string) {
-  await prepareRecordTable(queries, userId);
   await queries
     .insertInto('diary')
-    .values({ userId, syncEpoch: randomUUID(), lastServerTime: 0, deletionRequestedAt: null })
+    .values({ userId, tag: randomUUID(), syncEpoch: randomUUID(), lastServerTime: 0 })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -4,7 +4,6 @@ import { stampEdit, type Stamp } from '@Core/stamps';
 import { endAllSessions } from '../auth/deviceSessions';
 import type { Queries } from '../database/database';
 import { removeErasedRecords } from '../database/erasedRecords';
-import { platformTable } from '../database/recordTables';
 import type { Services } from '../services';
 import { lockDiary } from '../sync/diaries';
 import { emailSchema } from './accounts';
@@ -27,7 +26,7 @@ export async function eraseUserData(queries: Queries, userId: string, deletionRe
     .where('userId', '=', userId)
     .execute();
   await queries
-    .deleteFrom(platformTable(queries, userId))
+    .deleteFrom('platformData')
     .where('userId', '=', userId)
     .where('kind', '<>', 'subscription')
     .execute();

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { jest } from '@jest/globals';
+import { Migrator } from 'kysely';
 import { ENGINES, newDatabase } from '../../test/engines';
 import { passTime } from '../../test/passTime';
 import { startStandIn } from '../../test/standIn';
-import { migrate } from '../database/migrations';
-import { prepareRecordTable } from '../database/recordTables';
-import { createSessionTables } from '../database/sessionTables';
+import { migrateSignInTables } from '../database/migrations';
+import { createDiaries } from '../database/schema/001-diaries';
 
 // The rows that 80a113d wrote for three phones, and the tokens that those phones held.
 const { writtenAt, authSecret, phones, rows } = JSON.parse(
@@ -14,17 +14,15 @@ const { writtenAt, authSecret, phones, rows } = JSON.parse(
 
 afterEach(() => jest.useRealTimers());
 
-test.each(ENGINES)('phones signed in by the last release stay signed in, on %s', async (engine) => {
+test.each(ENGINES)('phones signed in by release 0.1.0 stay signed in, on %s', async (engine) => {
   passTime((Date.parse(writtenAt) - Date.now()) / 60_000);
   const database = await newDatabase(engine);
   const { queries } = database;
-  await migrate(database);
-  for (const table of ['refreshToken', 'deviceSession'])
-    await queries.schema.dropTable(table).execute();
+  await migrateSignInTables(database);
+  const provider = { getMigrations: async () => ({ '001-diaries': { up: createDiaries } }) };
+  await new Migrator({ db: queries, provider }).migrateToLatest();
   for (const [table, values] of Object.entries(rows))
     await queries.insertInto(table).values(values).execute();
-  await prepareRecordTable(queries, phones.justSignedIn.userId);
-  await createSessionTables(queries);
 
   const server = await startStandIn({ database, authSecret });
   const userOf = async ({ accessToken }) => (await server.call(accessToken, 'GET', '/me')).body.id;

@@ -1,6 +1,5 @@
 import type { Database, Queries } from '../database/database';
 import { recordPages } from '../database/recordPages';
-import { platformTable } from '../database/recordTables';
 import { FORMAT, type BackupLine } from './backupFormat';
 
 async function* linesOf(queries: Queries): AsyncGenerator<BackupLine> {
@@ -13,7 +12,7 @@ async function* linesOf(queries: Queries): AsyncGenerator<BackupLine> {
 
   for (const { id, ...account } of accounts) {
     const platformData = await queries
-      .selectFrom(platformTable(queries, id))
+      .selectFrom('platformData')
       .select(['kind', 'body', 'updatedAt'])
       .where('userId', '=', id)
       .execute();

@@ -5,7 +5,6 @@ import { endAllSessions } from '../auth/deviceSessions';
 import type { Database, Queries } from '../database/database';
 import { removeErasedRecords } from '../database/erasedRecords';
 import { recordPages } from '../database/recordPages';
-import { platformTable, recordTable } from '../database/recordTables';
 import { lockDiary } from '../sync/diaries';
 
 /**
@@ -22,7 +21,7 @@ async function spareLaterRecords(queries: Queries, userId: string, deletedAt: St
       .map(({ key }) => key);
     if (oldKeys.length === 0) continue;
     await queries
-      .deleteFrom(recordTable(queries, userId))
+      .deleteFrom('record')
       .where('userId', '=', userId)
       .where('key', 'in', oldKeys)
       .execute();
@@ -38,16 +37,15 @@ export async function repeatDeletion(database: Database, request: DeletionReques
     const diary = await lockDiary(queries, userId, new Date());
     if ((diary.deletionRequestedAt ?? '') >= deletionRequestedAt) return false;
 
-    const table = platformTable(queries, userId);
     const sentLater = await queries
-      .selectFrom(table)
+      .selectFrom('platformData')
       .selectAll()
       .where('userId', '=', userId)
       .where('kind', '<>', 'subscription')
       .where('updatedAt', '>', Date.parse(deletionRequestedAt))
       .execute();
     await eraseUserData(queries, userId, deletionRequestedAt);
-    if (sentLater.length > 0) await queries.insertInto(table).values(sentLater).execute();
+    if (sentLater.length > 0) await queries.insertInto('platformData').values(sentLater).execute();
     await spareLaterRecords(queries, userId, deletionRequestedAt);
     await endAllSessions(queries, userId);
     return true;

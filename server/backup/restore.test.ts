@@ -1,7 +1,7 @@
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
 import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
 import { PAGE } from '../database/recordPages';
-import { examineBackup, restore } from './restore';
+import { examineBackup, knowsDeletions, restore } from './restore';
 
 const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
 const erase = async (phone) => (await phone.call('POST', '/me/deletion-request')).body;
@@ -40,7 +40,7 @@ describe.each(ENGINES)('a restore over a live %s database', (engine) => {
     await setStatus(server, newcomer, 'trialing');
     const records = await phone.records();
 
-    expect(await examineBackup(server.database, backup)).toMatchObject({ knowsDeletions: true });
+    expect(await knowsDeletions(server.database, await examineBackup(backup))).toBe(true);
     expect(await restore(server.database, backup)).toEqual({
       accounts: 1,
       records: 0,
@@ -104,7 +104,7 @@ describe.each(ENGINES)('a restore over a live %s database', (engine) => {
       () => [backup[0].replace(':2', ':3'), ...backup.slice(1)],
     ],
   ])('first finds out if the file %s', async (message, spoil) => {
-    await expect(examineBackup(server.database, spoil())).rejects.toThrow(message);
+    await expect(examineBackup(spoil())).rejects.toThrow(message);
   });
 });
 
@@ -160,7 +160,7 @@ describe.each(pairs)('a %s backup in a new %s database', (from, to) => {
     await early.push([entryItem(phone.userId, { text: 'From another phone' })]);
     await setStatus(fresh, phone, 'cancelled');
 
-    expect(await examineBackup(fresh.database, backup)).toMatchObject({ knowsDeletions: false });
+    expect(await knowsDeletions(fresh.database, await examineBackup(backup))).toBe(false);
     await restore(fresh.database, backup);
     expect(await early.records()).toMatchObject([
       { text: 'Backed up', otherTexts: ['From another phone'] },

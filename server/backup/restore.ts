@@ -1,39 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { userIdFor } from '../accounts/accounts';
 import type { DeletionRequest } from '../accounts/deletion';
 import type { Database } from '../database/database';
 import { finishDeletions } from '../database/erasedRecords';
-import { prepareRecordTable } from '../database/recordTables';
 import { readBackup, type BackupAccount, type Lines } from './backupFormat';
 import { repeatDeletion } from './repeatDeletion';
-import { hasFollowed, restoreAccount } from './restoreAccount';
+import { cameFromHere, restoreAccount, type AccountOrigin } from './restoreAccount';
 import { restoreRecords } from './restoreRecords';
 
-const TABLE_BATCH_MS = 500;
-
-/** Reads a backup to its end without changing anything. Throws unless all of it can be restored. */
-export async function examineBackup({ queries }: Database, lines: Lines) {
-  let knowsDeletions = true;
-  const userIds: string[] = [];
+/** Reads a backup to its end, and returns its accounts. Throws unless all of it can be restored. */
+export async function examineBackup(lines: Lines): Promise<AccountOrigin[]> {
+  const accounts = [];
   for await (const line of readBackup(lines)) {
     if (line.type !== 'account') continue;
-    knowsDeletions &&= await hasFollowed(queries, line);
-    userIds.push(userIdFor(line.email));
+    const { email, createdAt, lastServerTime } = line;
+    accounts.push({ email, createdAt, lastServerTime });
   }
-  return { knowsDeletions, userIds };
+  return accounts;
 }
 
-/** A running server rereads SQLite's whole schema after each change, so tables come in batches. */
-export async function prepareTables(database: Database, userIds: string[]) {
-  const waiting = [...userIds];
-  while (waiting.length > 0) {
-    await database.write(async (queries) => {
-      const end = performance.now() + TABLE_BATCH_MS;
-      for (let userId; performance.now() < end && (userId = waiting.pop());) {
-        await prepareRecordTable(queries, userId);
-      }
-    });
-  }
+/** Only the database that a backup came from has seen every deletion since. */
+export async function knowsDeletions({ queries }: Database, accounts: AccountOrigin[]) {
+  for (const account of accounts) if (!(await cameFromHere(queries, account))) return false;
+  return true;
 }
 
 /**
@@ -62,6 +50,5 @@ export async function restore(database: Database, lines: Lines, listed: Deletion
   await database.write((queries) =>
     queries.updateTable('diary').set({ syncEpoch: randomUUID() }).execute(),
   );
-  await database.scrub();
   return totals;
 }

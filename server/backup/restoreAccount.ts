@@ -1,14 +1,15 @@
 import { setUpAccount, userIdFor } from '../accounts/accounts';
 import type { DiaryRow, Queries } from '../database/database';
-import { platformTable } from '../database/recordTables';
 import { lockDiary } from '../sync/diaries';
 import type { BackupAccount } from './backupFormat';
 
 export const isErasedSince = (diary: DiaryRow, account: BackupAccount) =>
   (diary.deletionRequestedAt ?? '') > (account.deletionRequestedAt ?? '');
 
-/** Whether this database held the account when the backup was made, and so saw what followed. */
-export async function hasFollowed(queries: Queries, account: BackupAccount): Promise<boolean> {
+export type AccountOrigin = Pick<BackupAccount, 'email' | 'createdAt' | 'lastServerTime'>;
+
+/** Whether the account was backed up from this database. */
+export async function cameFromHere(queries: Queries, account: AccountOrigin): Promise<boolean> {
   const user = await queries
     .selectFrom('user')
     .select('createdAt')
@@ -22,15 +23,14 @@ export async function hasFollowed(queries: Queries, account: BackupAccount): Pro
 }
 
 async function keepNewer(queries: Queries, userId: string, data: BackupAccount['platformData'][0]) {
-  const table = platformTable(queries, userId);
   await queries
-    .insertInto(table)
+    .insertInto('platformData')
     .values({ userId, ...data })
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'kind'])
         .doUpdateSet(data)
-        .where(`${table}.updatedAt`, '<', data.updatedAt),
+        .where('platformData.updatedAt', '<', data.updatedAt),
     )
     .execute();
 }
@@ -55,14 +55,14 @@ async function recordSession(
 
 /** Restores all but the records. Returns whether the diary has been deleted since the backup. */
 export async function restoreAccount(queries: Queries, account: BackupAccount): Promise<boolean> {
-  const followed = await hasFollowed(queries, account);
+  const isOwnBackup = await cameFromHere(queries, account);
   const userId = await setUpAccount(queries, account.email);
   const erased = isErasedSince(await lockDiary(queries, userId, new Date()), account);
   for (const data of account.platformData) {
     if (!erased || data.kind === 'subscription') await keepNewer(queries, userId, data);
   }
   // A name or a session that is gone from the backup's own database was removed on purpose.
-  if (followed) return erased;
+  if (isOwnBackup) return erased;
 
   for (const session of account.sessions) {
     await recordSession(queries, userId, erased ? { ...session, erased: 1 } : session);

@@ -1,44 +1,58 @@
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { readFile, rename, rm } from 'node:fs/promises';
+import { createReadStream, createWriteStream, existsSync, openSync, rmSync } from 'node:fs';
+import { readdir, readFile, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import * as z from 'zod/mini';
 import { backUp } from '../backup/backup';
-import { examineBackup, prepareTables, restore } from '../backup/restore';
+import { examineBackup, knowsDeletions, restore } from '../backup/restore';
 import { readStorage } from '../config';
 import type { Database } from '../database/database';
-import { openDatabase, sqliteFileIn } from '../database/openDatabase';
+import { migrate } from '../database/migrations';
+import { hasDatabase, requireDatabase, withDatabase } from '../database/openDatabase';
 import { describeIssues } from '../http/errors';
 import { OperatorError } from '../operatorError';
 import { deletionListInput } from '../platform/inputs';
 
-async function withDatabase<T>(work: (database: Database) => Promise<T>) {
-  const database = await openDatabase(readStorage(process.env));
-  return work(database).finally(() => database.close());
+function hasEnded(processId: number) {
+  try {
+    // Signal 0 only asks whether the process exists.
+    return !process.kill(processId, 0);
+  } catch (error) {
+    return (error as NodeJS.ErrnoException).code === 'ESRCH';
+  }
+}
+
+/**
+ * A name for a backup that is still being written. The file goes when this process ends, or after
+ * a kill or a power cut, with the next backup into the folder.
+ */
+async function partialFileIn(folder: string) {
+  for (const name of await readdir(folder)) {
+    const writer = /^hourly-diary-(\d+)\.partial$/.exec(name)?.[1];
+    if (writer && hasEnded(Number(writer))) await rm(join(folder, name), { force: true });
+  }
+  const partial = join(folder, `hourly-diary-${process.pid}.partial`);
+  process.once('exit', () => rmSync(partial, { force: true }));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit(1));
+  // In a container, the process that was killed had the same id as this one.
+  await rm(partial, { force: true });
+  return partial;
 }
 
 async function writeBackup(database: Database, file: string) {
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose a new name.`);
-  // Only a whole backup ever has the name.
-  const partial = `${file}.${process.pid}.partial`;
-  try {
-    await backUp(database, (lines) =>
-      pipeline(lines, createGzip(), createWriteStream(partial, { mode: 0o600, flush: true })),
-    );
-    await rename(partial, file);
-  } finally {
-    await rm(partial, { force: true });
-  }
+  const partial = await partialFileIn(dirname(file));
+  const output = createWriteStream(partial, { fd: openSync(partial, 'wx', 0o600), flush: true });
+  await backUp(database, (lines) => pipeline(lines, createGzip(), output));
+  await rename(partial, file);
 }
 
 export async function backUpToFile(file: string) {
-  const { databaseUrl, dataDir } = readStorage(process.env);
-  if (!databaseUrl && !existsSync(sqliteFileIn(dataDir))) {
-    throw new OperatorError(`${dataDir} holds no database. Set DATA_DIR or DATABASE_URL.`);
-  }
-  await withDatabase((database) => writeBackup(database, file));
+  const storage = readStorage(process.env);
+  await requireDatabase(storage);
+  await withDatabase(storage, 'read', (database) => writeBackup(database, file));
   console.log(`Backed up to ${file}`);
 }
 
@@ -87,7 +101,7 @@ async function keepSafetyCopy(database: Database, file: string) {
   console.log(`Saved the database as it was to ${file}`);
 }
 
-/** SQLite has one writer, so each transaction is followed by as long a turn for the server. */
+/** SQLite has one writer, so after each transaction this pauses as long again for the server. */
 function leavingTurns(database: Database): Database {
   if (database.engine !== 'sqlite') return database;
   return {
@@ -109,25 +123,39 @@ interface RestoreOptions {
 
 export async function restoreFromFile(file: string, options: RestoreOptions) {
   const listed = options.deletions ? await readDeletionList(options.deletions) : [];
-  const { accounts, records, deletions } = await withDatabase(async (database) => {
-    const { knowsDeletions, userIds } = await examineBackup(database, linesIn(file));
-    if (!knowsDeletions && !options.deletions && !options['no-deletions']) {
-      throw new OperatorError(
-        'Nothing was restored. The backup is from another database, so this one cannot know who ' +
-          'has deleted their diary since. Give the list with --deletions <file>, or say that ' +
-          'nobody has with --no-deletions.',
-      );
-    }
+  const backedUp = await examineBackup(linesIn(file));
+  const storage = readStorage(process.env);
+  const exists = await hasDatabase(storage);
+
+  const areDeletionsKnown =
+    options.deletions ||
+    options['no-deletions'] ||
+    backedUp.length === 0 ||
+    (exists && (await withDatabase(storage, 'read', (found) => knowsDeletions(found, backedUp))));
+  if (!areDeletionsKnown) {
+    throw new OperatorError(
+      'Nothing was restored. The backup is from another database, so this one cannot know who ' +
+        'has deleted their diary since. Give the list with --deletions <file>, or say that ' +
+        'nobody has with --no-deletions.',
+    );
+  }
+  if (exists) {
     const time = new Date().toISOString().replace(/[-:.]/g, '');
-    const beside = join(dirname(file), `before-restore-${time}.backup.gz`);
-    await keepSafetyCopy(database, options['safety-copy'] ?? beside);
-    const shared = leavingTurns(database);
-    await prepareTables(shared, userIds);
-    return restore(shared, linesIn(file), listed).catch((error) => {
-      console.error('The restore stopped part-way. It is safe to run again.');
-      throw error;
-    });
-  });
+    const copy = options['safety-copy'] ?? join(dirname(file), `before-restore-${time}.backup.gz`);
+    await withDatabase(storage, 'read', (database) => keepSafetyCopy(database, copy));
+  }
+
+  const { accounts, records, deletions } = await withDatabase(
+    storage,
+    'write',
+    async (database) => {
+      if (!exists) await migrate(database);
+      return restore(leavingTurns(database), linesIn(file), listed).catch((error) => {
+        console.error('The restore stopped part-way. It is safe to run again.');
+        throw error;
+      });
+    },
+  );
   console.log(
     `Restored ${file}. Accounts: ${accounts}, records: ${records}, deletions repeated: ${deletions}.`,
   );

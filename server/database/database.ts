@@ -4,6 +4,8 @@ import type { Stamp } from '@Core/stamps';
 
 export interface DiaryRow {
   userId: string;
+  /** A random name that its refresh tokens and its backups carry. See `labelToken`. */
+  tag: string;
   /** Changes when the server's copy goes back in time, so that phones send everything again. */
   syncEpoch: string;
   /** The newest `serverTime` given out. */
@@ -28,12 +30,13 @@ export interface RecordRow {
   appliedItems: string;
 }
 
-interface Tables {
+export interface Tables {
   diary: DiaryRow;
-  /** Name it with `recordTable`. */
-  record: RecordRow;
-  /** Name it with `platformTable`. */
+  /** `fromBackup` marks a record that a restore brought, until its body changes. */
+  record: RecordRow & { fromBackup: 1 | null };
   platformData: { userId: string; kind: string; body: string; updatedAt: number };
+  /** The deletions since the last compaction. */
+  pendingCompaction: { erasedAt: number };
   codeRequest: { id: string; address: string; client: string; requestedAt: number };
   /** One phone's sign-in. `erased` marks one that a deletion ended. */
   deviceSession: { id: string; userId: string; erased: 0 | 1 };
@@ -63,8 +66,8 @@ export interface Database {
   engine: 'sqlite' | 'postgres';
   queries: Queries;
   /**
-   * A transaction. It resolves once its changes are on disk. Work that locks a user's rows names
-   * them, so that all of their waiting requests take one connection between them.
+   * A transaction. It resolves once its changes are on disk. Give `userId` if it locks that user's
+   * rows: their writes then queue here, and do not each hold a connection while they wait.
    */
   write<T>(work: Work<T>, userId?: string): Promise<T>;
   /** A transaction that keeps every other writer out of a table. */
@@ -75,8 +78,10 @@ export interface Database {
   setUp<T>(work: () => Promise<T>): Promise<T>;
   /** Selects a long text that is only to be sent on, as UTF-8 bytes where that is quicker. */
   undecoded(text: RawBuilder<string | null>): RawBuilder<Uint8Array | string | null>;
-  /** Clears what deleted rows have left in the engine's files. */
-  scrub(): Promise<void>;
+  /** Empties the write-ahead log, which keeps deleted rows. False while a backup still reads it. */
+  emptyLog(): Promise<boolean>;
+  /** Reclaims the space of deleted rows. It can take minutes, so it is not for a serving process. */
+  compact(): Promise<void>;
   /** Throws unless the database answers and, as far as can be seen from here, has room. */
   check(): Promise<void>;
   close(): Promise<void>;

@@ -1,6 +1,16 @@
 import type { Database, Queries } from './database';
 import { pageEnd } from './recordPages';
-import { recordTable } from './recordTables';
+
+const RETRY_MS = 1000;
+
+/** Tries at once, and then in the background for as long as the log is in use. */
+export async function emptyLogSoon(database: Database) {
+  try {
+    if (!(await database.emptyLog())) setTimeout(emptyLogSoon, RETRY_MS, database).unref();
+  } catch (error) {
+    console.error(`Deleted text stays in the write-ahead log until the next compaction. ${error}`);
+  }
+}
 
 /** Returns whether any are left. */
 async function removePage(queries: Queries, userId: string): Promise<boolean> {
@@ -14,18 +24,21 @@ async function removePage(queries: Queries, userId: string): Promise<boolean> {
 
   const end = Math.min((await pageEnd(queries, userId, 0)) ?? Infinity, erasedUpTo);
   await queries
-    .deleteFrom(recordTable(queries, userId))
+    .deleteFrom('record')
     .where('userId', '=', userId)
     .where('serverTime', '<=', end)
     .execute();
-  if (end === erasedUpTo) await diary.set({ erasedUpTo: null, storedBytes: null }).execute();
-  return end < erasedUpTo;
+  if (end < erasedUpTo) return true;
+
+  await diary.set({ erasedUpTo: null, storedBytes: null }).execute();
+  await queries.insertInto('pendingCompaction').values({ erasedAt: Date.now() }).execute();
+  return false;
 }
 
 /** Removes the records that a deletion has marked, a page at a time so that others are served. */
 export async function removeErasedRecords(database: Database, userId: string) {
   while (await database.write((queries) => removePage(queries, userId), userId));
-  await database.scrub();
+  await emptyLogSoon(database);
 }
 
 /** Completes the deletions that a crash or an outage cut short. */

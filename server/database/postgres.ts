@@ -1,4 +1,4 @@
-import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { LOCK_WAIT_MS, type Database, type Queries, type Work } from './database';
 import { oneAtATime } from './oneAtATime';
@@ -30,19 +30,13 @@ export function openPostgres(url: string, log: (line: string) => void): Database
     types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    onConnect: (client) => client.query(SET_TIMEOUTS.join('')),
   });
   // With no listener, a dropped connection would end the process. The pool reconnects by itself.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => log(`Lost a database connection: ${error.message}`));
 
-  const queries: Queries = new Kysely({
-    dialect: new PostgresDialect({
-      pool,
-      async onCreateConnection(connection) {
-        await connection.executeQuery(CompiledQuery.raw(SET_TIMEOUTS.join('')));
-      },
-    }),
-  });
+  const queries: Queries = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const transact = <T>(work: Work<T>) =>
     queries.transaction().setIsolationLevel('read committed').execute(work);
   const inOrder = oneAtATime(TIMEOUTS_MS.statement_timeout);
@@ -62,6 +56,7 @@ export function openPostgres(url: string, log: (line: string) => void): Database
       queries
         .transaction()
         .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
         .execute(async (transaction) => {
           await liftTimeouts(transaction);
           return work(transaction);
@@ -74,8 +69,14 @@ export function openPostgres(url: string, log: (line: string) => void): Database
       }),
     // Bytes would cross the wire in hex.
     undecoded: (text) => text,
-    // Autovacuum reclaims deleted rows.
-    scrub: async () => undefined,
+    // PostgreSQL recycles its own log.
+    emptyLog: async () => true,
+    // Autovacuum alone would wait until a fifth of a table had changed.
+    compact: () =>
+      queries.connection().execute(async (connection) => {
+        await sql`set statement_timeout = 0`.execute(connection);
+        await sql`vacuum record, "platformData", "user", account`.execute(connection);
+      }),
     async check() {
       await queries.selectFrom('diary').select('userId').limit(1).execute();
     },

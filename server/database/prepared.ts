@@ -1,7 +1,6 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import { LruMap } from 'toad-cache';
 import type { Queries } from './database';
-import { recordTable } from './recordTables';
 
 /** Stands in a query for one field of one row. */
 class Placeholder<Row> {
@@ -19,8 +18,7 @@ function placeholdersFor<Row extends object>(row: Row, index: number): Row {
 
 /**
  * A query that is built once for each number of rows, since building costs more than running it.
- * `build` sees placeholders, so it may only put the rows' fields into the query. Its table
- * `record` stands for that of the first row's `userId`.
+ * `build` sees placeholders, so it may only put the rows' fields into the query.
  */
 export function prepared<Row extends object, Result>(
   build: (queries: Queries, rows: [Row, ...Row[]]) => Compilable<Result>,
@@ -39,10 +37,6 @@ export function prepared<Row extends object, Result>(
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? value.read(rows) : value,
     );
-    const { userId } = rows[0] as { userId?: string };
-    const sql = userId
-      ? query.sql.replaceAll('"record"', `"${recordTable(queries, userId)}"`)
-      : query.sql;
-    return (await queries.executeQuery<Result>({ ...query, sql, parameters })).rows;
+    return (await queries.executeQuery<Result>({ ...query, parameters })).rows;
   };
 }

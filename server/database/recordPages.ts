@@ -1,13 +1,12 @@
 import { sql } from 'kysely';
 import type { Queries } from './database';
-import { recordTable } from './recordTables';
 
 /** What maintenance handles at a time, so that it needs little memory and holds nobody up. */
 export const PAGE = { rows: 500, bytes: 1024 * 1024 };
 
 export function rowsAfter(queries: Queries, userId: string, serverTime: number) {
   return queries
-    .selectFrom(recordTable(queries, userId))
+    .selectFrom('record')
     .where('userId', '=', userId)
     .where('serverTime', '>', serverTime);
 }

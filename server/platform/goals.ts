@@ -4,7 +4,6 @@ import type { Entity, RecordTypes } from '@Core/entities';
 import { arrangePlan, childrenBy } from '@Core/plan';
 import { actionSchema, cycleSchema, dailyTaskSchema, goalSchema } from '@Core/records';
 import type { Queries } from '../database/database';
-import { recordTable } from '../database/recordTables';
 
 const actionWithTasks = z.extend(actionSchema, { tasks: z.array(dailyTaskSchema) });
 const goalWithActions = z.extend(goalSchema, { actions: z.array(actionWithTasks) });
@@ -14,7 +13,7 @@ export const goalsResponseSchema = z.object({
 
 async function liveRecords<E extends Entity>(queries: Queries, userId: string, entity: E) {
   const rows = await queries
-    .selectFrom(recordTable(queries, userId))
+    .selectFrom('record')
     .select('body')
     .where('userId', '=', userId)
     .where('entity', '=', entity as Entity)

@@ -2,7 +2,6 @@ import type * as z from 'zod/mini';
 import { NO_SUBSCRIPTION, STARTER_SEGMENTS, subscriptionSchema } from '@Core/platformData';
 import { segmentsResponseSchema, snapshotResponseSchema } from '@Core/wire';
 import type { Queries } from '../database/database';
-import { platformTable } from '../database/recordTables';
 import { segmentsInput, snapshotInput, subscriptionInput } from './inputs';
 
 /** What the platform sets, as `input`, and the app reads, as `schema`. */
@@ -32,7 +31,7 @@ type PlatformValue = z.infer<(typeof PLATFORM_DATA)[PlatformKind]['schema']>;
 
 export async function readPlatformData(queries: Queries, userId: string, kind: PlatformKind) {
   const row = await queries
-    .selectFrom(platformTable(queries, userId))
+    .selectFrom('platformData')
     .select('body')
     .where('userId', '=', userId)
     .where('kind', '=', kind)
@@ -48,7 +47,7 @@ export async function writePlatformData(
 ) {
   const content = { body: JSON.stringify(value), updatedAt: Date.now() };
   await queries
-    .insertInto(platformTable(queries, userId))
+    .insertInto('platformData')
     .values({ userId, kind, ...content })
     .onConflict((conflict) => conflict.columns(['userId', 'kind']).doUpdateSet(content))
     .execute();

@@ -2,14 +2,10 @@ import type { EntityRecord } from '@Core/entities';
 import { settingsId } from '@Core/ids';
 import { preferencesIn } from '@Core/preferences';
 import type { Queries } from '../database/database';
-import { recordTable } from '../database/recordTables';
 import { unscopedKey } from './recordKeys';
 
 const recordsOf = (queries: Queries, userId: string) =>
-  queries
-    .selectFrom(recordTable(queries, userId))
-    .select(['entity', 'body'])
-    .where('userId', '=', userId);
+  queries.selectFrom('record').select(['entity', 'body']).where('userId', '=', userId);
 
 /** Reads through the diary's keys, which is quick enough for the rare Discard that it serves. */
 export async function findChange(

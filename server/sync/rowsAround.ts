@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { mondayOf, shiftDate, type CalendarDate } from '@Core/calendar';
 import type { Entity } from '@Core/entities';
 import type { Queries } from '../database/database';
-import { recordTable } from '../database/recordTables';
 import { idIn } from './recordKeys';
 
 /** Far more than a few weeks hold. Any beyond it arrive in their turn. */
@@ -13,7 +12,7 @@ const MOST_OF_A_KIND = 300;
  * routines and settings, and all that is in those weeks' cycles or in one still open.
  */
 export async function rowsAround(queries: Queries, userId: string, date: CalendarDate) {
-  const rows = queries.selectFrom(recordTable(queries, userId)).where('userId', '=', userId);
+  const rows = queries.selectFrom('record').where('userId', '=', userId);
   const mondays = [-7, 0, 7].map((days) => shiftDate(mondayOf(date), days));
 
   /** Searches the rows' JSON as text, which both engines can. A stray match only comes early. */

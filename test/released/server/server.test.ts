@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import pg from 'pg';
-import { examineBackup, restore } from '../../../server/backup/restore';
+import { examineBackup, knowsDeletions, restore } from '../../../server/backup/restore';
 import { openDatabase, sqliteFileIn } from '../../../server/database/openDatabase';
 import { ENGINES, newPostgresUrl, serverOn, signedIn } from '../../engines';
 import { entryItem } from '../../pushItems';
@@ -49,7 +49,7 @@ async function expectEverything(server) {
 describe.each(ENGINES)('the released %s database', (engine) => {
   let server;
   beforeAll(async () => {
-    const database = await openDatabase(await releasedStorage(engine));
+    const database = openDatabase(await releasedStorage(engine));
     server = await startStandIn({ database, authSecret: 'test-secret-'.repeat(3) });
   });
   afterAll(() => server.close());
@@ -66,9 +66,9 @@ describe.each(ENGINES)('the released %s database', (engine) => {
   });
 
   test('knows whether the released backup is its own', async () => {
-    expect(await examineBackup(server.database, backup)).toMatchObject({
-      knowsDeletions: engine === 'sqlite',
-    });
+    expect(await knowsDeletions(server.database, await examineBackup(backup))).toBe(
+      engine === 'sqlite',
+    );
   });
 
   if (engine !== 'sqlite') return;

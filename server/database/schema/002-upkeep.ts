@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Queries } from './database';
-import { required } from './recordTables';
+import type { Queries } from '../database';
+import { required } from './001-diaries';
 
 interface LibraryToken {
   token: string;
@@ -9,8 +9,8 @@ interface LibraryToken {
   expiresAt: string | Date;
 }
 
-/** Part of migration 002: moves phones' sessions out of better-auth's table, still signed in. */
-export async function createSessionTables(queries: Queries) {
+/** Moves phones' sessions out of better-auth's table, still signed in. */
+async function createSessionTables(queries: Queries) {
   await queries.schema
     .createTable('deviceSession')
     .addColumn('id', 'text', (column) => column.primaryKey())
@@ -55,4 +55,18 @@ export async function createSessionTables(queries: Queries) {
       .values({ digest: token, sessionId, spent: 0, expiresAt: new Date(expiresAt).getTime() })
       .execute();
   }
+}
+
+export async function datePlatformData({ schema }: Queries) {
+  await schema
+    .alterTable('platformData')
+    .addColumn('updatedAt', 'bigint', (column) => column.notNull().defaultTo(0))
+    .execute();
+}
+
+export async function addUpkeep(queries: Queries) {
+  await queries.schema.alterTable('diary').addColumn('erasedUpTo', 'bigint').execute();
+  await queries.schema.alterTable('diary').addColumn('storedBytes', 'bigint').execute();
+  await datePlatformData(queries);
+  await createSessionTables(queries);
 }
