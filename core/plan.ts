@@ -3,12 +3,26 @@ import type { Action, DailyTask, Goal } from './records';
 
 export type PlanEntity = 'Goal' | 'Action' | 'DailyTask';
 
+/** What each belongs to, and the field that holds that record's id. */
+export const PARENTS = {
+  Goal: { entity: 'Cycle', field: 'cycleId' },
+  Action: { entity: 'Goal', field: 'goalId' },
+  DailyTask: { entity: 'Action', field: 'actionId' },
+} as const;
+
+type Child = Pick<Goal, 'cycleId'> | Pick<Action, 'goalId'> | Pick<DailyTask, 'actionId'>;
+
+export const parentIdOf = (item: Child) =>
+  'actionId' in item ? item.actionId : 'goalId' in item ? item.goalId : item.cycleId;
+
 /** Where a goal, action or task stands in its week's plan. A new one has no `id`. */
 export interface PlanItemPlace {
   entity: PlanEntity;
   id?: string;
   parentId: string;
   weekStart: CalendarDate;
+  /** The date that a new task's form first offered, which a reopened draft must keep. */
+  date?: CalendarDate;
 }
 
 /** A cycle's pulse or its reflection. */

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Resolver } from 'react-hook-form';
 import type * as z from 'zod/mini';
 import { FORM } from '@Constants/Wording/common';
 import { asTyped } from '@Core/fields';
 import {
   announceFormDraft,
+  discardFormDraft,
   endingDraft,
   keepFormDraft,
   type FormDraft,
@@ -14,15 +15,16 @@ import {
 } from '@Services/database/formDrafts';
 import { changedFields, withChanges } from '@Utils/changedFields';
 import { writeFailureMessage } from '@Utils/failures';
-import { latestToast, showToast, withdrawToast, type ToastMessage } from '@Utils/toasts';
+import { hideToast, latestToast, showToast, withdrawToast, type ToastMessage } from '@Utils/toasts';
 import { useDiary } from './useAccount';
-import { useConfirm } from './useConfirm';
 
 interface FormOptions<Values extends FieldValues> {
   schema: z.ZodMiniType<Values, FieldValues>;
   /** The record's fields, or the defaults of a new one. */
   saved: NoInfer<DefaultValues<Values>>;
   draft: FormDraft<NoInfer<Values>>;
+  /** For a form that is written over days: leaving it keeps the draft, and asks nothing. */
+  keepsDraft?: boolean;
   /** The record's texts that lost a conflict. */
   otherTexts?: string[];
   /** Those and its own text: what a save may replace. */
@@ -41,8 +43,7 @@ interface FormOptions<Values extends FieldValues> {
 export function useDraftedForm<Values extends FieldValues>(options: FormOptions<Values>) {
   const navigation = useNavigation();
   const diary = useDiary();
-  const confirm = useConfirm();
-  const [{ schema, saved, draft, shownTexts, otherTexts = [] }] = useState({
+  const [{ schema, saved, draft, keepsDraft, shownTexts, otherTexts = [] }] = useState({
     shownTexts: [],
     ...options,
   });
@@ -50,20 +51,26 @@ export function useDraftedForm<Values extends FieldValues>(options: FormOptions<
   const replaces = restored?.replaces ?? shownTexts;
   const [resolver] = useState(() => zodResolver(asTyped(schema)) as Resolver<Values>);
   const form = useForm({ resolver, defaultValues: withChanges(saved, restored?.values.changes) });
+  const [hasChanges, setHasChanges] = useState(restored !== undefined);
+  const [isAsking, setAsking] = useState(false);
   const [draftFailure, setDraftFailure] = useState<string>();
   const [saveFailure, setSaveFailure] = useState<string>();
   const isFinishing = useRef(false);
   const undoToast = useRef<ToastMessage>(null);
 
+  // A toast such as "Routine saved" would seem to speak of this form.
+  useLayoutEffect(hideToast, []);
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
         callback({ values, name }) {
           if (isFinishing.current) return;
+          const changes = changedFields(saved, values);
+          setHasChanges(Object.keys(changes).length > 0);
           // A reset, such as "Use this", names no field and types nothing.
           const typedOver = name ? saved : undefined;
-          keepFormDraft(diary, draft, changedFields(saved, values), replaces, typedOver).then(
+          keepFormDraft(diary, draft, changes, replaces, typedOver).then(
             () => setDraftFailure(undefined),
             (error) => setDraftFailure(writeFailureMessage(error)),
           );
@@ -79,10 +86,10 @@ export function useDraftedForm<Values extends FieldValues>(options: FormOptions<
     },
     [diary, draft],
   );
-  // Leaving loses nothing, unless the draft could not be stored.
-  usePreventRemove(draftFailure !== undefined, async ({ data }) => {
-    if (isFinishing.current || (await confirm(FORM.leaveQuestion)))
-      navigation.dispatch(data.action);
+  usePreventRemove(keepsDraft ? draftFailure !== undefined : hasChanges, ({ data }) => {
+    if (isFinishing.current) navigation.dispatch(data.action);
+    // Back closes the question, as it does any dialog.
+    else setAsking(!isAsking);
   });
 
   /** Runs the write that ends the form, then closes it. Further taps do nothing unless it fails. */
@@ -100,15 +107,32 @@ export function useDraftedForm<Values extends FieldValues>(options: FormOptions<
 
   const save = (values: Values) =>
     finish((to) => options.save(to, { values, changes: changedFields(saved, values), replaces }));
+  const submit = () => void form.handleSubmit(save)();
+  const keepDraft = () =>
+    finish(() => keepFormDraft(diary, draft, changedFields(saved, form.getValues()), replaces));
+  // A full disk must not hold the user here. A draft that it will not give up comes back later.
+  const discard = () => finish(() => discardFormDraft(diary, draft).catch(() => undefined));
+
+  const answer = (act?: () => void) => () => {
+    setAsking(false);
+    act?.();
+  };
+  const answers = {
+    onSave: answer(keepsDraft ? keepDraft : submit),
+    onDiscard: answer(discard),
+    onKeepEditing: answer(),
+  };
 
   return {
     control: form.control,
     getValues: form.getValues,
     setValue: form.setValue,
     failure: saveFailure ?? draftFailure,
-    submit: () => void form.handleSubmit(save)(),
+    submit,
     finish,
     otherTexts,
+    /** For `FormFrame`, while the user is asked about unsaved changes. */
+    leaving: isAsking ? answers : undefined,
     /** The props of `DraftNote`. */
     restoredDraft: {
       draft: { ...draft, stored: restored },

@@ -8,6 +8,7 @@ import type { TabRoutes } from '@Types/navigation';
 import { TAB_SCENES } from './Components/Scene';
 import { TabBar } from './Components/TabBar';
 import { useEditorRoute } from './hooks/useEditorRoute';
+import { useReopenDrafts } from './hooks/useReopenDrafts';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -17,6 +18,7 @@ const tabBar = ({ state, navigation }: BottomTabBarProps) => (
 
 export function Tabs() {
   useEditorRoute();
+  useReopenDrafts();
   return (
     <BlurTarget>
       <Tab.Navigator screenOptions={{ headerShown: false }} {...TAB_SCENES} tabBar={tabBar}>

@@ -36,13 +36,12 @@ test('Back keeps an entry as a draft, and the next tap brings the keyboard up ag
   expect(phone.slot(9)).toBe('Gym');
 });
 
-test.each(['goal editor', 'routine editor'])('Back keeps what is typed in the %s', async (form) => {
-  await seedWeek();
+test('Back asks about what is typed in a form, and closes that question too', async () => {
   const phone = await openPhone();
-  const { taps } = SCREENS[form];
-  for (const name of taps) await phone.tap(name);
+  for (const name of SCREENS['routine editor'].taps) await phone.tap(name);
   await phone.type('Read');
   await backPastKeyboard(phone);
-  await phone.tap(taps.at(-1));
+  expect(phone).toShow('Keep editing');
+  await phone.back();
   expect(phone.screen.getByDisplayValue('Read')).toBeOnTheScreen();
 });

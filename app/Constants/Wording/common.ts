@@ -16,20 +16,20 @@ export const COMMON = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   draftRestored: 'Draft, not saved yet',
+  draftsUnread: 'Unsaved changes could not be reopened. Restart the app to try again.',
   discardDraft: 'Discard draft',
   alsoWritten: 'Also written on another device',
   useThis: 'Use this',
   logAnHour: 'Log an hour',
 } as const;
 
-const DISCARDING = {
-  message: 'What you typed here has not been saved.',
-  confirmLabel: COMMON.discard,
-  destructive: true,
-};
-
 export const FORM = {
   textReplaced: 'Text replaced',
-  discardQuestion: { ...DISCARDING, title: 'Discard this draft?' },
-  leaveQuestion: { ...DISCARDING, title: 'Discard your changes?', cancelLabel: COMMON.keepEditing },
+  saveChanges: 'Save your changes?',
+  discardQuestion: {
+    title: 'Discard this draft?',
+    message: 'What you typed here has not been saved.',
+    confirmLabel: COMMON.discard,
+    destructive: true,
+  },
 } as const;

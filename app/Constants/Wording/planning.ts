@@ -1,12 +1,6 @@
 import { unpackAnswers } from '@Core/reflectionText';
 
-export const FORM_NAMES = {
-  Goal: 'Goal',
-  Action: 'Action',
-  DailyTask: 'Task',
-  Pulse: 'Pulse',
-  Reflection: 'Reflection',
-} as const;
+export const FORM_NAMES = { Pulse: 'Pulse', Reflection: 'Reflection' } as const;
 
 export const REFUSALS = {
   closed: 'Not saved: this cycle is closed, so it can no longer be changed.',
@@ -40,7 +34,6 @@ export const WEEK = {
     all === 0 ? 'No tasks' : `${done} of ${all} ${all === 1 ? 'task' : 'tasks'} done`,
   completionAtClose: 'Completion when submitted',
   open: 'Open',
-  unsent: (name: string, week: string) => `${name} draft for ${week}, not saved yet`,
   conflict: (name: string) => `${name} also written on another device`,
 } as const;
 
@@ -56,11 +49,14 @@ export const PLAN = {
   under: (parent: string) => `For “${parent}”`,
   addTo: (add: string, parent: string) => `${add} to ${parent}`,
   targetLine: (target: string) => `Target: ${target}`,
+  noTitle: 'No title',
+  strandedHint: 'Copy what you want to keep. This draft opens with the app until you discard it.',
   deleted: (title: string) => `Deleted “${title}”`,
 } as const;
 
 export const CHECK_IN = {
   submit: 'Submit',
+  draftHint: 'Has a draft',
   strandedDraft: 'Your draft can no longer be submitted. Copy what you want to keep.',
 } as const;
 
@@ -95,6 +91,12 @@ export const PULSE = {
   noneHint: 'A pulse can be submitted from Wednesday to Sunday, while its cycle is open.',
 } as const;
 
+/** What closing a cycle does to the drafts in it, if it has any. */
+function strandingWarning({ pulse = false, reflection = false }): string {
+  const names = [pulse && 'pulse draft', reflection && 'reflection draft'].filter(Boolean);
+  return names.length > 0 ? ` Your ${names.join(' and ')} can then never be submitted.` : '';
+}
+
 export const REFLECTION = {
   reflect: 'Reflect',
   view: 'View reflection',
@@ -108,19 +110,19 @@ export const REFLECTION = {
   closesCycle: 'Submitting closes this cycle for good.',
   submitted: (percent: number) => `Reflection saved. The cycle closed at ${percent}%.`,
   skip: 'Skip reflection',
-  skipQuestion: {
+  skipQuestion: (drafted: { pulse: boolean; reflection: boolean }) => ({
     title: 'Close without reflecting?',
-    message: 'The cycle becomes read-only, and cannot be reopened.',
+    message: `The cycle becomes read-only, and cannot be reopened.${strandingWarning(drafted)}`,
     confirmLabel: 'Skip and close',
     destructive: true,
-  },
-  blankQuestion: {
-    title: 'Submit with no answers?',
-    message: 'The cycle becomes read-only, and you cannot add your answers later.',
+  }),
+  submitQuestion: (isUnanswered: boolean, pulse: boolean) => ({
+    title: isUnanswered ? 'Submit with no answers?' : 'Close with a pulse in draft?',
+    message: `The cycle becomes read-only, and you cannot add answers later.${strandingWarning({ pulse })}`,
     confirmLabel: 'Submit and close',
     cancelLabel: 'Keep writing',
     destructive: true,
-  },
+  }),
   none: 'No reflection',
   noneHint: 'A reflection can be submitted from Sunday at 12:00, while its cycle is open.',
 } as const;

@@ -7,7 +7,6 @@ import { ROUTINES } from '@Constants/Wording/routines';
 import { clashesOf, fieldsOf, routineRuns } from '@Core/routines';
 import { useRoutines } from '@Hooks/useDiaryQuery';
 import type { StackScreenProps } from '@Types/navigation';
-import { RoutineDrafts } from './Components/RoutineDrafts';
 import { RoutineRow } from './Components/RoutineRow';
 import { useStyles } from './styles';
 
@@ -19,7 +18,6 @@ export function Routines({ navigation }: StackScreenProps<'Routines'>) {
       title={ROUTINES.title}
       footer={<Button icon="add" label={ROUTINES.add} onPress={() => edit()} />}
     >
-      <RoutineDrafts />
       <Loaded result={useRoutines()}>
         {(routines) =>
           routines.length === 0 ? (

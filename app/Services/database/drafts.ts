@@ -17,6 +17,12 @@ export function listDrafts<Values>(reader: Reader, scope: string) {
   return selectData<Draft<Values>>(reader, 'SELECT data FROM drafts WHERE scope = ?', scope);
 }
 
+/** Where each draft is kept, the one written last first. */
+export function listDraftPlaces({ sql }: Reader) {
+  const query = 'SELECT record_id AS id, scope FROM drafts ORDER BY rowid DESC';
+  return sql.all<{ id: string; scope: string }>(query);
+}
+
 export async function countDrafts({ sql }: Reader): Promise<number> {
   const [row] = await sql.all<{ count: number }>('SELECT count(*) AS count FROM drafts');
   return row?.count ?? 0;

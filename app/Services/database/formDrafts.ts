@@ -8,9 +8,9 @@ export type Writable = Pick<Diary, 'write'>;
 interface DraftPlace {
   /** The record's id, or for a new record a name that stays the same, such as its parent's id. */
   id: string;
-  /** What `listDrafts` finds it under. */
+  /** The kind of form that it belongs to. */
   scope: string;
-  /** Stored beside the changes, so that a list of drafts can lead back to the form. */
+  /** Stored beside the changes, so that the next launch can reopen the form. */
   about?: object;
 }
 

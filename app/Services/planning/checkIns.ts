@@ -11,7 +11,9 @@ import { readCyclePlan } from './cyclePlan';
 import { closeCycle } from './cycles';
 import { refuse, requireOpenCycle } from './guards';
 
-export interface PulseFields extends Pick<Pulse, 'energy' | 'note'> {
+export interface PulseFields extends Pick<Pulse, 'note'> {
+  /** Null until one is picked. */
+  energy: number | null;
   /** Null takes a goal's rating away. */
   progress: Record<string, number | null>;
 }

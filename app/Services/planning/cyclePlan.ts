@@ -1,7 +1,9 @@
 import { weekOf } from '@Core/calendar';
+import { pulseId, reflectionId } from '@Core/ids';
 import { arrangePlan, type PlannedGoal } from '@Core/plan';
 import type { Cycle, Pulse, Reflection } from '@Core/records';
 import type { Reader, Topic } from '../database/Diary';
+import { getDraft } from '../database/drafts';
 import { listLive } from '../database/records';
 
 /** A cycle with everything in it. */
@@ -10,6 +12,8 @@ export interface CyclePlan {
   goals: PlannedGoal[];
   pulse?: Pulse;
   reflection?: Reflection;
+  /** Which of those two has a draft on this phone. */
+  drafted: { pulse: boolean; reflection: boolean };
 }
 
 export const PLANNING_TOPICS: readonly Topic[] = [
@@ -29,5 +33,9 @@ export async function readCyclePlan(reader: Reader, cycle: Cycle): Promise<Cycle
   const tasks = await listLive(reader, 'DailyTask', weekOf(cycle.weekStart));
   const [pulse] = await listLive(reader, 'Pulse', [cycle.id]);
   const [reflection] = await listLive(reader, 'Reflection', [cycle.id]);
-  return { cycle, goals: arrangePlan(goals, actions, tasks), pulse, reflection };
+  const drafted = {
+    pulse: (await getDraft(reader, pulseId(cycle.id))) !== undefined,
+    reflection: (await getDraft(reader, reflectionId(cycle.id))) !== undefined,
+  };
+  return { cycle, goals: arrangePlan(goals, actions, tasks), pulse, reflection, drafted };
 }

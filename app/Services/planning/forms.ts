@@ -1,17 +1,15 @@
-import type { CalendarDate } from '@Core/calendar';
+import { calendarDateOf, mondayOf, type CalendarDate } from '@Core/calendar';
 import { pulseId, reflectionId } from '@Core/ids';
-import type { CheckIn, PlanItemPlace } from '@Core/plan';
+import { PARENTS, type CheckIn, type PlanItemPlace } from '@Core/plan';
+import { NotAllowedError } from '@Utils/failures';
 import type { Reader } from '../database/Diary';
-import { listDrafts } from '../database/drafts';
 import { readFormDraft } from '../database/formDrafts';
 import { getRecord } from '../database/records';
 import { readCyclePlan } from './cyclePlan';
-import { requireLive } from './guards';
+import { requireLive, requireOpenCycleOver } from './guards';
 
-// One scope for all cycles lets Week point to a draft whichever week it shows.
+/** The scope of every planning form's draft. */
 const scope = 'check-ins';
-
-const PARENTS = { Action: 'Goal', DailyTask: 'Action' } as const;
 
 /** The fields of a goal, an action and a task together. */
 export interface PlanItemFields {
@@ -24,16 +22,35 @@ export interface PlanItemFields {
 export type PlanItemView = Awaited<ReturnType<typeof readPlanItem>>;
 export type CheckInView<Values> = Awaited<ReturnType<typeof readCheckIn<Values>>>;
 
+/** Why nothing can be saved in this place any more, if that is so. */
+async function obstacleAt(reader: Reader, { entity, id, parentId }: PlanItemPlace) {
+  try {
+    if (id) await requireLive(reader, entity, id);
+    await requireOpenCycleOver(reader, entity, parentId);
+    return undefined;
+  } catch (error) {
+    if (error instanceof NotAllowedError) return error.message;
+    throw error;
+  }
+}
+
 /** What the form of a goal, action or task opens with. */
-export async function readPlanItem(reader: Reader, about: PlanItemPlace) {
-  const { entity, id, parentId } = about;
+export async function readPlanItem(reader: Reader, place: PlanItemPlace) {
+  const { entity, id, parentId, weekStart } = place;
+  const today = calendarDateOf(reader.now());
+  const date = place.date ?? (mondayOf(today) === weekStart ? today : weekStart);
+  const item = id ? await getRecord(reader, entity, id) : undefined;
+  const saved: PlanItemFields = item ?? { title: '', segmentId: null, target: null, date };
   return {
-    item: id ? await getRecord(reader, entity, id) : undefined,
-    parent: entity === 'Goal' ? undefined : await getRecord(reader, PARENTS[entity], parentId),
+    item,
+    saved,
+    parent:
+      entity === 'Goal' ? undefined : await getRecord(reader, PARENTS[entity].entity, parentId),
+    obstacle: await obstacleAt(reader, place),
     draft: await readFormDraft<PlanItemFields>(reader, {
       id: id ?? `under ${parentId}`,
       scope,
-      about,
+      about: { ...place, date },
     }),
   };
 }
@@ -43,10 +60,4 @@ export async function readCheckIn<Values>(reader: Reader, about: CheckIn) {
   const plan = await readCyclePlan(reader, await requireLive(reader, 'Cycle', about.cycleId));
   const id = (about.entity === 'Pulse' ? pulseId : reflectionId)(about.cycleId);
   return { ...plan, draft: await readFormDraft<Values>(reader, { id, scope, about }) };
-}
-
-/** The planning forms that hold a draft, in any cycle. */
-export async function listDraftedForms(reader: Reader) {
-  const drafts = await listDrafts<(CheckIn | PlanItemPlace) & { changes: object }>(reader, scope);
-  return drafts.map(({ values: { changes, ...form } }) => form);
 }

@@ -1,5 +1,6 @@
 import { REFUSALS } from '@Constants/Wording/planning';
-import type { Entity, RecordTypes } from '@Core/entities';
+import type { Entity } from '@Core/entities';
+import { parentIdOf, PARENTS, type PlanEntity } from '@Core/plan';
 import type { Cycle } from '@Core/records';
 import { NotAllowedError } from '@Utils/failures';
 import type { Reader } from '../database/Diary';
@@ -19,14 +20,14 @@ export async function requireOpenCycle(reader: Reader, cycleId: string): Promise
   return cycle.status === 'open' ? cycle : refuse('closed');
 }
 
-type Child = { cycleId: string } | { goalId: string } | { actionId: string };
-
 /** The cycle over a goal, action or task, provided that it is open and all between is live. */
-export async function requireOpenCycleOver(reader: Reader, child: Child): Promise<Cycle> {
-  if ('cycleId' in child) return requireOpenCycle(reader, child.cycleId);
-  const parent: RecordTypes['Goal' | 'Action'] =
-    'goalId' in child
-      ? await requireLive(reader, 'Goal', child.goalId)
-      : await requireLive(reader, 'Action', child.actionId);
-  return requireOpenCycleOver(reader, parent);
+export async function requireOpenCycleOver(
+  reader: Reader,
+  entity: PlanEntity,
+  parentId: string,
+): Promise<Cycle> {
+  if (entity === 'Goal') return requireOpenCycle(reader, parentId);
+  const above = PARENTS[entity].entity;
+  const parent = await requireLive(reader, above, parentId);
+  return requireOpenCycleOver(reader, above, parentIdOf(parent));
 }

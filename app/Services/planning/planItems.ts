@@ -1,6 +1,6 @@
 import { isInCycle } from '@Core/cycles';
 import type { RecordTypes } from '@Core/entities';
-import { nextOrder, type PlanEntity } from '@Core/plan';
+import { nextOrder, parentIdOf, PARENTS, type PlanEntity } from '@Core/plan';
 import type { Writer } from '../database/Diary';
 import { editRecord, type Unstamped } from '../database/edits';
 import type { Writable } from '../database/formDrafts';
@@ -15,12 +15,10 @@ async function writePlanItem<E extends PlanEntity>(
   entity: E,
   item: PlanItem,
 ): Promise<RecordTypes[E]> {
-  const cycle = await requireOpenCycleOver(writer, item);
+  const cycle = await requireOpenCycleOver(writer, entity, parentIdOf(item));
   if ('date' in item && !isInCycle(cycle, item.date)) refuse('outsideWeek');
   return editRecord(writer, entity, item as unknown as Unstamped<E>);
 }
-
-const PARENT_FIELDS = { Goal: 'cycleId', Action: 'goalId', DailyTask: 'actionId' } as const;
 
 /** A goal or action goes after its siblings. Tasks are listed by date. */
 export function addPlanItem<E extends PlanEntity>(
@@ -35,7 +33,7 @@ export function addPlanItem<E extends PlanEntity>(
       ...(entity === 'DailyTask'
         ? { done: false }
         : { order: nextOrder(await listRecords<'Goal' | 'Action'>(writer, entity, [parentId])) }),
-      [PARENT_FIELDS[entity]]: parentId,
+      [PARENTS[entity].field]: parentId,
       id: writer.newId(),
       deleted: false,
     };

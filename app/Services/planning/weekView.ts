@@ -1,11 +1,9 @@
 import { mondayOf, type CalendarDate } from '@Core/calendar';
 import type { CycleStanding } from '@Core/cycles';
-import type { CheckIn, PlanItemPlace } from '@Core/plan';
 import type { Reader } from '../database/Diary';
 import { listLive } from '../database/records';
 import { readCyclePlan, type CyclePlan } from './cyclePlan';
 import { readStanding } from './cycles';
-import { listDraftedForms } from './forms';
 
 export interface WeekView extends CycleStanding {
   weekStart: CalendarDate;
@@ -14,8 +12,6 @@ export interface WeekView extends CycleStanding {
   /** The nearest weeks worth a look: those with a cycle, and this one. */
   previousWeek?: CalendarDate;
   nextWeek?: CalendarDate;
-  /** The forms of every cycle that hold a draft. */
-  drafts: (CheckIn | PlanItemPlace)[];
 }
 
 const NEIGHBOURS = `
@@ -43,6 +39,5 @@ export async function readWeekView(
     plan: cycle && (await readCyclePlan(reader, cycle)),
     previousWeek: stops.filter((week) => week < weekStart).at(-1),
     nextWeek: stops.find((week) => week > weekStart),
-    drafts: await listDraftedForms(reader),
   };
 }

@@ -11,11 +11,10 @@ import { slotKey } from '@Core/slots';
 import type { Span } from '@Core/spans';
 import { foldText, phraseOf } from '@Core/text';
 import type { Reader } from '../database/Diary';
-import { listDrafts } from '../database/drafts';
 import { readFormDraft } from '../database/formDrafts';
 import { listRecords, selectData } from '../database/records';
 
-const DRAFT_SCOPE = 'routines';
+export const ROUTINE_DRAFTS = 'routines';
 const RECENT_DAYS = 28;
 
 type LoggedSpan = Span & Pick<DiaryEntry, 'text' | 'segmentId'>;
@@ -60,17 +59,8 @@ export async function readRoutineForm(reader: Reader, about: FormSubject) {
     saved: run ? fieldsOf(run) : prefill ? await fieldsFrom(reader, prefill) : NEW_ROUTINE,
     draft: await readFormDraft<RoutineFields>(reader, {
       id: routineId ?? `routine from ${source}`,
-      scope: DRAFT_SCOPE,
+      scope: ROUTINE_DRAFTS,
       about,
     }),
   };
-}
-
-/** The routine forms that were left with text typed in them. */
-export async function listRoutineDrafts(reader: Reader) {
-  type Values = FormSubject & { changes: Partial<RoutineFields> };
-  const drafts = await listDrafts<Values>(reader, DRAFT_SCOPE);
-  return drafts.flatMap(({ values: { changes, ...subject } }) =>
-    changes.text?.trim() ? [{ text: changes.text, subject }] : [],
-  );
 }

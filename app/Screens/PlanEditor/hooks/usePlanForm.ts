@@ -1,6 +1,5 @@
 import * as z from 'zod/mini';
 import { PLAN } from '@Constants/Wording/planning';
-import { mondayOf } from '@Core/calendar';
 import type { PlanItemPlace } from '@Core/plan';
 import { actionSchema, dailyTaskSchema, goalSchema } from '@Core/records';
 import { useDiary } from '@Hooks/useAccount';
@@ -12,7 +11,6 @@ import {
   deletePlanItem,
   restorePlanItem,
 } from '@Services/planning/planItems';
-import { useClockStore } from '@Stores/clockStore';
 import { abridge } from '@Utils/abridge';
 import { showToast, showWriteFailure } from '@Utils/toasts';
 
@@ -25,14 +23,13 @@ const SCHEMAS = {
 };
 
 export function usePlanForm(
-  { entity, parentId, weekStart }: PlanItemPlace,
-  { item, draft }: PlanItemView,
+  { entity, parentId }: PlanItemPlace,
+  { item, saved, draft }: PlanItemView,
 ) {
   const diary = useDiary();
-  const date = useClockStore(({ today }) => (mondayOf(today) === weekStart ? today : weekStart));
   const form = useDraftedForm<PlanItemFields>({
     schema: SCHEMAS[entity],
-    saved: item ?? { title: '', segmentId: null, target: null, date },
+    saved,
     draft,
     save: (to, { values, changes }) =>
       item

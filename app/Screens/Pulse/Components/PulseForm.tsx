@@ -21,7 +21,7 @@ export function PulseForm({ view, isLate }: { view: CheckInView<PulseFields>; is
   const { control, energy, progress, ...form } = usePulseForm(view);
 
   return (
-    <CheckInPage onSubmit={form.submit} failure={form.failure}>
+    <CheckInPage onSubmit={form.submit} failure={form.failure} leaving={form.leaving}>
       <DraftNote {...form.restoredDraft} />
       {isLate && <Note icon="time-outline" text={PULSE.willBeLate} />}
       {pulse?.late && <Note icon="time-outline" text={PULSE.wasLate} />}

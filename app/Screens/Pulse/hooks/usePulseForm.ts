@@ -14,8 +14,14 @@ const schema = z.extend(z.pick(pulseSchema, { energy: true, note: true }), {
 export function usePulseForm({ cycle, pulse, draft }: CheckInView<PulseFields>) {
   const form = useDraftedForm<PulseFields>({
     schema,
-    saved: { energy: pulse?.energy, note: pulse?.note ?? '', progress: pulse?.progress ?? {} },
+    // Null, because a field that is reset to undefined goes on showing what it opened with.
+    saved: {
+      energy: pulse?.energy ?? null,
+      note: pulse?.note ?? '',
+      progress: pulse?.progress ?? {},
+    },
     draft,
+    keepsDraft: true,
     shownTexts: textsOnScreen('Pulse', pulse),
     otherTexts: pulse?.otherTexts,
     save: (diary, { changes, replaces }) => savePulse(diary, cycle.id, changes, replaces),

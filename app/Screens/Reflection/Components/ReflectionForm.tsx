@@ -14,7 +14,7 @@ import { useReflectionForm } from '../hooks/useReflectionForm';
 export function ReflectionForm({ view }: { view: CheckInView<ReflectionAnswers> }) {
   const form = useReflectionForm(view);
   return (
-    <CheckInPage onSubmit={form.submit} failure={form.failure}>
+    <CheckInPage onSubmit={form.submit} failure={form.failure} leaving={form.leaving}>
       <DraftNote {...form.restoredDraft} />
       <Completion plan={view} />
       <WeekHours startsOpen weekStart={view.cycle.weekStart} />

@@ -12,7 +12,8 @@ import { showToast } from '@Utils/toasts';
 
 const schema = z.pick(reflectionSchema, { wentWell: true, didnt: true, change: true });
 
-export function useReflectionForm({ cycle, reflection, draft }: CheckInView<ReflectionAnswers>) {
+export function useReflectionForm(view: CheckInView<ReflectionAnswers>) {
+  const { cycle, reflection, draft, drafted } = view;
   const confirm = useConfirm();
   // An open cycle has a reflection only while another phone's close is still on its way.
   const { wentWell = '', didnt = '', change = '' } = reflection ?? {};
@@ -20,6 +21,7 @@ export function useReflectionForm({ cycle, reflection, draft }: CheckInView<Refl
     schema,
     saved: { wentWell, didnt, change },
     draft,
+    keepsDraft: true,
     shownTexts: textsOnScreen('Reflection', reflection),
     otherTexts: reflection?.otherTexts,
     async save(diary, { values, replaces }) {
@@ -30,7 +32,9 @@ export function useReflectionForm({ cycle, reflection, draft }: CheckInView<Refl
 
   async function submit() {
     const isUnanswered = Object.values(form.getValues()).every(isBlank);
-    if (!isUnanswered || (await confirm(REFLECTION.blankQuestion))) form.submit();
+    const losesNothing = !isUnanswered && !drafted.pulse;
+    const question = REFLECTION.submitQuestion(isUnanswered, drafted.pulse);
+    if (losesNothing || (await confirm(question))) form.submit();
   }
   return { ...form, submit };
 }

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@Components/Button';
 import { Chip } from '@Components/Chip';
 import { FormField } from '@Components/FormField';
-import { DraftNote, FailureNote } from '@Components/FormNotes';
+import { FormFrame } from '@Components/FormFrame';
+import { FailureNote } from '@Components/FormNotes';
 import { Page } from '@Components/Page';
 import { SegmentPicker } from '@Components/SegmentPicker';
 import { SwitchRow } from '@Components/SettingRow';
@@ -22,7 +23,7 @@ import { WeekdaysField } from './WeekdaysField';
 
 export function RoutineForm({ title, view }: { title: string; view: RoutineFormView }) {
   const styles = useStyles();
-  const { control, setValue, isNew, submit, remove, failure, restoredDraft } = useRoutineForm(view);
+  const { control, setValue, isNew, submit, remove, failure, leaving } = useRoutineForm(view);
   const [slot, segmentId, active] = useWatch({ control, name: ['slot', 'segmentId', 'active'] });
   // While the screen slides away, it would warn of its own save or deletion.
   const isOpen = useIsFocused();
@@ -46,48 +47,49 @@ export function RoutineForm({ title, view }: { title: string; view: RoutineFormV
     </>
   );
   return (
-    <Page title={title} footer={footer}>
-      <DraftNote {...restoredDraft} />
-      <FormField
-        control={control}
-        name="text"
-        label={ROUTINES.text}
-        placeholder={ROUTINES.textPrompt}
-        limit={TEXT_LIMITS.entry}
-        autoFocus={view.saved.text === ''}
-        returnKeyType="done"
-      />
-      {!isNew && (
-        <SwitchRow
-          icon="repeat"
-          title={ROUTINES.active}
-          hint={ROUTINES.activeHint}
-          value={active}
-          onChange={(value) => setValue('active', value)}
+    <FormFrame leaving={leaving}>
+      <Page title={title} footer={footer}>
+        <FormField
+          control={control}
+          name="text"
+          label={ROUTINES.text}
+          placeholder={ROUTINES.textPrompt}
+          limit={TEXT_LIMITS.entry}
+          autoFocus={view.saved.text === ''}
+          returnKeyType="done"
         />
-      )}
-      <WeekdaysField control={control} />
-      <HoursField control={control} />
-      <Labelled label={ROUTINES.slot}>
-        <View role="radiogroup" aria-label={ROUTINES.slot} style={styles.chips}>
-          {SLOTS.map((each) => (
-            <Chip
-              key={each}
-              role="radio"
-              label={ROUTINES.slotName(each)}
-              selected={each === slot}
-              onPress={() => setValue('slot', each)}
-              style={styles.slot}
-            />
-          ))}
-        </View>
-      </Labelled>
-      <Labelled label={COMMON.segment}>
-        <SegmentPicker
-          selectedId={segmentId}
-          onPick={(id) => setValue('segmentId', id === segmentId ? null : id)}
-        />
-      </Labelled>
-    </Page>
+        {!isNew && (
+          <SwitchRow
+            icon="repeat"
+            title={ROUTINES.active}
+            hint={ROUTINES.activeHint}
+            value={active}
+            onChange={(value) => setValue('active', value)}
+          />
+        )}
+        <WeekdaysField control={control} />
+        <HoursField control={control} />
+        <Labelled label={ROUTINES.slot}>
+          <View role="radiogroup" aria-label={ROUTINES.slot} style={styles.chips}>
+            {SLOTS.map((each) => (
+              <Chip
+                key={each}
+                role="radio"
+                label={ROUTINES.slotName(each)}
+                selected={each === slot}
+                onPress={() => setValue('slot', each)}
+                style={styles.slot}
+              />
+            ))}
+          </View>
+        </Labelled>
+        <Labelled label={COMMON.segment}>
+          <SegmentPicker
+            selectedId={segmentId}
+            onPick={(id) => setValue('segmentId', id === segmentId ? null : id)}
+          />
+        </Labelled>
+      </Page>
+    </FormFrame>
   );
 }

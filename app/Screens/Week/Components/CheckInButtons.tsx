@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
-import { PULSE, REFLECTION } from '@Constants/Wording/planning';
+import { CHECK_IN, PULSE, REFLECTION } from '@Constants/Wording/planning';
 import { acceptsPulse, acceptsReflection, isOverdue, pulseStage } from '@Core/cycles';
 import { useDiary } from '@Hooks/useAccount';
 import { useConfirm } from '@Hooks/useConfirm';
@@ -13,7 +13,8 @@ import { useClockStore } from '@Stores/clockStore';
 import { showWriteFailure } from '@Utils/toasts';
 import { useStyles } from '../styles';
 
-export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: CyclePlan }) {
+export function CheckInButtons({ plan }: { plan: CyclePlan }) {
+  const { cycle, pulse, reflection, drafted } = plan;
   const styles = useStyles();
   const navigation = useNavigation();
   const diary = useDiary();
@@ -27,7 +28,7 @@ export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: C
   const closedAs = reflection ? 'done' : 'skipped';
 
   async function skip() {
-    const confirmed = await confirm(REFLECTION.skipQuestion);
+    const confirmed = await confirm(REFLECTION.skipQuestion(drafted));
     if (confirmed) await skipReflection(diary, cycle.id).catch(showWriteFailure);
   }
 
@@ -38,6 +39,7 @@ export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: C
           kind={isPulseDue && !mayReflect ? 'main' : 'plain'}
           label={pulse ? (isClosed ? PULSE.view : PULSE.edit) : PULSE.title}
           hint={pulse ? PULSE.summary(pulse.energy, pulse.late) : PULSE.hints[stage]}
+          hasDraft={drafted.pulse}
           disabled={!pulse && !isPulseDue}
           onPress={() => navigation.navigate('Pulse', params)}
         />
@@ -45,6 +47,7 @@ export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: C
           kind={mayReflect ? 'main' : 'plain'}
           label={isClosed && reflection ? REFLECTION.view : REFLECTION.reflect}
           hint={REFLECTION.hints[isClosed ? closedAs : mayReflect ? 'due' : 'early']}
+          hasDraft={drafted.reflection}
           disabled={isClosed ? !reflection : !mayReflect}
           onPress={() => navigation.navigate('Reflection', params)}
         />
@@ -56,14 +59,25 @@ export function CheckInButtons({ plan: { cycle, pulse, reflection } }: { plan: C
   );
 }
 
-function HintedButton({ hint, ...button }: ComponentProps<typeof Button> & { hint: string }) {
+interface HintedButtonProps extends ComponentProps<typeof Button> {
+  hint: string;
+  /** A draft can always be opened, if only to be read and discarded. */
+  hasDraft: boolean;
+}
+
+function HintedButton({ hint, hasDraft, disabled, ...button }: HintedButtonProps) {
   const styles = useStyles();
   return (
     <View style={styles.checkIn}>
-      <Button {...button} />
+      <Button {...button} disabled={disabled && !hasDraft} />
       <AppText variant="small" ink="muted" style={styles.hint}>
         {hint}
       </AppText>
+      {hasDraft && (
+        <AppText variant="small" ink="accentText" style={styles.hint}>
+          {CHECK_IN.draftHint}
+        </AppText>
+      )}
     </View>
   );
 }

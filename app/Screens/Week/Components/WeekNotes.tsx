@@ -3,7 +3,7 @@ import { Note } from '@Components/Note';
 import { FORM_NAMES, WEEK } from '@Constants/Wording/planning';
 import type { CalendarDate } from '@Core/calendar';
 import { isOverdue } from '@Core/cycles';
-import type { CheckIn, PlanItemPlace } from '@Core/plan';
+import type { CheckIn } from '@Core/plan';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import type { WeekView } from '@Services/planning/weekView';
 import { weekLabel } from '@Utils/dateLabels';
@@ -17,34 +17,22 @@ interface WeekNotesProps {
 
 /** Where the cycle stands, and any text that waits to be seen. */
 export function WeekNotes(props: WeekNotesProps) {
-  const { plan, drafts } = props.view;
+  const { plan } = props.view;
   const navigation = useNavigation();
-  const open = (form: CheckIn | PlanItemPlace) => ({
-    label: WEEK.open,
-    onPress: () =>
-      'parentId' in form
-        ? navigation.navigate('PlanEditor', form)
-        : navigation.navigate(form.entity, form),
-  });
 
   return (
     <>
       <StandingNote {...props} />
-      {drafts.map((draft, index) => (
-        <Note
-          key={index}
-          icon="create-outline"
-          text={WEEK.unsent(FORM_NAMES[draft.entity], weekLabel(draft.weekStart))}
-          action={open(draft)}
-        />
-      ))}
       {plan &&
         conflictsIn(plan).map((conflict) => (
           <Note
             key={conflict.entity}
             icon="git-compare-outline"
             text={WEEK.conflict(FORM_NAMES[conflict.entity])}
-            action={open(conflict)}
+            action={{
+              label: WEEK.open,
+              onPress: () => navigation.navigate(conflict.entity, conflict),
+            }}
           />
         ))}
     </>
