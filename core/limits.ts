@@ -8,8 +8,8 @@ export const TEXT_LIMITS = {
   segmentId: 100,
 } as const;
 
-/** How many versions a routine's history keeps. */
-export const ROUTINE_VERSIONS = 40;
+/** How many versions a routine's history keeps: an edit a week for 19 years. */
+export const ROUTINE_VERSIONS = 1000;
 
 export const SYNC_LIMITS = {
   pushItems: 500,
@@ -18,9 +18,10 @@ export const SYNC_LIMITS = {
   pushValues: 60_000,
   /** Of stored records that one push may merge into. */
   pushMergedBytes: 16 * 1024 * 1024,
-  recordValues: 5000,
+  /** This and `recordBytes` leave room for a routine's full history. */
+  recordValues: 30_000,
   recordDepth: 16,
-  recordBytes: 128 * 1024,
+  recordBytes: 512 * 1024,
   /** A record's own text and those that await a decision beside it. */
   recordTexts: 100,
   /** How many replaced texts a record remembers: enough for one edit to dismiss all that it holds. */

@@ -47,6 +47,10 @@ export const diaryEntrySchema = z
     fromRoutineId: link,
     /** The routine whose fill this slot holds or held. It outlasts an edit, a clear or a move. */
     filledBy: z.optional(z.nullable(idField)),
+    /** When the user last cleared this slot. No routine made before then fills it. */
+    clearedAt: z.optional(z.nullable(stampField)),
+    /** The routines, by `blockId` or else id, that a write here took wholly off this date. */
+    skips: z.optional(z.array(idField)),
     ...keptTexts(textField(TEXT_LIMITS.entry)),
   })
   .check(
@@ -65,6 +69,8 @@ const routineFields = {
   slot: slotField,
   segmentId,
   active: z.boolean(),
+  /** Shared by the hours of a routine that has, or once had, several. */
+  blockId: z.optional(idField),
 };
 
 const routineVersionSchema = z.object({
@@ -83,7 +89,7 @@ export const routineSchema = z.object({
   ...routineFields,
   createdAt: stampField,
   history: z.optional(z.array(routineVersionSchema).check(z.maxLength(ROUTINE_VERSIONS))),
-  /** Its fills before this date are all stored, so its history need not reach them. */
+  /** Release 0.2.0 stored its fills before this date, and then dropped versions that gave them. */
   storedUntil: z.optional(dateField),
 });
 

@@ -1,13 +1,14 @@
-import { weekdayOf, type CalendarDate } from './calendar';
+import { shiftDate, weekdayOf, type CalendarDate } from './calendar';
 import type { EntryContent } from './day';
 import { isAutomatic } from './merge';
 import type { DiaryEntry, Routine } from './records';
-import { routineAsOf, versionAt } from './routineHistory';
+import { periodAt, periodsOf, routineAsOf } from './routineHistory';
 import { byPrecedence } from './routines';
 import { slotKey, type SlotAddress, type SlotPosition } from './slots';
 import { areAlike } from './spans';
+import { AUTOMATIC_STAMP } from './stamps';
 
-interface Fill extends SlotPosition {
+interface Fill extends SlotPosition, Pick<Routine, 'blockId'> {
   content: EntryContent;
 }
 
@@ -16,20 +17,41 @@ export interface FillChange extends SlotPosition {
   content: EntryContent | null;
 }
 
-const hoursEverHeld = ({ hour, history = [] }: Routine) =>
-  new Set([hour, ...history.map((version) => version.hour)]);
+const hoursEverHeld = (routine: Routine) => new Set(periodsOf(routine).map(({ hour }) => hour));
 
 /** Where a routine would go on a date, earliest first. The day of a move can offer two places. */
-function placesOn(date: CalendarDate, routine: Routine): Fill[] {
+export function placesOn(date: CalendarDate, routine: Routine): Fill[] {
   return [...hoursEverHeld(routine)]
     .sort((a, b) => a - b)
     .flatMap((hour) => {
-      const version = versionAt(routine, date, hour);
-      if (version?.hour !== hour || !version.active || version.deleted) return [];
-      if (!version.weekdays.includes(weekdayOf(date))) return [];
-      const { slot, text, segmentId } = version;
-      return { hour, slot, content: { text, segmentId, taskId: null, fromRoutineId: routine.id } };
+      const period = periodAt(routine, date, hour);
+      if (period?.hour !== hour || !period.active || period.deleted) return [];
+      if (!period.weekdays.includes(weekdayOf(date))) return [];
+      const { slot, text, segmentId, blockId } = period;
+      const content = { text, segmentId, taskId: null, fromRoutineId: routine.id };
+      return { hour, slot, blockId, content };
     });
+}
+
+/** The latest dates up to `last` that a routine may fill with a wanted text, at most `count`. */
+export function datesOffered(
+  routine: Routine,
+  isWanted: (text: string) => boolean,
+  last: CalendarDate,
+  count: number,
+): CalendarDate[] {
+  const dates = new Set<CalendarDate>();
+  let end = last;
+  for (const { start, text, weekdays, active, deleted } of [...periodsOf(routine)].reverse()) {
+    const first = start.slice(0, 10);
+    if (active && !deleted && isWanted(text)) {
+      for (let date = end; date >= first && dates.size < count; date = shiftDate(date, -1)) {
+        if (weekdays.includes(weekdayOf(date))) dates.add(date);
+      }
+    }
+    if (first < end) end = first;
+  }
+  return [...dates];
 }
 
 /** What the routines would put in this slot on an empty day. */
@@ -45,7 +67,7 @@ export function fillFor(address: SlotAddress, routines: readonly Routine[]) {
 export function overriddenRoutine(entry: DiaryEntry, routines: readonly Routine[]): string | null {
   if (isAutomatic(entry)) return null;
   if (entry.filledBy !== undefined) return entry.filledBy;
-  // The first release did not record it, so it is whichever had the slot when the user wrote there.
+  // Release 0.1.0 did not record it, so it is whichever had the slot when the user wrote there.
   const known = routines
     .filter(
       (routine) => routine.createdAt <= entry.updatedAt && hoursEverHeld(routine).has(entry.hour),
@@ -56,13 +78,13 @@ export function overriddenRoutine(entry: DiaryEntry, routines: readonly Routine[
 
 /**
  * Whether a stored fill follows its routine's history. It stays as it is where that does not reach,
- * and where both it and the edit came from the first release, which left stored fills alone.
+ * and where both it and the edit came from release 0.1.0, which left stored fills alone.
  */
 function followsRoutine(entry: DiaryEntry, routines: readonly Routine[]): boolean {
   if (entry.deleted || !isAutomatic(entry)) return false;
   const routine = routines.find(({ id }) => id === entry.fromRoutineId);
-  const version = routine && versionAt(routine, entry.date, entry.hour);
-  return Boolean(version && (version.from ?? entry.filledBy));
+  const period = routine && periodAt(routine, entry.date, entry.hour);
+  return Boolean(period && (period.from ?? entry.filledBy));
 }
 
 /**
@@ -75,20 +97,31 @@ export function fillChanges(
   entries: readonly DiaryEntry[],
 ): FillChange[] {
   const storedFills = entries.filter((entry) => followsRoutine(entry, routines));
+  const clearedAt = new Map(entries.map((entry) => [slotKey(entry), entry.clearedAt]));
+  const skipped = new Set(entries.flatMap(({ skips }) => skips ?? []));
   const takenSlots = new Set<string>();
+  // Earlier releases wrote no `skips` or `clearedAt`, and took each hour off a date by itself.
   const spentRoutines = new Set<string | null>();
   for (const entry of entries.filter((one) => !storedFills.includes(one))) {
     const overridden = overriddenRoutine(entry, routines);
-    if (overridden || !entry.deleted) takenSlots.add(slotKey(entry));
-    spentRoutines.add(overridden).add(entry.deleted ? null : entry.fromRoutineId);
+    if (!entry.deleted || (overridden && !entry.clearedAt)) takenSlots.add(slotKey(entry));
+    if (!entry.deleted) spentRoutines.add(entry.fromRoutineId);
+    if (!entry.skips) spentRoutines.add(overridden);
   }
+
+  const isOpenTo = (routine: Routine, place: Fill) =>
+    !takenSlots.has(slotKey(place)) &&
+    !skipped.has(place.blockId ?? routine.id) &&
+    routine.createdAt >= (clearedAt.get(slotKey(place)) ?? AUTOMATIC_STAMP);
 
   const changes = new Map<string, FillChange>();
   for (const routine of routines.filter(({ id }) => !spentRoutines.has(id)).sort(byPrecedence)) {
-    const fill = placesOn(date, routine).find((place) => !takenSlots.has(slotKey(place)));
-    if (!fill) continue;
-    takenSlots.add(slotKey(fill));
-    changes.set(slotKey(fill), fill);
+    const open = placesOn(date, routine).filter((place) => isOpenTo(routine, place));
+    // A routine of one hour that is moved after that hour does not happen twice in the day.
+    for (const fill of open.filter(({ blockId }, index) => index === 0 || blockId)) {
+      takenSlots.add(slotKey(fill));
+      changes.set(slotKey(fill), fill);
+    }
   }
 
   for (const stored of storedFills) {
@@ -99,4 +132,20 @@ export function fillChanges(
       changes.delete(key);
   }
   return [...changes.values()];
+}
+
+/** The entries that a date shows, whether or not its fills are stored. */
+export function entriesShown(
+  date: CalendarDate,
+  routines: readonly Routine[],
+  entries: readonly DiaryEntry[],
+): (SlotAddress & EntryContent)[] {
+  const changes = fillChanges(date, routines, entries);
+  const changed = changes.map(slotKey);
+  return [
+    ...entries.filter((entry) => !entry.deleted && !changed.includes(slotKey(entry))),
+    ...changes.flatMap(({ hour, slot, content }) =>
+      content ? { date, hour, slot, ...content } : [],
+    ),
+  ];
 }

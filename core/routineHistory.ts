@@ -12,15 +12,19 @@ export const TERMS = [
   'segmentId',
   'active',
   'deleted',
+  'blockId',
 ] as const;
-export type RoutineTerms = Pick<Routine, (typeof TERMS)[number]>;
+type Term = (typeof TERMS)[number];
+export type RoutineTerms = Pick<Routine, Term>;
 
-/** The rest of a full history is room for edits from offline phones and older releases. */
-const VERSIONS_RELIED_ON = 24;
+/** What a routine said from `start` until the next period's. */
+export interface Period extends RoutineVersion {
+  start: string;
+}
 
 export function termsOf(terms: RoutineTerms): RoutineTerms {
-  const { text, weekdays, hour, slot, segmentId, active, deleted } = terms;
-  return { text, weekdays, hour, slot, segmentId, active, deleted };
+  const { text, weekdays, hour, slot, segmentId, active, deleted, blockId } = terms;
+  return { text, weekdays, hour, slot, segmentId, active, deleted, ...(blockId && { blockId }) };
 }
 
 /** An hour of the diary as `2027-01-06T14`. It has no time zone, and sorts as text. */
@@ -44,19 +48,20 @@ export function historyOf(routine: Routine): RoutineVersion[] {
   return [...history, { at: updatedAt, ...termsOf(routine) }];
 }
 
-/** Keeps the newest versions that either side knows, the same in whatever order phones sync. */
+/** Keeps the versions that either side knows, the same in whatever order phones sync. */
 export function withBothHistories(
   merged: Routine,
   stored: Routine | undefined,
   incoming: Routine,
 ): Routine {
-  const versions = [...(stored ? historyOf(stored) : []), ...historyOf(incoming)];
-  // After a restore an older release sends a known edit again, without its history.
+  // Of two copies the stored one is kept, since release 0.2.0 sends versions back without `blockId`.
+  const versions = [...historyOf(incoming), ...(stored ? historyOf(stored) : [])];
+  const keyOf = (one: RoutineVersion) =>
+    JSON.stringify([one.at, termsOf({ ...one, blockId: undefined }), one.from, one.changed]);
+  // After a restore, release 0.1.0 sends a known edit again, without its history.
   const recorded = new Set(versions.flatMap(({ at, from }) => (from ? [at] : [])));
   const distinct = new Map(
-    versions
-      .filter(({ at, from }) => from || !recorded.has(at))
-      .map((one) => [JSON.stringify([one.at, termsOf(one), one.from, one.changed]), one]),
+    versions.filter(({ at, from }) => from || !recorded.has(at)).map((one) => [keyOf(one), one]),
   );
   const history = [...distinct]
     .sort(([a, one], [b, other]) => compareStamps(one.at, other.at) || compareText(a, b))
@@ -66,42 +71,50 @@ export function withBothHistories(
 }
 
 /** Field by field, as the merge does, since a version may not have seen the one before it. */
-function replay(versions: RoutineVersion[], last: RoutineVersion): RoutineVersion {
-  const changes = TERMS.flatMap((term) => {
-    const tieBreak = (version: RoutineVersion) => JSON.stringify({ [term]: version[term] });
-    return versions
-      .filter(({ changed }) => changed?.includes(term) ?? true)
-      .sort((a, b) => compareStamps(a.at, b.at) || compareText(tieBreak(a), tieBreak(b)))
-      .map((version) => [term, version[term]]);
-  });
-  return { ...last, ...Object.fromEntries(changes) };
+function overrules(version: RoutineVersion, held: RoutineVersion | undefined, term: Term): boolean {
+  if (version.changed ? !version.changed.includes(term) : version[term] === undefined) return false;
+  if (!held) return true;
+  const tieBreak = (one: RoutineVersion) => JSON.stringify({ [term]: one[term] });
+  return (compareStamps(version.at, held.at) || compareText(tieBreak(version), tieBreak(held))) > 0;
+}
+
+function replay(versions: RoutineVersion[], routine: Routine): Period[] {
+  const setBy = new Map<Term, RoutineVersion>();
+  return versions
+    .map((version) => ({ ...version, start: startOf(version, routine) }))
+    .sort((a, b) => compareText(a.start, b.start))
+    .map((version) => {
+      for (const term of TERMS) {
+        if (overrules(version, setBy.get(term), term)) setBy.set(term, version);
+      }
+      const terms = [...setBy].map(([term, setter]) => [term, setter[term]]);
+      return { ...version, ...Object.fromEntries(terms) };
+    });
+}
+
+const knownPeriods = new WeakMap<Routine, Period[]>();
+
+/** A routine's periods, earliest first. The last has the fields that the record has now. */
+export function periodsOf(routine: Routine): Period[] {
+  const periods =
+    knownPeriods.get(routine) ??
+    replay(historyOf(routine), routine).map((period, index, all) =>
+      index === all.length - 1 ? { ...period, ...termsOf(routine) } : period,
+    );
+  knownPeriods.set(routine, periods);
+  return periods;
 }
 
 /** What the routine said at that hour of that date. Undefined where its history does not reach. */
-export function versionAt(routine: Routine, date: CalendarDate, hour: number) {
+export function periodAt(routine: Routine, date: CalendarDate, hour: number): Period | undefined {
   if (date < (routine.storedUntil ?? '')) return undefined;
-  const history = historyOf(routine);
-  const begun = history.filter((version) => startOf(version, routine) <= diaryHour(date, hour));
-  const last = begun.at(-1);
-  if (!last) return undefined;
-  return begun.length === history.length ? { ...last, ...termsOf(routine) } : replay(begun, last);
+  const time = diaryHour(date, hour);
+  return periodsOf(routine).findLast(({ start }) => start <= time);
 }
 
 /** The routine before any edit later than this stamp, as far back as its history goes. */
 export function routineAsOf(routine: Routine, stamp: Stamp): Routine {
   const history = historyOf(routine).filter(({ at }, index) => index === 0 || at <= stamp);
-  const last = history.at(-1);
-  if (!last) return routine;
-  return { ...routine, ...termsOf(replay(history, last)), updatedAt: last.at, history };
-}
-
-/** The dates that depend on versions soon to be dropped, and whose fills are not stored yet. */
-export function datesAtRisk(routine: Routine): { first: CalendarDate; last: CalendarDate } | null {
-  const starts = historyOf(routine).map((version) => startOf(version, routine).slice(0, 10));
-  if (starts.length <= VERSIONS_RELIED_ON) return null;
-  const earliest = (dates: CalendarDate[]) => dates.reduce((a, b) => (a < b ? a : b));
-  return {
-    first: routine.storedUntil ?? earliest(starts),
-    last: earliest(starts.slice(-VERSIONS_RELIED_ON)),
-  };
+  const last = replay(history, routine).at(-1);
+  return last ? { ...routine, ...termsOf(last), updatedAt: last.at, history } : routine;
 }

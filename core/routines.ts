@@ -21,17 +21,16 @@ export const NEW_ROUTINE: RoutineFields = {
 };
 
 /** Routines in adjacent hours that are alike in all else. They are shown and edited as one. */
-export type RoutineRun = [Routine, ...Routine[]];
+export type RoutineBlock = [Routine, ...Routine[]];
 
 type Rank = Pick<Routine, 'id' | 'createdAt'>;
 
 /** Where a routine stands in the week, and what ranks it against another in the same place. */
 type RoutinePlacing = Rank & Pick<Routine, 'weekdays' | 'hour' | 'slot' | 'active'>;
 
-export interface RoutineClash {
-  other: Routine;
-  /** The days on which both want the slot. */
-  weekdays: number[];
+/** Adjacent hours that another routine wants too, on the same days and with the same outcome. */
+export interface RoutineClash extends Pick<RoutineFields, 'hour' | 'hours' | 'weekdays'> {
+  otherText: string;
   otherWins: boolean;
 }
 
@@ -44,33 +43,39 @@ export const sortedWeekdays = (days: readonly number[]) => [...new Set(days)].so
 export const hoursThatFit = (first: number, hours: number) =>
   Math.max(1, Math.min(hours, LAST_HOUR + 1 - first));
 
-export function fieldsOf(run: RoutineRun): RoutineFields {
-  const [{ text, weekdays, hour, slot, segmentId, active }] = run;
-  const hours = run.length;
+export function fieldsOf(block: RoutineBlock): RoutineFields {
+  const [{ text, weekdays, hour, slot, segmentId, active }] = block;
+  const hours = block.length;
   return { text, weekdays: sortedWeekdays(weekdays), hour, hours, slot, segmentId, active };
 }
 
-/** Groups live routines, paused ones too, in the order of the day. */
-export function routineRuns(routines: readonly Routine[]): RoutineRun[] {
-  const likeness = (routine: Routine) => JSON.stringify({ ...fieldsOf([routine]), hour: null });
+/** Groups routines, paused ones too, in the order of the day. */
+export function routineBlocks(routines: readonly Routine[]): RoutineBlock[] {
+  const likeness = (one: Routine) =>
+    JSON.stringify({ ...fieldsOf([one]), hour: null, deleted: one.deleted });
   const byTime = [...routines].sort(
     (a, b) => a.hour - b.hour || compareText(a.slot, b.slot) || byPrecedence(a, b),
   );
-  const runs: RoutineRun[] = [];
+  const blocks: RoutineBlock[] = [];
   for (const routine of byTime) {
-    const before = runs.find(
-      (run) => run[0].hour + run.length === routine.hour && likeness(run[0]) === likeness(routine),
+    const before = blocks.find(
+      (block) =>
+        block[0].hour + block.length === routine.hour && likeness(block[0]) === likeness(routine),
     );
     if (before) before.push(routine);
-    else runs.push([routine]);
+    else blocks.push([routine]);
   }
-  return runs;
+  return blocks;
 }
 
-/**
- * Gives each hour of a span one of these routines, while they last. A routine inside the span keeps
- * its hour, so that a date on which the user changed that hour stays as they left it.
- */
+/** The hours that are shown as one with this routine, and any that once were. */
+export function blockOf(routine: Routine, routines: readonly Routine[]): Routine[] {
+  const shown = routineBlocks(routines).find((block) => block.includes(routine)) ?? [];
+  const ids = shown.map(({ id, blockId }) => blockId ?? id);
+  return routines.filter(({ id, blockId }) => ids.includes(blockId ?? id));
+}
+
+/** Gives each hour of a span one of these routines, while they last. One inside it keeps its hour. */
 export function spreadOver(
   { hour: first, hours }: Pick<RoutineFields, 'hour' | 'hours'>,
   routines: readonly Routine[],
@@ -85,21 +90,37 @@ export function spreadOver(
   }));
 }
 
-/** Where any of `others` wants one of these slots on one of its days, earliest hour first. */
+/** An hour's clashes: on each day the routine that it loses to, or else those that it beats. */
+function clashesAt(own: RoutinePlacing, others: readonly Routine[]): RoutineClash[] {
+  const rivals = others
+    .filter(({ id, active }) => id !== own.id && active && own.active)
+    .filter(({ hour, slot }) => hour === own.hour && slot === own.slot)
+    .sort(byPrecedence);
+  const ranked = [own, ...rivals].sort(byPrecedence);
+  const winnerOn = (day: number) => ranked.find(({ weekdays }) => weekdays.includes(day));
+  return rivals.flatMap((other) => {
+    const otherWins = byPrecedence(other, own) < 0;
+    const weekdays = sortedWeekdays(own.weekdays).filter(
+      (day) => other.weekdays.includes(day) && winnerOn(day) === (otherWins ? other : own),
+    );
+    const clash = { hour: own.hour, hours: 1, weekdays, otherText: other.text, otherWins };
+    return weekdays.length > 0 ? clash : [];
+  });
+}
+
+/** Where any of `others` wants one of a block's hours on one of its days, earliest first. */
 export function clashesOf(
-  placings: readonly RoutinePlacing[],
+  block: readonly RoutinePlacing[],
   others: readonly Routine[],
 ): RoutineClash[] {
-  return placings.flatMap((own) =>
-    others
-      .filter(({ id, active }) => id !== own.id && active && own.active)
-      .filter(({ hour, slot }) => hour === own.hour && slot === own.slot)
-      .sort(byPrecedence)
-      .map((other) => ({
-        other,
-        weekdays: other.weekdays.filter((day) => own.weekdays.includes(day)),
-        otherWins: byPrecedence(other, own) < 0,
-      }))
-      .filter((clash) => clash.weekdays.length > 0),
-  );
+  const outcomeOf = ({ hour, hours, ...outcome }: RoutineClash) => JSON.stringify(outcome);
+  const clashes: RoutineClash[] = [];
+  for (const clash of block.flatMap((own) => clashesAt(own, others))) {
+    const before = clashes.find(
+      (one) => one.hour + one.hours === clash.hour && outcomeOf(one) === outcomeOf(clash),
+    );
+    if (before) before.hours += 1;
+    else clashes.push(clash);
+  }
+  return clashes;
 }

@@ -37,7 +37,7 @@ const WITHOUT_RULE = {
   },
   16: {
     file: 'core/routineHistory.ts',
-    code: 'startOf(version, routine) <= diaryHour(date, hour)',
+    code: 'start <= time',
     becomes: 'true',
   },
   17: { file: 'core/merge/moves.ts', code: 'move ?? from', becomes: 'false' },

@@ -1,5 +1,6 @@
 import { shiftDate } from '@Core/calendar';
-import { dateLabel } from './dateLabels';
+import type { RoutineFields } from '@Core/routines';
+import { dateLabel, hourLabel } from './dateLabels';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -19,3 +20,9 @@ export function weekdaysLabel(weekdays: readonly number[]): string {
   if (runs[0]?.length === WEEKDAYS.length) return 'Every day';
   return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
 }
+
+type WeeklyHours = Pick<RoutineFields, 'hour' | 'hours' | 'weekdays'>;
+
+/** "09:00–11:00 (Mon–Fri)". */
+export const weeklyHoursLabel = ({ hour, hours, weekdays }: WeeklyHours) =>
+  `${hourLabel(hour)}–${hourLabel(hour + hours)} (${weekdaysLabel(weekdays)})`;

@@ -4,7 +4,7 @@ import { EmptyState } from '@Components/EmptyState';
 import { Loaded } from '@Components/Loaded';
 import { Page } from '@Components/Page';
 import { ROUTINES } from '@Constants/Wording/routines';
-import { clashesOf, fieldsOf, routineRuns } from '@Core/routines';
+import { clashesOf, fieldsOf, routineBlocks } from '@Core/routines';
 import { useRoutines } from '@Hooks/useDiaryQuery';
 import type { StackScreenProps } from '@Types/navigation';
 import { RoutineRow } from './Components/RoutineRow';
@@ -24,12 +24,12 @@ export function Routines({ navigation }: StackScreenProps<'Routines'>) {
             <EmptyState icon="repeat" title={ROUTINES.none} hint={ROUTINES.noneHint} />
           ) : (
             <View style={styles.list}>
-              {routineRuns(routines).map((run) => (
+              {routineBlocks(routines).map((block) => (
                 <RoutineRow
-                  key={run[0].id}
-                  routine={fieldsOf(run)}
-                  clashes={clashesOf(run, routines)}
-                  onPress={() => edit(run[0].id)}
+                  key={block[0].id}
+                  routine={fieldsOf(block)}
+                  clashes={clashesOf(block, routines)}
+                  onPress={() => edit(block[0].id)}
                 />
               ))}
             </View>

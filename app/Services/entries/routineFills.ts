@@ -1,6 +1,6 @@
 import { shiftDate, type CalendarDate } from '@Core/calendar';
 import type { EntryContent } from '@Core/day';
-import type { DiaryEntry, Routine } from '@Core/records';
+import type { Routine } from '@Core/records';
 import { fillChanges } from '@Core/routineFill';
 import { slotKey, type SlotAddress } from '@Core/slots';
 import type { Diary, Reader, Writer } from '../database/Diary';
@@ -18,7 +18,7 @@ const ROUTINES_SINCE = `SELECT data FROM records WHERE id IN (
 export function routinesOn(
   reader: Reader,
   date: CalendarDate,
-  entries: readonly DiaryEntry[] = [],
+  entries: readonly EntryContent[] = [],
 ) {
   const named = entries.flatMap(({ fromRoutineId }) => fromRoutineId ?? []);
   // Stamps are in UTC, where a local date can begin the day before.
@@ -45,19 +45,4 @@ export function storeFills(diary: Diary, date: CalendarDate): Promise<void> {
       await storeFill(writer, { ...fill, date }, fill.content);
     }
   });
-}
-
-/** Stores one routine's part in these dates, earliest first, whether or not they were opened. */
-export async function storeFillsOf(writer: Writer, routineId: string, dates: CalendarDate[]) {
-  if (!dates[0]) return;
-  const all = await listRecords(writer, 'DiaryEntry', dates);
-  const routines = await routinesOn(writer, dates[0], all);
-  for (const date of dates) {
-    const entries = all.filter((entry) => entry.date === date);
-    const held = entries.filter((entry) => entry.fromRoutineId === routineId).map(slotKey);
-    for (const fill of fillChanges(date, routines, entries)) {
-      const isOwn = fill.content?.fromRoutineId === routineId || held.includes(slotKey(fill));
-      if (isOwn) await storeFill(writer, { ...fill, date }, fill.content);
-    }
-  }
 }

@@ -39,9 +39,9 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
       stored && !stored.deleted && !stored.fromRoutineId && stored.text !== shown?.text;
     if (write.isUndo && isUnseen) throw new NotAllowedError(CHANGES.justChanged);
 
-    const { content, filledBy, returnedFill } = await ownershipAfter(writer, stored, write);
+    const { content, returnedFill, ...marks } = await ownershipAfter(writer, stored, write);
     const kept = contentAfter(stored, { ...write, content });
-    const fields = { ...entryFields(writer.userId, address, kept), filledBy };
+    const fields = { ...entryFields(writer.userId, address, kept), ...marks };
     const segments = new Map(Object.entries(write.otherSegments ?? {}));
     const clears = shown && !content;
     const edited = await editOver(writer, 'DiaryEntry', stored, fields, {

@@ -3,7 +3,7 @@ import type { DiaryEntry } from '@Core/records';
 import {
   fieldsOf,
   NEW_ROUTINE,
-  routineRuns,
+  routineBlocks,
   sortedWeekdays,
   type RoutineFields,
 } from '@Core/routines';
@@ -19,7 +19,7 @@ const RECENT_DAYS = 28;
 
 type LoggedSpan = Span & Pick<DiaryEntry, 'text' | 'segmentId'>;
 
-/** What the form opens on: the run that holds a routine, a span to repeat, or neither. */
+/** What the form opens on: the block that holds a routine, a span to repeat, or neither. */
 interface FormSubject {
   routineId?: string;
   prefill?: LoggedSpan;
@@ -50,13 +50,13 @@ export async function readRoutineForm(reader: Reader, about: FormSubject) {
   // A draft can lead to a routine that has since been deleted.
   const routines = await listRecords(reader, 'Routine');
   const opened = routines.find(({ id }) => id === routineId);
-  const run = routineRuns(routines.filter(({ deleted }) => deleted === opened?.deleted)).find(
+  const block = routineBlocks(routines.filter(({ deleted }) => deleted === opened?.deleted)).find(
     (members) => members.some(({ id }) => id === routineId),
   );
   const source = prefill ? `${prefill.date} ${slotKey(prefill)}` : 'nothing';
   return {
-    ids: run?.map(({ id }) => id) ?? [],
-    saved: run ? fieldsOf(run) : prefill ? await fieldsFrom(reader, prefill) : NEW_ROUTINE,
+    ids: block?.map(({ id }) => id) ?? [],
+    saved: block ? fieldsOf(block) : prefill ? await fieldsFrom(reader, prefill) : NEW_ROUTINE,
     draft: await readFormDraft<RoutineFields>(reader, {
       id: routineId ?? `routine from ${source}`,
       scope: ROUTINE_DRAFTS,

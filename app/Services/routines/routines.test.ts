@@ -1,4 +1,4 @@
-import { byPrecedence, fieldsOf, routineRuns } from '@Core/routines';
+import { byPrecedence, fieldsOf, routineBlocks } from '@Core/routines';
 import { openNodeDiary } from '../../../test/nodeDiary';
 import { changeSlots } from '../entries/changeSlots';
 import { readRoutineForm } from './routineForm';
@@ -60,10 +60,10 @@ test('editing, deleting and bringing back keep the creation time', async () => {
   expect(await queuedOps(diary)).toEqual(['upsert', 'upsert', 'delete', 'upsert']);
 });
 
-describe('a run of hours', () => {
+describe('a block of hours', () => {
   const WORK = { ...BREAKFAST, text: 'Work', hour: 9, hours: 8 };
   let diary, ids;
-  const rows = async () => routineRuns(await diary.read(listRoutines)).map(fieldsOf);
+  const rows = async () => routineBlocks(await diary.read(listRoutines)).map(fieldsOf);
 
   beforeEach(async () => {
     diary = await openNodeDiary();

@@ -2,7 +2,7 @@ import type { Routine } from '@Core/records';
 import {
   hoursThatFit,
   NEW_ROUTINE,
-  routineRuns,
+  routineBlocks,
   sortedWeekdays,
   spreadOver,
   type RoutineFields,
@@ -10,7 +10,7 @@ import {
 import { stampEdit, type Stamp } from '@Core/stamps';
 import type { Reader } from '../database/Diary';
 import type { Writable } from '../database/formDrafts';
-import { getRecords, listLive } from '../database/records';
+import { getRecords, listLive, listRecords } from '../database/records';
 import { addVersion, firstVersion } from './routineVersions';
 
 export function listRoutines(reader: Reader): Promise<Routine[]> {
@@ -25,10 +25,10 @@ export function creationStamp(now: Date, routines: readonly Routine[]): Stamp {
   return stamp;
 }
 
-/** The live routines among `ids`, with any hours that another phone has since added to their run. */
-function runMembers(routines: readonly Routine[], ids: readonly string[]): Routine[] {
-  return routineRuns(routines)
-    .filter((run) => run.some(({ id }) => ids.includes(id)))
+/** The live routines among `ids`, with any hours that another phone has since added to their block. */
+function blockMembers(routines: readonly Routine[], ids: readonly string[]): Routine[] {
+  return routineBlocks(routines.filter(({ deleted }) => !deleted))
+    .filter((block) => block.some(({ id }) => ids.includes(id)))
     .flat();
 }
 
@@ -38,13 +38,13 @@ async function getRoutines(reader: Reader, ids: readonly string[]): Promise<Rout
 }
 
 /**
- * Changes the given fields of the run with these ids, or adds a run if there are none. A change
- * brings back a run that has been deleted. Returns the run's routines.
+ * Changes the given fields of the block with these ids, or adds a block if there are none. A change
+ * brings back a block that has been deleted. Returns the block's routines.
  */
 export function saveRoutine(diary: Writable, changes: Partial<RoutineFields>, ...ids: string[]) {
   return diary.write(async (writer): Promise<Routine[]> => {
-    const routines = await listRoutines(writer);
-    const live = runMembers(routines, ids);
+    const routines = await listRecords(writer, 'Routine');
+    const live = blockMembers(routines, ids);
     const members = live.length > 0 ? live : await getRoutines(writer, ids);
     const [first] = members;
     if (first && Object.keys(changes).length === 0) return live;
@@ -59,9 +59,12 @@ export function saveRoutine(diary: Writable, changes: Partial<RoutineFields>, ..
         ? members.map((routine) => ({ hour: routine.hour, routine }))
         : spreadOver({ hour: start, hours: length }, members);
 
+    // A routine that grows gives the block its id, so that a date which skips it still does.
+    const blockId = first?.blockId ?? (length > 1 ? (first?.id ?? writer.newId()) : undefined);
+
     const saved: Routine[] = [];
     for (const place of places) {
-      const terms = { ...shared, hour: place.hour, deleted: false };
+      const terms = { ...shared, blockId, hour: place.hour, deleted: false };
       saved.push(
         place.routine
           ? await addVersion(writer, place.routine, terms)

@@ -1,12 +1,14 @@
 import { useWatch, type Control } from 'react-hook-form';
+import { ScrollView } from 'react-native';
 import { Note } from '@Components/Note';
 import { ROUTINES } from '@Constants/Wording/routines';
-import { clashesOf, routineRuns, spreadOver, type RoutineFields } from '@Core/routines';
+import { clashesOf, spreadOver, type RoutineFields } from '@Core/routines';
 import { useDiary } from '@Hooks/useAccount';
 import { useRoutines } from '@Hooks/useDiaryQuery';
 import { creationStamp } from '@Services/routines/routines';
 import { abridge } from '@Utils/abridge';
-import { weekdaysLabel } from '@Utils/weekdayLabels';
+import { weeklyHoursLabel } from '@Utils/weekdayLabels';
+import { useStyles } from '../styles';
 
 // The warning sits above Save, where a routine's whole text would crowd out the form.
 const QUOTED_LENGTH = 30;
@@ -16,8 +18,9 @@ interface RoutineWarningProps {
   control: Control<RoutineFields>;
 }
 
-/** Says that the routine clashes with another, or that another phone has deleted it. */
+/** Says who fills each hour that other routines want too, or that another phone deleted this one. */
 export function RoutineWarning({ ids, control }: RoutineWarningProps) {
+  const styles = useStyles();
   const diary = useDiary();
   const routines = useRoutines().data;
   const [weekdays, hour, hours, slot, active] = useWatch({
@@ -41,14 +44,17 @@ export function RoutineWarning({ ids, control }: RoutineWarningProps) {
     })),
     routines.filter((routine) => !own.includes(routine)),
   );
-  const [first] = clashes;
-  if (!first) return null;
+  if (clashes.length === 0) return null;
 
-  const clash = ROUTINES.clashesWith(
-    abridge(first.other.text, QUOTED_LENGTH),
-    weekdaysLabel(first.weekdays),
-    routineRuns(clashes.map(({ other }) => other)).length - 1,
+  const outcomes = clashes.map((clash) =>
+    ROUTINES[clash.otherWins ? 'otherWins' : 'thisWins'](
+      abridge(clash.otherText, QUOTED_LENGTH),
+      weeklyHoursLabel(clash),
+    ),
   );
-  const outcome = first.otherWins ? ROUTINES.otherWins : ROUTINES.thisWins;
-  return <Note isError icon="warning-outline" text={`${clash} ${outcome}`} />;
+  return (
+    <ScrollView style={styles.warning} persistentScrollbar>
+      <Note isError icon="warning-outline" text={[ROUTINES.clash, ...outcomes].join('\n')} />
+    </ScrollView>
+  );
 }

@@ -8,7 +8,7 @@ import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { inkOn } from '@Utils/colours';
 import { hourLabel } from '@Utils/dateLabels';
-import { weekdaysLabel } from '@Utils/weekdayLabels';
+import { weekdaysLabel, weeklyHoursLabel } from '@Utils/weekdayLabels';
 import { useStyles } from '../styles';
 
 interface RoutineRowProps {
@@ -30,8 +30,8 @@ export function RoutineRow({ routine, clashes, onPress }: RoutineRowProps) {
     weekdaysLabel(routine.weekdays),
     segment?.name,
   ];
-  const lostDays = clashes.flatMap((clash) => (clash.otherWins ? clash.weekdays : []));
-  const warning = lostDays.length > 0 && ROUTINES.givesWay(weekdaysLabel(lostDays));
+  const lost = clashes.filter(({ otherWins }) => otherWins).map(weeklyHoursLabel);
+  const warning = lost.length > 0 && ROUTINES.givesWay(lost.join(', '));
 
   return (
     <Touchable
