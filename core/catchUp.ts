@@ -27,8 +27,6 @@ const DAYS_TO_A_HABIT = 3;
 /** Until the diary shows a habit, a day is taken to have started by this hour. */
 const LATEST_START = 9;
 const EVENING = 18;
-/** This early in an hour, there is nothing to say about it yet. */
-const FIRST_MINUTES = 15;
 
 const isWeekend = (date: CalendarDate) => weekdayOf(date) > 5;
 
@@ -64,13 +62,6 @@ export function gapsOn(
   const last = date === now.today ? now.hour - 1 : Math.max(usual.last, ...used);
   const empty = HOURS.filter((hour) => hour >= first && hour <= last && isEmptyHour(slots, hour));
   return empty.map((hour) => ({ hour, slot: 'A' }));
-}
-
-/** Whether going on from a slot to a later hour leaves what has happened for what has not. */
-export function passesNow(from: SlotAddress, nextHour: number, now: Date): boolean {
-  const { today, hour } = localTimeOf(now);
-  const lastToLog = wallClockOf(now).getMinutes() < FIRST_MINUTES ? hour - 1 : hour;
-  return from.date === today && from.hour <= hour && nextHour > lastToLog;
 }
 
 /** Where "+" leads among the slots of the waking date. */

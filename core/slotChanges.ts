@@ -1,5 +1,5 @@
 import type { CalendarDate } from './calendar';
-import { slotAt, type DaySlots, type EntryContent, type EntryDraft, type SlotState } from './day';
+import { slotAt, type DaySlots, type EntryContent, type SlotState } from './day';
 import { slotKey, type SlotAddress } from './slots';
 
 export interface EntryWrite extends Partial<Pick<SlotState, 'otherTexts' | 'otherSegments'>> {
@@ -21,29 +21,26 @@ export interface EntryWrite extends Partial<Pick<SlotState, 'otherTexts' | 'othe
   formerTaskDate?: CalendarDate;
 }
 
-/** One slot's part in an operation. Whatever is left out stays as it is. */
+/** One slot's part in an operation. */
 export interface SlotChange {
   address: SlotAddress;
-  entry?: EntryWrite;
-  draft?: EntryDraft | null;
+  entry: EntryWrite;
   /** Its words have just come from the keyboard, not from anything in the diary. */
   isTyped?: boolean;
 }
 
-/** A write over whatever the slot shows. */
+/** A new entry, or none, in place of whatever the slot shows. */
 export function overwrite({ entry }: SlotState, content: EntryContent | null): EntryWrite {
-  return { content, replaces: entry ? [entry.text] : [], shown: entry };
+  return { content, replaces: entry ? [entry.text] : [], shown: entry, isNew: true };
 }
 
 /** The slot as it will be once the change is stored. */
-export function slotAfter(state: SlotState, change: SlotChange): SlotState {
-  const { entry, draft = state.draft } = change;
-  if (!entry) return { ...state, draft };
+function slotAfter(state: SlotState, { entry }: SlotChange): SlotState {
   const displaced = state.entry && !state.entry.fromRoutineId ? [state.entry.text] : [];
   const otherTexts = [
     ...new Set([...state.otherTexts, ...(entry.otherTexts ?? []), ...displaced]),
   ].filter((text) => !entry.replaces.includes(text) && text !== entry.content?.text);
-  return { ...state, entry: entry.content, otherTexts, draft };
+  return { ...state, entry: entry.content, otherTexts };
 }
 
 export function slotsAfter(
@@ -61,15 +58,11 @@ export function slotsAfter(
 /** The change that gives the slot back what it holds now. */
 export function inverseOf(before: SlotState, change: SlotChange): SlotChange {
   const { address, entry } = change;
-  const draft = change.draft === undefined ? undefined : before.draft;
-  if (!entry) return { address, draft };
-
   const kept = slotAfter(before, change).otherTexts;
   const otherTexts = before.otherTexts.filter((text) => !kept.includes(text));
   const written = entry.content?.text;
   return {
     address,
-    draft,
     entry: {
       content: before.entry,
       // Text that was taken from `otherTexts` goes back there, so it is not named.
@@ -80,6 +73,7 @@ export function inverseOf(before: SlotState, change: SlotChange): SlotChange {
       otherTexts,
       otherSegments: before.otherSegments,
       shown: entry.content,
+      isNew: entry.isNew,
       isUndo: !entry.isUndo,
       movedFrom: entry.movedTo,
       movedTo: entry.movedFrom,

@@ -14,14 +14,12 @@ export function driveEditor(diary) {
     async send(...events) {
       let outcome;
       for (const event of events) {
-        const { visit, correctable } = editor.state;
-        const dates = [visit?.at.date, correctable?.at.date, ...datesNeeded(editor.state, event)];
         const days = {};
-        for (const date of new Set(dates.filter(Boolean))) days[date] = await day(date);
+        for (const date of new Set(datesNeeded(editor.state, event))) days[date] = await day(date);
         const { state } = reduceEditor(editor.state, { type: 'refresh' }, days);
         outcome = reduceEditor(state, event, days);
         editor.state = outcome.state;
-        await changeSlots(diary, outcome.changes);
+        if (outcome.changes.length > 0) await changeSlots(diary, outcome.changes);
       }
       return outcome;
     },

@@ -18,12 +18,9 @@ interface ChipProps extends TouchableProps {
   selected?: boolean;
   /** For chips that stretch to fill a row, so that more of them fit in it. */
   snug?: boolean;
-  /** For the parts of one long pill. */
-  joinsPrevious?: boolean;
-  joinsNext?: boolean;
 }
 
-/** An offer springs as it appears. Only its ground does, so that a new label costs no more. */
+/** A chip springs as it appears. Only its ground does, so that a new label costs no more. */
 const Swell = memo(function Swell({ fill }: { fill: string }) {
   return <Springy motion="swell" style={[useStyles().ground, fillStyle(fill)]} />;
 });
@@ -32,13 +29,12 @@ const Swell = memo(function Swell({ fill }: { fill: string }) {
  * A pill, with any children after its label. With the role `radio` or `checkbox`, `selected` is
  * also its checked state.
  */
-export function Chip({ snug, joinsPrevious, joinsNext, ...props }: ChipProps) {
+export function Chip({ snug, ...props }: ChipProps) {
   const { label, colour, icon, selected, style, children, ...rest } = props;
   const styles = useStyles();
   const palette = useTheme();
   const fill = selected ? (colour ?? palette.accent) : palette.field;
   const ink = selected ? inkOn(fill) : palette.ink;
-  const mark = selected && colour ? 'checkmark' : icon;
 
   return (
     <Touchable
@@ -47,17 +43,9 @@ export function Chip({ snug, joinsPrevious, joinsNext, ...props }: ChipProps) {
       style={[styles.target, style]}
       {...rest}
     >
-      <View
-        style={[
-          styles.pill,
-          snug && styles.snug,
-          joinsPrevious && styles.joinsPrevious,
-          joinsNext && styles.joinsNext,
-          fillStyle(fill),
-        ]}
-      >
-        {!rest.role && !joinsPrevious && <Swell fill={fill} />}
-        {mark ? <Icon name={mark} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
+      <View style={[styles.pill, snug && styles.snug, fillStyle(fill)]}>
+        {!rest.role && <Swell fill={fill} />}
+        {icon ? <Icon name={icon} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
@@ -80,7 +68,5 @@ const useStyles = themedStyles(() => ({
   },
   ground: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
   snug: { paddingHorizontal: 6 },
-  joinsPrevious: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
-  joinsNext: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   label: { flexShrink: 1 },
 }));

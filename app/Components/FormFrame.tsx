@@ -6,7 +6,7 @@ import { LeaveQuestion } from './LeaveQuestion';
 
 interface FormFrameProps {
   /** The answers, while the user is leaving with unsaved changes. */
-  leaving?: Omit<ComponentProps<typeof LeaveQuestion>, 'question'>;
+  leaving?: Omit<ComponentProps<typeof LeaveQuestion>, 'question'> & { question?: string };
   children: ReactNode;
 }
 

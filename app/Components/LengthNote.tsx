@@ -3,7 +3,7 @@ import { tooLongMessage } from '@Core/fields';
 import { textLength } from '@Core/text';
 import { AppText } from './AppText';
 
-const NEAR_LIMIT = 40;
+export const NEAR_LIMIT = 40;
 
 interface LengthNoteProps {
   text: string;

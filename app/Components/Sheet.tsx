@@ -1,13 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
-import { memo, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useDismiss } from '@Hooks/useDismiss';
 import { themedStyles } from '@Hooks/useTheme';
+import { KEEPS_FOCUS } from '@Utils/keepsFocus';
 import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -18,42 +23,48 @@ const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 const ROUNDED_TOP = { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet };
 
+const Pull = createContext<{ pulled: SharedValue<number>; dismiss: () => void } | null>(null);
+
+/** A part of a sheet by which it can be dragged down, to close it. */
+export function SheetGrip(props: ViewProps) {
+  const pull = use(Pull);
+  const swipe = useMemo(() => {
+    if (!pull) throw new Error('A grip must be inside a sheet');
+    const { pulled, dismiss } = pull;
+    return Gesture.Pan()
+      .activeOffsetY(12)
+      .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
+      .onEnd(({ translationY, velocityY }, wasReleased) => {
+        const isFarOrFast = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+        if (wasReleased && isFarOrFast) scheduleOnRN(dismiss);
+        pulled.set(withTiming(0, { duration: 150 }));
+      });
+  }, [pull]);
+
+  return (
+    <GestureDetector gesture={swipe}>
+      <View collapsable={false} {...KEEPS_FOCUS} {...props} />
+    </GestureDetector>
+  );
+}
+
 interface SheetProps {
   title: string;
-  /** Shown in place of the title. Dragging it down closes the sheet. */
-  header?: ReactNode;
+  /** It has no visible title and hardly any spacing, and its children bring their own grips. */
+  isBare?: boolean;
   /** Put what may overflow in a ScrollView: the sheet never grows past the screen. */
   children: ReactNode;
 }
 
-function Edge() {
-  const styles = useStyles();
-  return (
-    <Springy motion="rise" isUnseen={!useIsFocused()} style={styles.edge}>
-      <View style={styles.handle} />
-    </Springy>
-  );
-}
-
-const Panel = memo(function Panel(props: SheetProps & { dismiss: () => void }) {
-  const { title, header, children, dismiss } = props;
+/** The panel of a route in the stack’s group of sheets. */
+export function Sheet({ title, isBare, children }: SheetProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const dismiss = useDismiss();
   const pulled = useSharedValue(0);
+  const pull = useMemo(() => ({ pulled, dismiss }), [pulled, dismiss]);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
-
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .activeOffsetY(12)
-        .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
-        .onEnd(({ translationY, velocityY }, wasReleased) => {
-          const isFarOrFast = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
-          if (wasReleased && isFarOrFast) scheduleOnRN(dismiss);
-          pulled.set(withTiming(0, { duration: 150 }));
-        }),
-    [dismiss, pulled],
-  );
+  const paddingBottom = bottom + (isBare ? SPACE.xs : SPACE.m);
 
   return (
     <View style={styles.screen}>
@@ -66,30 +77,28 @@ const Panel = memo(function Panel(props: SheetProps & { dismiss: () => void }) {
           onAccessibilityEscape={dismiss}
           style={[
             styles.panel,
-            { marginBottom: -bottom, paddingBottom: bottom + SPACE.m },
+            isBare && styles.bare,
+            { marginBottom: -bottom, paddingBottom },
             following,
           ]}
         >
-          <Edge />
-          <GestureDetector gesture={swipe}>
-            <View collapsable={false} style={styles.grip}>
-              {header ?? (
-                <AppText variant="title" role="heading" style={styles.title}>
+          <Springy motion="rise" style={styles.edge}>
+            <View style={[styles.handle, isBare && styles.highHandle]} />
+          </Springy>
+          <Pull value={pull}>
+            {!isBare && (
+              <SheetGrip style={styles.title}>
+                <AppText variant="title" role="heading">
                   {title}
                 </AppText>
-              )}
-            </View>
-          </GestureDetector>
-          {children}
+              </SheetGrip>
+            )}
+            {children}
+          </Pull>
         </Animated.View>
       </AboveKeyboard>
     </View>
   );
-});
-
-/** The panel of a route in the stack’s group of sheets. */
-export function Sheet(props: SheetProps) {
-  return <Panel {...props} dismiss={useDismiss()} />;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -101,6 +110,7 @@ const useStyles = themedStyles((palette) => ({
     ...ROUNDED_TOP,
     backgroundColor: palette.page,
   },
+  bare: { gap: 0, paddingTop: SPACE.s, paddingHorizontal: SPACE.m },
   edge: {
     position: 'absolute',
     top: 0,
@@ -111,7 +121,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.page,
     pointerEvents: 'none',
   },
-  grip: { paddingTop: SPACE.m },
   handle: {
     alignSelf: 'center',
     width: 36,
@@ -121,5 +130,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.muted,
     opacity: 0.5,
   },
-  title: { marginTop: SPACE.m },
+  highHandle: { marginTop: SPACE.xs },
+  title: { paddingTop: SPACE.xl },
 }));

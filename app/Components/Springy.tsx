@@ -21,16 +21,14 @@ const SPRINGS = {
 
 interface SpringyProps extends ViewProps {
   motion: keyof typeof SPRINGS;
-  /** For one that is built before it is seen. */
-  isUnseen?: boolean;
 }
 
 /**
  * Springs once as it appears, just after that is painted.
  * Use it within or beside a control, never around one, so that no target moves under a finger.
  */
-export function Springy({ motion, isUnseen, style, ...rest }: SpringyProps) {
-  const isShown = useDeferredValue(!isUnseen, false);
+export function Springy({ motion, style, ...rest }: SpringyProps) {
+  const isShown = useDeferredValue(true, false);
   const isStill = useReducedMotion() || !isShown;
   return <AnimatedView style={[style, !isStill && SPRINGS[motion]]} {...rest} />;
 }

@@ -3,7 +3,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useStore } from 'zustand';
-import { RADIUS, SPACE, TOAST_HEIGHT } from '@Constants/Theme';
+import { RADIUS, SPACE, TARGET, TOAST_HEIGHT } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
@@ -19,16 +19,21 @@ const IN_THE_LAYOUT = { position: 'relative', top: 0 };
 
 function ToastBar(props: MessageComponentProps) {
   const { toast } = props.message as typeof props.message & { toast: ToastMessage };
-  const { message, isFailure, action } = toast;
+  const { message, isFailure, undo, redo } = toast;
   const styles = useStyles();
   const palette = useTheme();
 
-  function close(chosen?: ToastMessage['action']) {
+  function close(run?: () => void) {
     withdrawToast(toast);
-    chosen?.run();
-    const isOfferedAgain = chosen && latestToast.getState()?.action?.label === chosen.label;
-    if (!isOfferedAgain) shieldTap();
+    run?.();
+    if (!latestToast.getState()) shieldTap();
   }
+
+  const action = (label: string, run?: () => void) => (
+    <Touchable disabled={!run} onPress={() => close(run)} style={[styles.action, styles.word]}>
+      <AppText colour={palette.onBarAccent}>{label}</AppText>
+    </Touchable>
+  );
 
   return (
     <View role="status" style={styles.toast} {...KEEPS_FOCUS}>
@@ -36,15 +41,13 @@ function ToastBar(props: MessageComponentProps) {
       <AppText variant="caption" colour={palette.onBar} style={styles.message}>
         {message}
       </AppText>
-      {action && (
-        <Touchable onPress={() => close(action)} style={styles.action}>
-          <AppText colour={palette.onBarAccent}>{action.label}</AppText>
-        </Touchable>
-      )}
+      {redo && action(COMMON.redo, redo)}
+      {(undo ?? redo) && action(COMMON.undo, undo)}
       <IconButton
         icon="close"
         label={COMMON.dismiss}
         colour={palette.onBarMuted}
+        style={styles.action}
         onPress={() => close()}
       />
     </View>
@@ -97,5 +100,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.bar,
   },
   message: { flex: 1, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.s },
-  action: { paddingHorizontal: SPACE.s },
+  // At the foot, they stay under the finger when the message grows.
+  action: { alignSelf: 'flex-end', marginBottom: (TOAST_HEIGHT - TARGET) / 2 },
+  word: { paddingHorizontal: SPACE.s },
 }));

@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shieldTap } from '@Components/TapShield';
 import { useTheme } from '@Hooks/useTheme';
@@ -31,6 +32,10 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: 120,
   contentStyle: { backgroundColor: 'transparent' },
 };
+
+/** iOS ignores `animationDuration` for a modal, and its own fade is too slow to type after. */
+const EDITOR_OPTIONS: NativeStackNavigationOptions =
+  Platform.OS === 'ios' ? { animation: 'none' } : {};
 
 /** Every screen of a signed-in account. `getComponent` leaves one's code unrun until it opens. */
 export function AppStack() {
@@ -67,6 +72,7 @@ export function AppStack() {
           <Stack.Screen
             name="SlotEditor"
             getComponent={() => SlotEditor}
+            options={EDITOR_OPTIONS}
             listeners={{ focus: hideToast }}
           />
           <Stack.Screen name="DatePicker" getComponent={() => DatePicker} />

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { shiftDate, type CalendarDate } from '@Core/calendar';
 import { BLANK_SLOT, type DaySlots } from '@Core/day';
 import { slotsAfter, type SlotChange } from '@Core/slotChanges';
-import { slotKey, type SlotAddress } from '@Core/slots';
+import type { SlotAddress } from '@Core/slots';
 import type { Changes, Diary, Topic } from '@Services/database/Diary';
 import { changeSlots } from '@Services/entries/changeSlots';
 import { readDay, type DayView } from '@Services/entries/readDay';
@@ -22,8 +22,6 @@ export interface DayState {
 
 const ANY_DAY_TOPICS: Topic[] = ['Routine', 'Cycle', 'Goal', 'Action', 'DailyTask', 'Rejections'];
 
-const addressKey = (address: SlotAddress) => `${address.date} ${slotKey(address)}`;
-
 const datesOf = (changes: SlotChange[]) => [...new Set(changes.map(({ address }) => address.date))];
 
 /** The days in memory. A change shows at once, and the database's answer then replaces it. */
@@ -38,10 +36,7 @@ export class DayStore {
   readonly opened: Promise<void>;
 
   private changesMade = 0;
-  private kept?: CalendarDate;
   private readonly readListeners: (() => void)[] = [];
-  /** Drafts that the database has not taken yet, or has refused. They outlive any read. */
-  private readonly unstoredDrafts = new Map<string, SlotChange>();
 
   constructor(readonly diary: Diary) {
     diary.subscribe((changes) => this.refresh(changes));
@@ -62,44 +57,24 @@ export class DayStore {
   async show(date: CalendarDate): Promise<void> {
     const near = [date, shiftDate(date, -1), shiftDate(date, 1), useClockStore.getState().today];
     const days = Object.fromEntries(
-      Object.entries(this.state.getState().days).filter(
-        ([held]) => near.includes(held) || held === this.kept,
-      ),
+      Object.entries(this.state.getState().days).filter(([held]) => near.includes(held)),
     );
     this.state.setState({ date, days, readFailed: false });
     if (!days[date]) await this.load(date);
     for (const other of new Set(near)) if (other !== date && !days[other]) void this.load(other);
   }
 
-  /** Holds a date whatever is on show, as an editor that is open past midnight needs. */
-  keepInMemory(date: CalendarDate | undefined): void {
-    this.kept = date;
-  }
-
   onRead(listener: () => void): void {
     this.readListeners.push(listener);
   }
 
-  /** Shows changes and stores them. Typing is stored `unseen`, so that it repaints no slot. */
-  async change(changes: SlotChange[], { unseen = false } = {}): Promise<void> {
-    const drafts = changes.flatMap(({ address, draft }) =>
-      draft === undefined ? [] : [{ address, draft }],
-    );
-    for (const draft of drafts) this.unstoredDrafts.set(addressKey(draft.address), draft);
-    const forgetDrafts = () => {
-      for (const [key, draft] of this.unstoredDrafts) {
-        if (drafts.some((own) => own === draft)) this.unstoredDrafts.delete(key);
-      }
-    };
-    if (!unseen) this.preview(changes);
+  /** Shows changes at once and stores them, along with the end of a slot's draft. */
+  async change(changes: SlotChange[], endedDraft?: SlotAddress): Promise<void> {
+    this.preview(changes);
     try {
-      await changeSlots(this.diary, changes, { unseen });
-      forgetDrafts();
+      await changeSlots(this.diary, changes, endedDraft);
     } catch (error) {
-      if (changes.some(({ entry }) => entry)) {
-        forgetDrafts();
-        await Promise.all(datesOf(changes).map((date) => this.load(date)));
-      }
+      await Promise.all(datesOf(changes).map((date) => this.load(date)));
       throw error;
     }
   }
@@ -116,7 +91,7 @@ export class DayStore {
     const anyDay = ANY_DAY_TOPICS.some((topic) => changes.has(topic));
     const dates = changes.get('DiaryEntry');
     for (const [date, day] of Object.entries(this.state.getState().days)) {
-      if (anyDay || dates?.has(date) || changes.get('Drafts')?.has(date)) void this.load(date);
+      if (anyDay || dates?.has(date)) void this.load(date);
       else if (dates && day?.tasks.some(({ done }) => done)) void this.checkPlacing(date, day);
     }
   }
@@ -135,7 +110,7 @@ export class DayStore {
       const day = await this.diary.read((reader) => readDay(reader, date));
       // A read that was queued before a change would take that change off the screen.
       if (changesBefore !== this.changesMade) return this.load(date);
-      this.put(date, day, [...this.unstoredDrafts.values()]);
+      this.put(date, day);
     } catch {
       if (date === this.state.getState().date) this.state.setState({ readFailed: true });
     }
@@ -143,7 +118,7 @@ export class DayStore {
   }
 
   /** Keeps each part that is unchanged, so that only the slots that differ repaint. */
-  private put(date: CalendarDate, day: DayView, changes: SlotChange[]): void {
+  private put(date: CalendarDate, day: DayView, changes: SlotChange[] = []): void {
     const { days } = this.state.getState();
     const held = days[date];
     const slots = slotsAfter(date, day.slots, changes);

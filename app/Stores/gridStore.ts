@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { FIRST_HOUR, LAST_HOUR } from '@Core/slots';
-import type { Span } from '@Core/spans';
+import { FIRST_HOUR, LAST_HOUR, type SlotAddress } from '@Core/slots';
+import { addressesOf, type Span } from '@Core/spans';
 import type { DayTask } from '@Services/planning/dayTasks';
 
 /** What the user has picked up and not yet put in a slot. */
@@ -14,8 +14,8 @@ interface GridState {
   held: Held | null;
   /** A finger is down, moving what is held or else selecting hours. */
   dragging: boolean;
-  /** The hours that a drag would end on, or that a search has led to. */
-  outlined: Span | null;
+  /** The slots that a drag would end on, or that a search has led to. */
+  outlined: SlotAddress[] | null;
   /** The first row whose text has not scrolled off. */
   topHour: number;
   /** The last row of which anything shows. */
@@ -46,8 +46,9 @@ export function revealHour(hour: number): void {
 
 /** Scrolls to a span and outlines it for a moment. */
 export function pointOut(span: Span): void {
-  useGridStore.setState({ outlined: span, reveal: { hour: span.hour } });
+  const outlined = addressesOf(span);
+  useGridStore.setState({ outlined, reveal: { hour: span.hour } });
   setTimeout(() => {
-    if (useGridStore.getState().outlined === span) useGridStore.setState({ outlined: null });
+    if (useGridStore.getState().outlined === outlined) useGridStore.setState({ outlined: null });
   }, POINTING_MS);
 }

@@ -1,12 +1,12 @@
 import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand/vanilla';
-import { COMMON } from '@Constants/Wording/common';
 import { writeFailureMessage } from './failures';
 
 export interface ToastMessage {
   message: string;
   isFailure?: boolean;
-  action?: { label: string; run: () => void };
+  undo?: () => void;
+  redo?: () => void;
   /** When it goes, in milliseconds since 1970. */
   until: number;
 }
@@ -29,7 +29,7 @@ export function withdrawToast(toast: ToastMessage | null): void {
 }
 
 function show(content: Omit<ToastMessage, 'until'>): ToastMessage {
-  const least = content.action || content.isFailure ? TIME_TO_ACT_MS : NOTICE_MS;
+  const least = content.undo || content.redo || content.isFailure ? TIME_TO_ACT_MS : NOTICE_MS;
   const duration = Math.max(least, content.message.length * READING_MS_PER_CHARACTER);
   const toast = { ...content, until: Date.now() + duration };
   latestToast.setState(toast, true);
@@ -37,12 +37,12 @@ function show(content: Omit<ToastMessage, 'until'>): ToastMessage {
   return toast;
 }
 
-export function showToast(message: string, run?: () => void, label: string = COMMON.undo): void {
-  show({ message, action: run && { label, run } });
+export function showToast(message: string, undo?: () => void, redo?: () => void): void {
+  show({ message, undo, redo });
 }
 
-export function showFailure(message: string, run?: () => void, label: string = COMMON.undo): void {
-  show({ message, isFailure: true, action: run && { label, run } });
+export function showFailure(message: string): void {
+  show({ message, isFailure: true });
 }
 
 export function showWriteFailure(error: unknown): void {

@@ -1,115 +1,130 @@
 import type { CalendarDate } from '../calendar';
-import { isFree } from '../day';
+import { slotAt, type EntryContent } from '../day';
 import { overwrite, type SlotChange } from '../slotChanges';
-import {
-  FIRST_HOUR,
-  HOURS,
-  isSameAddress,
-  LAST_HOUR,
-  otherSlot,
-  SLOTS,
-  type SlotAddress,
-} from '../slots';
-import { addressesOf, type Span } from '../spans';
+import { HOURS, isSameAddress, otherSlot, SLOTS, type SlotAddress } from '../slots';
+import { addressesOf, blockAt, isSameSpan, type Span } from '../spans';
 import { record } from './history';
-import { fillFree } from './saving';
-import type { Deed, EditorState, GridEvent, KnownDays, Outcome, Report } from './types';
-import { slotOf, unchanged } from './visits';
+import type { EditorState, GridEvent, KnownDays, Outcome, Refusal, Step, Target } from './types';
+import { slotsOn, unchanged } from './visits';
 
-type Plan = { deed: Deed; changes: SlotChange[] } | Report | null;
+type Plan = Omit<Step, 'inverse'>;
 
-const without = (addresses: SlotAddress[], others: SlotAddress[]) =>
-  addresses.filter((address) => !others.some((other) => isSameAddress(address, other)));
-
-/** Shifts a span whole, no further than the day's ends. What is in its way takes the hours it left. */
-function move(state: EditorState, days: KnownDays, from: Span, to: SlotAddress): Plan {
-  const hour = Math.max(FIRST_HOUR, Math.min(to.hour, LAST_HOUR + 1 - from.hours));
-  const span = { date: to.date, slot: to.slot, hour, hours: from.hours };
-  const entryAt = (address: SlotAddress) => slotOf(state, days, address).entry;
-  const [leaving, arriving] = [addressesOf(from), addressesOf(span)];
-  const text = leaving.map(entryAt).find(Boolean)?.text;
-  if (text === undefined || isSameAddress(from, span)) return null;
-
-  const inTheWay = without(arriving, leaving);
-  const sources = [...leaving, ...inTheWay];
-  const targets = [...arriving, ...without(leaving, arriving)];
-  if (sources.some((address) => slotOf(state, days, address).draft))
-    return { type: 'draftInTheWay' };
-
-  const changes = targets.flatMap((address, place) => {
-    const source = sources[place];
-    const [slot, moved] = [slotOf(state, days, address), source && entryAt(source)];
-    if (!moved && !slot.entry) return [];
-    const entry = {
-      // A moved fill is the user's own entry.
-      ...overwrite(slot, moved ? { ...moved, fromRoutineId: null } : null),
-      formerTaskDate: days[address.date]?.tasks.find(({ id }) => id === slot.entry?.taskId)?.date,
-      movedFrom: moved ? source : undefined,
-      movedTo: slot.entry
-        ? targets[sources.findIndex((one) => isSameAddress(one, address))]
-        : undefined,
-    };
-    return [{ address, entry }];
-  });
-  // Slots are emptied last, so that the text is somewhere between any two pushes.
-  changes.sort((a, b) => Number(!a.entry.content) - Number(!b.entry.content));
-  return { deed: { kind: inTheWay.some(entryAt) ? 'swapped' : 'moved', span, text }, changes };
+/** One entry on its way to a slot. A task's comes from nowhere. */
+interface Trip {
+  content: EntryContent;
+  from?: SlotAddress;
+  to: SlotAddress;
 }
 
-/** Places a task in the slot, or else in that hour's other one. */
-function placeTask(
-  state: EditorState,
-  days: KnownDays,
-  taskId: string,
-  { date, hour, slot }: SlotAddress,
-): Plan {
+const slotOf = (days: KnownDays, address: SlotAddress) => slotAt(slotsOn(days, address), address);
+
+const leaving = (trips: Trip[], address: SlotAddress) =>
+  trips.find(({ from }) => from && isSameAddress(from, address));
+
+function changesOf(days: KnownDays, all: Trip[]): SlotChange[] {
+  const trips = all.filter(({ from, to }) => !from || !isSameAddress(from, to));
+  const vacated = trips.flatMap(({ from }) =>
+    from && !trips.some(({ to }) => isSameAddress(to, from)) ? [from] : [],
+  );
+  const write = (address: SlotAddress, trip?: Trip): SlotChange => {
+    const slot = slotOf(days, address);
+    const entry = {
+      // A moved fill is the user's own entry.
+      ...overwrite(slot, trip ? { ...trip.content, fromRoutineId: null } : null),
+      movedFrom: trip?.from,
+      movedTo: leaving(trips, address)?.to,
+      formerTaskDate: days[address.date]?.tasks.find(({ id }) => id === slot.entry?.taskId)?.date,
+    };
+    return { address, entry };
+  };
+  // Slots are emptied last, so that the text is somewhere between any two pushes.
+  return [...trips.map((trip) => write(trip.to, trip)), ...vacated.map((from) => write(from))];
+}
+
+/** Each entry takes the slot that it lands on, or the free one beside it. If one cannot, none does. */
+function land(days: KnownDays, action: Plan['action'], aimed: Trip[]): Plan | Refusal | null {
+  const isFree = (address: SlotAddress) => !slotOf(days, address).entry || leaving(aimed, address);
+  const trips: Trip[] = [];
+  const beside = new Set<string>();
+  for (const trip of aimed) {
+    const { hour, slot } = trip.to;
+    if (!HOURS.includes(hour)) return { type: 'pastLastHour' };
+    const to = [trip.to, { ...trip.to, slot: otherSlot(slot) }].find(isFree);
+    if (!to) return { type: 'hourFull', hour };
+    const inTheWay = to !== trip.to && slotOf(days, trip.to).entry;
+    if (inTheWay) beside.add(inTheWay.text);
+    trips.push({ ...trip, to });
+  }
+  const at = trips[0]?.to;
+  return at ? { action, at, changes: changesOf(days, trips), beside: [...beside] } : null;
+}
+
+/** The span's entries, with the first of them aimed at `to`. Its empty hours carry nothing. */
+function tripsOf(days: KnownDays, span: Span, to: SlotAddress): Trip[] {
+  const filled = addressesOf(span).flatMap((from) => {
+    const content = slotOf(days, from).entry;
+    return content ? [{ content, from }] : [];
+  });
+  const shift = to.hour - (filled[0]?.from.hour ?? span.hour);
+  return filled.map((trip) => ({ ...trip, to: { ...to, hour: trip.from.hour + shift } }));
+}
+
+function move(days: KnownDays, from: Span, target: Target): Plan | Refusal | null {
+  const to = { ...target, slot: target.slot ?? from.slot };
+  const trips = tripsOf(days, from, to);
+  const under = { ...to, hours: from.hours };
+  const isBlock = (span: Span) =>
+    slotOf(days, span).entry && isSameSpan(blockAt(slotsOn(days, span), span), span);
+  if (!target.slot || to.date !== from.date || !isBlock(from) || !isBlock(under)) {
+    return land(days, 'move', trips);
+  }
+  const back = tripsOf(days, under, { date: from.date, hour: from.hour, slot: from.slot });
+  return { action: 'swap', at: to, changes: changesOf(days, [...trips, ...back]) };
+}
+
+function placeTask(days: KnownDays, taskId: string, to: Target): Plan | Refusal | null {
   const task = Object.values(days)
     .flatMap((day) => day?.unplacedTasks ?? [])
     .find(({ id }) => id === taskId);
   if (!task) return { type: 'taskGone' };
-  const address = [slot, otherSlot(slot)]
-    .map((side) => ({ date, hour, slot: side }))
-    .find((one) => isFree(slotOf(state, days, one)));
-  if (!address) return { type: 'hourFull', hour };
   const content = { text: task.title, segmentId: task.segmentId, taskId, fromRoutineId: null };
-  return {
-    deed: { kind: 'placed', span: { ...address, hours: 1 }, text: task.title },
-    changes: [{ address, entry: overwrite(slotOf(state, days, address), content) }],
-  };
+  return land(days, 'place', [{ content, to: { ...to, slot: to.slot ?? 'A' } }]);
 }
 
-function copyDay(
-  state: EditorState,
-  days: KnownDays,
-  from: CalendarDate,
-  date: CalendarDate,
-): Plan {
-  const addresses = HOURS.flatMap((hour) => SLOTS.map((slot) => ({ date, hour, slot })));
-  const changes = fillFree(
-    state,
-    days,
-    addresses,
-    (to) => slotOf(state, days, { ...to, date: from }).entry,
+/** Fills a day's empty slots from another day, without task links. */
+function copyDay(days: KnownDays, from: CalendarDate, date: CalendarDate): Plan | Refusal {
+  const trips = HOURS.flatMap((hour) => SLOTS.map((slot) => ({ date, hour, slot }))).flatMap(
+    (to) => {
+      const { entry } = slotOf(days, { ...to, date: from });
+      return entry && !slotOf(days, to).entry ? [{ content: { ...entry, taskId: null }, to }] : [];
+    },
   );
-  const [first] = changes;
-  if (!first) return { type: 'nothingToCopy' };
-  return {
-    deed: { kind: 'copied', span: { ...first.address, hours: 1 }, text: '', count: changes.length },
-    changes,
-  };
+  const at = trips[0]?.to;
+  return at ? { action: 'copy', at, changes: changesOf(days, trips) } : { type: 'nothingToCopy' };
+}
+
+function planOf(event: GridEvent, days: KnownDays): Plan | Refusal | null {
+  switch (event.type) {
+    case 'move':
+      return move(days, event.from, event.to);
+    case 'placeTask':
+      return placeTask(days, event.taskId, event.to);
+    case 'copyDay':
+      return copyDay(days, event.from, event.to);
+  }
+}
+
+/** Where what is moved or placed would end up, for showing that before it happens. */
+export function slotsFilledBy(event: GridEvent, days: KnownDays): SlotAddress[] {
+  const plan = planOf(event, days);
+  if (!plan || !('changes' in plan)) return [];
+  const filled = plan.changes.flatMap(({ address, entry }) => (entry.content ? [address] : []));
+  return plan.action === 'swap' ? filled.slice(0, filled.length / 2) : filled;
 }
 
 /** What the user does on the grid itself. */
 export function arrange(state: EditorState, event: GridEvent, days: KnownDays): Outcome {
-  const plan =
-    event.type === 'move'
-      ? move(state, days, event.from, event.to)
-      : event.type === 'placeTask'
-        ? placeTask(state, days, event.taskId, event.to)
-        : copyDay(state, days, event.from, event.to);
-  if (!plan || !('changes' in plan)) return { ...unchanged(state), report: plan ?? undefined };
-  return {
-    ...record(state, days, plan.deed, plan.changes),
-    report: { type: 'did', deed: plan.deed },
-  };
+  const plan = planOf(event, days);
+  if (plan && 'changes' in plan) return record(state, days, plan);
+  return { ...unchanged(state), report: plan ?? undefined };
 }

@@ -1,179 +1,192 @@
 import fc from 'fast-check';
-import { driveEditor } from '../../test/driveEditor';
+import { changeSlots } from '@Services/entries/changeSlots';
+import { readDay } from '@Services/entries/readDay';
+import { at, memoryEditor, TODAY, TOMORROW } from '../../test/memoryEditor';
 import { openNodeDiary } from '../../test/nodeDiary';
-import { slotsAfter } from '../slotChanges';
-import { slotKey } from '../slots';
+import { HOURS, SLOTS } from '../slots';
 import { addressesOf } from '../spans';
-import { foldText, tidyText } from '../text';
+import { tidyText } from '../text';
+import { hasEdit } from './history';
+import { nextHour } from './saving';
 
-const RUNS = { seed: 20270106, numRuns: Number(process.env.EDITOR_RUNS ?? 80) };
-const DATES = ['2027-01-06', '2027-01-07'];
+const SEED = 20270106;
 
 // Few slots and few texts, at the day's end, so that events keep meeting.
-const date = fc.constantFrom(DATES[0], DATES[0], DATES[1]);
-const hour = fc.integer({ min: 19, max: 22 });
-const slot = fc.constantFrom('A', 'A', 'B');
-const address = fc.record({ date, hour, slot });
+const date = fc.constantFrom(TODAY, TODAY, TOMORROW);
+const hour = fc.integer({ min: 18, max: 22 });
+const address = fc.record({ date, hour, slot: fc.constantFrom('A', 'A', 'B') });
 const span = fc
   .tuple(address, hour)
-  .map(([at, last]) => ({ ...at, hours: Math.max(1, last + 1 - at.hour) }));
+  .map(([first, last]) => ({ ...first, hours: Math.max(1, last + 1 - first.hour) }));
 const segment = fc.constantFrom('health', 'career');
 const phrase = fc.constantFrom('Work', 'Lunch', 'Gym and sauna');
-const text = fc.oneof(
-  phrase,
-  phrase,
-  fc.constantFrom('Lu', 'zz', ' Work ', '', '\u200b', 'x'.repeat(281)),
-);
+const odd = fc.constantFrom('Work late', ' Work ', '', '\u200b', 'x'.repeat(281));
 const words = { text: phrase, segmentId: fc.option(segment) };
-const event = (type, fields = {}) => fc.record({ type: fc.constant(type), ...fields });
-
-const now = fc.tuple(date, hour).map(([day, at]) => new Date(`${day}T${at}:30`));
-const open = event('open', { at: address });
-const typing = event('type', { text, recalled: fc.option(segment) });
-const LOOKING = [
-  open,
-  event('goTo', { position: fc.record({ hour, slot }) }),
-  event('endSpan', { lastHour: hour }),
-  event('handOver', { to: fc.constantFrom('move', 'routine') }),
-  ...['close', 'toggleUntil', 'selectRun', 'refresh'].map((type) => event(type)),
-];
+const event = (type, fields = {}, weight = 1) => ({
+  arbitrary: fc.record({ type: fc.constant(type), ...fields }),
+  weight,
+});
 const anyEvent = fc.oneof(
-  ...LOOKING,
-  { arbitrary: open, weight: 5 },
-  { arbitrary: typing, weight: 8 },
-  { arbitrary: event('saveAndNext'), weight: 3 },
-  { arbitrary: event('undo'), weight: 3 },
-  ...['save', 'clear', 'emptyField', 'discardDraft', 'redo'].map((type) => event(type)),
-  event('pickSegment', { id: segment }),
-  event('correct', { text: phrase }),
-  event('takeOffer', { offer: fc.record(words), now }),
-  event('takeOffer', { offer: fc.record({ ...words, hours: fc.integer({ min: 2, max: 5 }) }) }),
-  event('takeOffer', { offer: fc.record({ ...words, beside: fc.record(words) }) }),
-  event('takeRun', { hours: fc.integer({ min: 2, max: 5 }), now }),
-  { arbitrary: event('move', { from: span, to: address }), weight: 3 },
+  event('open', { at: address }, 7),
+  event('type', { text: fc.oneof(phrase, odd), recalled: fc.option(segment) }, 8),
+  event('selectUntil', { hour: hour.map((last) => last + 1) }, 4),
+  event('pickSegment', { id: segment }, 2),
+  event('answer', { answer: fc.constantFrom('save', 'discard', 'keepEditing') }, 3),
+  event('useChip', { chip: fc.record(words) }),
+  event('useChip', { chip: fc.record({ ...words, hours: fc.integer({ min: 2, max: 4 }) }) }),
+  event('useChip', { chip: fc.record({ ...words, beside: fc.record(words) }) }),
+  event('move', { from: span, to: address }, 4),
   event('copyDay', { from: date, to: date }),
+  ...['saveAndNext', 'save', 'undo', 'toggleBlock'].map((type) => event(type, {}, 3)),
+  ...['clear', 'redo', 'close', 'pickUp', 'makeRoutine'].map((type) => event(type)),
 );
-const events = fc.array(anyEvent, { minLength: 1, maxLength: 60, size: 'max' });
+const events = fc.array(anyEvent, { minLength: 1, maxLength: 50, size: 'max' });
 
-const shown = (slots) =>
-  Object.entries(slots)
-    .filter(([, one]) => one.entry || one.draft || one.otherTexts.length > 0)
-    .sort(([a], [b]) => a.localeCompare(b))
-    .map(([key, { entry, draft, otherTexts }]) => ({
-      key,
-      entry,
-      draft: draft?.values.text,
-      otherTexts,
-    }));
+const keyOf = (one) => `${one.date} ${one.hour}${one.slot}`;
+const ADDRESSES = [TODAY, TOMORROW].flatMap((day) =>
+  HOURS.slice(-6).flatMap((row) => SLOTS.map((slot) => at(row, slot, day))),
+);
+const slotsOf = (editor) => ADDRESSES.map((one) => editor.slot(one.hour, one.slot, one.date));
+const entriesOf = (editor) => slotsOf(editor).map(({ entry }) => entry);
+const looksOf = (entry) => entry && `${entry.text} ${entry.segmentId}`;
 
-async function everything(editor) {
-  const days = await Promise.all(DATES.map(editor.day));
-  return days.flatMap(({ slots }, day) =>
-    shown(slots).map((one) => ({ ...one, date: DATES[day] })),
-  );
-}
-const entriesIn = (all) =>
-  all.flatMap(({ date, key, entry }) => (entry ? [{ date, key, entry }] : []));
-const textsIn = (all) =>
-  all.flatMap(({ entry, draft }) => [entry?.text, draft?.trim()]).filter(Boolean);
-
-/** Plays events on a new diary, calling `check` around each. */
-async function play(sequence, check = async () => {}) {
-  const diary = await openNodeDiary();
-  const editor = driveEditor(diary);
-  await editor.save({ date: DATES[0], hour: 20, slot: 'A' }, 'Physio');
-  editor.state = { ...editor.state, done: [], correctable: null };
-  const start = await everything(editor);
-  for (const one of sequence) {
-    const before = {
-      state: editor.state,
-      days: await Promise.all(DATES.map(editor.day)),
-      all: await everything(editor),
-    };
-    const outcome = await editor.send({ visitId: editor.state.correctable?.id ?? 0, ...one });
-    await check({ editor, event: one, before, outcome, all: await everything(editor) });
-  }
-  return { diary, editor, start };
-}
-const holds = (check) =>
-  fc.assert(
-    fc.asyncProperty(events, async (all) => void (await play(all, check))),
-    RUNS,
-  );
-
-test('no saved or typed text goes without an Undo or a Redo that brings it back', () =>
-  holds(async ({ editor, event: { type, offer }, before, all }) => {
-    // Keys edit the field as they do anywhere, so for them only what is saved counts.
-    const isKeyboard = type === 'type' || type === 'correct';
-    const had = type === 'correct' ? [] : textsIn(isKeyboard ? entriesIn(before.all) : before.all);
-    const gone = had.filter((one) => !textsIn(all).includes(one));
-    if (gone.length === 0) return;
-    const [back, forth] = type === 'undo' ? ['redo', 'undo'] : ['undo', 'redo'];
-    await editor.send({ type: back });
-    expect(textsIn(await everything(editor))).toEqual(expect.arrayContaining(gone));
-    await editor.send({ type: forth });
-    expect(entriesIn(await everything(editor))).toEqual(entriesIn(all));
-
-    const { values, saved } = before.state.visit ?? {};
-    const discards =
-      offer && values.text !== saved?.text && !foldText(offer.text).includes(foldText(values.text));
-    if (discards) expect(entriesIn(all)).toEqual(entriesIn(before.all));
-  }));
-
-test('undoing everything restores the days exactly', () =>
-  fc.assert(
-    fc.asyncProperty(events, async (sequence) => {
-      const { editor, start } = await play(sequence);
-      while (editor.state.done.length > 0) {
-        expect((await editor.send({ type: 'undo' })).report.type).toBe('undid');
-      }
-      expect(entriesIn(await everything(editor))).toEqual(entriesIn(start));
-    }),
-    RUNS,
-  ));
-
-test('only looking at slots writes nothing', () =>
-  fc.assert(
-    fc.asyncProperty(
-      events,
-      fc.array(fc.oneof(...LOOKING), { minLength: 10 }),
-      async (sequence, looks) => {
-        const { editor } = await play([...sequence, { type: 'close' }]);
-        for (const look of looks) expect((await editor.send(look)).changes).toEqual([]);
-      },
+/** The hours that a sentence names, such as 9 and 10 for "09:00–11:00". */
+const hoursIn = (sentence) =>
+  HOURS.filter((row) =>
+    [...sentence.matchAll(/(\d\d):00–(\d\d):00/g)].some(
+      ([, from, to]) => row >= +from && row < +to,
     ),
-    RUNS,
+  );
+
+const PLAN = [
+  { type: 'open', at: at(19) },
+  { type: 'useChip', chip: { text: 'Work', segmentId: 'career', hours: 3 } },
+  { type: 'close' },
+];
+
+/** Plays events on a planned day. Each turn has what was on screen before, and what then differs. */
+function play(sequence) {
+  const editor = memoryEditor();
+  const turns = [...PLAN, ...sequence].map((one) => {
+    const { visit } = editor;
+    const before = entriesOf(editor);
+    const shown = visit && {
+      note: editor.note,
+      next: nextHour(visit, editor.days[visit.at.date].slots),
+    };
+    const outcome = editor.send(one);
+    const all = entriesOf(editor).map((now, place) => ({
+      ...ADDRESSES[place],
+      was: before[place],
+      now,
+    }));
+    const changed = all.filter(({ was, now }) => looksOf(was) !== looksOf(now));
+    return { ...one, ...shown, visit, outcome, all, changed, said: editor.said };
+  });
+  return { editor, turns };
+}
+
+function holds(types, check) {
+  let checked = 0;
+  const property = fc.property(events, (sequence) => {
+    for (const turn of play(sequence).turns.filter(({ type }) => types.includes(type))) {
+      checked += turn.changed.length;
+      check(turn);
+    }
+  });
+  fc.assert(property, { seed: SEED, numRuns: 200 });
+  expect(checked).toBeGreaterThan(20);
+}
+
+test('Save writes the hours in the header, and changes no other unless the note named it', () =>
+  holds(['save', 'saveAndNext'], ({ visit, note, outcome, all, changed }) => {
+    if (!visit || outcome.state.visit?.isRefused) return expect(changed).toEqual([]);
+    const { edit, opened } = visit;
+    const text = tidyText(edit.text);
+    const isSelected = (one) => addressesOf(edit.span).map(keyOf).includes(keyOf(one));
+    for (const { now } of text ? all.filter(isSelected) : [])
+      expect(looksOf(now)).toBe(looksOf({ ...edit, text }));
+    for (const one of changed) {
+      const isEdited = one.now && !edit.isNew && looksOf(one.was) === looksOf(opened);
+      if (one.was && one.was.text !== one.now?.text && !isEdited)
+        expect(note).toContain(one.was.text);
+      if (!isSelected(one))
+        expect([one.now, hoursIn(note).includes(one.hour)]).toEqual([null, true]);
+    }
+  }));
+
+test('a chip replaces only what the note named', () =>
+  holds(['useChip'], ({ visit, note, changed }) => {
+    const typed = tidyText(visit?.edit.text ?? '');
+    for (const { was } of changed) if (was && was.text !== typed) expect(note).toContain(was.text);
+  }));
+
+test('Next lands where its button said', () =>
+  holds(['saveAndNext'], ({ visit, next, outcome: { state } }) => {
+    if (!visit || state.visit?.isRefused) return;
+    expect(state.visit?.at).toEqual(next && at(next, 'A', visit.at.date));
+    expect(next ?? 23).toBeGreaterThanOrEqual(visit.edit.span.hour + visit.edit.span.hours);
+  }));
+
+test('any other way out asks, or else only adds and loses no typing', () =>
+  holds(['close', 'open', 'pickUp', 'makeRoutine'], ({ visit, outcome, all, changed }) => {
+    expect(changed.filter(({ was }) => was)).toEqual([]);
+    const text = tidyText(visit?.edit.text ?? '');
+    if (outcome.state.visit?.leavingBy) expect(outcome.state.visit.edit).toBe(visit.edit);
+    else if (text) expect(all.map(({ now }) => now?.text)).toContain(text);
+  }));
+
+test('each message names the hours and the words that really changed', () =>
+  holds(
+    ['save', 'saveAndNext', 'useChip', 'clear', 'answer', 'close', 'open', 'undo', 'redo'],
+    ({ outcome, changed, said = '' }) => {
+      if (outcome.report && outcome.report.step.action !== 'save') return;
+      expect(hoursIn(said)).toEqual(HOURS.filter((row) => changed.some((one) => one.hour === row)));
+      for (const { was, now } of changed) {
+        for (const entry of [was, now]) if (entry) expect(said).toContain(entry.text);
+        if (now && said.startsWith('Recoloured')) expect(was?.text).toBe(now.text);
+      }
+    },
   ));
 
-test('what is saved is what was shown', () =>
-  holds(async ({ editor, event: { type }, before, outcome, all }) => {
-    for (const [index, day] of DATES.entries()) {
-      const painted = slotsAfter(day, before.days[index].slots, outcome.changes);
-      expect(shown((await editor.day(day)).slots)).toEqual(shown(painted));
-    }
-    const now = editor.state.visit;
-    if (now && tidyText(now.values.text) !== '') {
-      const { entry, draft } = await editor.slot(now.at);
-      expect(tidyText(draft?.values.text ?? entry.text)).toBe(tidyText(now.values.text));
-    }
-
-    const { visit } = before.state;
-    if (!visit || !type.startsWith('save') || now?.refused) return;
-    for (const at of addressesOf(visit.span)) {
-      const here = ({ date: day, key }) => day === at.date && key === slotKey(at);
-      if (at.hour !== visit.at.hour && before.all.find(here)?.draft) {
-        expect(all.find(here)).toEqual(before.all.find(here));
-      } else {
-        const { entry } = await editor.slot(at);
-        expect(entry?.text ?? '').toBe(tidyText(visit.values.text));
-        if (entry) expect(entry.segmentId).toBe(visit.values.segmentId);
-      }
-    }
+test("a move, other than a swap, changes no other entry's date or hour", () =>
+  holds(['move'], ({ from, outcome, all, changed }) => {
+    const sorted = (side) => all.map((one) => looksOf(one[side])).sort();
+    expect(sorted('now')).toEqual(sorted('was'));
+    if (outcome.report?.step?.action === 'swap') return;
+    for (const one of changed)
+      if (one.was) expect(addressesOf(from).map(keyOf)).toContain(keyOf(one));
   }));
 
-test('one phone never produces "Also written on another device"', () =>
-  holds(async ({ editor, all }) => {
-    expect(all.flatMap(({ otherTexts }) => otherTexts)).toEqual([]);
-    const { saved, replaces } = editor.state.visit ?? {};
-    if (saved) expect(replaces).toContain(saved.text);
-  }));
+test('undoing everything empties the days, and redoing it all gives them back', () => {
+  const property = fc.property(events, (sequence) => {
+    const { editor } = play(sequence);
+    const [days, edit] = [entriesOf(editor), hasEdit(editor.visit) && editor.visit.edit];
+    let steps = 0;
+    for (; editor.state.done.length > 0; steps++) editor.send('undo');
+    expect(entriesOf(editor).filter(Boolean)).toEqual([]);
+    for (; steps > 0; steps--) editor.send('redo');
+    expect(entriesOf(editor)).toEqual(days);
+    if (edit) expect(editor.visit.edit).toEqual(edit);
+  });
+  fc.assert(property, { seed: SEED, numRuns: 200 });
+});
+
+test('the database holds what the screen showed, and one phone never conflicts with itself', () => {
+  const filled = (slots) =>
+    Object.entries(slots)
+      .filter(([, { entry, otherTexts }]) => entry || otherTexts.length > 0)
+      .map(([key, { entry, otherTexts }]) => [key, looksOf(entry), ...otherTexts].join(' | '))
+      .sort();
+  const property = fc.asyncProperty(events, async (sequence) => {
+    const diary = await openNodeDiary();
+    const { editor, turns } = play(sequence);
+    for (const { outcome } of turns) await changeSlots(diary, outcome.changes);
+    for (const day of [TODAY, TOMORROW]) {
+      const { slots } = await diary.read((reader) => readDay(reader, day));
+      expect(filled(slots)).toEqual(filled(editor.days[day].slots));
+    }
+    expect(slotsOf(editor).flatMap(({ otherTexts }) => otherTexts)).toEqual([]);
+  });
+  return fc.assert(property, { seed: SEED, numRuns: 100 });
+});

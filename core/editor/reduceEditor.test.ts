@@ -1,316 +1,321 @@
-import { slotsAfter } from '../slotChanges';
-import { splitLateTyping } from './lateTyping';
-import { CLOSED_EDITOR, reduceEditor } from './reduceEditor';
+import { at, memoryEditor, open, pick, TASK, TOMORROW, type, until } from '../../test/memoryEditor';
+import { afterLateChange } from './lateTyping';
 
-const [TODAY, TOMORROW] = ['2027-01-06', '2027-01-07'];
-const TASK = { id: 'task', title: 'Book physio', segmentId: 'health' };
-const at = (hour, slot = 'A', date = TODAY) => ({ date, hour, slot });
-
-let state, days;
+let editor, send, put, grid;
 beforeEach(() => {
-  state = CLOSED_EDITOR;
-  days = {
-    [TODAY]: { slots: {}, tasks: [TASK], unplacedTasks: [TASK] },
-    [TOMORROW]: { slots: {}, tasks: [], unplacedTasks: [] },
-  };
+  editor = memoryEditor();
+  ({ send, put, grid } = editor);
 });
 
-/** Takes events, or just their types. Returns the last outcome. */
-function send(...events) {
-  return events
-    .map((event) => {
-      const outcome = reduceEditor(
-        state,
-        typeof event === 'string' ? { type: event } : event,
-        days,
-      );
-      state = outcome.state;
-      for (const [date, day] of Object.entries(days))
-        day.slots = slotsAfter(date, day.slots, outcome.changes);
-      return outcome;
-    })
-    .at(-1);
-}
+const chip = (text, more = {}) => ({ type: 'useChip', chip: { text, segmentId: null, ...more } });
+const answer = (given) => ({ type: 'answer', answer: given });
+const entryAt = (...where) => editor.slot(...where).entry;
+const WORK = { hours: 4, segmentId: 'career' };
 
-const open = (hour, hours = 1, slot = 'A') => ({ type: 'open', at: at(hour, slot), hours });
-const type = (text, recalled) => ({ type: 'type', text, recalled });
-const pick = (id) => ({ type: 'pickSegment', id });
-const chip = (text, more = {}) => ({
-  type: 'takeOffer',
-  offer: { text, segmentId: null, ...more },
-});
-const goTo = (hour) => ({ type: 'goTo', position: at(hour) });
-const move = (hour, hours, to) => ({ type: 'move', from: { ...at(hour), hours }, to });
-const write = (hour, ...texts) =>
-  texts.forEach((text, row) => send(open(hour + row), type(text), 'save'));
-const entryAt = (key, date = TODAY) => days[date].slots[key].entry;
-
-/** A day as "9A Gym", with a draft in brackets. */
-const day = (date = TODAY) =>
-  Object.entries(days[date].slots)
-    .filter(([, { entry, draft }]) => entry ?? draft)
-    .sort(([a], [b]) => a.localeCompare(b, 'en', { numeric: true }))
-    .map(([key, { entry, draft }]) =>
-      [key, entry?.text, draft && `(${draft.values.text})`].filter(Boolean).join(' '),
-    );
-
-describe('the field', () => {
-  test('a chip that does not complete the typing saves nothing, and Undo brings that back', () => {
-    send(open(9), type('Rang the bank about the loan'), chip('Work'));
-    expect(day()).toEqual(['9A (Work)']);
-    send('undo');
-    expect(state.visit.values.text).toBe('Rang the bank about the loan');
+describe('the hours', () => {
+  test('"until 13" ends at 13:00, and only selects', () => {
+    send(open(10), type('Work'), until(13));
+    expect([grid(), editor.visit.edit.text]).toEqual(['', 'Work']);
+    send('save');
+    expect([grid(), editor.said]).toEqual([
+      '10A Work, 11A Work, 12A Work',
+      'Saved 10:00–13:00: Work',
+    ]);
   });
 
-  test('typing over a selection can be undone, and a corrected word is no step', () => {
-    send(open(9), type('Rang teh bank'), type('Rang the bank'));
-    expect(state.done).toEqual([]);
-    send(type('x'), 'undo');
-    expect(state.visit.values.text).toBe('Rang the bank');
+  test('the sheet opens on one hour of a block, and the switch takes all of it', () => {
+    put(at(9), 'Work', WORK);
+    send(open(10), pick('money'), 'save');
+    expect(editor.said).toBe('Recoloured 10:00–11:00: Work');
+    send('undo', open(10), 'toggleBlock', pick('money'), 'save');
+    expect(editor.said).toBe('Recoloured 09:00–13:00: Work');
   });
 
-  test('only a new entry takes its colour from its words', () => {
-    send(open(9), type('Lnch'), pick('friends'), 'saveAndNext', type('Lunch', 'family'), 'save');
-    send(
-      open(9),
-      'emptyField',
-      type('Lunch', 'family'),
-      { type: 'recall', recalled: 'family' },
-      'save',
-    );
-    expect([entryAt('9A').segmentId, entryAt('10A').segmentId]).toEqual(['friends', 'family']);
+  test('an earlier end shortens the block, as the note says', () => {
+    put(at(10), 'Work', { hours: 3 });
+    send(open(12), 'toggleBlock', until(12));
+    expect(editor.note).toBe('Takes Work out of 12:00–13:00');
+    send('save');
+    expect([grid(), editor.said]).toEqual(['10A Work, 11A Work', 'Cleared 12:00–13:00: Work']);
   });
 
-  test('an undone chip leaves no conflict behind', () => {
-    write(9, 'Work');
-    send(open(9), type('Lu'), chip('Lunch'), 'save', 'undo', 'undo', open(9), type('Work'), 'save');
-    expect(days[TODAY].slots['9A']).toMatchObject({
-      entry: { text: 'Work' },
-      otherTexts: [],
-      draft: null,
-    });
+  test('the note names what Save replaces, and the message what it did', () => {
+    put(at(8), 'Gym', { segmentId: 'health' });
+    put(at(9), 'Work', WORK);
+    put(at(13), 'Lunch');
+    send(open(8), pick('fun'), until(14));
+    expect(editor.note).toBe('Replaces Work, Lunch');
+    send('save');
+    expect(editor.said).toBe('Saved 08:00–14:00: Gym, was Work, Lunch');
   });
 
-  test('invisible text is no entry and no draft', () => {
+  test('empty text clears only the opened entry, and Clear all that is selected', () => {
+    put(at(9), 'Gym');
+    put(at(10), 'Call');
+    send(open(9), until(11), type(''));
+    expect(editor.note).toBe('A new entry replaces Gym, Call');
+    send('save');
+    expect(grid()).toBe('10A Call');
+    send(open(9), until(12), 'clear');
+    expect([grid(), editor.said]).toEqual(['', 'Cleared 10:00–11:00: Call']);
+  });
+
+  test('a message keeps pasted lines to one', () => {
+    send(open(9), type('One\n\n\ntwo\tthree'), 'save');
+    expect(editor.said).toBe('Saved 09:00–10:00: One two three');
+  });
+
+  test('invisible text is no entry', () => {
     send(open(9), type('\u200b\u200d'), 'saveAndNext', type('\u2060'), 'close');
-    expect(day()).toEqual([]);
-  });
-
-  test('an emptied field clears on Save, but not on the way elsewhere', () => {
-    write(9, 'Gym');
-    send(open(9), 'emptyField', goTo(10));
-    expect(day()).toEqual(['9A Gym']);
-    send(goTo(9), 'emptyField', 'save');
-    expect(day()).toEqual([]);
-  });
-
-  test("a task's title links it, for as long as it is the title", () => {
-    send(open(9), type('book  Physio'));
-    expect(state.visit.values).toMatchObject({ taskId: 'task', segmentId: 'health' });
-    send(type('book Physiotherapy'));
-    expect(state.visit.values).toMatchObject({ taskId: null, segmentId: null });
-  });
-
-  test('a recolour follows words that another phone changes meanwhile', () => {
-    write(9, 'Gym');
-    send(open(9), pick('health'));
-    days[TODAY].slots['9A'] = {
-      ...days[TODAY].slots['9A'],
-      entry: { ...entryAt('9A'), text: 'Swim' },
-    };
-    send('refresh', 'save');
-    expect(days[TODAY].slots['9A']).toMatchObject({
-      entry: { text: 'Swim', segmentId: 'health' },
-      otherTexts: [],
-    });
-  });
-
-  test('Undo revives nothing that another phone has cleared, even once a routine fills the slot', () => {
-    write(9, 'Gym');
-    send(move(9, 1, at(10)));
-    days[TODAY].slots['10A'].entry = { ...entryAt('10A'), text: 'Walk', fromRoutineId: 'routine' };
-    send('undo');
-    expect([entryAt('9A'), entryAt('10A').text]).toEqual([null, 'Walk']);
-  });
-
-  test('"Use this" brings the text with its own segment', () => {
-    send(open(9), type('Gym'), pick('health'), 'save');
-    Object.assign(days[TODAY].slots['9A'], {
-      otherTexts: ['Choir'],
-      otherSegments: { Choir: 'fun' },
-    });
-    send(open(9), { type: 'useOtherText', text: 'Choir' }, 'save');
-    expect(entryAt('9A')).toMatchObject({ text: 'Choir', segmentId: 'fun' });
+    expect(grid()).toBe('');
   });
 });
 
-describe('the history', () => {
-  test('thirty changes are undone, newest first', () => {
-    for (let count = 0; count <= 30; count++) write(9, `Text ${count}`);
-    for (let count = 30; count > 0; count--)
-      expect(send('undo').report.deed.text).toBe(`Text ${count}`);
-    expect(day()).toEqual(['9A Text 0']);
-  });
+describe('colour and task', () => {
+  beforeEach(() => put(at(6), 'Run 5k', { segmentId: 'health', taskId: 'task' }));
 
-  test('Undo returns to the hour just saved, unless something has been typed since', () => {
-    send(open(9), type('Gym'), 'saveAndNext', 'undo');
-    expect(state.visit.at.hour).toBe(9);
-    send(type('Swim'), 'saveAndNext', type('Ema'), 'undo');
-    expect(state.visit).toMatchObject({ at: at(10), values: { text: 'Ema' } });
-  });
-
-  test('Undo of what came before the sheet opened leaves the editor in its hour', () => {
-    write(6, 'Run');
-    send(open(11), 'undo');
-    expect([state.visit.at.hour, day()]).toEqual([11, []]);
-  });
-
-  test('closing offers Undo for what the sheet last replaced, once', () => {
-    write(9, 'Gym');
-    expect(send(open(9), type('Swim'), 'saveAndNext', 'close').report.deed.text).toBe('Swim');
-    expect(send(open(9), 'close').report).toBeUndefined();
-  });
-
-  test('a save that fails is no step, and the editor comes back with its text', () => {
-    send(open(9), type('Gym'));
-    const before = state;
-    state = reduceEditor(state, { type: 'save' }, days).state;
-    send({ type: 'writeFailed', before, after: state });
-    expect(state).toMatchObject({ done: [], visit: { at: at(9), values: { text: 'Gym' } } });
-  });
-});
-
-describe('spans', () => {
-  test('Save and Clear act on every hour but those with a draft', () => {
-    write(10, 'Call');
-    send(open(11), type('Half'), 'close');
-    send(open(9), 'toggleUntil', { type: 'endSpan', lastHour: 12 }, type('Work'), 'saveAndNext');
-    expect([state.visit.at.hour, ...day()]).toEqual([
-      13,
-      '9A Work',
-      '10A Work',
-      '11A (Half)',
-      '12A Work',
-    ]);
-    send(open(9, 4), 'clear');
-    expect(day()).toEqual(['11A (Half)']);
-  });
-
-  test('only Save or a chip writes over the other entries in a span', () => {
-    write(9, 'Wrok', 'Wrok', 'Lunch');
-    send(open(9, 3), type('Work'), { type: 'handOver', to: 'move' });
-    expect(day()).toEqual(['9A Work', '10A Work', '11A Lunch']);
-    send(open(9, 3), chip('Ill'));
-    expect(day()).toEqual(['9A Ill', '10A Ill', '11A Ill']);
-  });
-
-  test("a chip's run and pair fill only free slots, each with one Undo", () => {
-    write(10, 'Dentist');
-    send(
-      open(8),
-      chip('Bus', { beside: { text: 'Podcast', segmentId: 'growth' } }),
-      chip('Work', { hours: 3 }),
-    );
-    expect([state.visit.at.hour, ...day()]).toEqual([
-      12,
-      '8A Bus',
-      '8B Podcast',
-      '9A Work',
-      '10A Dentist',
-      '11A Work',
-    ]);
-    send('undo', 'undo');
-    expect(day()).toEqual(['10A Dentist']);
-  });
-
-  test('after a span in B comes its first empty A', () => {
-    send(open(15, 2, 'B'), type('Music'), 'saveAndNext');
-    expect(state.visit.at).toEqual(at(15));
-  });
-});
-
-describe('the grid', () => {
   test.each([
-    ['by one', at(20), ['19A c', '20A a', '21A b']],
-    ["no further than the day's end", at(22), ['19A c', '21A a', '22A b']],
-    ['to the other slot', at(19, 'B'), ['19B a', '20B b', '21A c']],
-  ])('a span moves %s, swapping with what is in the way', (_, to, expected) => {
-    write(19, 'a', 'b', 'c');
-    send(move(19, 2, to));
-    expect(day()).toEqual(expected);
+    ['emptying the field', [type(''), type('Emails', 'career')]],
+    [
+      'deleting each letter',
+      ['Run', 'Ru', 'R', ''].map((text) => type(text)).concat(type('Emails', 'career')),
+    ],
+    ['typing over it', [type('E'), type('Emails', 'career')]],
+    ['pasting over it', [type('Emails', 'career')]],
+    ['pasting a like word over it', [{ ...type('Read a book', 'career'), isOverAll: true }]],
+  ])('%s starts a new entry, with its own colour and no task', (_, events) => {
+    send(open(6), ...events);
+    expect(editor.note).toBe('Replaces Run 5k');
+    send('save');
+    expect(entryAt(6)).toMatchObject({ segmentId: 'career', taskId: null });
   });
 
-  test('a span moves to another date, but never onto a draft', () => {
-    write(9, 'a', 'b');
-    send(open(12), type('Half'), 'close');
-    expect(send(move(9, 2, at(11))).report.type).toBe('draftInTheWay');
-    send(move(9, 2, at(7, 'A', TOMORROW)));
-    expect([day(), day(TOMORROW)]).toEqual([['12A (Half)'], ['7A a', '8A b']]);
+  test.each(['Run 10k', 'run 5K', 'Slow Run 5k'])('rewording it to %j keeps both', (text) => {
+    send(open(6), type(text, 'fun'));
+    expect(editor.note).toBe('');
+    send('save');
+    expect(entryAt(6)).toMatchObject({ text, segmentId: 'health', taskId: 'task' });
   });
 
-  test('a copy fills only free slots, without task links', () => {
-    write(9, 'Book physio', 'Work');
-    send({ type: 'open', at: at(10, 'A', TOMORROW) }, type('Dentist'), 'save');
-    const copy = { type: 'copyDay', from: TODAY, to: TOMORROW };
-    send(copy);
-    expect(day(TOMORROW)).toEqual(['9A Book physio', '10A Dentist']);
-    expect([entryAt('9A').taskId, entryAt('9A', TOMORROW).taskId]).toEqual(['task', null]);
-    expect(send(copy).report.type).toBe('nothingToCopy');
+  test("a pick outranks the phrase's colour, and a second tap on it means none", () => {
+    send(open(9), pick('fun'), type('Lunch', 'family'), 'saveAndNext');
+    send(type('Lunch', 'fun'), pick('fun'), 'saveAndNext');
+    send(type('Lunch', 'fun'), pick('fun'), pick('fun'), 'save');
+    expect([9, 10, 11].map((hour) => entryAt(hour).segmentId)).toEqual(['fun', 'fun', null]);
   });
 
-  test("a task takes the hour's free slot, and one that has gone is refused", () => {
-    write(9, 'Gym');
-    const place = (taskId) =>
-      send({ type: 'placeTask', taskId, dated: TODAY, to: at(9) }).report.type;
-    expect([place('gone'), place('task'), place('task')]).toEqual(['taskGone', 'did', 'hourFull']);
-    expect(day()).toEqual(['9A Gym', '9B Book physio']);
+  test('linking fills an empty field from the task, and never changes typed text', () => {
+    const link = { type: 'toggleTask', task: TASK };
+    send(open(9), link, 'saveAndNext', type('Ring them'), link, 'save');
+    expect(entryAt(9)).toMatchObject({ text: 'Book physio', segmentId: 'health', taskId: 'task' });
+    expect(entryAt(10)).toMatchObject({ text: 'Ring them', taskId: 'task' });
+  });
+
+  test("a block's hours keep their own links through a rewording and its late correction", () => {
+    put(at(7), 'Run 5k', { segmentId: 'health', taskId: 'other' });
+    const visitId = send(open(6)).state.visit.id;
+    send('toggleBlock', type('Run 5k fsat'), 'saveAndNext');
+    send({ type: 'correct', visitId, text: 'Run 5k fast' });
+    expect(grid()).toBe('6A Run 5k fast, 7A Run 5k fast');
+    expect([entryAt(6).taskId, entryAt(7).taskId]).toEqual(['task', 'other']);
+    send('undo');
+    expect(grid()).toBe('6A Run 5k, 7A Run 5k');
+    send('redo');
+    expect(grid()).toBe('6A Run 5k fast, 7A Run 5k fast');
+  });
+});
+
+describe('a chip', () => {
+  test('replaces an emptied entry and goes on', () => {
+    put(at(9), 'Work', WORK);
+    send(open(10), type(''), chip('Dentist', { segmentId: 'health' }));
+    expect(entryAt(10)).toMatchObject({ text: 'Dentist', segmentId: 'health' });
+    expect(editor.visit.at).toEqual(at(11));
+  });
+
+  test('writes a block or a pair as one step', () => {
+    const beside = { text: 'Podcast', segmentId: 'growth' };
+    send(open(8), chip('Bus', { beside }), chip('Work', { hours: 2 }));
+    expect([grid(), editor.visit.at]).toEqual(['8A Bus, 8B Podcast, 9A Work, 10A Work', at(11)]);
+    send('undo', 'undo');
+    expect([grid(), editor.said]).toEqual(['', 'Undid “Saved 08:00–09:00: Bus + Podcast”']);
+  });
+
+  test('that is out of date writes nothing', () => {
+    put(at(11), 'Vet');
+    const visitId = send(open(9)).state.visit.id;
+    send('saveAndNext', { ...chip('Gym'), visitId }, chip('Work', { hours: 3 }));
+    expect([grid(), editor.visit.at]).toEqual(['11A Vet', at(10)]);
+  });
+});
+
+describe('Next', () => {
+  test('leaves slot B for the next hour’s A', () => {
+    send(open(8), type('Bus'), open(8, 'B'), type('Podcast'), 'saveAndNext');
+    send(type('Work'), 'saveAndNext', type('Lunch'), 'save');
+    expect(grid()).toBe('8A Bus, 8B Podcast, 9A Work, 10A Lunch');
+  });
+
+  test('goes from an empty slot to the next empty one, and from a filled one to what follows', () => {
+    put(at(9), 'Work', WORK);
+    put(at(13), 'Lunch');
+    const after = (...events) => send(...events, 'saveAndNext').state.visit?.at.hour;
+    expect(after(open(8))).toBe(14);
+    expect(after(open(10))).toBe(13);
+    expect(after(open(10), type('Work late'))).toBe(11);
+    expect(after(open(22))).toBeUndefined();
+  });
+});
+
+describe('leaving', () => {
+  const WAYS = [['close'], [open(9, 'B')], [open(8)], ['pickUp'], ['makeRoutine']];
+
+  test.each(WAYS)('by %j saves what only adds', (way) => {
+    send(open(9), type('Rang the bank'), until(11), way);
+    expect(grid()).toBe('9A Rang the bank, 10A Rang the bank');
+  });
+
+  test.each(WAYS)('by %j asks before writing over anything', (way) => {
+    put(at(10), 'Call');
+    send(open(9), until(12), type('Course'), way);
+    expect([grid(), editor.visit.at]).toEqual(['10A Call', at(9)]);
+    send(answer('save'));
+    expect(editor.said).toBe('Saved 09:00–12:00: Course, was Call');
+    expect(editor.visit?.at).not.toEqual(at(9));
+  });
+
+  test('Discard drops the change, and Keep editing keeps it', () => {
+    put(at(9), 'Gym');
+    send(open(9), type('Gym class'), 'close', answer('keepEditing'));
+    expect(editor.visit).toMatchObject({ edit: { text: 'Gym class' }, leavingBy: undefined });
+    send('close', answer('discard'));
+    expect([grid(), editor.visit]).toEqual(['9A Gym', null]);
+  });
+
+  test('text that is too long is asked about, and never saved', () => {
+    send(open(9), type('x'.repeat(281)), 'close');
+    expect(editor.visit.leavingBy.type).toBe('close');
+    send(answer('save'), 'saveAndNext');
+    expect([grid(), editor.visit.isRefused]).toEqual(['', true]);
+  });
+
+  test('an emptied field changes nothing, nor do hours selected for Move', () => {
+    put(at(9), 'Gym');
+    put(at(10), 'Call');
+    send(open(9), type(''), 'close');
+    const { handOver } = send(open(9), until(12), 'pickUp');
+    expect(grid()).toBe('9A Gym, 10A Call');
+    expect(handOver).toMatchObject({ text: 'Gym', span: { hour: 9, hours: 3 } });
+  });
+});
+
+describe('Undo and Redo', () => {
+  test('Redo goes as far as Undo went, whatever is typed and taken back between', () => {
+    send(open(9), ...['a1', 'b2', 'c3'].flatMap((text) => [type(text), 'saveAndNext']));
+    send('undo', 'undo', 'undo', type('oops'), 'undo');
+    expect([grid(), editor.visit.at]).toEqual(['', at(9)]);
+    send('close', 'redo', 'redo', 'redo');
+    expect(grid()).toBe('9A a1, 10A b2, 11A c3');
+  });
+
+  test.each([[pick('fun')], [type('Gymm')], [until(12)]])('takes back %j first', (slip) => {
+    put(at(9), 'Gym');
+    send(open(7, 'A', TOMORROW), type('Swim'), 'save', open(9));
+    const { edit } = editor.visit;
+    const slipped = send(slip).state.visit.edit;
+    send('undo');
+    expect([editor.visit.edit, grid(TOMORROW)]).toEqual([edit, '7A Swim']);
+    send('undo');
+    expect([editor.visit.at, grid(TOMORROW)]).toEqual([at(7, 'A', TOMORROW), '']);
+    send('redo', 'redo');
+    expect([editor.visit.edit, grid(TOMORROW)]).toEqual([slipped, '7A Swim']);
+  });
+
+  test.each(['', 'x'])('typed words that were wiped by %j come back', (text) => {
+    send(open(9), type('Rang the bank'), type(text), 'undo');
+    expect(editor.visit.edit.text).toBe('Rang the bank');
+  });
+
+  test('Undo leaves the hours that have changed since, and says what it did', () => {
+    send(open(9), type('Work'), until(12), 'save');
+    put(at(10), 'Dentist');
+    send('undo');
+    expect(grid()).toBe('10A Dentist');
+    expect(editor.said).toBe('Undid “Saved 09:00–10:00, 11:00–12:00: Work”');
+  });
+});
+
+describe('a pull into the open slot', () => {
+  beforeEach(() => put(at(9), 'Gym', { hours: 2 }));
+
+  test.each([[[]], [['toggleBlock']]])('shows, and Clear then leaves no conflict', (events) => {
+    send(open(9), ...events);
+    put(at(9), 'Swim', { hours: 2 });
+    expect(editor.visit.edit.text).toBe('Swim');
+    send('clear');
+    expect([entryAt(9), editor.slot(9).otherTexts, editor.slot(10).otherTexts]).toEqual([
+      null,
+      [],
+      [],
+    ]);
+  });
+
+  test('is kept as another version if it comes under typing', () => {
+    send(open(9), type('Gym class'));
+    put(at(9), 'Dentist');
+    send('save');
+    expect(editor.slot(9)).toMatchObject({ entry: { text: 'Gym class' }, otherTexts: ['Dentist'] });
+  });
+
+  test('recolours words that are being edited', () => {
+    send(open(9), type('Gym class'));
+    put(at(9), 'Gym', { segmentId: 'fun' });
+    send('save');
+    expect(entryAt(9)).toMatchObject({ text: 'Gym class', segmentId: 'fun' });
+  });
+
+  test.each(['save', 'clear'])('%s on a whole block settles all its conflicts', (way) => {
+    put(at(9), 'Gym', { hours: 2, otherTexts: ['Swim'] });
+    send(open(9), 'close');
+    expect(editor.slot(9).otherTexts).toEqual(['Swim']);
+    send(open(9), 'toggleBlock', way);
+    expect([editor.slot(9).otherTexts, editor.slot(10).otherTexts]).toEqual([[], []]);
   });
 });
 
 test.each([
-  ['Team meetng', 'Team meeting', '', 'Team meeting', ''],
-  ['Lunc', 'Lunch', '', 'Lunch', ''],
-  ['Gym', 'Gymlu', 'lu', 'Gym', 'lu'],
-  ['Gym', 'GymL', '', 'Gym', 'L'],
-  ['Lunc', 'Lunchw', 'w', 'Lunch', 'w'],
-  ['', 'walk', '', '', 'walk'],
-])('late typing from %j to %j is parted', (left, last, keys, own, next) => {
-  expect(splitLateTyping({ left, last, keys })).toEqual({ own, next });
-});
-
-describe('after a chip', () => {
-  const now = (time, date = TODAY) => new Date(`${date}T${time}`);
-
-  test.each([
-    ['the present hour', 13, now('13:40'), undefined],
-    ['the hour just ended', 13, now('14:14'), undefined],
-    ['an hour before one that is well under way', 13, now('14:15'), 14],
-    ['a plan for later', 15, now('14:05'), 16],
-    ['the same hour of another day', 13, now('13:40', TOMORROW), 14],
-  ])('for %s, the sheet stays only if there is more to log', (_, hour, time, next) => {
-    const { report } = send(open(hour), { ...chip('Lunch'), now: time });
-    expect([day(), state.visit?.at.hour]).toEqual([[`${hour}A Lunch`], next]);
-    expect(report?.type).toBe(next ? undefined : 'did');
+  ['a correction', 'Team meetng', [['Team meeting', 'meeting']], 'Team meeting', ''],
+  ['a completion', 'Lunc', [['Lunch', 'Lunch']], 'Lunch', ''],
+  ['a corrected single letter', 'Plan b', [['Plan B', 'B']], 'Plan B', ''],
+  ['a key that added nothing', 'Plan B', [['Plan B', 'B']], 'Plan B', ''],
+  [
+    'quick keys',
+    'Gym',
+    [
+      ['Gyml', 'l'],
+      ['Gymlu', 'u'],
+    ],
+    'Gym',
+    'lu',
+  ],
+  ['keys that are not reported', 'Gym', [['Gyml'], ['Gymlu']], 'Gym', 'lu'],
+  ['a swiped word', 'Gym', [['Gym lunch', 'lunch']], 'Gym', ' lunch'],
+  ['backspaces', 'Gym', [['Gyml'], ['Gym', 'Backspace'], ['Gy', 'Backspace']], 'Gym', ''],
+  [
+    'a correction of late keys',
+    'Gym',
+    [
+      ['Gymn', 'n'],
+      ['Hymn', 'Hymn'],
+    ],
+    'Gym',
+    'n',
+  ],
+])('%s after the slot was left', (_, left, changes, own, next) => {
+  const late = changes.reduce((before, change) => afterLateChange(before, ...change), {
+    text: left,
+    own: left,
+    next: '',
   });
-
-  test("the present hour's slot B still leads to its empty A, and Return always goes on", () => {
-    send(open(13, 1, 'B'), { ...chip('Radio'), now: now('13:40') });
-    expect(state.visit.at).toEqual(at(13));
-    send(type('Lunch'), 'saveAndNext');
-    expect(state.visit.at).toEqual(at(14));
-  });
-
-  test('a pair taken in slot B goes on in slot A', () => {
-    send(open(8, 1, 'B'), chip('Podcast', { beside: { text: 'Commute', segmentId: null } }));
-    expect([day(), state.visit.at]).toEqual([['8A Commute', '8B Podcast'], at(9)]);
-  });
-
-  test('a run of the typed text fills only free hours, with its colour and one Undo', () => {
-    write(10, 'Vet');
-    send(open(9), type('Course '), pick('growth'), { type: 'takeRun', hours: 3 });
-    expect(day()).toEqual(['9A Course', '10A Vet', '11A Course']);
-    expect([entryAt('11A').segmentId, state.visit.at]).toEqual(['growth', at(12)]);
-    send('undo');
-    expect(day()).toEqual(['10A Vet']);
-  });
+  expect(late).toMatchObject({ own, next });
 });

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../calendar';
-import type { DaySlots, EntryContent, EntryDraft, EntryValues } from '../day';
+import type { DaySlots, EntryContent } from '../day';
 import type { SlotChange } from '../slotChanges';
-import type { SlotAddress, SlotPosition } from '../slots';
+import type { Slot, SlotAddress } from '../slots';
 import type { Span } from '../spans';
 
 export type Words = Pick<EntryContent, 'text' | 'segmentId'>;
@@ -12,9 +12,9 @@ export interface LinkableTask {
   segmentId: string | null;
 }
 
-/** What a chip offers: words, perhaps for a run of `hours` or with others `beside` them. */
-export interface Offer extends Words {
-  taskId?: string | null;
+/** What a chip writes: words, perhaps for several `hours` or with others `beside` them. */
+export interface Suggestion extends Words {
+  taskId?: string;
   hours?: number;
   beside?: Words;
 }
@@ -31,127 +31,122 @@ export type KnownDays = Partial<
   >
 >;
 
-/** The editor's stay in one slot. */
-export interface Visit {
-  /** Counts up, so that a late event can name the visit it belongs to. */
-  id: number;
-  /** The visit with which the sheet opened. */
-  firstId: number;
-  at: SlotAddress;
-  /** The hours that Save acts on. They include `at`. */
+/** All that the user can change in the sheet. */
+export interface Edit extends Omit<EntryContent, 'fromRoutineId'> {
+  /** The hours in the header. */
   span: Span;
-  /** A tap on the strip chooses where the span ends. */
-  choosingEnd: boolean;
-  values: EntryValues;
-  /** The saved entry that the values are an edit of. */
-  saved: EntryContent | null;
-  /** The texts that were on screen before typing began. */
-  replaces: string[];
-  /** The draft that an earlier visit left here. */
-  foundDraft: EntryDraft | null;
-  /** The user has changed the values during this visit. */
-  touched: boolean;
-  /** The keyboard made the last change to the text. */
+  /** The block that "All 4 hours" has selected. */
+  block: Span | null;
+  /** The words are a new entry, not a change to the one that was opened. */
+  isNew: boolean;
+  /** The user chose the colour, so it no longer follows the phrase. */
+  isPicked: boolean;
+  /** The words came from the keyboard. */
   isTyped: boolean;
-  /** The task link came from typing its title, and goes when the title does. */
-  linkedByTitle: boolean;
-  /** Why the last event was turned down. */
-  refused: 'invalidText' | 'draftInTheWay' | null;
 }
 
-/** What the user did, for saying so. */
-export interface Deed {
-  kind:
-    | 'saved'
-    | 'recoloured'
-    | 'cleared'
-    | 'moved'
-    | 'swapped'
-    | 'placed'
-    | 'copied'
-    | 'replacedField'
-    | 'discardedDraft';
-  span: Span;
-  text: string;
-  /** How many entries were copied. */
-  count?: number;
+/** What the sheet holds that is not saved. */
+export interface SlotDraft {
+  at: SlotAddress;
+  edit: Edit;
+  /** The edit before the user changed anything. */
+  opened: Edit;
+  /** By hour, the texts that the user has seen. Save may replace only those. */
+  seen: Partial<Record<number, string[]>>;
+  /** The edit just before its typed words were all removed at once. */
+  wiped?: Edit;
 }
 
-/** One place in the Undo history. */
-export interface Step extends Deed {
-  /** The changes that take it back. */
+export type WayOut =
+  { type: 'close' | 'pickUp' | 'makeRoutine' } | { type: 'open'; at: SlotAddress; hours?: number };
+
+/** The sheet's stay in one slot. */
+export interface Visit extends SlotDraft {
+  /** Counts up, so that a late event can name the visit that it belongs to. */
+  id: number;
+  /** Set while the sheet asks whether to save before going this way. */
+  leavingBy?: WayOut;
+  /** Save was refused, because the text is too long. */
+  isRefused?: boolean;
+}
+
+/** One thing that the user did to the diary. */
+export interface Step {
+  action: 'save' | 'move' | 'swap' | 'place' | 'copy';
+  /** Where the sheet goes to show it. */
+  at: SlotAddress;
   changes: SlotChange[];
-  /** The visit in which it was made, if any. */
-  visitId?: number;
-  /** It replaced, removed or moved something, or wrote several slots. */
-  isNotable: boolean;
+  /** The changes that take it back. */
+  inverse: SlotChange[];
+  /** The texts that a move or a task had to go beside. */
+  beside?: string[];
+  /** The visit whose field it saved, which the keyboard may yet correct. */
+  savedIn?: Visit;
 }
 
 export interface EditorState {
   /** Null while the sheet is closed. */
   visit: Visit | null;
   lastVisitId: number;
-  /** The visit whose field the newest step saved, which the keyboard may yet correct. */
-  correctable: Visit | null;
   /** Oldest first. */
   done: Step[];
-  /** What Undo has taken back since the last change, for Redo. */
-  undone: Step[];
+  /** What Undo has taken back since the last saved change, for Redo. */
+  undone: (Step | SlotDraft)[];
 }
 
-export type FieldEvent =
-  | { type: 'type'; text: string; recalled?: string | null }
-  | { type: 'recall'; recalled: string }
+export type EditEvent =
+  /** `recalled` is the phrase's colour. `isOverAll` says that all of the text was selected. */
+  | { type: 'type'; text: string; recalled?: string | null; isOverAll?: boolean }
   | { type: 'pickSegment'; id: string }
   | { type: 'toggleTask'; task: LinkableTask }
-  | { type: 'emptyField' }
-  | { type: 'useOtherText'; text: string }
-  | { type: 'discardDraft' };
+  | { type: 'useWords'; words: Words }
+  | { type: 'selectUntil'; hour: number }
+  | { type: 'toggleBlock' };
 
-export type SpanEvent =
-  { type: 'toggleUntil' } | { type: 'endSpan'; lastHour: number } | { type: 'selectRun' };
+export type SaveEvent =
+  | { type: 'save' | 'saveAndNext' | 'clear' }
+  | { type: 'useChip'; visitId: number; chip: Suggestion };
 
-export type LeavingEvent =
-  | { type: 'save' }
-  | { type: 'saveAndNext' }
-  /** Given the time, a chip that catches up with it closes the sheet. */
-  | { type: 'takeOffer'; offer: Offer; now?: Date }
-  /** The chip that saves the field's own text for some hours. */
-  | { type: 'takeRun'; hours: number; now?: Date }
-  | { type: 'clear' }
-  | { type: 'goTo'; position: SlotPosition }
-  | { type: 'handOver'; to: 'move' | 'routine' }
-  | { type: 'close' };
+/** Where something is put down. An hour's label has no slot, and stands for whichever has room. */
+export interface Target extends Omit<SlotAddress, 'slot'> {
+  slot?: Slot;
+}
 
 export type GridEvent =
-  | { type: 'move'; from: Span; to: SlotAddress }
-  | { type: 'placeTask'; taskId: string; dated: CalendarDate; to: SlotAddress }
+  | { type: 'move'; from: Span; to: Target }
+  | { type: 'placeTask'; taskId: string; dated: CalendarDate; to: Target }
   | { type: 'copyDay'; from: CalendarDate; to: CalendarDate };
 
 export type EditorEvent =
-  | FieldEvent
-  | SpanEvent
-  | LeavingEvent
+  | EditEvent
+  | SaveEvent
+  | WayOut
   | GridEvent
-  | { type: 'open'; at: SlotAddress; hours?: number }
-  | { type: 'undo' }
-  | { type: 'redo' }
-  /** The keyboard changed a field's text after its visit had ended. */
+  | { type: 'answer'; answer: 'save' | 'discard' | 'keepEditing' }
+  | { type: 'undo' | 'redo' }
+  /** The sheet comes back as it was, after a kill or a failed write. */
+  | { type: 'resume'; draft: Omit<SlotDraft, 'opened'> }
+  /** The keyboard corrected a field's text after it had been saved. */
   | { type: 'correct'; visitId: number; text: string; recalled?: string | null }
   /** The days have been read again, and may hold another phone's changes. */
-  | { type: 'refresh' }
-  /** The changes of an earlier event could not be stored. */
-  | { type: 'writeFailed'; before: EditorState; after: EditorState };
+  | { type: 'refresh' };
+
+export type Refusal =
+  { type: 'hourFull'; hour: number } | { type: 'pastLastHour' | 'taskGone' | 'nothingToCopy' };
 
 /** What to tell the user about an event. */
-export type Report =
-  | { type: 'did' | 'undid' | 'redid' | 'changedElsewhere'; deed: Deed }
-  | { type: 'hourFull'; hour: number }
-  | { type: 'draftInTheWay' | 'taskGone' | 'nothingToCopy' };
+export type Report = Refusal | { type: 'did' | 'undid' | 'redid' | 'changedSince'; step: Step };
+
+/** The hours that the sheet has handed to Move or Make routine, with their first entry's words. */
+export interface HandOver extends Words {
+  to: 'pickUp' | 'makeRoutine';
+  span: Span;
+}
 
 export interface Outcome {
   state: EditorState;
   /** To be stored in one transaction. */
   changes: SlotChange[];
   report?: Report;
+  handOver?: HandOver;
 }

@@ -1,113 +1,94 @@
-import {
-  isSameContent,
-  slotAt,
-  type EntryContent,
-  type EntryDraft,
-  type EntryValues,
-  type SlotState,
-} from '../day';
-import { slotsAfter, type SlotChange } from '../slotChanges';
-import { isSameAddress, type SlotAddress } from '../slots';
+import { isSameContent, slotAt, type DaySlots, type EntryContent } from '../day';
+import { slotsAfter } from '../slotChanges';
+import { HOURS, type SlotAddress } from '../slots';
+import { areAlike, isSameSpan } from '../spans';
 import { isBlank } from '../text';
-import type { EditorState, KnownDays, Outcome, Visit } from './types';
+import type { Edit, EditorState, KnownDays, Outcome, SlotDraft, Visit } from './types';
 
 export const unchanged = (state: EditorState): Outcome => ({ state, changes: [] });
 
-export function valuesOf(entry: EntryContent | null): EntryValues {
-  const { text = '', segmentId = null, taskId = null } = entry ?? {};
-  return { text, segmentId, taskId, segmentFrom: 'entry' };
-}
+export const withVisit = (state: EditorState, visit: Visit) => unchanged({ ...state, visit });
 
-/** The entry that saving these values gives. Blank text gives none. */
-export function entryOf({ text, segmentId, taskId }: EntryValues): EntryContent | null {
+export const slotsOn = (days: KnownDays, { date }: { date: string }) => days[date]?.slots ?? {};
+
+/** The entry that saving this edit gives. Blank text gives none. */
+export function entryOf({ text, segmentId, taskId }: Edit): EntryContent | null {
   return isBlank(text) ? null : { text: text.trim(), segmentId, taskId, fromRoutineId: null };
 }
 
-export const isEdited = ({ values, saved }: Visit) => !isSameContent(entryOf(values), saved);
-
-/** The draft that keeps what is in the field, or null if there is nothing to lose. */
-export function draftOf(visit: Visit): EntryDraft | null {
-  const { at, values, replaces, touched, foundDraft } = visit;
-  if (!touched) return foundDraft;
-  if (isBlank(values.text) || !isEdited(visit)) return null;
-  return { values: { ...values, hour: at.hour, slot: at.slot }, replaces };
+export function isTouched({ edit, opened }: SlotDraft): boolean {
+  return !isSameContent(edit, opened) || !isSameSpan(edit.span, opened.span) || edit.block !== null;
 }
 
-/** A slot as the user has it: the days lag behind the field, so that typing repaints no grid. */
-export function slotOf({ visit }: EditorState, days: KnownDays, address: SlotAddress): SlotState {
-  const slot = slotAt(days[address.date]?.slots, address);
-  return visit && isSameAddress(visit.at, address) ? { ...slot, draft: draftOf(visit) } : slot;
-}
-
-/** What leaving without saving stores. */
-export function keptDraft(visit: Visit | null): SlotChange[] {
-  return visit?.touched
-    ? [{ address: visit.at, draft: draftOf(visit), isTyped: visit.isTyped }]
-    : [];
-}
-
-/** The outcome, with the editor open on a slot as its changes will leave it. */
-export function thenVisit(
-  outcome: Outcome,
-  days: KnownDays,
-  { date, hour, slot }: SlotAddress,
-  hours = 1,
-): Outcome {
-  const { state, changes } = outcome;
+/** The sheet as it opens on a slot. */
+export function draftAt(slots: DaySlots, { date, hour, slot }: SlotAddress): SlotDraft {
   const at = { date, hour, slot };
-  const { entry, draft, otherTexts } = slotAt(
-    slotsAfter(date, days[date]?.slots ?? {}, changes),
-    at,
-  );
-  const { text, segmentId, taskId, segmentFrom } = draft?.values ?? valuesOf(entry);
-  const id = state.lastVisitId + 1;
-  const visit: Visit = {
-    id,
-    firstId: state.visit?.firstId ?? id,
-    at,
-    span: { ...at, hours },
-    choosingEnd: hours > 1,
-    values: { text, segmentId, taskId, segmentFrom },
-    saved: entry,
-    // A draft replaces only what it was begun over.
-    replaces: [...new Set([...(draft?.replaces ?? (entry ? [entry.text] : [])), ...otherTexts])],
-    foundDraft: draft,
-    touched: false,
+  const { entry, otherTexts } = slotAt(slots, at);
+  const { text = '', segmentId = null, taskId = null } = entry ?? {};
+  const opened: Edit = {
+    text,
+    segmentId,
+    taskId,
+    span: { ...at, hours: 1 },
+    block: null,
+    isNew: !entry,
+    isPicked: false,
     isTyped: false,
-    linkedByTitle: false,
-    refused: null,
   };
-  return { ...outcome, state: { ...state, visit, lastVisitId: id } };
+  // The grid shows every hour's entry. The sheet shows only this hour's other versions.
+  const seenAt = (row: number) => {
+    const there = slotAt(slots, { hour: row, slot });
+    const versions = there.otherTexts.filter((other) => otherTexts.includes(other));
+    return there.entry ? [there.entry.text, ...versions] : versions;
+  };
+  const seen = Object.fromEntries(HOURS.map((row) => [row, seenAt(row)]));
+  return { at, edit: opened, opened, seen };
 }
 
-/** The outcome, with the sheet closed. Its last change is reported if that deserves an Undo. */
-export function thenClose({ state, changes }: Outcome): Outcome {
-  const step = state.done.at(-1);
-  const offersUndo =
-    step?.isNotable && isFromThisSheet(state, step.visitId) && state.undone.length === 0;
+/** The draft over an entry that has changed beneath it. What the user has not edited follows. */
+export function followEntry<Draft extends SlotDraft>(draft: Draft, slots: DaySlots): Draft {
+  const fresh = draftAt(slots, draft.at);
+  const { at, edit, opened } = draft;
+  if (!isTouched(draft)) {
+    return { ...draft, ...(isSameContent(opened, fresh.opened) ? { seen: fresh.seen } : fresh) };
+  }
+  const isReworded = edit.text !== opened.text;
+  const isAnotherEntry = fresh.opened.isNew || (isReworded && fresh.opened.text !== opened.text);
+  if (edit.isNew || isAnotherEntry) return draft;
+
+  const follow = <Name extends keyof Edit>(name: Name) =>
+    (edit[name] === opened[name] ? fresh.opened : edit)[name];
+  // The field shows the new words, so the user has seen them wherever they are.
+  const shown = HOURS.filter((hour) =>
+    areAlike(slotAt(slots, { ...at, hour }).entry, fresh.opened),
+  ).map((hour) => [hour, fresh.seen[hour]]);
   return {
-    state: { ...state, visit: null },
-    changes,
-    report: offersUndo ? { type: 'did', deed: step } : undefined,
+    ...draft,
+    edit: {
+      ...edit,
+      text: follow('text'),
+      segmentId: follow('segmentId'),
+      taskId: follow('taskId'),
+    },
+    opened: fresh.opened,
+    seen: { ...draft.seen, ...Object.fromEntries(shown) },
   };
 }
 
-export function isFromThisSheet({ visit }: EditorState, visitId = 0): boolean {
-  return visit !== null && visitId >= visit.firstId;
+/** The outcome, with the sheet showing this draft. */
+export function thenShow(outcome: Outcome, draft: SlotDraft): Outcome {
+  const { at, edit, opened, seen, wiped } = draft;
+  const id = outcome.state.lastVisitId + 1;
+  const visit = { id, at, edit, opened, seen, wiped };
+  return { ...outcome, state: { ...outcome.state, visit, lastVisitId: id } };
 }
 
-/** The visit over an entry that has changed beneath it: what the user has not edited follows. */
-export function followEntry(visit: Visit, entry: EntryContent | null): Visit {
-  if (isSameContent(entry, visit.saved)) return visit;
-  const { values, touched, foundDraft } = visit;
-  const [was, now] = [valuesOf(visit.saved), valuesOf(entry)];
-  if (!touched && !foundDraft) return { ...visit, saved: entry, values: now };
-  if (!entry || !touched || values.text !== was.text) return { ...visit, saved: entry };
-  const follow = (name: 'segmentId' | 'taskId') =>
-    (values[name] === was[name] ? now : values)[name];
-  return {
-    ...visit,
-    saved: entry,
-    values: { ...values, text: now.text, segmentId: follow('segmentId'), taskId: follow('taskId') },
-  };
+/** The outcome, with the sheet open on a slot as the changes will leave it. */
+export function thenOpen(outcome: Outcome, days: KnownDays, at: SlotAddress, hours = 1): Outcome {
+  const draft = draftAt(slotsAfter(at.date, slotsOn(days, at), outcome.changes), at);
+  return thenShow(outcome, { ...draft, edit: { ...draft.edit, span: { ...draft.at, hours } } });
+}
+
+export function thenClose(outcome: Outcome): Outcome {
+  return { ...outcome, state: { ...outcome.state, visit: null } };
 }

@@ -1,38 +1,30 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import type { HandOver } from '@Core/editor/types';
 import { useEditorStore } from '@Hooks/useEditor';
 import { revealHour, useGridStore } from '@Stores/gridStore';
 
-/** Long enough for Day to be painted and a save to be stored, and shorter than aiming a tap. */
-const IDLE_MS = 200;
-
-/**
- * Keeps the Slot editor's route on the stack for exactly as long as the editor is in a slot. A native
- * stack cannot put a screen back out of sight, so the next sheet is built once the last has gone.
- */
+/** Keeps the Slot editor's route on the stack for exactly as long as the editor is in a slot. */
 export function useEditorRoute(): void {
   const navigation = useNavigation();
   const { view, send } = useEditorStore();
 
   useEffect(() => {
     const isShown = () => navigation.getState()?.routes.at(-1)?.name === 'SlotEditor';
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const buildAhead = () => {
-      clearTimeout(timer);
-      timer = setTimeout(
-        () => isShown() || navigation.dispatch(CommonActions.preload('SlotEditor')),
-        IDLE_MS,
-      );
+    const takeOver = ({ to, span, ...words }: HandOver) => {
+      if (to === 'pickUp') useGridStore.setState({ held: { from: span, ...words } });
+      else navigation.navigate('RoutineEditor', { prefill: { ...span, ...words } });
     };
+    // Android can build the screens again, such as for a new text size, while the editor is open.
+    if (view.getState().editor.visit) navigation.navigate('SlotEditor');
 
     const stops = [
-      useGridStore.subscribe((grid, before) => grid.isDrawn && !before.isDrawn && buildAhead()),
-      view.subscribe(({ editor: { visit } }, { editor: { visit: left } }) => {
+      view.subscribe(({ editor: { visit }, handOver }, { editor: { visit: left } }) => {
         if (visit && !left) navigation.navigate('SlotEditor');
         if (visit || !left) return;
         if (isShown()) navigation.dispatch(StackActions.pop());
         revealHour(left.at.hour);
-        buildAhead();
+        if (handOver) takeOver(handOver);
       }),
       // Back, the backdrop and a swipe take the route away first.
       navigation.addListener('state', () => {
@@ -40,7 +32,6 @@ export function useEditorRoute(): void {
         // A browser's Forward brings it back with no slot to show.
         else if (!view.getState().editor.visit) navigation.dispatch(StackActions.pop());
       }),
-      () => clearTimeout(timer),
     ];
     return () => stops.forEach((stop) => stop());
   }, [navigation, send, view]);

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { COMMON } from '@Constants/Wording/common';
 import { useDiary } from '@Hooks/useAccount';
+import { useEditorStore } from '@Hooks/useEditor';
 import { getDraft, listDraftPlaces, type Draft } from '@Services/database/drafts';
+import { slotDraftFrom, type StoredSlotDraft } from '@Services/entries/slotDrafts';
 import { ROUTINE_DRAFTS } from '@Services/routines/routineForm';
 import type { StackRoutes } from '@Types/navigation';
 import { showFailure } from '@Utils/toasts';
@@ -11,6 +13,7 @@ import { showFailure } from '@Utils/toasts';
 export function useReopenDrafts(): void {
   const navigation = useNavigation();
   const diary = useDiary();
+  const editor = useEditorStore();
 
   useEffect(() => {
     let isMounted = true;
@@ -26,6 +29,9 @@ export function useReopenDrafts(): void {
       } else if ('parentId' in params) {
         navigation.navigate('Tabs', { screen: 'Week' });
         navigation.navigate('PlanEditor', params as StackRoutes['PlanEditor']);
+      } else if ('slot' in params) {
+        navigation.navigate('Tabs', { screen: 'Day' });
+        await editor.resume(slotDraftFrom(scope, draft as StoredSlotDraft));
       }
     }
 
@@ -50,5 +56,5 @@ export function useReopenDrafts(): void {
       isMounted = false;
       stopListening();
     };
-  }, [diary, navigation]);
+  }, [diary, editor, navigation]);
 }

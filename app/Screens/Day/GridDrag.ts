@@ -1,22 +1,22 @@
 import isEqual from 'fast-deep-equal';
 import type { SharedValue } from 'react-native-reanimated';
-import { isFree, slotAt, slotToOpen } from '@Core/day';
-import type { SlotAddress } from '@Core/slots';
-import type { Span } from '@Core/spans';
+import { slotAt, slotToOpen } from '@Core/day';
+import { slotsFilledBy } from '@Core/editor/arranging';
+import type { Target } from '@Core/editor/types';
+import { FIRST_HOUR, LAST_HOUR, type SlotAddress } from '@Core/slots';
+import { addressesOf, blockAt, type Span } from '@Core/spans';
 import { lightTap } from '@Services/device/haptics';
 import type { DayStore } from '@Stores/dayStore';
 import { editorStoreOf } from '@Stores/editorStore';
 import { letGo, useGridStore, type Held } from '@Stores/gridStore';
 import { EdgeScroll } from './EdgeScroll';
 import { GridSurface, type Point, type Spot } from './GridSurface';
-import { landingOf } from './landing';
-import { putDown } from './putDown';
-import { blockAt } from './slotLook';
+import { putDown, puttingDown } from './putDown';
 
 const TAP_SLOP = 10;
 const CLICK_LAG_MS = 100;
 
-/** Follows a finger that carries a run or a task, or that selects hours from an empty slot. */
+/** Follows a finger that carries a block or a task, or that selects hours from an empty slot. */
 export class GridDrag {
   readonly surface = new GridSurface();
   /** A browser also sends a click when a gesture ends, so taps are ignored while this is set. */
@@ -66,13 +66,8 @@ export class GridDrag {
   end(point: Point, completed: boolean): boolean {
     const { held, dragging } = useGridStore.getState();
     const moved = this.noteMovement(point);
-    const span = dragging && completed && moved && this.spanAt(point, held);
     this.stop();
-    if (span) {
-      const { hours, ...at } = span;
-      if (held) void putDown(this.days, held, at);
-      else void editorStoreOf(this.days.diary).send({ type: 'open', at, hours });
-    }
+    if (dragging && completed && moved) this.drop(point, held);
     return completed && !moved;
   }
 
@@ -94,27 +89,45 @@ export class GridDrag {
     if (!spot || useGridStore.getState().held) return undefined;
     const slots = this.days.slotsOn(this.date);
     this.grabbed = { date: this.date, ...slotToOpen(slots, spot.hour), ...spot };
-    const state = slotAt(slots, this.grabbed);
-    if (isFree(state)) return null;
-    if (!spot.slot || !state.entry || state.draft) return undefined;
-    const { text, segmentId } = state.entry;
+    const { entry } = slotAt(slots, this.grabbed);
+    if (!entry) return null;
+    if (!spot.slot) return undefined;
+    const { text, segmentId } = entry;
     return { from: blockAt(slots, this.grabbed), text, segmentId };
   }
 
-  /** The hours that letting go at this point would fill or select. */
-  private spanAt(point: Point, held: Held | null): Span | null {
-    const { grabbed, date } = this;
-    if (!held) {
-      if (!grabbed) return null;
-      const hour = this.surface.hourNear(point);
-      const hours = Math.abs(hour - grabbed.hour) + 1;
-      return { ...grabbed, hour: Math.min(hour, grabbed.hour), hours };
-    }
+  /** The hours from the one on which the finger came down to the one that it is over. */
+  private selectionAt(point: Point): Span | undefined {
+    if (!this.grabbed) return undefined;
+    const [from, to] = [this.grabbed.hour, this.surface.hourNear(point)];
+    return { ...this.grabbed, hour: Math.min(from, to), hours: Math.abs(to - from) + 1 };
+  }
+
+  /** A block stays under the finger by the hour at which it was picked up, and within the day. */
+  private targetAt(point: Point, { from }: Held): Target | undefined {
     const spot = this.spotAt(point);
-    if (!spot) return null;
-    // A run stays under the finger by the hour at which it was picked up.
-    const above = grabbed && held.from ? grabbed.hour - held.from.hour : 0;
-    return landingOf(held, date, this.days.slotsOn(date), { ...spot, hour: spot.hour - above });
+    if (!spot) return undefined;
+    const above = this.grabbed && from ? this.grabbed.hour - from.hour : 0;
+    const latest = LAST_HOUR + 1 - (from?.hours ?? 1);
+    const hour = Math.max(FIRST_HOUR, Math.min(spot.hour - above, latest));
+    return { date: this.date, hour, slot: spot.slot };
+  }
+
+  /** The slots that letting go at this point would fill or select. */
+  private slotsAt(point: Point, held: Held | null): SlotAddress[] {
+    if (!held) {
+      const selection = this.selectionAt(point);
+      return selection ? addressesOf(selection) : [];
+    }
+    const target = this.targetAt(point, held);
+    return target ? slotsFilledBy(puttingDown(held, target), this.days.state.getState().days) : [];
+  }
+
+  private drop(point: Point, held: Held | null): void {
+    const [target, at] = [held && this.targetAt(point, held), this.selectionAt(point)];
+    if (held && target) void putDown(this.days, held, target);
+    if (!held && at)
+      void editorStoreOf(this.days.diary).send({ type: 'open', at, hours: at.hours });
   }
 
   private noteMovement({ x, y }: Point): boolean {
@@ -129,8 +142,10 @@ export class GridDrag {
     const distance = edge.step(point, this.surface.edgePush(point), performance.now());
     if (distance !== 0) this.surface.scrollBy(distance);
 
-    const span = this.spanAt(point, held);
-    if (!isEqual(span, outlined)) useGridStore.setState({ outlined: span });
+    const slots = this.slotsAt(point, held);
+    if (!isEqual(slots, outlined ?? [])) {
+      useGridStore.setState({ outlined: slots.length > 0 ? slots : null });
+    }
     this.frameRequest = requestAnimationFrame(() => this.follow(edge));
   }
 }

@@ -1,19 +1,18 @@
-import type { SlotPosition } from '@Core/slots';
+import type { GridEvent, Target } from '@Core/editor/types';
 import type { DayStore } from '@Stores/dayStore';
 import { editorStoreOf } from '@Stores/editorStore';
-import { letGo, type Held } from '@Stores/gridStore';
+import { letGo, useGridStore, type Held } from '@Stores/gridStore';
 
-/** Puts what is held into a slot of the date on show. If that is refused, the user still holds it. */
-export async function putDown(
-  days: DayStore,
-  held: Held,
-  { hour, slot }: SlotPosition,
-): Promise<void> {
-  const to = { date: days.state.getState().date, hour, slot };
-  const report = await editorStoreOf(days.diary).send(
-    held.task
-      ? { type: 'placeTask', taskId: held.task.id, dated: held.task.date, to }
-      : { type: 'move', from: held.from, to },
-  );
-  if (report?.type !== 'hourFull' && report?.type !== 'draftInTheWay') letGo();
+export function puttingDown({ task, from }: Held, to: Target): GridEvent {
+  return task
+    ? { type: 'placeTask', taskId: task.id, dated: task.date, to }
+    : { type: 'move', from, to };
+}
+
+/** Puts down what is held. Where it has no room, it stays in hand for a tap elsewhere. */
+export async function putDown(days: DayStore, held: Held, to: Target): Promise<void> {
+  const report = await editorStoreOf(days.diary).send(puttingDown(held, to));
+  if (report?.type === 'hourFull' || report?.type === 'pastLastHour')
+    useGridStore.setState({ held });
+  else letGo();
 }

@@ -9,14 +9,6 @@ export function joinsAbove(slots: DaySlots | undefined, { hour, slot }: SlotPosi
   return areAlike(entryAt(hour - 1), entryAt(hour));
 }
 
-/** The hours that are drawn as one block with this slot. */
-export function blockAt(slots: DaySlots, { date, hour, slot }: SlotAddress): Span {
-  let [first, end] = [hour, hour + 1];
-  while (joinsAbove(slots, { hour: first, slot })) first -= 1;
-  while (joinsAbove(slots, { hour: end, slot })) end += 1;
-  return { date, hour: first, slot, hours: end - first };
-}
-
 export type SlotLook = ReturnType<typeof lookOf>;
 
 /** All that a cell draws. It is flat, so that a cell repaints only if a value differs. */

@@ -1,23 +1,46 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { Sheet } from '@Components/Sheet';
 import { EDITOR } from '@Constants/Wording/editor';
-import { EditorBody } from './Components/EditorBody';
+import { useEditorView } from '@Hooks/useEditor';
 import { EditorFooter } from './Components/EditorFooter';
 import { EditorHeader } from './Components/EditorHeader';
+import { EditorOptions } from './Components/EditorOptions';
+import { EntryField } from './Components/EntryField';
+import { FieldFirst, Later } from './Components/Later';
+import { LeaveGuard } from './Components/LeaveGuard';
+import { PrecedingHours } from './Components/PrecedingHours';
+import { UntilRow } from './Components/UntilRow';
+import { useSheetNews } from './hooks/useSheetNews';
+import { useSizes } from './hooks/useSizes';
+import { useStyles } from './styles';
 
 // Each part follows the editor's state by itself, so an event repaints only what differs.
-const HEADER = <EditorHeader />;
-const CONTENT = (
-  <>
-    <EditorBody />
-    <EditorFooter />
-  </>
-);
-
 export const SlotEditor = memo(function SlotEditor() {
+  const styles = useStyles();
+  const { heights } = useSizes();
+  useSheetNews();
+  // A browser's Forward can bring the route back before any slot has been opened.
+  if (!useEditorView(({ sheet }) => sheet !== undefined)) return null;
+
   return (
-    <Sheet title={EDITOR.title} header={HEADER}>
-      {CONTENT}
-    </Sheet>
+    <FieldFirst>
+      <LeaveGuard>
+        <Sheet isBare title={EDITOR.title}>
+          <PrecedingHours />
+          <EditorHeader />
+          <Later height={heights.until}>
+            <UntilRow />
+          </Later>
+          <View style={styles.body}>
+            <EntryField />
+            <EditorOptions />
+          </View>
+          <Later height={heights.footer}>
+            <EditorFooter />
+          </Later>
+        </Sheet>
+      </LeaveGuard>
+    </FieldFirst>
   );
 });

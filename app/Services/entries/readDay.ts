@@ -1,9 +1,8 @@
 import type { CalendarDate } from '@Core/calendar';
-import { contentOf, slotAt, type DaySlots, type EntryDraft, type SlotState } from '@Core/day';
+import { contentOf, slotAt, type DaySlots, type SlotState } from '@Core/day';
 import { otherSegmentsOf } from '@Core/merge';
 import { slotKey, type SlotPosition } from '@Core/slots';
 import type { Reader } from '../database/Diary';
-import { listDrafts } from '../database/drafts';
 import { findDayTasks, listDayTasks, type DayTask } from '../planning/dayTasks';
 import { readUnplaced } from '../planning/tasks';
 import { readWithFills } from './routineFills';
@@ -30,7 +29,6 @@ async function rejectedAmong({ sql }: Reader, ids: string[]) {
 /** Everything that Day and the Slot editor show of a date. It writes nothing. */
 export async function readDay(reader: Reader, date: CalendarDate): Promise<DayView> {
   const { entries, fills } = await readWithFills(reader, date);
-  const drafts = await listDrafts<EntryDraft['values']>(reader, date);
   const rejected = await rejectedAmong(reader, idsOf(entries));
 
   const slots: DaySlots = {};
@@ -42,7 +40,6 @@ export async function readDay(reader: Reader, date: CalendarDate): Promise<DayVi
     if (record.otherTexts.length > 0) show(record, { otherSegments: otherSegmentsOf(record) });
   }
   for (const fill of fills) show(fill, { entry: fill.content });
-  for (const draft of drafts) show(draft.values, { draft });
 
   const dated = await listDayTasks(reader, date);
   const linkedElsewhere = entries.flatMap(({ taskId }) =>

@@ -1,4 +1,3 @@
-import type { EntryValues } from '@Core/day';
 import { entryId } from '@Core/ids';
 import type { SlotChange } from '@Core/slotChanges';
 import type { Writer } from '../database/Diary';
@@ -9,13 +8,11 @@ import { noteTyping } from '../database/typing';
 export async function noteTypedTexts(writer: Writer, changes: readonly SlotChange[]) {
   // A span repeats one text, which was typed once: in the hour that has its draft, or else the first.
   const typedOver = new Map<string, { text: string } | null | undefined>();
-  for (const { address, entry, draft, isTyped } of changes) {
-    const text = isTyped && (entry?.content ?? draft?.values)?.text;
+  for (const { address, entry, isTyped } of changes) {
+    const text = isTyped && entry.content?.text;
     if (!text) continue;
-    const stored = await getDraft<EntryValues>(writer, entryId(writer.userId, address));
-    // A first draft lists the entry that it was begun over ahead of any other texts.
-    const shown = entry ? entry.shown : { text: draft?.replaces[0] ?? '' };
-    if (stored || !typedOver.has(text)) typedOver.set(text, stored?.values ?? shown);
+    const stored = await getDraft<{ text: string }>(writer, entryId(writer.userId, address));
+    if (stored || !typedOver.has(text)) typedOver.set(text, stored?.values ?? entry.shown);
   }
   for (const [text, before] of typedOver) await noteTyping(writer, { text }, before);
 }

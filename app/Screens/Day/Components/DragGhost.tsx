@@ -5,7 +5,7 @@ import { MAX_APP_WIDTH } from '@Constants/Theme';
 import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
-import { spanLabel } from '@Utils/changeLabels';
+import { hoursLabel } from '@Utils/changeLabels';
 import { inkOn } from '@Utils/colours';
 import type { GridDrag } from '../GridDrag';
 import { GHOST_WIDTH, useStyles } from '../styles';
@@ -14,7 +14,9 @@ function Ghost({ drag: { finger } }: { drag: GridDrag }) {
   const styles = useStyles();
   const palette = useTheme();
   const held = useGridStore((grid) => grid.held);
-  const hours = useGridStore(({ outlined }) => outlined && spanLabel(outlined));
+  const hours = useGridStore(
+    ({ outlined }) => outlined && hoursLabel(outlined.map(({ hour }) => hour)),
+  );
   const fill = useSegment(held?.segmentId)?.colour ?? (held ? palette.field : palette.accent);
   const { width } = useWindowDimensions();
   const margin = Math.max(0, width - MAX_APP_WIDTH) / 2;

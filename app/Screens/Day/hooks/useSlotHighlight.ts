@@ -9,7 +9,7 @@ export function useSlotHighlight({ hour, slot }: SlotPosition, isFilled: boolean
     span?.slot === slot && hour >= span.hour && hour < span.hour + span.hours;
 
   const highlight = useGridStore(({ held, outlined }) => {
-    if (covers(outlined)) return 'outlined';
+    if (outlined?.some((one) => one.hour === hour && one.slot === slot)) return 'outlined';
     return held && !isFilled ? 'open' : undefined;
   });
   const liftedOn = useGridStore(({ held }) => (covers(held?.from) ? held.from.date : undefined));

@@ -6,7 +6,6 @@ import type { Slot } from '@Core/slots';
 import { useDayStore } from '@Hooks/useDay';
 import { useEditor } from '@Hooks/useEditor';
 import { useGridStore } from '@Stores/gridStore';
-import { landingOf } from '../landing';
 import { putDown } from '../putDown';
 
 export type TapSlot = (hour: number, slot?: Slot) => void;
@@ -26,7 +25,7 @@ export function useTapSlot(): TapSlot {
       if (!slots || date !== days.state.getState().date) return;
       if (grid.held) {
         shieldTap();
-        await putDown(days, grid.held, landingOf(grid.held, date, slots, { hour, slot }));
+        await putDown(days, grid.held, { date, hour, slot });
       } else if (navigation.isFocused()) {
         send({ type: 'open', at: { date, hour, slot: slot ?? slotToOpen(slots, hour).slot } });
       }

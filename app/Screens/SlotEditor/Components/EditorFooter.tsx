@@ -1,49 +1,39 @@
 import { View } from 'react-native';
 import { Button } from '@Components/Button';
-import { shieldTap } from '@Components/TapShield';
 import { COMMON } from '@Constants/Wording/common';
 import { EDITOR } from '@Constants/Wording/editor';
+import { changesOnSave, nextHour } from '@Core/editor/saving';
+import { isBlank } from '@Core/text';
 import { useEditor } from '@Hooks/useEditor';
-import { KEEPS_FOCUS } from '@Utils/keepsFocus';
-import { useTint, useVisit } from '../hooks/useVisit';
-import { PINNED_TEXT_SCALE, useStyles } from '../styles';
-
-function Save() {
-  const send = useEditor();
-  const hours = useVisit(({ span }) => span.hours);
-  return (
-    <Button
-      kind="plain"
-      label={hours > 1 ? EDITOR.saveHours(hours) : COMMON.save}
-      maxTextScale={PINNED_TEXT_SCALE}
-      style={useStyles().save}
-      onPress={() => send({ type: 'save' })}
-    />
-  );
-}
-
-function SaveAndNext() {
-  const send = useEditor();
-  return (
-    <Button
-      label={EDITOR.saveAndNext}
-      icon="return-down-back"
-      tint={useTint()}
-      maxTextScale={PINNED_TEXT_SCALE}
-      style={useStyles().saveAndNext}
-      onPress={() => {
-        shieldTap();
-        send({ type: 'saveAndNext' });
-      }}
-    />
-  );
-}
+import { hourLabel } from '@Utils/dateLabels';
+import { useChosenSegment, useSheet } from '../hooks/useSheet';
+import { useSizes } from '../hooks/useSizes';
+import { useStyles } from '../styles';
 
 export function EditorFooter() {
+  const styles = useStyles();
+  const send = useEditor();
+  const { mostScale, hasReturnIcon } = useSizes();
+  const saves = useSheet((visit, slots) => changesOnSave(visit, slots).length > 0);
+  const written = useSheet(({ edit }) => (isBlank(edit.text) ? 0 : edit.span.hours));
+  const next = useSheet(nextHour);
   return (
-    <View style={useStyles().footer} {...KEEPS_FOCUS}>
-      <Save />
-      <SaveAndNext />
+    <View style={styles.footer}>
+      <Button
+        kind="plain"
+        label={saves ? EDITOR.save(written) : COMMON.close}
+        maxTextScale={mostScale}
+        style={[styles.button, styles.save]}
+        onPress={() => send({ type: 'save' })}
+      />
+      <Button
+        label={EDITOR.next(saves, next === undefined ? undefined : hourLabel(next))}
+        icon={hasReturnIcon ? 'return-down-back' : undefined}
+        tint={useChosenSegment()?.colour}
+        maxTextScale={mostScale}
+        style={[styles.button, styles.next]}
+        onPress={() => send({ type: 'saveAndNext' })}
+      />
     </View>
   );
 }

@@ -1,90 +1,94 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
-import { IconButton } from '@Components/IconButton';
+import { SheetGrip } from '@Components/Sheet';
 import { Touchable } from '@Components/Touchable';
 import { COMMON } from '@Constants/Wording/common';
-import { EDITOR } from '@Constants/Wording/editor';
+import { EDITOR, STEPS } from '@Constants/Wording/editor';
+import { hasEdit, isStep } from '@Core/editor/history';
+import type { SlotDraft, Step } from '@Core/editor/types';
 import { useEditor, useEditorView } from '@Hooks/useEditor';
-import { useTheme } from '@Hooks/useTheme';
 import { useClockStore } from '@Stores/clockStore';
-import { spanLabel } from '@Utils/changeLabels';
+import { spanLabel, stepName } from '@Utils/changeLabels';
 import { dayLabel } from '@Utils/dateLabels';
-import { KEEPS_FOCUS } from '@Utils/keepsFocus';
-import { useVisit } from '../hooks/useVisit';
-import { PINNED_LINE, PINNED_TEXT_SCALE, useStyles } from '../styles';
-import { HourStrip } from './HourStrip';
+import { useSheet } from '../hooks/useSheet';
+import { useSizes } from '../hooks/useSizes';
+import { useStyles } from '../styles';
+import { Later } from './Later';
 import { SlotSwitch } from './SlotSwitch';
 
-const NARROW_SCREEN = 380;
-/** The room that "09:00–10:00" needs, at each size of type. */
-const HOURS_WIDTH = { body: 98, heading: 118 };
-
 function When() {
-  const { width, fontScale } = useWindowDimensions();
+  const { heading, oneLine } = useSizes();
   const today = useClockStore((clock) => clock.today);
-  const span = useVisit((visit) => visit.span);
-  const isNarrow = width < NARROW_SCREEN;
-  const variant = isNarrow ? 'body' : 'heading';
-  // With large text the controls go below, since the hours must never be cut.
-  const flexBasis = HOURS_WIDTH[variant] * Math.min(fontScale, PINNED_TEXT_SCALE);
+  const span = useSheet(({ edit }) => edit.span);
   return (
-    <View style={[useStyles().when, { flexBasis }]}>
-      <AppText variant={variant} role="heading" aria-live="polite" {...PINNED_LINE}>
+    <View style={useStyles().when}>
+      <AppText variant={heading} role="heading" aria-live="polite" {...oneLine}>
         {spanLabel(span)}
       </AppText>
-      <AppText variant="small" ink="muted" {...PINNED_LINE}>
-        {dayLabel(span.date, today, isNarrow)}
-        {span.hours > 1 && !isNarrow && ` · ${EDITOR.hours(span.hours)}`}
+      <AppText variant="small" ink="muted" {...oneLine}>
+        {dayLabel(span.date, today, true)}
+        {span.hours > 1 && heading === 'heading' && ` · ${EDITOR.hours(span.hours)}`}
       </AppText>
     </View>
   );
 }
 
-function UntilButton() {
-  const styles = useStyles();
-  const palette = useTheme();
+const nameOf = (last?: Step | SlotDraft) => last && (isStep(last) ? stepName(last) : STEPS.edit);
+
+function UndoButton() {
   const send = useEditor();
-  const isOn = useVisit((visit) => visit.choosingEnd);
+  const { oneLine } = useSizes();
+  const name = useEditorView(({ editor: { visit, done } }) =>
+    nameOf(hasEdit(visit) ? visit : done.at(-1)),
+  );
   return (
     <Touchable
-      aria-label={EDITOR.until}
-      aria-expanded={isOn}
-      style={[styles.until, isOn && styles.chosen]}
-      onPress={() => send({ type: 'toggleUntil' })}
+      aria-label={[COMMON.undo, name].filter(Boolean).join(' ')}
+      disabled={name === undefined}
+      style={useStyles().undo}
+      onPress={() => send({ type: 'undo' })}
     >
-      <AppText variant="caption" colour={isOn ? palette.onAccent : palette.ink} {...PINNED_LINE}>
-        {EDITOR.until}
+      <AppText variant="caption" ink="accentText" {...oneLine}>
+        {COMMON.undo}
+      </AppText>
+      {name !== undefined && (
+        <AppText variant="small" ink="muted" {...oneLine}>
+          {name}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+/** Its place is kept, so that Undo never moves. */
+function RedoButton() {
+  const styles = useStyles();
+  const send = useEditor();
+  const { oneLine } = useSizes();
+  const name = useEditorView(({ editor }) => nameOf(editor.undone.at(-1)));
+  if (name === undefined) return <View style={styles.redo} />;
+  return (
+    <Touchable
+      aria-label={`${COMMON.redo} ${name}`}
+      style={styles.redo}
+      onPress={() => send({ type: 'redo' })}
+    >
+      <AppText variant="caption" ink="accentText" {...oneLine}>
+        {COMMON.redo}
       </AppText>
     </Touchable>
   );
 }
 
-function UndoButton() {
-  const send = useEditor();
-  const isSpent = useEditorView(({ editor }) => editor.done.length === 0);
-  return (
-    <IconButton
-      icon="arrow-undo-outline"
-      label={COMMON.undo}
-      disabled={isSpent}
-      onPress={() => send({ type: 'undo' })}
-    />
-  );
-}
-
 export function EditorHeader() {
-  const styles = useStyles();
   return (
-    <View {...KEEPS_FOCUS}>
-      <View style={styles.header}>
-        <When />
-        <View style={styles.controls}>
-          <UntilButton />
-          <UndoButton />
-          <SlotSwitch />
-        </View>
-      </View>
-      <HourStrip />
-    </View>
+    <SheetGrip style={[useStyles().row, { height: useSizes().heights.header }]}>
+      <When />
+      <Later>
+        <RedoButton />
+        <UndoButton />
+        <SlotSwitch />
+      </Later>
+    </SheetGrip>
   );
 }

@@ -1,65 +1,59 @@
-import { memo, use } from 'react';
-import { useWindowDimensions, View, type TextStyle } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
-import { LengthNote } from '@Components/LengthNote';
 import { TextBox } from '@Components/TextBox';
-import { TARGET, TYPE } from '@Constants/Theme';
+import { TYPE } from '@Constants/Theme';
 import { EDITOR } from '@Constants/Wording/editor';
-import { TEXT_LIMITS } from '@Core/limits';
 import { useEditor } from '@Hooks/useEditor';
 import { useTheme } from '@Hooks/useTheme';
 import { withAlpha } from '@Utils/colours';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
-import { useEntryError } from '../hooks/useEntryError';
 import { useEntryInput } from '../hooks/useEntryInput';
 import { useInputs, type InputEvents } from '../hooks/useInputs';
-import { BodyHeight } from '../hooks/useSteadyHeight';
-import { useTint, useVisit } from '../hooks/useVisit';
-import { FIELD_INSET, useStyles } from '../styles';
+import { useChosenSegment, useSheet } from '../hooks/useSheet';
+import { useSizes } from '../hooks/useSizes';
+import { placeholderOf } from '../sheetWording';
+import { FIELD_EDGE, useStyles } from '../styles';
+import { FieldLabels, FieldNote } from './FieldLabels';
+import { Later } from './Later';
 
 /** Past this, smaller type lets the longest entry show whole above the keyboard. */
 const LONG_TEXT = 120;
 
-/** The type, and as many whole lines as leave a row of the options in reach. */
-function useLines(text: string): TextStyle {
-  const room = use(BodyHeight);
-  const { fontScale } = useWindowDimensions();
-  const type = text.length > LONG_TEXT ? TYPE.body : TYPE.heading;
-  if (room === undefined) return type;
-  const line = type.lineHeight * fontScale;
-  const lines = Math.max(1, Math.floor((room - 2 * FIELD_INSET - TARGET) / line));
-  return { ...type, maxHeight: lines * line + 2 * FIELD_INSET };
-}
-
 interface InputProps {
-  visitId: number;
+  id: number;
   text: string;
-  /** Its visit is over, and it is waiting for the keyboard to let go of it. */
+  /** It is waiting for the keyboard to let go of it. */
   isLeft: boolean;
   events: InputEvents;
   tint?: string;
 }
 
-const Input = memo(function Input({ visitId, text, isLeft, events, tint }: InputProps) {
+const Input = memo(function Input({ id, text, isLeft, events, tint }: InputProps) {
   const styles = useStyles();
-  const { ref, props } = useEntryInput(visitId, text, events);
-  const lines = useLines(text);
+  const { heights } = useSizes();
+  const { ref, props } = useEntryInput(id, text, events);
   return (
     <TextBox
       ref={ref}
       multiline
       aria-label={isLeft ? undefined : EDITOR.field}
       aria-hidden={isLeft}
-      placeholder={EDITOR.placeholder}
+      placeholder={useSheet(placeholderOf)}
       tint={tint}
       value={text}
-      onChangeText={(changed) => events.change(visitId, changed)}
-      onBlur={() => events.blur(visitId)}
+      onChangeText={(changed) => events.change(id, changed)}
+      onSelectionChange={({ nativeEvent: { selection } }) =>
+        events.select(id, selection.end - selection.start)
+      }
+      onBlur={() => events.blur(id)}
       {...props}
       style={[
         styles.input,
-        lines,
-        text !== '' && styles.besideEmptyButton,
+        text.length > LONG_TEXT && TYPE.body,
+        // A placeholder that wraps must not move the sheet.
+        text === '' && { maxHeight: heights.line + 2 * FIELD_EDGE.inset },
         props.style,
         isLeft && styles.leftInput,
       ]}
@@ -68,36 +62,66 @@ const Input = memo(function Input({ visitId, text, isLeft, events, tint }: Input
 });
 
 const EmptyButton = memo(function EmptyButton() {
+  const styles = useStyles();
+  const palette = useTheme();
   const send = useEditor();
+  const { mostScale } = useSizes();
+  const kind = useSheet(({ edit }) => edit.text !== '' && (edit.isNew ? 'empty' : 'replace'));
+  const onPress = () => send({ type: 'type', text: '' });
   return (
-    <View style={useStyles().emptyButton} {...KEEPS_FOCUS}>
-      <IconButton
-        icon="close-circle"
-        label={EDITOR.emptyField}
-        colour={useTheme().muted}
-        onPress={() => send({ type: 'emptyField' })}
-      />
+    <View {...KEEPS_FOCUS}>
+      {kind === 'empty' && (
+        <IconButton
+          icon="close-circle"
+          label={EDITOR.emptyField}
+          colour={palette.muted}
+          onPress={onPress}
+        />
+      )}
+      {kind === 'replace' && (
+        <Button
+          kind="link"
+          label={EDITOR.replace}
+          maxTextScale={mostScale}
+          style={styles.replace}
+          onPress={onPress}
+        />
+      )}
     </View>
   );
 });
 
+function Inputs({ tint }: { tint?: string }) {
+  const { inputs, events } = useInputs();
+  return inputs.map(({ id, text }, place) => (
+    <Input
+      key={id}
+      id={id}
+      text={text}
+      isLeft={place < inputs.length - 1}
+      events={events}
+      tint={tint}
+    />
+  ));
+}
+
 export function EntryField() {
   const styles = useStyles();
-  const text = useVisit(({ values }) => values.text);
-  const tint = useTint();
-  const { inputs, events } = useInputs();
-
+  const minHeight = useSizes().heights.line + 2 * (FIELD_EDGE.inset + FIELD_EDGE.border);
+  const tint = useChosenSegment()?.colour;
+  const tinted = tint ? { borderColor: tint, backgroundColor: withAlpha(tint, 0.2) } : undefined;
   return (
     <>
-      <View
-        style={[styles.field, tint && { borderColor: tint, backgroundColor: withAlpha(tint, 0.2) }]}
-      >
-        {inputs.map((input) => (
-          <Input key={input.visitId} {...input} events={events} tint={tint} />
-        ))}
-        {text !== '' && <EmptyButton />}
+      <FieldNote />
+      <View style={[styles.field, tinted, { minHeight }]}>
+        <View style={styles.fills}>
+          <Inputs tint={tint} />
+        </View>
+        <EmptyButton />
+        <Later>
+          <FieldLabels />
+        </Later>
       </View>
-      <LengthNote text={text} limit={TEXT_LIMITS.entry} error={useEntryError()} />
     </>
   );
 }

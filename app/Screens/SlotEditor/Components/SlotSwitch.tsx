@@ -5,18 +5,20 @@ import { EDITOR } from '@Constants/Wording/editor';
 import { SLOTS, type Slot } from '@Core/slots';
 import { useEditorStore } from '@Hooks/useEditor';
 import { useTheme } from '@Hooks/useTheme';
-import { useVisit } from '../hooks/useVisit';
-import { PINNED_LINE, useStyles } from '../styles';
+import { useSheet } from '../hooks/useSheet';
+import { useSizes } from '../hooks/useSizes';
+import { useStyles } from '../styles';
 
 export function SlotSwitch() {
   const styles = useStyles();
   const palette = useTheme();
+  const { oneLine } = useSizes();
   const { view, send } = useEditorStore();
-  const chosen = useVisit(({ at }) => at.slot);
+  const chosen = useSheet(({ at }) => at.slot);
 
   const switchTo = (slot: Slot) => {
     const at = view.getState().editor.visit?.at;
-    if (at && slot !== at.slot) send({ type: 'goTo', position: { hour: at.hour, slot } });
+    if (at && slot !== at.slot) send({ type: 'open', at: { ...at, slot } });
   };
 
   return (
@@ -30,7 +32,7 @@ export function SlotSwitch() {
           onPress={() => switchTo(slot)}
           style={[styles.slotChoice, slot === chosen && styles.chosen]}
         >
-          <AppText colour={slot === chosen ? palette.onAccent : palette.ink} {...PINNED_LINE}>
+          <AppText colour={slot === chosen ? palette.onAccent : palette.ink} {...oneLine}>
             {slot}
           </AppText>
         </Touchable>

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { EDITOR } from '@Constants/Wording/editor';
@@ -8,7 +9,7 @@ import { useSegment } from '@Hooks/usePlatform';
 import type { DayTask } from '@Services/planning/dayTasks';
 import { setTaskDone } from '@Services/planning/tasks';
 import { writeFailureMessage } from '@Utils/failures';
-import { useVisit } from '../hooks/useVisit';
+import { useSheet } from '../hooks/useSheet';
 import { useStyles } from '../styles';
 
 function LinkChip({ task, ...rest }: { task: DayTask; selected: boolean; onPress: () => void }) {
@@ -35,13 +36,13 @@ interface TaskLinksProps {
 export function TaskLinks({ choosing, onChosen }: TaskLinksProps) {
   const diary = useDiary();
   const { send, complain } = useEditorStore();
-  const date = useVisit(({ at }) => at.date);
-  const taskId = useVisit(({ values }) => values.taskId);
+  const date = useSheet(({ at }) => at.date);
+  const taskId = useSheet(({ edit }) => edit.taskId);
   const tasks = useDay(({ days }) => days[date]?.tasks) ?? [];
   const linked = tasks.find(({ id }) => id === taskId);
 
   return (
-    <>
+    <View style={useStyles().suggestions}>
       {linked && (
         <Chip
           role="checkbox"
@@ -74,6 +75,6 @@ export function TaskLinks({ choosing, onChosen }: TaskLinksProps) {
           {EDITOR.noTasks}
         </AppText>
       )}
-    </>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { InputEvents } from './useInputs';
 
 /** An input's keyboard handling on a phone: Return saves and moves on, and the keyboard stays. */
-export function useEntryInput(visitId: number, text: string, events: InputEvents) {
+export function useEntryInput(id: number, text: string, events: InputEvents) {
   const ref = useRef<TextInput>(null);
   const [{ length }] = useState(text);
 
@@ -16,8 +16,8 @@ export function useEntryInput(visitId: number, text: string, events: InputEvents
     autoFocus: true,
     submitBehavior: 'submit',
     returnKeyType: 'next',
-    onSubmitEditing: () => events.submit(visitId),
-    onKeyPress: ({ nativeEvent: { key } }) => events.key(visitId, key),
+    onSubmitEditing: () => events.submit(id),
+    onKeyPress: ({ nativeEvent: { key } }) => events.key(key),
   };
   return { ref, props };
 }

@@ -8,7 +8,7 @@ const COMPOSING_KEY_CODE = 229;
 const GROWS_WITH_TEXT = { fieldSizing: 'content' } as TextStyle;
 
 /** An input's keyboard handling in a browser: Return saves and moves on, and the focus stays. */
-export function useEntryInput(visitId: number, _text: string, events: InputEvents) {
+export function useEntryInput(id: number, _text: string, events: InputEvents) {
   const ref = useRef<TextInput>(null);
 
   useLayoutEffect(() => {
@@ -25,7 +25,7 @@ export function useEntryInput(visitId: number, _text: string, events: InputEvent
       const composing = key.isComposing || key.keyCode === COMPOSING_KEY_CODE;
       if (key.key !== 'Enter' || key.shiftKey || composing) return;
       event.preventDefault();
-      if (!key.repeat) events.submit(visitId);
+      if (!key.repeat) events.submit(id);
     },
   };
   return { ref, props };

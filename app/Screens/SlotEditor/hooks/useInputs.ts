@@ -1,112 +1,86 @@
 import { useEffect, useMemo } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { splitLateTyping, type LateTyping } from '@Core/editor/lateTyping';
+import { afterLateChange, type LateTyping } from '@Core/editor/lateTyping';
 import { useEditorStore } from '@Hooks/useEditor';
 import type { editorStoreOf } from '@Stores/editorStore';
-import { slotLabel } from '@Utils/dateLabels';
 import { useRecall, type Recall } from './useRecall';
-import { useVisit } from './useVisit';
 
-/** What an input reports, with the visit that it was made for. */
-export interface InputEvents {
-  change(visitId: number, text: string): void;
-  key(visitId: number, key: string): void;
-  submit(visitId: number): void;
-  blur(visitId: number): void;
+export type InputEvents = ReturnType<typeof createInputs>['events'];
+
+interface Input extends LateTyping {
+  id: number;
+  visitId: number;
 }
 
-type LeftInput = LateTyping & { visitId: number };
-
-/** A phone's input ignores text that it is handed while keys are under way, for about this long. */
-const HAND_OVER_MS = 500;
+/** Taking an input away can wait until the next one has been painted. */
 const TIDY_MS = 50;
 
-function routeEvents({ view, send }: ReturnType<typeof editorStoreOf>, recall: Recall) {
-  const leftInputs = createStore<LeftInput[]>(() => []);
-  let handedOver = { visitId: 0, text: '', until: 0 };
-  const isOpen = (visitId: number) => view.getState().editor.visit?.id === visitId;
-  const type = (text: string) => send({ type: 'type', text, recalled: recall(text) });
-  const noteLate = (visitId: number, note: (input: LeftInput) => Partial<LateTyping>) =>
-    leftInputs.setState(
-      (all) => all.map((one) => (one.visitId === visitId ? { ...one, ...note(one) } : one)),
+function createInputs({ view, send }: ReturnType<typeof editorStoreOf>, recall: Recall) {
+  /** The last one is in use. */
+  const inputs = createStore<Input[]>(() => []);
+  let lastKey: string | undefined;
+  let isAllSelected = false;
+
+  const isInUse = (id: number) => inputs.getState().at(-1)?.id === id;
+  const update = (id: number, change: (input: Input) => LateTyping) =>
+    inputs.setState(
+      (all) => all.map((one) => (one.id === id ? { ...one, ...change(one) } : one)),
       true,
     );
 
-  const events: InputEvents = {
-    change(visitId, text) {
-      if (!isOpen(visitId)) return noteLate(visitId, () => ({ last: text }));
-      const isDue = handedOver.visitId === visitId && Date.now() < handedOver.until;
-      const wasIgnored = isDue && text !== '' && !text.startsWith(handedOver.text);
-      if (!wasIgnored) handedOver.until = 0;
-      type(wasIgnored ? handedOver.text + text : text);
+  function followEditor(): void {
+    const [{ visit }, inUse] = [view.getState().editor, inputs.getState().at(-1)];
+    if (!visit || (visit.id === inUse?.visitId && visit.edit.text === inUse.text)) return;
+    const { text } = visit.edit;
+    const input = { id: (inUse?.id ?? 0) + 1, visitId: visit.id, text, own: text, next: '' };
+    isAllSelected = false;
+    inputs.setState((all) => [...all, input], true);
+  }
+
+  const events = {
+    key: (key: string) => void (lastKey = key),
+    select(id: number, length: number) {
+      if (isInUse(id))
+        isAllSelected = length > 0 && length === inputs.getState().at(-1)?.text.length;
     },
-    key(visitId, key) {
-      if (isOpen(visitId) || [...key].length !== 1) return;
-      noteLate(visitId, ({ keys }) => ({ keys: keys + key }));
+    change(id: number, text: string) {
+      const [key, isOverAll] = [lastKey, isAllSelected];
+      [lastKey, isAllSelected] = [undefined, false];
+      if (!isInUse(id)) return update(id, (input) => afterLateChange(input, text, key));
+      update(id, () => ({ text, own: text, next: '' }));
+      void send({ type: 'type', text, recalled: recall(text), isOverAll });
     },
-    submit(visitId) {
-      if (isOpen(visitId)) send({ type: 'saveAndNext' });
-    },
+    submit: (id: number) => void (isInUse(id) && send({ type: 'saveAndNext' })),
     // The blur is an input's last event, so all that came late is known by now.
-    blur(visitId) {
-      const input = leftInputs.getState().find((one) => one.visitId === visitId);
-      if (!input) return;
-      // Taking it away can wait until the next slot has been painted.
-      setTimeout(
-        () => leftInputs.setState((all) => all.filter((one) => one.visitId > visitId), true),
-        TIDY_MS,
-      );
-      const { own, next } = splitLateTyping(input);
-      if (own !== input.left) send({ type: 'correct', visitId, text: own, recalled: recall(own) });
-      const { visit } = view.getState().editor;
-      if (next === '' || !visit) return;
-      handedOver = {
-        visitId: visit.id,
-        text: next,
-        until: visit.values.text ? 0 : Date.now() + HAND_OVER_MS,
-      };
-      type(visit.values.text + next);
+    blur(id: number) {
+      const input = inputs.getState().find((one) => one.id === id);
+      if (!input || isInUse(id)) return;
+      setTimeout(() => inputs.setState((all) => all.filter((one) => one.id > id), true), TIDY_MS);
+      const { visitId, own, next, isCorrected } = input;
+      if (isCorrected) void send({ type: 'correct', visitId, text: own, recalled: recall(own) });
+      const text = (view.getState().editor.visit?.edit.text ?? '') + next;
+      if (next !== '') void send({ type: 'type', text, recalled: recall(text) });
     },
   };
-  return { leftInputs, events };
+  followEditor();
+  return { inputs, events, followEditor };
 }
 
 /**
- * Gives each visit an input of its own. A phone's keyboard runs ahead of the app, so events go on
- * arriving after a change of slot; this way each names the slot that it was typed in. The input that
- * was left stays, unseen, until the new one has taken the keyboard from it.
+ * A phone's input ignores text that it is handed while keys are under way, so any text that was not
+ * typed in it, such as the next slot's, gets a new input. The one that was left stays, unseen, until
+ * the new one has taken the keyboard, and whatever reached it meanwhile is passed on.
  */
 export function useInputs() {
   const store = useEditorStore();
   const recall = useRecall();
-  const { leftInputs, events } = useMemo(() => routeEvents(store, recall), [store, recall]);
-
-  useEffect(
-    () =>
-      store.view.subscribe(
-        ({ editor: { visit }, notice }, { editor: { visit: before }, notice: said }) => {
-          const hasMoved = visit && before && visit.id !== before.id;
-          // iOS has no live regions.
-          const news = notice && notice !== said ? notice.text : hasMoved && slotLabel(visit.at);
-          if (news && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(news);
-          if (!hasMoved) return;
-          const { text } = before.values;
-          leftInputs.setState(
-            (all) => [...all, { visitId: before.id, left: text, last: text, keys: '' }],
-            true,
-          );
-        },
-      ),
-    [leftInputs, store],
+  const { inputs, events, followEditor } = useMemo(
+    () => createInputs(store, recall),
+    [store, recall],
   );
-
-  const left = useStore(leftInputs);
-  const visitId = useVisit(({ id }) => id);
-  const text = useVisit(({ values }) => values.text);
-  const inputs = [
-    ...left.map((one) => ({ visitId: one.visitId, text: one.last, isLeft: true })),
-    ...(visitId > 0 ? [{ visitId, text, isLeft: false }] : []),
-  ];
-  return { inputs, events };
+  useEffect(() => {
+    followEditor();
+    return store.view.subscribe(followEditor);
+  }, [followEditor, store]);
+  return { inputs: useStore(inputs), events };
 }

@@ -1,31 +1,32 @@
 import { useCallback, useEffect } from 'react';
-import { useDiary } from '@Hooks/useAccount';
+import { STARTER_SEGMENTS } from '@Core/platformData';
+import { useAccount } from '@Hooks/useAccount';
 import { useEditorStore } from '@Hooks/useEditor';
-import { useSegments } from '@Hooks/usePlatform';
 import { phraseStoreOf } from '@Stores/phraseStore';
 
 export type Recall = (text: string) => string | null;
 
 /** The segment that a phrase was last saved with, if that segment still exists. */
 export function useRecall(): Recall {
-  const phrases = phraseStoreOf(useDiary());
+  const { diary, platform } = useAccount();
+  const phrases = phraseStoreOf(diary);
   const { view, send } = useEditorStore();
-  const segments = useSegments();
   const recall = useCallback<Recall>(
     (text) => {
       const segmentId = phrases.recall(text);
+      const segments = platform.data.getState().segments?.value ?? STARTER_SEGMENTS;
       return segments.some(({ id }) => id === segmentId) ? segmentId : null;
     },
-    [phrases, segments],
+    [phrases, platform],
   );
 
   // A phrase can come from the database after it has been typed.
   useEffect(
     () =>
       phrases.state.subscribe(() => {
-        const { visit } = view.getState().editor;
-        const recalled = visit?.touched && recall(visit.values.text);
-        if (recalled) void send({ type: 'recall', recalled });
+        const edit = view.getState().editor.visit?.edit;
+        const recalled = edit?.isTyped && edit.segmentId === null && recall(edit.text);
+        if (recalled) void send({ type: 'type', text: edit.text, recalled });
       }),
     [phrases, recall, send, view],
   );

@@ -1,0 +1,42 @@
+import { EDITOR, NOTES } from '@Constants/Wording/editor';
+import { slotAt, type DaySlots } from '@Core/day';
+import { changesOnSave, isTooLong } from '@Core/editor/saving';
+import { summarise } from '@Core/editor/summary';
+import type { SlotDraft } from '@Core/editor/types';
+import { otherSlot } from '@Core/slots';
+import { addressesOf, endOf } from '@Core/spans';
+import { isBlank } from '@Core/text';
+import { hoursLabel, quote, quoteAll } from '@Utils/changeLabels';
+
+const nameAll = (texts: string[]) => quoteAll([...new Set(texts)], Infinity);
+
+/** What Save would replace or take out, or "" if it only adds. */
+export function noteOf(draft: SlotDraft, slots: DaySlots): string {
+  const { span, text } = draft.edit;
+  const { replaced, emptied, dropped } = summarise(changesOnSave(draft, slots));
+  // Over an empty field, one tap on a chip writes all the selected hours.
+  const selected = addressesOf(span).flatMap((at) => slotAt(slots, at).entry?.text ?? []);
+  const risksMore = isBlank(text) && selected.some((one) => !emptied.texts.includes(one));
+  const saysEmptied = emptied.hours.some((hour) => !risksMore || hour >= endOf(span));
+  const sentences = [
+    risksMore && NOTES.wouldReplace(nameAll(selected)),
+    replaced.texts.length > 0 && NOTES.replaces(nameAll(replaced.texts)),
+    saysEmptied && NOTES.takesOut(nameAll(emptied.texts), hoursLabel(emptied.hours)),
+    dropped.length > 0 && NOTES.drops(nameAll(dropped)),
+  ];
+  return sentences.filter(Boolean).join('. ');
+}
+
+export function placeholderOf({ edit, opened }: SlotDraft, slots: DaySlots): string {
+  if (!opened.isNew) return EDITOR.inPlaceOf(quote(opened.text));
+  const beside = slotAt(slots, { hour: edit.span.hour, slot: otherSlot(edit.span.slot) }).entry;
+  return beside ? EDITOR.alongside(quote(beside.text)) : EDITOR.placeholder;
+}
+
+export function questionOf(draft: SlotDraft, slots: DaySlots): string {
+  if (isTooLong(draft.edit.text)) return EDITOR.saveTooLong;
+  const saved = changesOnSave(draft, slots).flatMap(
+    ({ entry }) => entry.shown?.text ?? entry.replaces,
+  );
+  return EDITOR.saveChangeTo(quoteAll([...new Set(saved)]));
+}
