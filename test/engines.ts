@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import pg from 'pg';
+import type { Database } from '../server/database/database';
 import { openPostgres } from '../server/database/postgres';
 import { openSqlite } from '../server/database/sqlite';
 import { startStandIn, type StandIn, type StandInOptions } from './standIn';
@@ -12,8 +14,8 @@ const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 /** PostgreSQL joins in when TEST_DATABASE_URL is set, as scripts/with-postgres.sh does. */
 export const ENGINES = POSTGRES_URL ? ['sqlite', 'postgres'] : ['sqlite'];
 
-export async function askPostgres(statement: string) {
-  const client = new pg.Client(POSTGRES_URL);
+export async function askPostgres(statement: string, url = POSTGRES_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   return client.query(statement).finally(() => client.end());
 }
@@ -44,6 +46,15 @@ export async function newStorage(engine: string) {
 export async function newDatabase(engine: string) {
   if (engine === 'sqlite') return openSqlite(':memory:');
   return openPostgres(await newPostgresUrl(), () => undefined);
+}
+
+/** Every row of the database, as one text. */
+export async function everyTable({ queries }: Database) {
+  const rows = [];
+  for (const { name } of await queries.introspection.getTables()) {
+    rows.push((await sql`select * from ${sql.table(name)}`.execute(queries)).rows);
+  }
+  return JSON.stringify(rows);
 }
 
 /** A stand-in for the tests of the enclosing block. It is filled in before they run. */

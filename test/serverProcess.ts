@@ -64,6 +64,7 @@ export function bundleServer() {
   }
 
   return {
+    launch,
     serve,
     async run(args: string[], environment: Environment = {}) {
       const { exited, output } = launch(args, environment);

@@ -118,8 +118,7 @@ export async function startStandIn(options: StandInOptions = {}) {
     async quickSignIn(email = `${randomUUID()}@example.com`): Promise<Session> {
       const userId = await setUpAccount(database.queries, emailSchema.parse(email));
       const session = { id: randomUUID(), userId };
-      const refreshToken = newSecret();
-      await saveSession(database.queries, session, refreshToken);
+      const refreshToken = (await saveSession(database.queries, session, newSecret()))!;
       const accessToken = await signAccessToken(services.auth, session);
       return { userId, accessToken, refreshToken };
     },

@@ -1,19 +1,10 @@
-import { sql } from 'kysely';
 import { erasedResponseSchema } from '@Core/wire';
-import { ENGINES, serverOn, signedIn } from '../../test/engines';
+import { ENGINES, everyTable, serverOn, signedIn } from '../../test/engines';
 import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
 import { signInFlow } from '../../test/signInFlow';
 
 const NOW = '2027-01-06T12:00:00.000Z';
 const erase = async (phone) => (await phone.call('POST', '/me/deletion-request')).body;
-
-async function everyTable({ queries }) {
-  const rows = [];
-  for (const { name } of await queries.introspection.getTables()) {
-    rows.push((await sql`select * from ${sql.table(name)}`.execute(queries)).rows);
-  }
-  return JSON.stringify(rows);
-}
 
 describe.each(ENGINES)('deletion on %s', (engine) => {
   const server = serverOn(engine, { now: () => new Date(NOW) });

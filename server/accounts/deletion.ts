@@ -16,25 +16,33 @@ export const deletionListSchema = z.object({
 export type DeletionRequest = z.infer<typeof deletionListSchema>['deletionRequests'][number];
 
 /**
- * Leaves the address and the subscription, so that a paying client can start again. The records are
- * only marked: call `removeErasedRecords` once this has committed.
+ * Erases what the server received up to the time `upTo`, and ends every session. The address and the
+ * subscription stay, so that the platform can be told and a paying client can start again. Records
+ * are only marked: call `removeErasedRecords` once this has committed.
  */
-export async function eraseUserData(queries: Queries, userId: string, deletionRequestedAt: Stamp) {
+export async function eraseUserData(
+  queries: Queries,
+  userId: string,
+  deletionRequestedAt: Stamp,
+  upTo = Number.MAX_SAFE_INTEGER,
+) {
   await queries
     .updateTable('diary')
-    .set(({ ref }) => ({ deletionRequestedAt, erasedUpTo: ref('lastServerTime') }))
+    .set({ deletionRequestedAt, erasedUpTo: upTo })
     .where('userId', '=', userId)
     .execute();
   await queries
     .deleteFrom('platformData')
     .where('userId', '=', userId)
     .where('kind', '<>', 'subscription')
+    .where('updatedAt', '<=', upTo)
     .execute();
   await queries
     .updateTable('user')
     .set({ name: '', image: null })
     .where('id', '=', userId)
     .execute();
+  await endAllSessions(queries, userId);
 }
 
 export async function requestDeletion({ database, now }: Services, userId: string): Promise<Stamp> {
@@ -42,7 +50,6 @@ export async function requestDeletion({ database, now }: Services, userId: strin
     const diary = await lockDiary(queries, userId, now());
     const stamp = stampEdit(now(), diary.deletionRequestedAt ?? undefined);
     await eraseUserData(queries, userId, stamp);
-    await endAllSessions(queries, userId);
     return stamp;
   }, userId);
   await removeErasedRecords(database, userId);

@@ -26,7 +26,7 @@ const findSession = prepared((queries, [{ id }]: [{ id: string }, ...{ id: strin
   queries.selectFrom('deviceSession').select(['userId', 'erased']).where('id', '=', id),
 );
 
-/** Returns a function that finds an access token's session, unless it has expired or signed out. */
+/** Returns a function that finds an access token's session, unless it has expired or ended. */
 export function accessTokenReader({ auth, database }: Services) {
   // Checking a signature costs more than a whole push, and a phone sends one token for minutes.
   const verified = new LruMap<AccessClaims>(10_000);

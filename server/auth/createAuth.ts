@@ -77,7 +77,8 @@ function configure(dependencies: Dependencies) {
     rateLimit: { enabled: false },
     advanced: { ipAddress: { disableIpTracking: true } },
     logger: { level: 'error', log: (_, message) => log(`Sign-in: ${message}`) },
-    onAPIError: { errorURL: SIGN_IN_PATH },
+    // A database's failure then reaches our own error handler. Refusals are still answered.
+    onAPIError: { errorURL: SIGN_IN_PATH, throw: true },
     // The library's own session only has to last until the app has fetched its tokens.
     session: { expiresIn: HOUR },
     account: { encryptOAuthTokens: true },

@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { lockDiary, readDiary } from '../sync/diaries';
 import { signAccessToken, type DeviceSession } from './accessTokens';
 import { ACCESS_TOKEN_SECONDS } from './createAuth';
+import { diaryDeletedSince, labelToken } from './tokenLabels';
 
 // One phone's session is one row, which only a sign-in creates. Every token is checked against that
 // row, so nothing that races with a sign-out or a deletion can outlive it.
@@ -22,29 +23,29 @@ function findToken(queries: Queries, refreshToken: string) {
     .executeTakeFirst();
 }
 
-async function saveToken(queries: Queries, sessionId: string, refreshToken: string) {
+/** Makes a refresh token from a secret, and returns it. */
+async function issueToken(queries: Queries, session: DeviceSession, secret: string) {
+  const refreshToken = labelToken(await readDiary(queries, session.userId), secret);
   const fresh = { spent: 0 as const, expiresAt: Date.now() + REFRESH_TOKEN_MS };
   await queries
     .insertInto('refreshToken')
-    .values({ digest: digest(refreshToken), sessionId, ...fresh })
+    .values({ digest: digest(refreshToken), sessionId: session.id, ...fresh })
     .onConflict((conflict) => conflict.column('digest').doUpdateSet(fresh))
     .execute();
+  return refreshToken;
 }
 
-export async function saveSession(queries: Queries, session: DeviceSession, refreshToken?: string) {
+/** Returns the session's first refresh token, if given a secret for one. */
+export async function saveSession(queries: Queries, session: DeviceSession, secret?: string) {
   await queries
     .insertInto('deviceSession')
     .values({ ...session, erased: 0 })
     .execute();
-  if (refreshToken) await saveToken(queries, session.id, refreshToken);
+  return secret && issueToken(queries, session, secret);
 }
 
 /** Takes a finished sign-in over from better-auth, unless a deletion has cancelled it meanwhile. */
-export function startSession(
-  { database, now }: Services,
-  session: DeviceSession,
-  refreshToken?: string,
-) {
+export function startSession({ database, now }: Services, session: DeviceSession, secret?: string) {
   return database.write(async (queries) => {
     await lockDiary(queries, session.userId, now());
     await queries.deleteFrom('oauthRefreshToken').where('sessionId', '=', session.id).execute();
@@ -53,7 +54,7 @@ export function startSession(
       .where('id', '=', session.id)
       .returning('id')
       .executeTakeFirstOrThrow(() => new HttpError(400, 'invalid_grant', 'Sign in again'));
-    await saveSession(queries, session, refreshToken);
+    return saveSession(queries, session, secret);
   }, session.userId);
 }
 
@@ -63,8 +64,11 @@ function sessionEnded(details = {}) {
 
 async function requireUsable(queries: Queries, refreshToken: string, now: Date) {
   const token = await findToken(queries, refreshToken);
-  if (token?.erased) {
-    const { deletionRequestedAt, syncEpoch } = await readDiary(queries, token.userId);
+  const deletedDiary = token
+    ? token.erased && (await readDiary(queries, token.userId))
+    : await diaryDeletedSince(queries, refreshToken);
+  if (deletedDiary) {
+    const { deletionRequestedAt, syncEpoch } = deletedDiary;
     const serverNow = now.toISOString();
     throw sessionEnded({ reason: 'account_erased', deletionRequestedAt, serverNow, syncEpoch });
   }
@@ -81,13 +85,13 @@ export async function refreshSession(
   refreshToken: string,
 ): Promise<TokensResponse> {
   const session = await requireUsable(database.queries, refreshToken, now());
-  const successor = createHmac('sha256', config.authSecret)
+  const nextSecret = createHmac('sha256', config.authSecret)
     .update(`refresh token after ${refreshToken}`)
     .digest('base64url');
 
-  await database.write(async (queries) => {
+  const successor = await database.write(async (queries) => {
     const { id, userId } = session;
-    // Locks the session, so that the second look at its token holds until the commit.
+    // Locks the session, so that the check below stays true until the commit.
     await queries.updateTable('deviceSession').set({ userId }).where('id', '=', id).execute();
     await requireUsable(queries, refreshToken, now());
     await queries
@@ -97,7 +101,7 @@ export async function refreshSession(
       .where('spent', '=', 0)
       .where('digest', '<>', digest(refreshToken))
       .execute();
-    await saveToken(queries, id, successor);
+    return issueToken(queries, session, nextSecret);
   }, session.userId);
 
   const accessToken = await signAccessToken(auth, session);

@@ -54,8 +54,8 @@ export async function oauthRoutes(api: Api, services: Services) {
       if (!response.ok) return relay(response, reply);
       const grant = grantSchema.parse(await response.json());
       const { sid, sub } = decodeJwt<AccessClaims>(grant.access_token);
-      await startSession(services, { id: sid, userId: sub }, grant.refresh_token);
-      return grant;
+      const token = await startSession(services, { id: sid, userId: sub }, grant.refresh_token);
+      return { ...grant, refresh_token: token };
     },
   );
 

@@ -1,16 +1,23 @@
 import type { Database, Queries } from '../database/database';
-import { recordPages } from '../database/recordPages';
-import { FORMAT, type BackupLine } from './backupFormat';
+import { readPage } from '../database/recordPages';
+import { FORMAT, type BackupLine, type BackupRow } from './backupFormat';
+
+const contentOf = ({ key, entity, body, appliedItems }: BackupRow) => ({
+  key,
+  entity,
+  body,
+  appliedItems,
+});
 
 async function* linesOf(queries: Queries): AsyncGenerator<BackupLine> {
   const accounts = await queries
     .selectFrom('user')
     .innerJoin('diary', 'diary.userId', 'user.id')
     .select(['id', 'email', 'name as displayName', 'createdAt'])
-    .select(['lastServerTime', 'deletionRequestedAt'])
+    .select(['tag', 'lastServerTime', 'deletionRequestedAt', 'erasedUpTo'])
     .execute();
 
-  for (const { id, ...account } of accounts) {
+  for (const { id, erasedUpTo, ...account } of accounts) {
     const platformData = await queries
       .selectFrom('platformData')
       .select(['kind', 'body', 'updatedAt'])
@@ -26,8 +33,10 @@ async function* linesOf(queries: Queries): AsyncGenerator<BackupLine> {
     const createdAt = new Date(account.createdAt).getTime();
     yield { type: 'account', ...account, createdAt, platformData, sessions };
 
-    for await (const rows of recordPages(queries, id)) {
-      yield { type: 'records', email: account.email, rows };
+    // A deletion that is under way still has rows up to `erasedUpTo`.
+    let page = await readPage(queries, id, erasedUpTo ?? 0);
+    for (let last; (last = page.at(-1)); page = await readPage(queries, id, last.serverTime)) {
+      yield { type: 'records', email: account.email, rows: page.map(contentOf) };
     }
   }
   yield { type: 'end' };

@@ -13,13 +13,18 @@ const rowSchema = z.object({
   entity: z.enum(ENTITY_NAMES),
   body: z.string(),
   appliedItems: z.string(),
+  /** Only releases before 0.3.0 wrote it. See `deletedRowTest`. */
+  serverTime: z.optional(z.int()),
 });
 
-// What is optional or has a default is missing from version 1.
+const sessionSchema = z.object({ id: z.string(), erased: z.literal([0, 1]), digest: z.string() });
+
+// Earlier releases did not write what is optional or has a default.
 const accountSchema = z.object({
   type: z.literal('account'),
   email: z.string(),
   displayName: z.string(),
+  tag: z.optional(z.string()),
   /** When the database that was backed up first held the account, in milliseconds. */
   createdAt: z.optional(z.int()),
   lastServerTime: z.int(),
@@ -28,10 +33,7 @@ const accountSchema = z.object({
     z.object({ kind: z.string(), body: z.string(), updatedAt: z._default(z.int(), 0) }),
   ),
   /** Enough to tell a phone that a deletion ended its session, and not to resume one. */
-  sessions: z._default(
-    z.array(z.object({ id: z.string(), erased: z.literal([0, 1]), digest: z.string() })),
-    [],
-  ),
+  sessions: z.optional(z.array(sessionSchema)),
 });
 
 const lineSchema = z.discriminatedUnion('type', [
@@ -42,6 +44,7 @@ const lineSchema = z.discriminatedUnion('type', [
 
 export type BackupLine = z.infer<typeof lineSchema>;
 export type BackupAccount = z.infer<typeof accountSchema>;
+export type BackupSession = z.infer<typeof sessionSchema>;
 export type BackupRow = z.infer<typeof rowSchema>;
 export type Lines = AsyncIterable<string> | Iterable<string>;
 

@@ -1,54 +1,65 @@
 import type { Stamp } from '@Core/stamps';
 import { setUpAccount, userIdFor } from '../accounts/accounts';
 import { eraseUserData, type DeletionRequest } from '../accounts/deletion';
-import { endAllSessions } from '../auth/deviceSessions';
 import type { Database, Queries } from '../database/database';
 import { removeErasedRecords } from '../database/erasedRecords';
-import { recordPages } from '../database/recordPages';
+import { readPage } from '../database/recordPages';
 import { lockDiary } from '../sync/diaries';
+import { idIn } from '../sync/recordKeys';
+
+async function removeRows(queries: Queries, userId: string, keys: string[]) {
+  if (keys.length === 0) return;
+  await queries
+    .deleteFrom('record')
+    .where('userId', '=', userId)
+    .where('key', 'in', keys)
+    .execute();
+}
 
 /**
- * Narrows a deletion to what is older than it. The user may have started again on this database,
- * so what arrived later stays, unless it is old writing from a phone that had not been told.
+ * Goes through the records that reached this database after the deletion. The user may have started
+ * again here, so it removes only those that a backup brought or that are stamped before it.
+ * Each call of the result handles one page, and says whether there was one.
  */
-async function spareLaterRecords(queries: Queries, userId: string, deletedAt: Stamp) {
-  const erasedUpTo = Date.parse(deletedAt);
-  await queries.updateTable('diary').set({ erasedUpTo }).where('userId', '=', userId).execute();
-  for await (const rows of recordPages(queries, userId, erasedUpTo)) {
-    const oldKeys = rows
-      // An open cycle has no stamp of its own and no text, and newer goals may hang from it.
-      .filter(({ entity, body }) => entity !== 'Cycle' && JSON.parse(body).updatedAt <= deletedAt)
-      .map(({ key }) => key);
-    if (oldKeys.length === 0) continue;
-    await queries
-      .deleteFrom('record')
-      .where('userId', '=', userId)
-      .where('key', 'in', oldKeys)
-      .execute();
-  }
+function oldRecordRemover(userId: string, deletedAt: Stamp) {
+  let cursor = Date.parse(deletedAt);
+  // An open cycle is stamped 1970, so it waits until we know whether anything newer is in it.
+  const oldCycles = new Set<string>();
+  const cyclesInUse = new Set<string>();
+
+  return async (queries: Queries): Promise<boolean> => {
+    const rows = await readPage(queries, userId, cursor);
+    const old = [];
+    for (const { key, entity, serverTime, body, fromBackup } of rows) {
+      const { id, updatedAt, cycleId } = JSON.parse(body);
+      if (!fromBackup && updatedAt > deletedAt) cyclesInUse.add(entity === 'Cycle' ? id : cycleId);
+      else if (entity === 'Cycle') oldCycles.add(key);
+      else old.push(key);
+      cursor = serverTime;
+    }
+    if (rows.length === 0) old.push(...[...oldCycles].filter((key) => !cyclesInUse.has(idIn(key))));
+    await removeRows(queries, userId, old);
+    return rows.length > 0;
+  };
 }
 
 /** Carries out a deletion that was requested of another database, unless this one knows of it. */
 export async function repeatDeletion(database: Database, request: DeletionRequest) {
   const { email, deletionRequestedAt } = request;
   const userId = userIdFor(email);
-  const isNews = await database.write(async (queries) => {
+  const removeOldPage = oldRecordRemover(userId, deletionRequestedAt);
+
+  async function takeStep(queries: Queries) {
     await setUpAccount(queries, email);
     const diary = await lockDiary(queries, userId, new Date());
-    if ((diary.deletionRequestedAt ?? '') >= deletionRequestedAt) return false;
+    if ((diary.deletionRequestedAt ?? '') >= deletionRequestedAt) return 'known';
+    if (await removeOldPage(queries)) return 'more';
+    await eraseUserData(queries, userId, deletionRequestedAt, Date.parse(deletionRequestedAt));
+    return 'erased';
+  }
 
-    const sentLater = await queries
-      .selectFrom('platformData')
-      .selectAll()
-      .where('userId', '=', userId)
-      .where('kind', '<>', 'subscription')
-      .where('updatedAt', '>', Date.parse(deletionRequestedAt))
-      .execute();
-    await eraseUserData(queries, userId, deletionRequestedAt);
-    if (sentLater.length > 0) await queries.insertInto('platformData').values(sentLater).execute();
-    await spareLaterRecords(queries, userId, deletionRequestedAt);
-    await endAllSessions(queries, userId);
-    return true;
-  });
-  if (isNews) await removeErasedRecords(database, userId);
+  let outcome;
+  do outcome = await database.write(takeStep);
+  while (outcome === 'more');
+  if (outcome === 'erased') await removeErasedRecords(database, userId);
 }

@@ -1,5 +1,6 @@
+import { AUTOMATIC_STAMP } from '@Core/stamps';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
-import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
+import { entryItem, entryItems, itemOf, oneOfEach } from '../../test/pushItems';
 import { PAGE } from '../database/recordPages';
 import { examineBackup, knowsDeletions, restore } from './restore';
 
@@ -9,7 +10,8 @@ const setStatus = (server, { email }, status) =>
   server.platform('PUT', `/platform/accounts/${email}/subscription`, { plan: 'Annual', status });
 const textsOf = async (phone, seen) => (await phone.records(seen)).map(({ text }) => text).sort();
 
-const pairs = ENGINES.flatMap((from) => ENGINES.map((to) => [from, to]));
+// With both engines, each restores the other's backups.
+const pairs = ENGINES.map((from, index) => [from, ENGINES.at(index - 1)]);
 
 describe.each(ENGINES)('a restore over a live %s database', (engine) => {
   const server = serverOn(engine);
@@ -108,16 +110,19 @@ describe.each(ENGINES)('a restore over a live %s database', (engine) => {
   });
 });
 
+const refreshOn = (server, { refreshToken }) =>
+  server.call('', 'POST', '/auth/session/refresh', { refreshToken });
+
 describe.each(pairs)('a %s backup in a new %s database', (from, to) => {
   const [lost, fresh] = [serverOn(from), serverOn(to)];
+  beforeEach(() => lost.reset());
+  const deletionList = async () =>
+    (await lost.platform('GET', '/platform/deletion-requests')).body.deletionRequests;
   const everything = async (phone) => [
     await phone.records(),
     await phone.get('/subscription'),
     { ...(await phone.get('/me')), syncEpoch: '' },
   ];
-
-  const refreshOnFresh = ({ refreshToken }) =>
-    fresh.call('', 'POST', '/auth/session/refresh', { refreshToken });
 
   test('has every record, name and plan, and no credential', async () => {
     const phone = await signedIn(lost);
@@ -131,25 +136,65 @@ describe.each(pairs)('a %s backup in a new %s database', (from, to) => {
     await fresh.restore(backup);
     expect(await everything(await signedIn(fresh, phone.email))).toEqual(await everything(phone));
     expect(backup.join()).not.toMatch(new RegExp(`privateKey|${phone.refreshToken}`));
-    expect((await refreshOnFresh(phone)).status).toBe(401);
+    expect((await refreshOn(fresh, phone)).status).toBe(401);
   });
 
-  test("repeats the deletions on the operator's list", async () => {
-    const phone = await signedIn(lost);
-    await phone.push([entryItem(phone.userId)]);
+  test("repeats the deletions on the operator's list, and tells each phone from before them", async () => {
+    const [idle, active] = [
+      await signedIn(lost, 'a@example.com'),
+      await lost.signIn('a@example.com'),
+    ];
+    await idle.push([entryItem(idle.userId)]);
     const backup = await lost.backup();
-    const seen = (await phone.call('POST', '/me/deletion-request')).body;
-    const { body } = await lost.platform('GET', '/platform/deletion-requests');
+    const refreshed = (await refreshOn(lost, (await refreshOn(lost, active)).body)).body;
+    const signedInSince = await lost.signIn(idle.email);
+    const seen = await erase(idle);
+    const startedAgain = await signedIn(lost, idle.email);
 
-    await fresh.restore(backup, body.deletionRequests);
-    const again = await signedIn(fresh, phone.email);
+    await fresh.restore(backup, await deletionList());
+    const again = await signedIn(fresh, idle.email);
     expect(await again.get('/me')).toMatchObject(seen);
     expect(await again.records(seen)).toEqual([]);
-    expect((await refreshOnFresh(phone)).body).toMatchObject({ reason: 'account_erased', ...seen });
+    for (const phone of [idle, refreshed, signedInSince]) {
+      expect((await refreshOn(fresh, phone)).body).toMatchObject({
+        reason: 'account_erased',
+        ...seen,
+      });
+    }
+    for (const other of [startedAgain, { refreshToken: `${idle.userId}.0.guess` }]) {
+      expect((await refreshOn(fresh, other)).body).toEqual({
+        error: 'session_ended',
+        message: expect.any(String),
+      });
+    }
   });
 
+  test.each([
+    ['the list', async (backup) => restore(fresh.database, backup, await deletionList())],
+    ['a later backup', async () => restore(fresh.database, await lost.backup())],
+  ])(
+    'takes back all that it restored, whatever the stamps, when %s shows a deletion',
+    async (_, learn) => {
+      const phone = await signedIn(lost);
+      const byFastClock = () =>
+        entryItem(phone.userId, { hour: 12, updatedAt: '2090-01-01T00:00:00.000Z' });
+      await phone.push(entryItems(phone.userId, PAGE.rows, 100));
+      await phone.push([...Object.values(oneOfEach(phone.userId)), byFastClock()]);
+      const backup = await lost.backup();
+      const seen = await erase(phone);
+
+      await restore(fresh.database, backup);
+      const untold = await signedIn(fresh, phone.email);
+      await untold.push([
+        byFastClock(),
+        entryItem(phone.userId, { text: 'New', updatedAt: inDays(1), hour: 10 }),
+      ]);
+      await learn(backup);
+      expect(await textsOf(await signedIn(fresh, phone.email), seen)).toEqual(['New']);
+    },
+  );
+
   test('is merged with what users sent there first, and still asks for the deletions', async () => {
-    await lost.reset();
     const phone = await signedIn(lost);
     await phone.push([
       entryItem(phone.userId, { text: 'Backed up', updatedAt: '2027-01-05T09:00:00.000Z' }),
@@ -173,13 +218,20 @@ describe.each(pairs)('a %s backup in a new %s database', (from, to) => {
     const phone = await signedIn(lost);
     const seen = await erase(phone);
     const early = await signedIn(fresh, phone.email);
+    const { Cycle, Goal } = oneOfEach(phone.userId);
     await early.push([
+      itemOf('Cycle', { ...Cycle.payload, updatedAt: AUTOMATIC_STAMP }),
+      itemOf('Goal', { ...Goal.payload, updatedAt: inDays(1) }),
       entryItem(phone.userId, { text: 'Old', updatedAt: inDays(-1) }),
       entryItem(phone.userId, { text: 'New', updatedAt: inDays(1), hour: 10 }),
     ]);
 
     await restore(fresh.database, await lost.backup());
-    expect(await textsOf(await signedIn(fresh, phone.email), seen)).toEqual(['New']);
+    expect(await (await signedIn(fresh, phone.email)).records(seen)).toMatchObject([
+      { id: Cycle.recordId },
+      { id: Goal.recordId },
+      { text: 'New' },
+    ]);
   });
 
   test('gives an account that the backup lacks its old id, so its phone can upload', async () => {

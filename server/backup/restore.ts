@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { DeletionRequest } from '../accounts/deletion';
 import type { Database } from '../database/database';
 import { finishDeletions } from '../database/erasedRecords';
-import { readBackup, type BackupAccount, type Lines } from './backupFormat';
+import { readBackup, type BackupAccount, type BackupRow, type Lines } from './backupFormat';
+import { deletedRowTest } from './deletedRows';
 import { repeatDeletion } from './repeatDeletion';
 import { cameFromHere, restoreAccount, type AccountOrigin } from './restoreAccount';
 import { restoreRecords } from './restoreRecords';
@@ -35,15 +36,18 @@ export async function restore(database: Database, lines: Lines, listed: Deletion
   for (const request of listed) await repeatDeletion(database, request);
 
   let account: BackupAccount | undefined;
+  let isDeleted: (row: BackupRow) => boolean;
   for await (const line of readBackup(lines)) {
     if (line.type === 'account') {
       account = line;
+      isDeleted = deletedRowTest(line);
       const { email, deletionRequestedAt } = line;
       if (deletionRequestedAt) await repeatDeletion(database, { email, deletionRequestedAt });
       totals.deletions += Number(await database.write((queries) => restoreAccount(queries, line)));
       totals.accounts += 1;
     } else if (line.type === 'records' && account) {
-      totals.records += await restoreRecords(database, account, line.rows);
+      const rows = line.rows.filter((row) => !isDeleted(row));
+      totals.records += await restoreRecords(database, account, rows);
     }
   }
   // Each phone then sends its whole diary, which brings back what the backup lacks too.

@@ -1,7 +1,7 @@
 import { setUpAccount, userIdFor } from '../accounts/accounts';
 import type { DiaryRow, Queries } from '../database/database';
 import { lockDiary } from '../sync/diaries';
-import type { BackupAccount } from './backupFormat';
+import type { BackupAccount, BackupSession } from './backupFormat';
 
 export const isErasedSince = (diary: DiaryRow, account: BackupAccount) =>
   (diary.deletionRequestedAt ?? '') > (account.deletionRequestedAt ?? '');
@@ -39,7 +39,7 @@ async function keepNewer(queries: Queries, userId: string, data: BackupAccount['
 async function recordSession(
   queries: Queries,
   userId: string,
-  { id, erased, digest }: BackupAccount['sessions'][0],
+  { id, erased, digest }: BackupSession,
 ) {
   await queries
     .insertInto('deviceSession')
@@ -64,7 +64,9 @@ export async function restoreAccount(queries: Queries, account: BackupAccount): 
   // A name or a session that is gone from the backup's own database was removed on purpose.
   if (isOwnBackup) return erased;
 
-  for (const session of account.sessions) {
+  const { tag, sessions = [] } = account;
+  if (tag) await queries.updateTable('diary').set({ tag }).where('userId', '=', userId).execute();
+  for (const session of sessions) {
     await recordSession(queries, userId, erased ? { ...session, erased: 1 } : session);
   }
   if (!erased) {

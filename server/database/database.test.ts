@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { ENGINES, serverOn, signedIn } from '../../test/engines';
-import { entryItem, entryItems } from '../../test/pushItems';
+import { entryItem, entryItems, oneOfEach } from '../../test/pushItems';
 import { startStandIn } from '../../test/standIn';
 import { eraseUserData } from '../accounts/deletion';
 import { finishDeletions } from './erasedRecords';
@@ -27,19 +27,28 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect(rows).toEqual([{ id: 'a' }, { id: 'b' }]);
   });
 
-  test('a deletion that was cut short shows no record, and is then finished', async () => {
+  test('a deletion that was cut short shows and backs up no record, and is then finished', async () => {
     const phone = await signedIn(server);
     for (const first of [0, 400]) await phone.push(entryItems(phone.userId, 400, first));
+    const each = oneOfEach(phone.userId);
+    await phone.push(Object.values(each));
     const seen = { deletionRequestedAt: new Date().toISOString() };
     await server.database.write((queries) =>
       eraseUserData(queries, phone.userId, seen.deletionRequestedAt),
     );
 
-    expect([(await phone.pull(seen)).status, (await phone.push([], seen)).status]).toEqual([
+    const again = await signedIn(server, phone.email);
+    expect([(await again.pull(seen)).status, (await again.push([], seen)).status]).toEqual([
       503, 503,
     ]);
+    expect(await again.get(`/sync/records/${each.Goal.recordId}`)).toEqual({ change: null });
+    expect(await again.get('/me')).toMatchObject({ paperTone: 'cream' });
+    const goals = await server.platform('GET', `/platform/accounts/${phone.email}/goals`);
+    expect(goals.body).toEqual({ cycles: [] });
+    expect((await server.backup()).join()).not.toContain('"records"');
+
     await finishDeletions(server.database);
-    expect(await phone.records(seen)).toEqual([]);
+    expect(await again.records(seen)).toEqual([]);
   });
 
   test('another secret is refused at start, saying what to do', async () => {

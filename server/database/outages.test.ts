@@ -1,18 +1,17 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { sql } from 'kysely';
-import { askPostgres, ENGINES, newPostgresUrl, signedIn } from '../../test/engines';
+import pg from 'pg';
+import { askPostgres, ENGINES, newPostgresUrl, newStorage, signedIn } from '../../test/engines';
+import { postgresRelay } from '../../test/postgresRelay';
 import { entryItem, entryItems } from '../../test/pushItems';
+import { signInFlow } from '../../test/signInFlow';
 import { startStandIn } from '../../test/standIn';
 import { lockDiary } from '../sync/diaries';
+import { openDatabase } from './openDatabase';
+import { isBusy } from './outages';
 import { openPostgres } from './postgres';
-import { openSqlite } from './sqlite';
 
-const folder = mkdtempSync(join(tmpdir(), 'outages-'));
 const open = [];
 afterEach(() => Promise.all(open.splice(0).map((part) => part.close())));
-afterAll(() => rmSync(folder, { recursive: true }));
 
 async function start(database) {
   const server = await startStandIn({ database });
@@ -38,7 +37,7 @@ async function freezeMidPush(database, { userId }) {
 
 describe('SQLite', () => {
   test('with no room, it names the cause and is unhealthy until there is room again', async () => {
-    const { server, phone, health } = await start(openSqlite(join(folder, 'full.sqlite')));
+    const { server, phone, health } = await start(openDatabase(await newStorage('sqlite')));
     const limitPages = (count) =>
       sql.raw(`pragma max_page_count = ${count}`).execute(server.database.queries);
     const items = entryItems(phone.userId, 100);
@@ -58,9 +57,9 @@ describe('SQLite', () => {
   });
 
   test('while another process writes, reads are answered and pushes wait', async () => {
-    const file = join(folder, 'shared.sqlite');
-    const { phone, health } = await start(openSqlite(file));
-    const wake = await freezeMidPush(openSqlite(file), phone);
+    const storage = await newStorage('sqlite');
+    const { phone, health } = await start(openDatabase(storage));
+    const wake = await freezeMidPush(openDatabase(storage), phone);
 
     expect(await phone.push([])).toMatchObject({ status: 503, body: { error: 'busy' } });
     const waiting = pushOne(phone);
@@ -92,6 +91,35 @@ describe('SQLite', () => {
 
     expect(await pushOne(phone)).toBe(200);
     await expect(wake()).rejects.toThrow();
+  });
+
+  test('connections that drop as they are set up or used answer 503, and none is lost to the pool', async () => {
+    const relay = await postgresRelay(await newPostgresUrl());
+    const { server, phone } = await start(connect(relay.url));
+    open.push(relay);
+
+    for (const statement of ['set lock_timeout', 'insert into "record"', 'commit']) {
+      relay.dropOn(statement);
+      relay.dropAll();
+      for (let attempt = 0; attempt < 15; attempt++) expect(await pushOne(phone)).toBe(503);
+    }
+    relay.dropOn();
+    expect(await pushOne(phone)).toBe(200);
+
+    const flow = signInFlow(server.url, server.fetch);
+    await flow.open();
+    await flow.sendCode(phone.email);
+    relay.dropOn('"verification"');
+    expect((await flow.enterCode(phone.email, server.lastCode(phone.email))).status).toBe(503);
+  });
+
+  test('a wait too long for a free connection counts as busy', async () => {
+    const connectionString = await newPostgresUrl();
+    const pool = new pg.Pool({ connectionString, max: 1, connectionTimeoutMillis: 1000 });
+    const only = await pool.connect();
+    expect(await pool.connect().catch(isBusy)).toBe(true);
+    only.release();
+    await pool.end();
   });
 
   test('when it takes no writes, the server is unhealthy until it does again', async () => {

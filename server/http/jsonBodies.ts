@@ -7,7 +7,7 @@ const MOST_MARKS = 256 * 1024;
 
 const [COMMA, BRACKET, BRACE] = Buffer.from(',[{');
 
-/** Every value follows one of these marks. A million tiny ones would parse into 80 MB. */
+/** Counts values without parsing, since a million tiny ones would take 80 MB once parsed. */
 function hasTooManyMarks(bytes: Buffer): boolean {
   if (bytes.length <= MOST_MARKS) return false;
   let marks = 0;

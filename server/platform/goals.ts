@@ -4,6 +4,7 @@ import type { Entity, RecordTypes } from '@Core/entities';
 import { arrangePlan, childrenBy } from '@Core/plan';
 import { actionSchema, cycleSchema, dailyTaskSchema, goalSchema } from '@Core/records';
 import type { Queries } from '../database/database';
+import { recordsOf } from '../sync/findRecords';
 
 const actionWithTasks = z.extend(actionSchema, { tasks: z.array(dailyTaskSchema) });
 const goalWithActions = z.extend(goalSchema, { actions: z.array(actionWithTasks) });
@@ -12,15 +13,12 @@ export const goalsResponseSchema = z.object({
 });
 
 async function liveRecords<E extends Entity>(queries: Queries, userId: string, entity: E) {
-  const rows = await queries
-    .selectFrom('record')
-    .select('body')
-    .where('userId', '=', userId)
+  const rows = await recordsOf(queries, userId)
     .where('entity', '=', entity as Entity)
     // Spelled out so that the index that leaves out entries is used.
     .where('entity', '<>', sql.lit('DiaryEntry'))
     .execute();
-  // The merge's notes are for phones.
+  // `sync` holds the stamps of single fields, which only phones need.
   return rows
     .map(({ body }) => ({ ...JSON.parse(body), sync: undefined }) as RecordTypes[E])
     .filter(({ deleted }) => !deleted);

@@ -3,8 +3,8 @@ import { stampField, textField } from '@Core/fields';
 import { annualSnapshotSchema, segmentSchema, subscriptionSchema } from '@Core/platformData';
 import { emailSchema } from '../accounts/accounts';
 
-// What the platform may send. Spellings with one meaning are brought to the form that the app
-// reads, and anything else is left for that form's own check to refuse.
+// What the platform may send. Other spellings, such as `#7d9` or `canceled`, are rewritten to the
+// ones that the app reads. Anything else is left unchanged, for the app's own schema to refuse.
 
 const MAX_SEGMENTS = 100;
 

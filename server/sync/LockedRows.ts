@@ -1,15 +1,13 @@
 import { sql } from 'kysely';
 import type { DiaryRow, Queries, RecordRow } from '../database/database';
 import { prepared } from '../database/prepared';
-import { rowsAfter } from '../database/recordPages';
+import { ROW_BYTES, rowsAfter } from '../database/recordPages';
 
 /** Larger rows are read and written one at a time, so that a push never holds many in memory. */
 const SMALL_ROW_BYTES = 8192;
 
 type RowKey = Pick<RecordRow, 'userId' | 'key'>;
 export type RowContent = Omit<RecordRow, 'userId' | 'serverTime'>;
-
-const ROW_BYTES = sql<number>`octet_length(body) + octet_length("appliedItems")`;
 
 export const bytesOf = (row?: RowContent) =>
   row ? Buffer.byteLength(row.body) + row.appliedItems.length : 0;
@@ -44,6 +42,7 @@ const saveRows = prepared((queries, rows: [RecordRow, ...RecordRow[]]) =>
         serverTime: ref('excluded.serverTime'),
         body: ref('excluded.body'),
         appliedItems: ref('excluded.appliedItems'),
+        fromBackup: sql`case when record.body = excluded.body then record."fromBackup" end`,
       })),
     ),
 );
@@ -61,7 +60,7 @@ async function countBytes(queries: Queries, userId: string): Promise<number> {
   return Number(bytes);
 }
 
-/** A locked diary's rows for one transaction. It keeps the diary's server time and size. */
+/** Reads and writes a locked diary's rows in batches, and keeps its server time and size current. */
 export class LockedRows {
   /** Null where there is no such row. */
   private readonly known = new Map<string, RowContent | null>();

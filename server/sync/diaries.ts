@@ -26,8 +26,8 @@ const catchUpServerTime = prepared((queries, [{ userId, floor }]: [Claim, ...Cla
 });
 
 /**
- * Holds the diary until the transaction ends. Server times after the returned `lastServerTime` are
- * then free, and writers commit in their order, so a pull cannot pass over a row still to appear.
+ * Locks the diary until the transaction ends. The caller numbers its rows from `lastServerTime` + 1.
+ * Rows therefore commit in the order of their times, and a pull cannot skip one that commits late.
  */
 export async function lockDiary(queries: Queries, userId: string, now: Date): Promise<DiaryRow> {
   const [diary] = await catchUpServerTime(queries, [{ userId, floor: now.getTime() - 1 }]);

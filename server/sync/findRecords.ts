@@ -1,13 +1,24 @@
+import { sql } from 'kysely';
 import type { EntityRecord } from '@Core/entities';
 import { settingsId } from '@Core/ids';
 import { preferencesIn } from '@Core/preferences';
 import type { Queries } from '../database/database';
 import { unscopedKey } from './recordKeys';
 
-const recordsOf = (queries: Queries, userId: string) =>
-  queries.selectFrom('record').select(['entity', 'body']).where('userId', '=', userId);
+/** A user's records, less those that a deletion has yet to remove. */
+export function recordsOf(queries: Queries, userId: string) {
+  const erasedUpTo = queries.selectFrom('diary').select('erasedUpTo').where('userId', '=', userId);
+  return (
+    queries
+      .selectFrom('record')
+      .select(['entity', 'body'])
+      .where('userId', '=', userId)
+      // The `+ 0` keeps SQLite from choosing the index by time, which would scan the diary.
+      .where(sql`"serverTime" + 0`, '>', sql`coalesce(${erasedUpTo}, 0)`)
+  );
+}
 
-/** Reads through the diary's keys, which is quick enough for the rare Discard that it serves. */
+/** Scans the diary. That is quick enough, since a phone asks only when its user taps Discard. */
 export async function findChange(
   queries: Queries,
   userId: string,

@@ -17,8 +17,8 @@ const USUAL_ROW_BYTES = Math.floor(SYNC_LIMITS.pullBytes / SYNC_LIMITS.pullRows)
 const BYTES = sql<number>`octet_length(body)`;
 
 /**
- * The database joins the rows into one text, since an object for each costs more than reading it.
- * It leaves out any row larger than `mostBytes`, and says that it has.
+ * Has the database join the rows into one JSON text, which is far quicker than an object for each.
+ * Rows larger than `mostBytes` are left out, and `joined` is then less than `count`.
  */
 function joinRows({ queries, undecoded }: Database, rows: Rows, count: number, mostBytes: number) {
   const page = rows
@@ -27,7 +27,6 @@ function joinRows({ queries, undecoded }: Database, rows: Rows, count: number, m
       'serverTime',
       sql`case when ${BYTES} <= ${mostBytes} then body end`.as('body'),
     ])
-    .orderBy('serverTime')
     .limit(count);
   const change = sql`'{"entity":"' || entity || '","record":' || body || '}'`;
   return queries
@@ -42,17 +41,13 @@ function joinRows({ queries, undecoded }: Database, rows: Rows, count: number, m
 }
 
 /** The first of these rows, as many as a page may hold by number and by size, and at least one. */
-async function readPage(database: Database, rows: Rows) {
+async function readChanges(database: Database, rows: Rows) {
   const { pullRows, pullBytes } = SYNC_LIMITS;
   let page = await joinRows(database, rows, pullRows, USUAL_ROW_BYTES);
   let mayHaveMore = page.count === pullRows;
-  // It repeats only if a row grows between the two queries.
+  // Some row is unusually large, so the page is measured first. If a row grows meanwhile, again.
   while (page.joined < page.count) {
-    const sizes = await rows
-      .select(BYTES.as('bytes'))
-      .orderBy('serverTime')
-      .limit(pullRows)
-      .execute();
+    const sizes = await rows.select(BYTES.as('bytes')).limit(pullRows).execute();
     let total = 0;
     const fitting = sizes
       .map(({ bytes }) => bytes)
@@ -87,13 +82,13 @@ export function puller({ database, now }: Services) {
     const start = Date.parse(since ?? AUTOMATIC_STAMP);
     const rows = around
       ? await rowsAround(queries, userId, around)
-      : rowsAfter(queries, userId, start);
-    const { changes, count, last, mayHaveMore } = await readPage(database, rows);
+      : rowsAfter(queries, userId, start).orderBy('serverTime');
+    const { changes, count, last, mayHaveMore } = await readChanges(database, rows);
     // Read after the rows, so that rows from after a restore never go out under the old epoch.
     const diary = await readDiary(queries, userId);
     refuseIfErased(diary, deletionRequestedAt, now());
 
-    // Rows sent ahead of their turn leave the cursor where it is.
+    // `around` picks rows from anywhere in the diary, so it must not move the cursor.
     const [end, passed] = around ? [start, 0] : [last ?? start, count];
     const page = JSON.stringify({
       syncEpoch: diary.syncEpoch,

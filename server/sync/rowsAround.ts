@@ -4,7 +4,7 @@ import type { Entity } from '@Core/entities';
 import type { Queries } from '../database/database';
 import { idIn } from './recordKeys';
 
-/** Far more than a few weeks hold. Any beyond it arrive in their turn. */
+/** Far more than a few weeks hold. Any more come with the ordinary pull. */
 const MOST_OF_A_KIND = 300;
 
 /**
@@ -15,7 +15,7 @@ export async function rowsAround(queries: Queries, userId: string, date: Calenda
   const rows = queries.selectFrom('record').where('userId', '=', userId);
   const mondays = [-7, 0, 7].map((days) => shiftDate(mondayOf(date), days));
 
-  /** Searches the rows' JSON as text, which both engines can. A stray match only comes early. */
+  /** Searches the rows' JSON as text, which both engines can. A false match is merely sent early. */
   async function keysOf(entities: Entity[], mentioning: string[]) {
     const found = await rows
       .select('key')
@@ -41,5 +41,5 @@ export async function rowsAround(queries: Queries, userId: string, date: Calenda
   const tasks = await keysOf(['DailyTask'], actions.map(idIn));
   const keys = [entries.map(({ key }) => key), standing, cycles, goals, actions, tasks].flat();
   // PostgreSQL refuses an empty list.
-  return rows.where('key', 'in', ['', ...keys]);
+  return rows.where('key', 'in', ['', ...keys]).orderBy('key');
 }

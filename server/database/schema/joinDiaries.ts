@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database, Queries } from '../database';
-import { PAGE } from '../recordPages';
+import { PAGE, ROW_BYTES } from '../recordPages';
 import { requireRoom } from '../sqliteRoom';
 import { createContentTables } from './001-diaries';
 import { datePlatformData } from './002-upkeep';
@@ -14,7 +14,7 @@ async function movePage(queries: Queries, name: string): Promise<boolean> {
   const { rows } = await sql<{ last: number | null }>`
     select max(serverTime) as last from (
       select serverTime, sum(bytes) over (order by serverTime) - bytes as bytesBefore from (
-        select serverTime, octet_length(body) + octet_length(appliedItems) as bytes
+        select serverTime, ${ROW_BYTES} as bytes
         from ${table} order by serverTime limit ${PAGE.rows}))
     where bytesBefore < ${PAGE.bytes}`.execute(queries);
   const last = rows[0]?.last ?? null;

@@ -1,63 +1,57 @@
-// The files beside this one were written by release 0.1.0 (80a113d) through its API, with
-// model-written text. client.json holds what it then answered, and that phone's refresh token.
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
-import pg from 'pg';
+import { readFileSync, statSync } from 'node:fs';
+import { sql } from 'kysely';
 import { examineBackup, knowsDeletions, restore } from '../../../server/backup/restore';
-import { openDatabase, sqliteFileIn } from '../../../server/database/openDatabase';
-import { ENGINES, newPostgresUrl, serverOn, signedIn } from '../../engines';
+import { compactAfterDeletions } from '../../../server/database/compaction';
+import { finishDeletions } from '../../../server/database/erasedRecords';
+import { migrate } from '../../../server/database/migrations';
+import { openDatabase, sqliteFileIn, withDatabase } from '../../../server/database/openDatabase';
+import { PAGE } from '../../../server/database/recordPages';
+import { ENGINES, newStorage, serverOn, signedIn } from '../../engines';
 import { entryItem } from '../../pushItems';
 import { startStandIn } from '../../standIn';
+import { RELEASED_SECRET, releasedBackup, releasedFile, releasedStorage, RELEASES } from './files';
 
-const read = (name) => readFileSync(join('test/released/server', name));
-const client = JSON.parse(read('client.json'));
-const backup = gunzipSync(read('backup.jsonl.gz')).toString().trim().split('\n');
-const dataDir = mkdtempSync(join(tmpdir(), 'released-'));
-afterAll(() => rmSync(dataDir, { recursive: true }));
+const clientOf = (release) => JSON.parse(readFileSync(releasedFile(release, 'client.json')));
 
-async function releasedStorage(engine) {
-  if (engine === 'sqlite') {
-    writeFileSync(sqliteFileIn(dataDir), gunzipSync(read('diary.sqlite.gz')));
-    return { dataDir };
-  }
-  const databaseUrl = await newPostgresUrl();
-  const loader = new pg.Client(databaseUrl);
-  await loader.connect();
-  await loader.query(gunzipSync(read('postgres.sql.gz')).toString());
-  await loader.end();
-  return { dataDir, databaseUrl };
+async function start(storage) {
+  const database = openDatabase(storage);
+  const server = await startStandIn({ database, authSecret: RELEASED_SECRET });
+  await finishDeletions(database);
+  return server;
 }
 
-async function expectEverything(server) {
+async function expectEverything(server, release) {
+  const client = clientOf(release);
   const phone = await signedIn(server, 'client@example.com');
   expect((await phone.pull()).body.changes).toEqual(client.changes);
   expect(await phone.get('/me')).toMatchObject({ displayName: 'Client', paperTone: 'dark' });
   for (const [path, answer] of Object.entries(client.answers)) {
     expect(await phone.get(path)).toEqual(answer);
   }
-  const other = await signedIn(server, 'other@example.com');
-  expect(await other.records()).toMatchObject([{ text: 'Another diary' }]);
+
   const asPlatform = async (path) => (await server.platform('GET', `/platform/${path}`)).body;
+  const recordsOf = async (email, seen?) => (await signedIn(server, email)).records(seen);
   expect(await asPlatform('accounts/invited@example.com/goals')).toEqual({ cycles: [] });
-  expect(await asPlatform('deletion-requests')).toMatchObject({
-    deletionRequests: [{ email: 'deleted@example.com' }],
-  });
+  expect(await recordsOf('other@example.com')).toMatchObject([{ text: 'Another diary' }]);
+  expect(await recordsOf('large@example.com')).toHaveLength(release === '0.2.0' ? 20 : 0);
+  const [{ email, ...seen }] = (await asPlatform('deletion-requests')).deletionRequests;
+  expect([email, await recordsOf(email, seen)]).toEqual(['deleted@example.com', []]);
 }
 
-describe.each(ENGINES)('the released %s database', (engine) => {
-  let server;
+const pairs = RELEASES.flatMap((release) => ENGINES.map((engine) => [release, engine]));
+
+describe.each(pairs)('the database of %s on %s', (release, engine) => {
+  let server, storage;
   beforeAll(async () => {
-    const database = openDatabase(await releasedStorage(engine));
-    server = await startStandIn({ database, authSecret: 'test-secret-'.repeat(3) });
+    storage = await releasedStorage(release, engine);
+    server = await start(storage);
   });
   afterAll(() => server.close());
 
-  test('opens with every account, record and deletion', () => expectEverything(server));
+  test('opens with every account, record and deletion', () => expectEverything(server, release));
 
   test('keeps a phone signed in, with its epoch and its cursor', async () => {
-    const { refreshToken, syncEpoch, since } = client[engine];
+    const { refreshToken, syncEpoch, since } = clientOf(release)[engine];
     const { body } = await server.call('', 'POST', '/auth/session/refresh', { refreshToken });
     const phone = await signedIn(server, 'client@example.com');
     await phone.push([entryItem(phone.userId, { hour: 11, text: 'New' })]);
@@ -66,25 +60,66 @@ describe.each(ENGINES)('the released %s database', (engine) => {
   });
 
   test('knows whether the released backup is its own', async () => {
-    expect(await knowsDeletions(server.database, await examineBackup(backup))).toBe(
-      engine === 'sqlite',
-    );
+    const accounts = await examineBackup(releasedBackup(release));
+    expect(await knowsDeletions(server.database, accounts)).toBe(engine === 'sqlite');
   });
 
   if (engine !== 'sqlite') return;
-  test('keeps no copy, from before the upgrade, of a diary deleted after it', async () => {
+  test('has the same tables and indexes as a new one', async () => {
+    const schemaOf = async (database) => {
+      await migrate(database);
+      return sql`select name, sql from sqlite_master order by name`.execute(database.queries);
+    };
+    const fresh = await withDatabase(await newStorage(engine), 'write', schemaOf);
+    expect(await schemaOf(server.database)).toEqual(fresh);
+  });
+
+  test('keeps no copy, from before the upgrade, of a deleted diary', async () => {
     await (await signedIn(server, 'client@example.com')).call('POST', '/me/deletion-request');
-    const file = readFileSync(sqliteFileIn(dataDir));
-    const words = ['Année', 'A steady year', 'Another diary'];
+    await compactAfterDeletions(server.database);
+    const file = readFileSync(sqliteFileIn(storage.dataDir));
+    const words = ['Année', 'A steady year', 'Deleted words', 'Another diary'];
     expect(words.filter((word) => file.includes(word))).toEqual(['Another diary']);
   });
 });
 
-describe.each(ENGINES)('the released backup', (engine) => {
+describe.each(pairs)('the backup of %s on %s', (release, engine) => {
   const server = serverOn(engine);
 
-  test(`restores whole into ${engine}`, async () => {
-    await restore(server.database, backup);
-    await expectEverything(server);
+  test('restores whole, and without the deleted diary', async () => {
+    await restore(server.database, releasedBackup(release));
+    await expectEverything(server, release);
   });
+});
+
+test.each([
+  ['0.1.0', 1.05],
+  ['0.2.0', 1.25],
+])('upgrading the SQLite file of %s makes it at most %f times as large', async (release, most) => {
+  const storage = await releasedStorage(release, 'sqlite');
+  const size = () => statSync(sqliteFileIn(storage.dataDir)).size;
+  const before = size();
+  await withDatabase(storage, 'write', migrate);
+  // Moving diaries holds one page of rows twice.
+  expect(size()).toBeLessThan(most * before + (release === '0.2.0' ? PAGE.bytes : 0));
+});
+
+test('an upgrade of the SQLite file of 0.2.0 carries on, whichever transaction is cut short', async () => {
+  for (let allowed = 0, wasCut = true; wasCut; allowed++) {
+    const storage = await releasedStorage('0.2.0', 'sqlite');
+    let writes = 0;
+    const cutShort = (work) => async (queries) => {
+      const result = await work(queries);
+      if (writes++ === allowed) throw new Error('Killed');
+      return result;
+    };
+    const outcome = await withDatabase(storage, 'write', (database) =>
+      migrate({ ...database, write: (work) => database.write(cutShort(work)) }),
+    ).catch(({ message }) => message);
+    wasCut = writes > allowed;
+    expect(outcome).toBe(wasCut ? 'Killed' : undefined);
+
+    const server = await start(storage);
+    await expectEverything(server, '0.2.0').finally(server.close);
+  }
 });
