@@ -24,7 +24,8 @@ export const ACCOUNT = {
   deletionTitle: 'Delete all your data?',
   deletionMessage:
     'Your diary, routines, goals, pulses and reflections will be erased from the server and from ' +
-    'this device, and every device will be signed out. This cannot be undone.',
+    'this device, and every device will be signed out. This cannot be undone. Your email ' +
+    'address and subscription stay, to record your request and let you start again.',
   deleting: 'Waiting for the server',
   deleted: 'Your data has been deleted',
   confirmDeletion: 'Delete my data',
