@@ -1,4 +1,5 @@
 import type * as z from 'zod/mini';
+import { ENTRY_DETAILS } from './entryContent';
 import { cycleId, entryId, pulseId, reflectionId, settingsId } from './ids';
 import * as records from './records';
 import { packAnswers } from './reflectionText';
@@ -29,8 +30,8 @@ interface Declaration<R> {
   typedText?: { part: keyof R & string; read: (record: R) => string };
   /** Fields that make sense only together, and so merge as one under the name of the first. */
   together?: (keyof R & string)[][];
-  /** Maps that merge key by key. */
-  byKey?: (keyof R & string)[];
+  /** A map that merges key by key. */
+  byKey?: keyof R & string;
   /** A time of which the earlier is kept, along with the fields that go together with it. */
   earliestWins?: keyof R & string;
   /** Completes every merge, for a field that does not merge by its stamp. */
@@ -44,7 +45,7 @@ export const ENTITIES: { [E in Entity]: Declaration<RecordTypes[E]> } = {
     scope: (entry) => entry.date,
     naturalId: entryId,
     typedText: { part: 'text', read: (entry) => entry.text },
-    together: [['text', 'deleted']],
+    together: [['text', 'deleted', 'fromRoutineId', 'filledBy', ...ENTRY_DETAILS]],
   },
   Routine: {
     schema: records.routineSchema,
@@ -68,7 +69,7 @@ export const ENTITIES: { [E in Entity]: Declaration<RecordTypes[E]> } = {
       ['note', 'deleted'],
       ['createdAt', 'late'],
     ],
-    byKey: ['progress'],
+    byKey: 'progress',
     earliestWins: 'createdAt',
   },
   Reflection: {

@@ -22,6 +22,3 @@ export const pulseId = (cycle: string) => naturalId('pulse', cycle);
 export const reflectionId = (cycle: string) => naturalId('reflection', cycle);
 
 export const settingsId = (userId: string) => naturalId('settings', userId);
-
-/** Tells apart the texts written in one record at one stamp, without keeping them. */
-export const checksumOf = (text: string) => naturalId('text', text).slice(0, 6);

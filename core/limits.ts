@@ -25,7 +25,7 @@ export const SYNC_LIMITS = {
   /** A record's own text and those that await a decision beside it. */
   recordTexts: 100,
   /** How many replaced texts a record remembers: enough for one edit to dismiss all that it holds. */
-  fates: 128,
+  replaced: 128,
   diaryBytes: 1024 * 1024 * 1024,
   pullRows: 2000,
   pullBytes: 4 * 1024 * 1024,

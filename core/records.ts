@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { weekdayOf } from './calendar';
+import { entryContentSchema } from './entryContent';
 import {
   dateField,
   hourField,
@@ -23,7 +24,6 @@ const synced = {
 };
 const userId = z.string();
 const segmentId = z._default(z.nullable(segmentIdField), null);
-const link = z._default(z.nullable(idField), null);
 const title = requiredTextField(TEXT_LIMITS.title, 'Give it a title');
 const order = z.int().check(z.gte(0));
 const answer = textField(TEXT_LIMITS.reflectionAnswer);
@@ -41,10 +41,7 @@ export const diaryEntrySchema = z
     date: dateField,
     hour: hourField,
     slot: slotField,
-    text: textField(TEXT_LIMITS.entry),
-    segmentId,
-    taskId: link,
-    fromRoutineId: link,
+    ...entryContentSchema.shape,
     /** The routine whose fill this slot holds or held. It outlasts an edit, a clear or a move. */
     filledBy: z.optional(z.nullable(idField)),
     /** When the user last cleared this slot. No routine made before then fills it. */
@@ -119,10 +116,25 @@ export const dailyTaskSchema = z.object({
   done: z.boolean(),
 });
 
+const rating = wholeNumberField(0, 10);
+
+/** Null, for one goal or for all, is read as no rating. */
+const ratings = z.codec(
+  z.nullable(z.record(idField, z.nullable(rating))),
+  z.record(idField, rating),
+  {
+    decode: (sent) =>
+      Object.fromEntries(
+        Object.entries(sent ?? {}).flatMap(([id, value]) => (value === null ? [] : [[id, value]])),
+      ),
+    encode: (kept) => kept,
+  },
+);
+
 export const pulseSchema = z.object({
   ...synced,
   cycleId: idField,
-  progress: z.record(idField, wholeNumberField(0, 10)),
+  progress: ratings,
   energy: wholeNumberField(1, 5),
   note: textField(TEXT_LIMITS.pulseNote),
   late: z.boolean(),

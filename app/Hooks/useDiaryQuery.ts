@@ -3,6 +3,7 @@ import { shiftDate, type CalendarDate } from '@Core/calendar';
 import type { Reader, Topic } from '@Services/database/Diary';
 import { readWrittenDates } from '@Services/entries/overview';
 import { listRoutines } from '@Services/routines/routines';
+import { keptTexts } from '@Services/sync/erasure';
 import { queriesOf } from '@Stores/queries';
 import { useDiary } from './useAccount';
 
@@ -22,6 +23,13 @@ export function useDiaryQuery<T>(
     queriesOf(diary),
   );
 }
+
+export const useKeptTexts = () =>
+  useDiaryQuery(
+    ['keptTexts'],
+    ['KeptTexts'],
+    async (reader) => (await keptTexts.get(reader)) ?? [],
+  ).data?.map(({ text }) => text) ?? [];
 
 export const useRoutines = () => useDiaryQuery(['routines'], ['Routine'], listRoutines);
 

@@ -69,8 +69,7 @@ export function useDraftedForm<Values extends FieldValues>(options: FormOptions<
           const changes = changedFields(saved, values);
           setHasChanges(Object.keys(changes).length > 0);
           // A reset, such as "Use this", names no field and types nothing.
-          const typedOver = name ? saved : undefined;
-          keepFormDraft(diary, draft, changes, replaces, typedOver).then(
+          keepFormDraft(diary, draft, changes, replaces, name !== undefined).then(
             () => setDraftFailure(undefined),
             (error) => setDraftFailure(writeFailureMessage(error)),
           );

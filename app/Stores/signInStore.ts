@@ -44,15 +44,18 @@ function showFailed(method: SignInMethod, error: unknown, retry = () => startSig
   show({ method, failure: { message: messageFor(error), retry: () => void retry() } });
 }
 
-async function finish(answer: SignInAnswer): Promise<void> {
+async function finish(answer: SignInAnswer, isRetry = false): Promise<void> {
   const { method } = answer;
   show({ method });
   try {
     await openSession(await redeem(device, answer));
     show();
   } catch (error) {
+    // The server spent the code on an answer that never came, so only a new code will do.
+    if (isRetry && error instanceof SignInExpiredError) return startSignIn(method);
     // With no answer from the server the code may be unused, which spares the user a second email.
-    showFailed(method, error, error instanceof UnreachableError ? () => finish(answer) : undefined);
+    const retry = error instanceof UnreachableError ? () => finish(answer, true) : undefined;
+    showFailed(method, error, retry);
   }
 }
 

@@ -1,180 +1,122 @@
 import { ENTITIES, type Entity, type RecordTypes } from '../entities';
+import { ENTRY_DETAILS, type EntryDetails } from '../entryContent';
 import type { DiaryEntry } from '../records';
-import type { SlotAddress } from '../slots';
 import { AUTOMATIC_STAMP, type Stamp } from '../stamps';
-import { CONTENT_PARTS, DETAILS, isAutomaticPart } from './entries';
-import type { Fate, Writing } from './notes';
-import { areAlike, removedKey, splitFields, type Fields, type Parts } from './parts';
-import {
-  fieldsOf,
-  ownWritings,
-  recordOf,
-  stateOf,
-  textPartOf,
-  typedTextOf,
-  type State,
-} from './state';
-import { fateOf, fatesOf, lastGone, mergeTexts, removalOf } from './writings';
+import type { Writing } from './notes';
+import { areEqual, isKeyOfMap, splitFields, type Fields, type Part, type Parts } from './parts';
+import { typedTextOf } from './shown';
+import { recordOf, stateOf, textPartOf, type State } from './state';
+import { choiceFor, entryOf, tagFrom, withoutText } from './writings';
 
 export interface Edit {
   at: Stamp;
-  /** Marks its words as this phone's. */
-  tag?: string;
+  /** Of the outbox item that carries it. */
+  itemId: string;
   /** The texts that the user saw it replace. Any other that it displaces is kept. */
   replaces?: readonly string[];
   /** Fields that count as changed even if their value is the same. */
   restates?: readonly string[];
-  /** An entry's words that it takes to another slot, where they are written at the same stamp. */
-  moves?: { text: string; to: SlotAddress };
-  /** The routine's fill that the slot showed, which may not have been stored. */
-  fill?: string;
-  /** Texts that it puts back in `otherTexts`, with their segments. */
-  offers?: { text: string; segmentId?: string | null }[];
+  /** It writes another entry in place of the stored one, and does not reword or recolour that. */
+  isNew?: boolean;
+  /** Texts that it puts back in `otherTexts`. */
+  offers?: readonly ({ text: string } & Partial<EntryDetails>)[];
 }
 
-const NOTHING: State = { updatedAt: AUTOMATIC_STAMP, parts: new Map(), writings: [], fates: [] };
-
-/** Notes, even empty ones, tell the merge that the record says for itself what it replaces. */
-function toSend<E extends Entity>(entity: E, state: State): RecordTypes[E] {
-  return { sync: { asOf: state.updatedAt }, ...recordOf(entity, state) };
-}
+const NOTHING: State = { updatedAt: AUTOMATIC_STAMP, parts: new Map(), writings: [] };
 
 /** The record to merge and to push for a user's edit. Only what it changes gets its stamp. */
 export function editedRecord<E extends Entity>(
   entity: E,
   stored: RecordTypes[E] | undefined,
-  fields: Fields,
+  fields: RecordTypes[E],
   edit: Edit,
 ): RecordTypes[E] {
-  const { at, tag, offers = [] } = edit;
-  const before = stored ? stateOf(entity, stored) : NOTHING;
-  const restates = [
-    ...(edit.restates ?? []),
-    ...(edit.moves || (stored && showsAnother(entity, stored, before)) ? ['text'] : []),
-  ];
-  const parts = editedParts(entity, before.parts, fields, { at, restates });
-  const textPart = textPartOf(entity, parts);
-  if (textPart?.at === at && typedTextOf(entity, fields)) textPart.tag = tag;
-  const shown = {
-    before: edit.fill ?? typedTextOf(entity, stored ?? { deleted: true }),
-    now: typedTextOf(entity, fields),
-  };
-  const fates =
-    textPart?.at === at
-      ? fatesOfRewrite(before, shown, edit)
-      : fatesOfDismissal(before, shown.now, edit);
-  const offered = offers
-    .filter(({ text }) => text !== shown.now)
-    .map(({ text, segmentId: value }): Writing => ({
-      text,
-      at,
-      tag,
-      ...(value !== undefined && { segmentId: { value, at } }),
-    }));
-  const texts = mergeTexts(
-    { writings: ownWritings(entity, fields, parts), fates: [...before.fates, ...fates] },
-    { writings: offered, fates: offered.map((writing) => fateOf(writing, 'leftOnOffer', at)) },
-  );
-  return toSend(entity, { updatedAt: at, parts, ...texts });
-}
+  const { at, itemId, replaces = [], offers = [] } = edit;
+  const { parts: before, writings } = stored ? stateOf(entity, stored) : NOTHING;
+  const parts = editedParts(entity, before, fields, edit);
+  const [textBefore, text] = [typedTextOf(entity, stored), typedTextOf(entity, fields)];
+  const isRewritten = textPartOf(entity, parts)?.at === at;
 
-/** Whether a conflict over a move has left an entry showing other than its newest words. */
-function showsAnother(entity: Entity, stored: Fields, { parts, writings, fates }: State): boolean {
-  if (entity !== 'DiaryEntry') return false;
-  const [own] = ownWritings(entity, stored, parts);
-  const isStanding = ({ text, at, tag }: Writing) =>
-    writings.some(
-      (one) =>
-        one.text === text && one.at === at && one.tag === tag && fatesOf(one, fates).length === 0,
-    );
-  const newest = typedTextOf(entity, parts.get('text')?.fields ?? {});
-  return newest !== typedTextOf(entity, stored) || (own !== undefined && !isStanding(own));
-}
-
-function editedParts(entity: Entity, before: Parts, fields: Fields, { at, restates }: Edit): Parts {
-  const stated = splitFields(entity, fieldsOf(entity, fields), at);
-  for (const name of before.keys()) {
-    const removed = !stated.has(name) && removedKey(entity, name, at);
-    if (removed) stated.set(name, removed);
+  const edited = edit.isNew ? undefined : writings.filter((one) => one.text === textBefore).at(-1);
+  const own: Writing =
+    edited && !isRewritten
+      ? { ...edited }
+      : { text, at, tag: tagFrom(itemId, 0), first: edited && entryOf(edited) };
+  for (const name of entity === 'DiaryEntry' ? ENTRY_DETAILS : []) {
+    const [value, kept] = [
+      (fields as Fields)[name],
+      edited && choiceFor(textBefore, name, writings),
+    ];
+    own[name] = areEqual(value, kept?.value) ? kept : { value, at };
   }
-  const changed = new Set(restates);
-  for (const [name, part] of stated) if (!areAlike(part, before.get(name))) changed.add(name);
 
-  if (entity === 'DiaryEntry') {
-    const text = before.get('text');
-    const wasVacant = text?.fields.deleted || isAutomaticPart(text);
-    // A rewording made elsewhere may yet beat a clear, and then it needs its details.
-    const spared: readonly string[] = fields.deleted ? DETAILS : [];
-    const content = CONTENT_PARTS.filter((name) => !spared.includes(name));
-    for (const name of spared) changed.delete(name);
-    if (wasVacant && content.some((name) => changed.has(name))) {
-      for (const name of content) changed.add(name);
-    }
-    if (changed.has('text')) changed.add('fromRoutineId');
-  } else if (before.size === 0 && !typedTextOf(entity, fields)) {
-    // A note left blank is no edit, so it must not displace one typed elsewhere.
-    changed.delete(ENTITIES[entity].typedText?.part ?? '');
+  const offered = offers.map((offer, index): Writing => {
+    const choices = ENTRY_DETAILS.map((name) => [name, { value: offer[name] ?? null, at }]);
+    return {
+      text: offer.text,
+      at,
+      tag: tagFrom(itemId, index + 1),
+      ...Object.fromEntries(choices),
+    };
+  });
+  const replaced = writings
+    .filter((one) => !one.text || (one.text === text ? isRewritten : replaces.includes(one.text)))
+    .map(withoutText);
+  return toSend(entity, {
+    updatedAt: at,
+    parts,
+    writings: [...replaced, ...offered, ...(text && (isRewritten || edited) ? [own] : [])],
+  });
+}
+
+function editedParts(entity: Entity, before: Parts, fields: Fields, edit: Edit): Parts {
+  const { at, isNew, restates = [] } = edit;
+  const stated = splitFields(entity, fields, { asOf: at });
+  for (const name of before.keys()) {
+    if (isKeyOfMap(name) && !stated.has(name)) stated.set(name, { fields: {}, at });
   }
 
   const parts = new Map(before);
   for (const [name, part] of stated) {
-    if (changed.has(name)) parts.set(name, part);
-    else if (!parts.has(name)) parts.set(name, { ...part, at: AUTOMATIC_STAMP });
+    const held = before.get(name);
+    const isText = name === ENTITIES[entity].typedText?.part;
+    if (isText && !held && !fields.deleted && !typedTextOf(entity, fields)) {
+      // A note left blank is no edit, so it must not displace one typed elsewhere.
+      parts.set(name, { ...part, at: AUTOMATIC_STAMP });
+    } else if (
+      !held ||
+      restates.includes(name) ||
+      (isText && isNew) ||
+      differs(part, held, isText)
+    ) {
+      parts.set(name, part);
+    }
   }
   return parts;
 }
 
-function fatesOfDismissal(
-  { writings, fates }: State,
-  shown: string,
-  { at, replaces }: Edit,
-): Fate[] {
-  return writings
-    .filter(({ text }) => text !== shown && replaces?.includes(text))
-    .map((writing) => removalOf(writing, fates, at));
-}
-
-function fatesOfRewrite(
-  { writings, fates, parts }: State,
-  shown: { before: string; now: string },
-  { at, tag, replaces = [], moves }: Edit,
-): Fate[] {
-  // A routine's fill, or words that went while the editor was open. Another phone may move either.
-  const unlisted = replaces
-    .filter((text) => !writings.some((writing) => writing.text === text))
-    .map((text): Writing => {
-      const gone = text === shown.before ? undefined : lastGone(text, fates);
-      return gone ?? { text, at: parts.get('text')?.at ?? AUTOMATIC_STAMP };
-    });
-
-  return [...writings, ...unlisted].flatMap((writing) => {
-    const isOnOffer = writings.includes(writing) && fatesOf(writing, fates).length > 0;
-    if (writing.text === moves?.text && !isOnOffer) {
-      const { date, hour, slot } = moves.to;
-      const [segmentId = AUTOMATIC_STAMP, taskId = AUTOMATIC_STAMP] = DETAILS.map(
-        (name) => parts.get(name)?.at,
-      );
-      const move = { date, hour, slot, ...(tag && { tag }), took: { segmentId, taskId } };
-      return { ...fateOf(writing, 'moved', at), move };
-    }
-    if (writing.text === shown.now || replaces.includes(writing.text)) {
-      return fateOf(writing, isOnOffer ? 'dismissed' : 'replaced', at);
-    }
-    return moves && !isOnOffer ? fateOf(writing, 'leftOnOffer', at) : [];
-  });
+/** A new colour or task is no change to an entry's text. Its writing records those. */
+function differs(one: Part, other: Part, isText: boolean): boolean {
+  const ignored: string[] = isText ? ENTRY_DETAILS : [];
+  return Object.keys({ ...one.fields, ...other.fields })
+    .filter((name) => !ignored.includes(name))
+    .some((name) => !areEqual(one.fields[name], other.fields[name]));
 }
 
 /**
  * A routine's rewrite of an entry. It keeps the text's stamp and outranks only the version that it
  * was made from, so it loses to every edit that it has not seen.
  */
-export function refilledEntry(stored: DiaryEntry, fields: Fields): DiaryEntry {
-  const before = stateOf('DiaryEntry', stored);
-  const { at = AUTOMATIC_STAMP, rank = 0 } = before.parts.get('text') ?? {};
-  const parts = new Map(before.parts);
-  for (const [name, part] of splitFields('DiaryEntry', fields, AUTOMATIC_STAMP)) {
-    if (name === 'text') parts.set(name, { ...part, at, rank: rank + 1 });
-    else if (CONTENT_PARTS.includes(name)) parts.set(name, part);
-  }
-  return toSend('DiaryEntry', { ...before, parts, writings: [] });
+export function refilledEntry(stored: DiaryEntry, fill: DiaryEntry): DiaryEntry {
+  const { updatedAt, parts, writings } = stateOf('DiaryEntry', stored);
+  const { at = AUTOMATIC_STAMP, refills = 0 } = parts.get('text') ?? {};
+  const { fields = {} } = splitFields('DiaryEntry', fill, { asOf: at }).get('text') ?? {};
+  parts.set('text', { fields, at, refills: refills + 1 });
+  return toSend('DiaryEntry', { updatedAt, parts, writings: writings.filter(({ text }) => !text) });
+}
+
+/** `replaced`, even empty, tells the merge that this sender names writings by their ids. */
+function toSend<E extends Entity>(entity: E, state: State): RecordTypes[E] {
+  const record = recordOf(entity, state);
+  return { ...record, sync: { asOf: state.updatedAt, replaced: [], ...record.sync } };
 }

@@ -1,109 +1,87 @@
-import { ENTITIES, type Entity, type RecordTypes, type SyncedRecord } from '../entities';
+import { ENTITIES, type Entity, type RecordTypes } from '../entities';
+import { SYNC_LIMITS } from '../limits';
 import type { DiaryEntry } from '../records';
-import { AUTOMATIC_STAMP, isLater, laterOf, type Stamp } from '../stamps';
-import { keepFillWhole } from './entries';
+import { laterOf } from '../stamps';
+import { matchByWords } from './byWords';
+import { notesOf } from './notes';
 import { mergeParts } from './parts';
-import { notesOf, recordOf, stateOf, typedTextOf, type State } from './state';
-import { fateOf, lastGone, mergeTexts, removalOf, type Texts } from './writings';
+import { isAutomatic, otherTextsOf, textsOnScreen, typedTextOf } from './shown';
+import { recordOf, stateOf, textPartOf } from './state';
+import { detailsFor, mergeWritings } from './writings';
 
-/**
- * The one merge, for the server and for local saves. Each field takes its newer value, and a text
- * that loses stays in `otherTexts` unless a user saw it go. An edit says which those were in its
- * `sync` notes, or failing that in `replaces`.
- */
+export * from './shown';
+
+// The one merge, for the server and for local saves. It has three rules:
+//   1. Each field takes its newer value (parts.ts).
+//   2. A typed text stays, shown or in `otherTexts`, until either side has seen it replaced.
+//   3. An entry has the colour and task last chosen for it, in any of its wordings (writings.ts).
+
+/** The outbox item that a record came in. `replaces` is missing where it is a copy, not an edit. */
+interface Item {
+  id: string;
+  replaces?: readonly string[];
+}
+
 export function mergeRecord<E extends Entity>(
   entity: E,
   stored: RecordTypes[E] | undefined,
   incoming: RecordTypes[E],
-  replaces: readonly string[] = [],
+  item?: Item,
 ): RecordTypes[E] {
-  const merged = stored ? mergeTwo(entity, stored, incoming, replaces) : alone(entity, incoming);
+  const merged = stored ? mergeTwo(entity, stored, incoming, item) : alone(entity, incoming);
   return ENTITIES[entity].finish?.(merged, stored, incoming) ?? merged;
 }
 
 function alone<E extends Entity>(entity: E, record: RecordTypes[E]): RecordTypes[E] {
-  const hasNotes = Object.keys(record.sync ?? {}).length > 1;
-  if (hasNotes || otherTextsOf(entity, record).length > 0) {
-    return recordOf(entity, stateOf(entity, record));
-  }
-  // Most of a long push is new entries, which have nothing to work out.
-  if (!record.sync) return record;
-  const { sync, ...fields } = record;
-  return fields as RecordTypes[E];
+  const isPlain = !record.sync && otherTextsOf(entity, record).length === 0;
+  return isPlain ? record : recordOf(entity, stateOf(entity, record));
 }
 
 function mergeTwo<E extends Entity>(
   entity: E,
   stored: RecordTypes[E],
   incoming: RecordTypes[E],
-  replaces: readonly string[],
+  item?: Item,
 ): RecordTypes[E] {
-  const [held, sent] = [stateOf(entity, stored), stateOf(entity, incoming)];
-  const hasNotes = notesOf(incoming) !== undefined;
-  const parts = mergeParts(entity, held.parts, sent.parts, hasNotes);
-  if (entity === 'DiaryEntry') keepFillWhole(parts, [held.parts, sent.parts]);
-  const shown = { held: typedTextOf(entity, stored), sent: typedTextOf(entity, incoming) };
-  const texts = mergeTexts(held, hasNotes ? sent : textsByName(held, sent, shown, replaces));
-  return recordOf(entity, { updatedAt: laterOf(held.updatedAt, sent.updatedAt), parts, ...texts });
-}
+  const notes = notesOf(incoming);
+  const held = stateOf(entity, stored);
+  // The fields that merge with the text may be left out too, and then keep their values.
+  const leftOut = item && !notes && textPartOf(entity, held.parts)?.fields;
+  const sent = stateOf(entity, { ...leftOut, ...incoming });
+  const parts = mergeParts(entity, held.parts, sent.parts, !notes);
 
-/** What an edit with no notes does to the stored writings, which it can name only by their text. */
-function textsByName(
-  held: State,
-  { updatedAt: at, writings }: State,
-  shown: { held: string; sent: string },
-  replaces: readonly string[],
-): Texts {
-  const [named, known] = [new Set(replaces), new Set(held.writings.map(({ text }) => text))];
-  const replaced = held.writings.filter(({ text, at: writtenAt }) =>
-    isLater(at, writtenAt)
-      ? named.has(text) || text === shown.sent
-      : named.has(text) && text !== shown.held && text !== shown.sent,
-  );
-  const gone = [...named].flatMap((text) => (!known.has(text) && lastGone(text, held.fates)) || []);
-  return {
-    writings: writings.filter(
-      ({ text }) => text === shown.sent || !(named.has(text) || known.has(text)),
-    ),
-    fates: [
-      ...replaced.map((writing) => removalOf(writing, held.fates, at)),
-      ...gone.map((writing) => fateOf(writing, 'replaced', at)),
-    ],
-  };
-}
+  let both = [...held.writings, ...sent.writings];
+  const sentText = textPartOf(entity, sent.parts);
+  if (sentText && item && (item.replaces || !notes)) {
+    const winner = typedTextOf(entity, textPartOf(entity, parts)?.fields);
+    const writesText = sentText.at === sent.updatedAt && !isAutomatic(incoming);
+    both = matchByWords(held.writings, sent.writings, {
+      itemId: item.id,
+      notes,
+      at: sent.updatedAt,
+      text: writesText ? typedTextOf(entity, incoming) : '',
+      replaces: item.replaces?.filter((text) => text !== winner) ?? [],
+    });
+  }
 
-/** When a field last changed. Of fields that merge together, name the first. */
-export function stampOf(entity: Entity, record: SyncedRecord, field: string): Stamp {
-  return stateOf(entity, record).parts.get(field)?.at ?? AUTOMATIC_STAMP;
-}
-
-/** Whether the app wrote what the record shows by itself, as it does a routine's fill. */
-export function isAutomatic(record: SyncedRecord): boolean {
-  const notes = notesOf(record);
-  const isRefill = notes?.refills !== undefined && notes.covered?.text === undefined;
-  return isRefill || record.updatedAt === AUTOMATIC_STAMP;
-}
-
-export function otherTextsOf(entity: Entity, record?: SyncedRecord): string[] {
-  return record && ENTITIES[entity].typedText && 'otherTexts' in record ? record.otherTexts : [];
+  const writings = mergeWritings(both);
+  const forgotten = new Set(writings.filter(({ text }) => !text).slice(0, -SYNC_LIMITS.replaced));
+  return recordOf(entity, {
+    updatedAt: laterOf(held.updatedAt, sent.updatedAt),
+    parts,
+    writings: writings.filter((one) => !forgotten.has(one)),
+  });
 }
 
 /** How many texts a record holds, counting the same words again for each phone that typed them. */
-export function countWritings(entity: Entity, record?: SyncedRecord): number {
+export function countWritings(entity: Entity, record?: RecordTypes[Entity]): number {
   return (record && notesOf(record)?.writings?.length) ?? textsOnScreen(entity, record).length;
 }
 
-/** The segment that each of an entry's other texts was written with, where that is known. */
+/** The segment that each of an entry's other texts has. */
 export function otherSegmentsOf(entry: DiaryEntry): Record<string, string | null> {
+  const { writings } = stateOf('DiaryEntry', entry);
   return Object.fromEntries(
-    (notesOf(entry)?.writings ?? []).flatMap(({ text, segmentId }) =>
-      segmentId && entry.otherTexts.includes(text) ? [[text, segmentId.value]] : [],
-    ),
+    entry.otherTexts.map((text) => [text, detailsFor(text, writings).segmentId]),
   );
-}
-
-/** The texts that an editor shows for a record, which a save from that editor replaces. */
-export function textsOnScreen(entity: Entity, record: SyncedRecord | undefined): string[] {
-  const own = record && typedTextOf(entity, record);
-  return [...(own ? [own] : []), ...otherTextsOf(entity, record)];
 }

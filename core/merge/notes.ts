@@ -1,67 +1,54 @@
 import * as z from 'zod/mini';
-import { dateField, hourField, idField, segmentIdField, slotField, stampField } from '../fields';
-import { SYNC_LIMITS } from '../limits';
-import { isLater } from '../stamps';
+import { entryDetailsSchema, type EntryDetails } from '../entryContent';
+import { stampField } from '../fields';
+import { isLater, type Stamp } from '../stamps';
 
-const segmentId = z.nullable(segmentIdField);
-const link = z.nullable(idField);
-/** Tells phones apart where two may give the same stamp to the same words. */
+/** Names one writing. The tag is random, since two phones can give the same stamp. */
+export interface WritingId {
+  at: Stamp;
+  tag?: string;
+}
+
+/** An entry's colour or task, and when it was chosen. */
+export interface Choice {
+  value: unknown;
+  at: Stamp;
+}
+
+/** One text as one edit wrote it. */
+export interface Writing extends WritingId, Partial<Record<keyof EntryDetails, Choice>> {
+  /** Left out once someone who saw it has replaced it. */
+  text?: string;
+  /** In a rewording, the writing that its entry began with. */
+  first?: WritingId;
+}
+
 const tag = z.optional(z.string().check(z.maxLength(12)));
-
-/** What became of one writing of a text. The text itself is not kept. */
-const fateSchema = z.object({
-  writtenAt: stampField,
-  tag,
-  checksum: z.string().check(z.maxLength(8)),
-  /**
-   * `withdrawn` and `leftOnOffer` keep the text in `otherTexts`, until it is `dismissed`: its move
-   * gave way, or the entry over it moved.
-   */
-  kind: z.enum(['replaced', 'moved', 'withdrawn', 'leftOnOffer', 'dismissed']),
-  at: stampField,
-  /** Where withdrawn words came from, and when they were written there. */
-  from: z.optional(
-    z.object({ date: dateField, hour: hourField, slot: slotField, tag, writtenAt: stampField }),
-  ),
-  /** Where a move went, and the stamps of the details that it took along. */
-  move: z.optional(
-    z.object({
-      date: dateField,
-      hour: hourField,
-      slot: slotField,
-      tag,
-      took: z.object({ segmentId: stampField, taskId: stampField }),
-    }),
-  ),
-});
+const writingId = z.object({ at: stampField, tag });
+const choices = Object.entries(entryDetailsSchema.shape).map(
+  ([name, value]) => [name, z.optional(z.object({ value, at: stampField }))] as const,
+);
+const wordless = {
+  ...Object.fromEntries(choices),
+  ...writingId.shape,
+  first: z.optional(writingId),
+};
 
 /** A record's `sync` field: what the merge needs to know beyond what the record shows. */
 export function syncNotesField(text: z.ZodMiniString<string>) {
-  const writing = z.object({
-    text: text.check(z.minLength(1)),
-    at: stampField,
-    tag,
-    segmentId: z.optional(z.object({ value: segmentId, at: stampField })),
-    taskId: z.optional(z.object({ value: link, at: stampField })),
-  });
   const notes = z.object({
     /** The `updatedAt` that these notes describe. An edit that ignores them makes them stale. */
     asOf: stampField,
     /** When the fields not named in `changedAt` last changed. By default `asOf`. */
     since: z.optional(stampField),
     changedAt: z.optional(z.record(z.string(), stampField)),
-    tag,
-    /** Every typed text that nobody has replaced, where the record's own fields do not say it. */
-    writings: z.optional(z.array(writing)),
-    fates: z.optional(z.array(fateSchema).check(z.maxLength(SYNC_LIMITS.fates))),
-    /** The newest values of those fields in which an entry shows something else. */
-    covered: z.optional(
-      z.partial(
-        z.object({ text, deleted: z.boolean(), segmentId, taskId: link, fromRoutineId: link }),
-      ),
-    ),
     /** How often routines have rewritten the entry since a user last did. */
     refills: z.optional(z.int().check(z.gte(1))),
+    /** Of the writing that the record shows. */
+    tag,
+    /** Those that nobody has replaced. Left out where the record itself says all about them. */
+    writings: z.optional(z.array(z.object({ ...wordless, text: text.check(z.minLength(1)) }))),
+    replaced: z.optional(z.array(z.object(wordless))),
   });
   return z.optional(
     notes.check(
@@ -75,5 +62,10 @@ export function syncNotesField(text: z.ZodMiniString<string>) {
 }
 
 export type SyncNotes = NonNullable<z.infer<ReturnType<typeof syncNotesField>>>;
-export type Writing = NonNullable<SyncNotes['writings']>[number];
-export type Fate = z.infer<typeof fateSchema>;
+
+export const notesOf = ({ sync, updatedAt }: { sync?: SyncNotes; updatedAt: Stamp }) =>
+  sync?.asOf === updatedAt ? sync : undefined;
+
+export function lastChangeOf(field: string, { asOf, since, changedAt = {} }: SyncNotes): Stamp {
+  return (Object.hasOwn(changedAt, field) ? changedAt[field] : since) ?? asOf;
+}

@@ -1,6 +1,6 @@
 import { ENTITIES, type Entity } from '../entities';
-import { AUTOMATIC_STAMP, compareStamps, compareText, isLater, type Stamp } from '../stamps';
-import type { SyncNotes } from './notes';
+import { compareStamps, compareText, isLater, type Stamp } from '../stamps';
+import { lastChangeOf, type SyncNotes } from './notes';
 
 export type Fields = Record<string, unknown>;
 
@@ -8,118 +8,83 @@ export type Fields = Record<string, unknown>;
 export interface Part {
   fields: Fields;
   at: Stamp;
-  /** Decides between two parts of the same stamp, ahead of their values. */
-  rank?: number;
-  tag?: string;
+  refills?: number;
 }
 
-/** By the name of the part's first field, or `field/key`. */
+/** By the first field's name, or `map/key`. `map/*` stands for every key that is not listed. */
 export type Parts = Map<string, Part>;
 
-interface Layout {
-  together?: readonly (readonly string[])[];
-  byKey?: readonly string[];
-  earliestWins?: string;
-}
-
-const layoutOf = (entity: Entity): Layout => ENTITIES[entity];
-
-/** The part that says that a map no longer has a key, if `name` is a key's. */
-export function removedKey(entity: Entity, name: string, at: Stamp): Part | undefined {
-  const map = layoutOf(entity).byKey?.find((field) => name.startsWith(`${field}/`));
-  return map ? { fields: { [map]: {} }, at } : undefined;
-}
+export const isKeyOfMap = (name: string) => name.includes('/');
 
 /** Splits a record's fields, those that this release does not know included. */
-export function splitFields(
-  entity: Entity,
-  fields: Fields,
-  since: Stamp,
-  changedAt: SyncNotes['changedAt'] = {},
-): Parts {
-  const { together, byKey } = layoutOf(entity);
-  const stamps = new Map(Object.entries(changedAt));
+export function splitFields(entity: Entity, record: Fields, notes: SyncNotes): Parts {
+  const { together, byKey, typedText } = ENTITIES[entity];
+  const { updatedAt, sync, ...fields } = record;
   const parts: Parts = new Map();
   const add = (name: string, own: Fields) =>
-    parts.set(name, { fields: own, at: stamps.get(name) ?? since });
+    parts.set(name, { fields: own, at: lastChangeOf(name, notes) });
 
+  // A key that has a stamp but no value was removed.
+  for (const name of Object.keys(notes.changedAt ?? {}).filter(isKeyOfMap)) add(name, {});
   for (const [field, value] of Object.entries(fields)) {
-    if (value === undefined) continue;
-    const group = together?.find((names) => names.includes(field));
-    if (group) {
-      if (field === group[0]) add(field, Object.fromEntries(group.map((of) => [of, fields[of]])));
-    } else if (byKey?.includes(field)) {
-      add(field, { [field]: {} });
+    if (value === undefined || (typedText && field === 'otherTexts')) continue;
+    const group = together?.find((names: string[]) => names.includes(field)) ?? [field];
+    if (field === byKey) {
       for (const [key, member] of Object.entries(value as Fields)) {
-        add(`${field}/${key}`, { [field]: { [key]: member } });
+        add(`${field}/${key}`, { [key]: member });
       }
-    } else {
-      add(field, { [field]: value });
+    } else if (field === group[0]) {
+      const given = group.filter((name) => fields[name] !== undefined);
+      add(field, Object.fromEntries(given.map((name) => [name, fields[name]])));
     }
-  }
-  for (const [name, at] of stamps) {
-    const removed = !parts.has(name) && removedKey(entity, name, at);
-    if (removed) parts.set(name, removed);
   }
   return parts;
 }
 
 export function joinFields(entity: Entity, parts: Parts): Fields {
-  const { byKey } = layoutOf(entity);
-  const joined: Fields = {};
-  for (const { fields } of parts.values()) {
-    for (const [field, value] of Object.entries(fields)) {
-      joined[field] = byKey?.includes(field) ? Object.assign(joined[field] ?? {}, value) : value;
-    }
+  const { byKey } = ENTITIES[entity];
+  const [record, map]: [Fields, Fields] = [{}, {}];
+  for (const [name, { fields }] of parts) {
+    Object.assign(name.startsWith(`${byKey}/`) ? map : record, fields);
   }
-  return joined;
+  return byKey ? { ...record, [byKey]: map } : record;
 }
 
-/** The parts' stamps, in the fewest notes that give them back. */
-export function stampNotes(
-  entity: Entity,
-  parts: Parts,
-  updatedAt: Stamp,
-): Pick<SyncNotes, 'since' | 'changedAt'> {
-  let since = updatedAt;
+/** `since` is the oldest stamp. `changedAt` lists the newer parts, and the removed keys. */
+export function noteStamps(parts: Parts, asOf: Stamp): SyncNotes {
+  let since = asOf;
   for (const { at } of parts.values()) if (isLater(since, at)) since = at;
-  const named = [...parts]
-    .filter(([name, part]) => part.at !== since || areAlike(part, removedKey(entity, name, since)))
+  const listed = [...parts]
+    .filter(([, { at, fields }]) => at !== since || Object.keys(fields).length === 0)
     .map(([name, { at }]) => [name, at]);
   return {
-    ...(since !== updatedAt && { since }),
-    ...(named.length > 0 && { changedAt: Object.fromEntries(named) }),
+    asOf,
+    ...(since !== asOf && { since }),
+    ...(listed.length > 0 && { changedAt: Object.fromEntries(listed) }),
   };
 }
 
-const compareValues = (one: Part, other: Part) =>
-  compareText(JSON.stringify(one.fields), JSON.stringify(other.fields));
+export const compareValues = (one: unknown, other: unknown) =>
+  compareText(JSON.stringify(one), JSON.stringify(other));
 
-export const areAlike = (one: Part, other?: Part) => !!other && compareValues(one, other) === 0;
+export const areEqual = (one: unknown, other: unknown) =>
+  compareValues(one ?? null, other ?? null) === 0;
 
-/**
- * Takes the newer of each part. With `tiesByValue` two edits of one stamp give the same result in
- * either order; otherwise, and between what the app wrote by itself, the stored part stays.
- */
-export function mergeParts(entity: Entity, stored: Parts, incoming: Parts, tiesByValue: boolean) {
-  const { earliestWins } = layoutOf(entity);
-  function compare(name: string, part: Part, held: Part): number {
-    const byStamp = compareStamps(part.at, held.at);
-    if (name === earliestWins) return compareValues(held, part) || byStamp;
-    const byRank = (part.rank ?? 0) - (held.rank ?? 0);
-    const areEdits = tiesByValue && part.at !== AUTOMATIC_STAMP;
-    return (
-      byStamp ||
-      (areEdits || part.rank
-        ? byRank || compareValues(part, held) || compareText(part.tag ?? '', held.tag ?? '')
-        : 0)
-    );
+/** Takes the newer of each part. A tie goes to the greater value, unless `storedWinsTies`. */
+export function mergeParts(entity: Entity, stored: Parts, sent: Parts, storedWinsTies = false) {
+  function beats(name: string, part: Part, held: Part): boolean {
+    const byAge = compareStamps(part.at, held.at) || (part.refills ?? 0) - (held.refills ?? 0);
+    const byValue = () => compareValues(part.fields, held.fields);
+    if (name === ENTITIES[entity].earliestWins) return (-byValue() || byAge) > 0;
+    return (byAge || (storedWinsTies ? 0 : byValue())) > 0;
   }
 
-  const merged = new Map(stored);
-  for (const [name, part] of incoming) {
-    const held = stored.get(name);
-    if (!held || compare(name, part, held) > 0) merged.set(name, part);
+  const merged: Parts = new Map([...stored, ...sent]);
+  for (const name of merged.keys()) {
+    const [held, part] = [stored, sent].map(
+      (side) => side.get(name) ?? side.get(name.replace(/\/.*/, '/*')),
+    );
+    if (held && part) merged.set(name, beats(name, part, held) ? part : held);
   }
   return merged;
 }

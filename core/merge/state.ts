@@ -1,90 +1,73 @@
 import { ENTITIES, type Entity, type RecordTypes, type SyncedRecord } from '../entities';
-import type { Stamp } from '../stamps';
-import { DETAILS, isAutomaticPart, shownInstead } from './entries';
-import type { SyncNotes, Writing } from './notes';
-import { joinFields, splitFields, stampNotes, type Fields, type Parts } from './parts';
-import { mergeTexts, type Texts } from './writings';
+import { ENTRY_DETAILS } from '../entryContent';
+import { AUTOMATIC_STAMP, type Stamp } from '../stamps';
+import { lastChangeOf, notesOf, type SyncNotes, type Writing } from './notes';
+import { areEqual, joinFields, noteStamps, splitFields, type Fields, type Parts } from './parts';
+import { otherTextsOf, typedTextOf } from './shown';
+import { detailsFor, mergeWritings } from './writings';
 
-/** A record as the merge sees it. The record itself is what this shows, plus its `sync` notes. */
-export interface State extends Texts {
+/** A record as the merge works on it. `stateOf` and `recordOf` turn each into the other. */
+export interface State {
   updatedAt: Stamp;
   parts: Parts;
+  writings: Writing[];
 }
-
-export const notesOf = ({ sync, updatedAt }: SyncedRecord) =>
-  sync?.asOf === updatedAt ? sync : undefined;
 
 export const textPartOf = (entity: Entity, parts: Parts) =>
   parts.get(ENTITIES[entity].typedText?.part ?? '');
 
-/** Empty for a tombstone, and for an entity whose texts are not kept in a conflict. */
-export function typedTextOf(entity: Entity, fields: Fields): string {
-  return (!fields.deleted && ENTITIES[entity].typedText?.read(fields as never)) || '';
-}
-
-/** The writing that these fields show, unless there is none or nobody typed it. */
-export function ownWritings(entity: Entity, fields: Fields, parts: Parts): Writing[] {
-  const [text, part] = [typedTextOf(entity, fields), textPartOf(entity, parts)];
-  if (!text || !part || isAutomaticPart(part)) return [];
-  const writing: Writing = { text, at: part.at, ...(part.tag && { tag: part.tag }) };
-  for (const name of entity === 'DiaryEntry' ? DETAILS : []) {
-    const at = parts.get(name)?.at;
-    if (at) writing[name] = { value: fields[name] as string | null, at };
-  }
-  return [writing];
-}
-
-/** The writings of a record whose notes list none. */
-function impliedWritings(entity: Entity, fields: Fields, parts: Parts): Writing[] {
-  const at = textPartOf(entity, parts)?.at;
-  if (!at) return [];
-  // Dated just before the record's own text, since they lost to it.
-  const lostAt = () => new Date(Date.parse(at) - 1).toISOString();
-  const others = ((fields.otherTexts ?? []) as string[]).filter(Boolean);
-  const own = ownWritings(entity, fields, parts);
-  if (others.length === 0) return own;
-  const writings = [...own, ...others.map((text) => ({ text, at: lostAt() }))];
-  return mergeTexts({ writings, fates: [] }).writings;
-}
-
-/** A record's fields, less those that the merge works out. */
-export function fieldsOf(entity: Entity, { updatedAt, sync, ...fields }: Fields): Fields {
-  return ENTITIES[entity].typedText ? { ...fields, otherTexts: undefined } : fields;
-}
+const isFill = ({ at, refills }: { at: Stamp; refills?: number }) =>
+  at === AUTOMATIC_STAMP || refills !== undefined;
 
 export function stateOf(entity: Entity, record: SyncedRecord): State {
   const { updatedAt } = record;
-  const notes: Partial<SyncNotes> = notesOf(record) ?? {};
-  const newest = { ...fieldsOf(entity, record), ...(entity === 'DiaryEntry' && notes.covered) };
-  const parts = splitFields(entity, newest, notes.since ?? updatedAt, notes.changedAt);
-  const text = textPartOf(entity, parts);
-  if (text) Object.assign(text, { rank: notes.refills, tag: notes.tag });
-  const writings = notes.writings ?? impliedWritings(entity, record, parts);
-  return { updatedAt, parts, writings, fates: notes.fates ?? [] };
+  const { byKey } = ENTITIES[entity];
+  // A record with no notes changed everything at once, and removed the keys that its map lacks.
+  const changedAt = byKey && { [`${byKey}/*`]: updatedAt };
+  const notes = notesOf(record) ?? { asOf: updatedAt, changedAt };
+  const parts = splitFields(entity, record, notes);
+  Object.assign(textPartOf(entity, parts) ?? {}, { refills: notes.refills });
+  const standing = notes.writings ?? writingsShown(entity, record, notes);
+  return { updatedAt, parts, writings: [...standing, ...(notes.replaced ?? [])] };
+}
+
+/** What a record's own fields tell of its writings. They do not say when `otherTexts` were typed. */
+function writingsShown(entity: Entity, record: SyncedRecord, notes: SyncNotes): Writing[] {
+  const others = otherTextsOf(entity, record).map((text) => ({ text, at: AUTOMATIC_STAMP }));
+  const at = lastChangeOf(ENTITIES[entity].typedText?.part ?? '', notes);
+  const text = isFill({ ...notes, at }) ? '' : typedTextOf(entity, record);
+  const own: Writing = { text, at, tag: notes.tag };
+  for (const name of entity === 'DiaryEntry' ? ENTRY_DETAILS : []) {
+    own[name] = { value: (record as Fields)[name] ?? null, at: lastChangeOf(name, notes) };
+  }
+  return [own, ...others].filter((one) => one.text);
 }
 
 export function recordOf<E extends Entity>(entity: E, state: State): RecordTypes[E] {
-  const { updatedAt, parts, writings, fates } = state;
-  const record: Fields = { ...joinFields(entity, parts), updatedAt };
-  const notes: Partial<SyncNotes> = stampNotes(entity, parts, updatedAt);
-  const text = textPartOf(entity, parts);
+  const { updatedAt, parts } = state;
+  const record = { ...joinFields(entity, parts), updatedAt } as RecordTypes[E];
+  const notes = noteStamps(parts, updatedAt);
+  const textPart = textPartOf(entity, parts);
 
-  if (text && entity === 'DiaryEntry') {
-    for (const [name, value] of Object.entries(shownInstead(record, text, state))) {
-      if (value !== record[name]) notes.covered = { ...notes.covered, [name]: record[name] };
-      record[name] = value;
+  if (textPart) {
+    const shown = typedTextOf(entity, record);
+    const writings = mergeWritings(state.writings);
+    const standing = writings.filter((one): one is Writing & { text: string } => !!one.text);
+    const replaced = writings.filter(({ text }) => !text);
+    const others = standing.map(({ text }) => text).filter((text) => text !== shown);
+    Object.assign(record, { otherTexts: [...new Set(others)] });
+
+    if (textPart.refills) notes.refills = textPart.refills;
+    if (entity === 'DiaryEntry' && !isFill(textPart)) {
+      Object.assign(record, { text: shown }, detailsFor(shown, writings));
     }
-    if (text.rank) notes.refills = text.rank;
+    const tag = standing.filter(({ text }) => text === shown).at(-1)?.tag;
+    if (tag) notes.tag = tag;
+    if (!areEqual(standing, mergeWritings(writingsShown(entity, record, notes)))) {
+      notes.writings = standing;
+    }
+    if (replaced.length > 0) notes.replaced = replaced;
   }
-  if (text) {
-    const others = new Set(writings.map((writing) => writing.text));
-    others.delete(typedTextOf(entity, record));
-    record.otherTexts = [...others];
-    const implied = impliedWritings(entity, record, parts);
-    if (JSON.stringify(implied) !== JSON.stringify(writings)) notes.writings = writings;
-    if (text.tag) notes.tag = text.tag;
-    if (fates.length > 0) notes.fates = fates;
-  }
-  if (Object.keys(notes).length > 0) record.sync = { asOf: updatedAt, ...notes };
-  return record as RecordTypes[E];
+  const needsNotes = Object.keys(notes).length > 1 || ENTITIES[entity].byKey;
+  return needsNotes ? { ...record, sync: notes } : record;
 }

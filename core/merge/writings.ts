@@ -1,73 +1,68 @@
-import { checksumOf } from '../ids';
-import { SYNC_LIMITS } from '../limits';
-import { compareStamps, compareText, type Stamp } from '../stamps';
-import type { Fate, Writing } from './notes';
+import { ENTRY_DETAILS, type EntryDetails } from '../entryContent';
+import { compareStamps, compareText, isLater } from '../stamps';
+import type { Choice, Writing, WritingId } from './notes';
+import { compareValues } from './parts';
 
-// A writing is one text as one edit typed it. Merging keeps both sides' writings, less those that
-// either side has seen replaced or moved, so neither order nor repeats can change the result.
+export const idOf = ({ at, tag = '' }: WritingId) => at + tag;
 
-export interface Texts {
-  writings: Writing[];
-  fates: Fate[];
-}
+/** An outbox item tags its writings with the end of its own id, and a count. */
+export const tagFrom = (itemId: string, count: number) => itemId.slice(-6) + count;
 
-export function fateOf({ text, at: writtenAt, tag }: Writing, kind: Fate['kind'], at: Stamp): Fate {
-  return { writtenAt, ...(tag && { tag }), checksum: checksumOf(text), kind, at };
-}
+/** A writing and its rewordings are one entry, which is known by the first of them. */
+export const entryOf = ({ at, tag, first }: Writing) => first ?? { at, ...(tag && { tag }) };
 
-export function fatesOf({ text, at, tag }: Writing, fates: Fate[]): Fate[] {
-  const ofThatMoment = fates.filter((fate) => fate.writtenAt === at && fate.tag === tag);
-  if (ofThatMoment.length === 0) return [];
-  const checksum = checksumOf(text);
-  return ofThatMoment.filter((fate) => fate.checksum === checksum);
-}
+export const withoutText = ({ text, ...writing }: Writing): Writing => writing;
 
-/** The fate of a writing that a record still holds, when a user removes it. */
-export function removalOf(writing: Writing, fates: Fate[], at: Stamp): Fate {
-  return fateOf(writing, fatesOf(writing, fates).length > 0 ? 'dismissed' : 'replaced', at);
-}
-
-/** The latest writing of this text that has gone, for an edit that was begun before it went. */
-export function lastGone(text: string, fates: Fate[]): Writing | undefined {
-  const checksum = checksumOf(text);
-  const fate = fates.filter((one) => one.checksum === checksum).at(-1);
-  return fate && { text, at: fate.writtenAt, tag: fate.tag };
-}
-
-function newerDetail(one: Writing['segmentId'], other: Writing['segmentId']) {
+function newer(one?: Choice, other?: Choice): Choice | undefined {
   if (!one || !other) return one ?? other;
-  const byValue = () => compareText(JSON.stringify(one.value), JSON.stringify(other.value));
-  return (compareStamps(one.at, other.at) || byValue()) > 0 ? one : other;
+  const order = compareStamps(one.at, other.at) || compareValues(one.value, other.value);
+  return order > 0 ? one : other;
 }
 
-const inOrder = <T extends { at: Stamp }>(byKey: Map<string, T>) =>
-  [...byKey]
-    .sort(([a, one], [b, other]) => compareStamps(one.at, other.at) || compareText(a, b))
-    .map(([, value]) => value);
-
-const fateKey = ({ writtenAt, tag, checksum, kind, at, move, from }: Fate) =>
-  JSON.stringify([writtenAt, tag, checksum, kind, at, move, from]);
-
-/** Both lists come back oldest first. */
-export function mergeTexts(...sides: Texts[]): Texts {
-  const fates = inOrder(
-    new Map(sides.flatMap((side) => side.fates).map((fate) => [fateKey(fate), fate])),
-  );
-  const writings = new Map<string, Writing>();
-  for (const { text, at, tag, ...details } of sides.flatMap((side) => side.writings)) {
-    const key = `${at} ${text} ${tag}`;
-    const known = writings.get(key);
-    const segmentId = newerDetail(details.segmentId, known?.segmentId);
-    const taskId = newerDetail(details.taskId, known?.taskId);
-    writings.set(key, {
-      text,
-      at,
-      ...(tag && { tag }),
-      ...(segmentId && { segmentId }),
-      ...(taskId && { taskId }),
-    });
+/**
+ * Lists each writing once, oldest first. It loses its text if any copy of it has, so neither order
+ * nor repeats can change the result.
+ */
+export function mergeWritings(all: Writing[]): Writing[] {
+  const replaced = new Set(all.filter(({ text }) => !text).map(idOf));
+  const copiesOf = new Map<string, [Writing, ...Writing[]]>();
+  for (const copy of all.map((one) => (replaced.has(idOf(one)) ? withoutText(one) : one))) {
+    const key = `${idOf(copy)} ${copy.text}`;
+    copiesOf.set(key, [copy, ...(copiesOf.get(key) ?? [])]);
   }
-  const isKept = (writing: Writing) =>
-    fatesOf(writing, fates).every(({ kind }) => kind === 'withdrawn' || kind === 'leftOnOffer');
-  return { writings: inOrder(writings).filter(isKept), fates: fates.slice(-SYNC_LIMITS.fates) };
+  return [...copiesOf].sort(([a], [b]) => compareText(a, b)).map(([, copies]) => combine(copies));
+}
+
+function combine(copies: [Writing, ...Writing[]]): Writing {
+  const [{ text, at, tag }] = copies;
+  const first = copies.find((copy) => copy.first)?.first;
+  const writing: Writing = {
+    at,
+    ...(tag && { tag }),
+    ...(text && { text }),
+    ...(first && { first }),
+  };
+  const began = entryOf(writing).at;
+  for (const name of ENTRY_DETAILS) {
+    const choice = copies.map((copy) => copy[name]).reduce(newer);
+    // A later choice outlasts the text, since a rewording from another phone may yet need it.
+    if (choice && isLater(choice.at, began)) writing[name] = choice;
+    else if (choice && choice.value !== null && text) writing[name] = { ...choice, at: began };
+  }
+  return writing;
+}
+
+/** The newest choice made for the entries that have these words, under any of their wordings. */
+export function choiceFor(text: string, name: keyof EntryDetails, writings: Writing[]) {
+  const entries = writings.filter((one) => one.text === text).map((one) => idOf(entryOf(one)));
+  return writings
+    .filter((one) => entries.includes(idOf(entryOf(one))))
+    .map((one) => one[name])
+    .reduce(newer, undefined);
+}
+
+export function detailsFor(text: string, writings: Writing[]): EntryDetails {
+  return Object.fromEntries(
+    ENTRY_DETAILS.map((name) => [name, choiceFor(text, name, writings)?.value ?? null]),
+  ) as EntryDetails;
 }

@@ -37,6 +37,17 @@ describe.each(ENGINES)('push on %s', (engine) => {
     expect(await phone.records()).toMatchObject([{ text: 'Swim', otherTexts: ['Gym'] }]);
   });
 
+  test.each([
+    ['an empty map', () => ({})],
+    ['null', () => null],
+    ['null for its goal', (goal) => ({ [goal]: null })],
+  ])('a pulse loses its rating to %s', async (_, progressFor) => {
+    const { Pulse } = oneOfEach(phone.userId);
+    const progress = progressFor(Object.keys(Pulse.payload.progress)[0]);
+    await phone.push([Pulse, itemOf('Pulse', { ...Pulse.payload, progress, updatedAt: at(1) })]);
+    expect((await phone.records())[0].progress).toEqual({});
+  });
+
   test('edits of one record in one batch apply in order', async () => {
     await phone.push([
       entry({ text: 'Gym', updatedAt: at(1) }),

@@ -1,8 +1,6 @@
 import type { SyncedRecord } from '@Core/entities';
 import { SYNC_LIMITS } from '@Core/limits';
 import { countWritings, mergeRecord } from '@Core/merge';
-import { consequencesOfMoves } from '@Core/merge/moves';
-import type { DiaryEntry } from '@Core/records';
 import type { Stamp } from '@Core/stamps';
 import type { PushResponse } from '@Core/wire';
 import { HttpError } from '../http/errors';
@@ -16,14 +14,10 @@ const { recordBytes, recordTexts, diaryBytes, pushItems } = SYNC_LIMITS;
 
 /** A phone shows these beside the change that it still holds. */
 const REASONS = {
-  tooManyTexts:
-    'Too many texts from other devices are waiting here. Open it, save the one to keep, then retry.',
+  tooManyTexts: 'Too many versions are waiting here. Choose the one to keep, then retry.',
   recordTooLarge: `A record may have at most ${recordBytes} bytes`,
   diaryFull: 'Your diary has no room left on the server',
 };
-
-/** Far more than real conflicts give. It ends the work that made-up notes could ask for. */
-const MOST_CONSEQUENCES = 2 * pushItems;
 
 /** A record remembers this many of its items: a whole repeated batch, and as many again. */
 const REMEMBERED_ITEMS = 2 * pushItems;
@@ -31,8 +25,8 @@ const REMEMBERED_ITEMS = 2 * pushItems;
 const withoutDefaults = ({ record, payload }: ValidItem) =>
   Object.fromEntries(Object.entries(record).filter(([name]) => name in payload)) as SyncedRecord;
 
-/** Merges an item, or returns why it cannot be kept. Any `consequences` for other slots are added. */
-async function applyItem(rows: LockedRows, item: ValidItem, consequences: DiaryEntry[]) {
+/** Merges an item, or returns why it cannot be kept. */
+async function applyItem(rows: LockedRows, item: ValidItem) {
   const { id, key, entity, replaces } = item;
   const row = await rows.get(key);
   if (row && row.entity !== entity) return `That id belongs to a ${row.entity}`;
@@ -43,7 +37,7 @@ async function applyItem(rows: LockedRows, item: ValidItem, consequences: DiaryE
 
   const stored: SyncedRecord | undefined = row && JSON.parse(row.body);
   const incoming = stored ? withoutDefaults(item) : item.record;
-  const merged = mergeRecord(entity, stored, incoming, replaces);
+  const merged = mergeRecord(entity, stored, incoming, { id, replaces });
   const body = JSON.stringify(merged);
   const next = {
     key,
@@ -63,29 +57,7 @@ async function applyItem(rows: LockedRows, item: ValidItem, consequences: DiaryE
   const removes = stored && !stored.deleted && merged.deleted;
   if (rows.storedBytes + bytesOf(next) - bytesOf(row) > diaryBytes && !removes)
     return REASONS.diaryFull;
-
-  if (entity === 'DiaryEntry' && merged.sync && consequences.length < MOST_CONSEQUENCES) {
-    const entries = [stored, incoming, merged] as Parameters<typeof consequencesOfMoves>;
-    consequences.push(...consequencesOfMoves(...entries));
-  }
   return rows.replace(row, next);
-}
-
-/** One may add others, when the words that it concerns have been moved on. */
-async function applyConsequences(rows: LockedRows, consequences: DiaryEntry[]) {
-  const entity = 'DiaryEntry';
-  for (const record of consequences) {
-    const key = keyOf({ entity, record });
-    const row = await rows.get(key);
-    const stored: DiaryEntry | undefined = row && JSON.parse(row.body);
-    const merged = mergeRecord(entity, stored, record);
-    const body = JSON.stringify(merged);
-    if (body === row?.body || Buffer.byteLength(body) > recordBytes) continue;
-    await rows.replace(row, { key, entity, body, appliedItems: row?.appliedItems ?? '' });
-    if (consequences.length < MOST_CONSEQUENCES) {
-      consequences.push(...consequencesOfMoves(stored, record, merged));
-    }
-  }
 }
 
 export function push(
@@ -101,17 +73,15 @@ export function push(
     refuseIfErased(diary, request.deletionRequestedAt, now());
     const rows = await LockedRows.open(queries, diary, keys);
     const results: PushResponse['results'] = [];
-    const consequences: DiaryEntry[] = [];
 
     for (const [index, item] of items.entries()) {
       if (rows.bytesReadSingly > SYNC_LIMITS.pushMergedBytes) {
         throw new HttpError(413, 'too_large', 'These records are too large to merge in one push');
       }
       const id = sentIdOf(request.items[index]);
-      const reason = typeof item === 'string' ? item : await applyItem(rows, item, consequences);
+      const reason = typeof item === 'string' ? item : await applyItem(rows, item);
       results.push(reason ? { id, status: 'rejected', reason } : { id, status: 'accepted' });
     }
-    await applyConsequences(rows, consequences);
     await rows.save();
     return { syncEpoch: diary.syncEpoch, results };
   }, userId);

@@ -35,7 +35,7 @@ const recordSchemas = Object.fromEntries(
 export interface ValidItem extends EntityRecord {
   id: string;
   key: string;
-  replaces: string[];
+  replaces?: string[];
   /** As it was sent, so without the defaults that `record` has for fields left out. */
   payload: object;
 }
@@ -83,7 +83,7 @@ function checkItem(userId: string, sent: unknown): ValidItem | string {
   for (const name of Object.keys(payload) as (keyof typeof payload)[]) {
     if (name !== 'replaces' && !Object.hasOwn(record, name)) record[name] = payload[name];
   }
-  const replaces = item.data.payload.replaces ?? [];
+  const replaces = item.data.payload.replaces ?? undefined;
   const valid = { id, key: keyOf({ entity, record }), entity, record, replaces, payload };
   if (record.id !== recordId) return "recordId must be the payload's id";
   if (record.deleted !== (op === 'delete'))

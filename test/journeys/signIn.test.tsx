@@ -43,6 +43,34 @@ test('closing the page shows no error, and the next try works', async () => {
   expect(phone.slot(9)).toBe('Gym');
 });
 
+/** The next request to this path reaches the server, and its answer is lost. */
+function loseAnswerTo(path: string) {
+  const { fetch } = server;
+  server.fetch = async (url, init) => {
+    const answer = await fetch(url, init);
+    if (!String(url).endsWith(path)) return answer;
+    server.fetch = fetch;
+    throw new TypeError('Network request failed');
+  };
+}
+
+test('if the connection drops once the code is accepted, Retry goes on from there', async () => {
+  const phone = await beginSignIn();
+  loseAnswerTo('/me');
+  await finishSignIn();
+  await phone.tap('Retry');
+  expect(phone.slot(9)).toBe('Gym');
+});
+
+test('if the answer to the code is lost, Retry opens the page for a new one', async () => {
+  const phone = await beginSignIn();
+  loseAnswerTo('/oauth2/token');
+  await finishSignIn();
+  await phone.tap('Retry');
+  await finishSignIn();
+  expect(phone.slot(9)).toBe('Gym');
+});
+
 test('with no connection it says to connect', async () => {
   const phone = await newPhone({ email: null });
   phone.system.isConnected = false;

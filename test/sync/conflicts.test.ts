@@ -14,7 +14,11 @@ const at = (hour) => ({ date: '2027-01-06', hour, slot: 'A' });
 const edit = (hour, ...events) => [{ type: 'open', at: at(hour) }, ...events, { type: 'save' }];
 const words = (text) => ({ type: 'type', text });
 const colour = (id) => ({ type: 'pickSegment', id });
-const move = (from, to) => [{ type: 'move', from: { ...at(from), hours: 1 }, to: at(to) }];
+const move = (from, to, hours = 1) => [{ type: 'move', from: { ...at(from), hours }, to: at(to) }];
+const replace = (hour, text, id) => [
+  ...edit(hour, words('')),
+  ...edit(hour, words(text), colour(id)),
+];
 
 let a, b;
 beforeEach(async () => {
@@ -62,53 +66,72 @@ describe.each(ORDERS)('when one phone acts %s and syncs %s', (acts, syncs) => {
       edit(9, colour('fun')),
       ['Swim/fun', '', ''],
     ],
-    ['a move and a rewording', move(9, 10), edit(9, words('Swim')), ['Swim/health', '(Gym)', '']],
-    ['a move and a clear', move(9, 10), edit(9, words('')), ['', '(Gym)', '']],
-    ['a move and a recolouring', move(9, 10), edit(9, colour('fun')), ['', 'Gym/fun', '']],
     [
-      'a move, and another that is then cleared',
-      move(9, 10),
-      [...move(9, 11), ...edit(11, words(''))],
-      ['', '(Gym)', ''],
+      'a replacement and a recolouring',
+      replace(9, 'Lunch', 'family'),
+      edit(9, colour('money')),
+      ['Lunch/family', '', ''],
     ],
+    [
+      'a replacement in the same colour and a recolouring',
+      replace(9, 'Lunch', 'health'),
+      edit(9, colour('money')),
+      ['Lunch/health', '', ''],
+    ],
+    [
+      'a move and a rewording',
+      move(9, 10),
+      edit(9, words('Swim')),
+      [acts === 'first' ? 'Swim/health' : '(Swim)', 'Gym/health', ''],
+    ],
+    ['a move and a clear', move(9, 10), edit(9, words('')), ['', 'Gym/health', '']],
     ['the same move twice', move(9, 10), move(9, 10), ['', 'Gym/health', '']],
-    [
-      'two moves in a row and a clear',
-      [...move(9, 10), ...move(10, 11)],
-      edit(9, words('')),
-      ['', '', '(Gym)'],
-    ],
-    [
-      'two moves in a row and a recolouring',
-      [...move(9, 10), ...move(10, 11)],
-      edit(9, colour('fun')),
-      ['', '', 'Gym/fun'],
-    ],
-    [
-      'different moves',
-      move(9, 10),
-      move(9, 11),
-      acts === 'first' ? ['', '(Gym)', 'Gym/health'] : ['', 'Gym/health', '(Gym)'],
-    ],
+    ['different moves', move(9, 10), move(9, 11), ['', 'Gym/health', 'Gym/health']],
   ])('%s', async (_, one, other, expected) => {
     await act(a, edit(9, words('Gym'), colour('health')));
     await syncInTurn(a, b);
     expect(await meet(one, other)).toEqual(expected);
   });
 
-  test('a recolouring follows its entry through a swap', async () => {
+  test('clearing the first hour of a block that the other moved later empties no other hour', async () => {
+    await act(
+      a,
+      [9, 10].flatMap((hour) => edit(hour, words('Work'), colour('career'))),
+    );
+    await syncInTurn(a, b);
+    expect(await meet(edit(9, words('')), move(9, 10, 2))).toEqual([
+      '',
+      'Work/career',
+      'Work/career',
+    ]);
+  });
+
+  test('a rewording and a swap meet only in the slot that was reworded', async () => {
     await act(a, [
       ...edit(9, words('Gym'), colour('health')),
       ...edit(10, words('Call'), colour('family')),
     ]);
     await syncInTurn(a, b);
-    expect(await meet(move(9, 10), edit(9, colour('fun')))).toEqual(['Call/family', 'Gym/fun', '']);
+    expect(await meet(edit(9, words('Swim')), move(9, 10))).toEqual([
+      acts === 'first' ? 'Call/family (Swim)' : 'Swim/health (Call)',
+      'Gym/health',
+      '',
+    ]);
   });
 
-  test('moving its own words leaves the same words of the other in place', async () => {
+  test('the same words, with a colour on one phone only, have that colour', async () => {
+    const plain = edit(9, words('Dinner'));
+    expect(await meet(edit(9, words('Dinner'), colour('family')), plain)).toEqual([
+      'Dinner/family',
+      '',
+      '',
+    ]);
+  });
+
+  test('moving its own words leaves the same words of the other in that slot', async () => {
     const own = [...edit(9, words('Gym'), colour('health')), ...move(9, 10)];
     expect(await meet(own, edit(9, words('Gym'), colour('fun')))).toEqual([
-      'Gym/fun',
+      acts === 'first' ? 'Gym/fun' : '(Gym)',
       'Gym/health',
       '',
     ]);
@@ -128,29 +151,7 @@ test('"Use this" brings back the text in its own colour, also after an Undo', as
   expect(await morning(b)).toEqual(['Gym/health', '', '']);
 });
 
-test('words whose move gave way can be taken where they were going', async () => {
-  await act(a, edit(9, words('Gym'), colour('health')));
-  await syncInTurn(a, b);
-  await act(a, move(9, 10));
-  await act(b, edit(9, words('')));
-  await syncInTurn(a, b);
-  await act(b, edit(10, { type: 'useOtherText', text: 'Gym' }));
-  await syncInTurn(b, a);
-  expect(await morning(a)).toEqual(['', 'Gym/health', '']);
-});
-
-test('dismissing the words of the earlier of two moves leaves the later', async () => {
-  await act(a, edit(9, words('Gym'), colour('health')));
-  await syncInTurn(a, b);
-  await act(a, move(9, 10));
-  await act(b, move(9, 11));
-  await syncInTurn(a, b);
-  await act(b, edit(10));
-  await b.sync();
-  expect(await morning(b)).toEqual(['', '', 'Gym/health']);
-});
-
-test('recolouring words just as a pull displaces them keeps them on offer', async () => {
+test('recolouring words just as a pull displaces them leaves the pulled words uncoloured', async () => {
   await act(a, edit(9, words('Gym')));
   await act(b, edit(9, words('Swim')));
   const editor = driveEditor(a.diary);
@@ -158,7 +159,7 @@ test('recolouring words just as a pull displaces them keeps them on offer', asyn
   const days = { [at(9).date]: await editor.day(at(9).date) };
   await syncInTurn(b, a);
   await changeSlots(a.diary, reduceEditor(editor.state, { type: 'save' }, days).changes);
-  expect(await morning(a)).toEqual(['Swim/fun (Gym)', '', '']);
+  expect(await morning(a)).toEqual(['Gym/fun (Swim)', '', '']);
 });
 
 test('a fill that was cleared and given back can be moved with no conflict', async () => {

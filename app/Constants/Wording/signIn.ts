@@ -12,8 +12,7 @@ export const SIGN_IN = {
   privacyPolicy: 'Privacy policy',
   noBrowser: 'The page could not be opened. Check that this phone has a browser.',
   erased: 'Your data was deleted at your request, so it has been removed from this phone too.',
-  newWordsKept: 'What you typed after that is still here. Sign in again to keep it.',
-  untitled: 'Untitled',
+  newWordsKept: 'What you typed after that is still here. Sign in again to copy it.',
   otherAccount: (previous: string) =>
     `The diary of ${previous} stays on this phone, and syncs when that account signs in again.`,
   deletionFailed: {

@@ -10,6 +10,7 @@ export const SYNC = {
   },
   badgeName: (state: string) => `Sync: ${state}`,
   upToDate: 'Everything on this phone is on the server.',
+  saving: 'Saving on this phone…',
   waiting: (count: number) =>
     count === 1
       ? '1 change is saved on this phone, but not on the server yet.'
@@ -27,7 +28,18 @@ export const SYNC = {
   signIn: 'Sign in',
   expired: (email: string) => `Your sign-in has expired. Sign in as ${email} to sync again.`,
   downloading: (percent: number) => `Loading your diary: ${percent}%`,
-  erased: 'Your data was deleted at your request, so it has been removed from this phone too.',
+  kept: {
+    heading: 'Typed after your diary was deleted',
+    show: 'Show',
+    hint: 'These are only on this phone. Press and hold a text to copy it.',
+    erase: 'Erase these texts',
+    question: {
+      title: 'Erase these texts?',
+      message: 'They are kept nowhere else.',
+      confirmLabel: 'Erase',
+      destructive: true,
+    },
+  },
   conflicts: (count: number) =>
     `Your devices disagree in ${count === 1 ? '1 place' : `${count} places`}. Nothing is lost: choose what to keep.`,
   ofWeek: (checkIn: string, monday: string) => `${checkIn} · week of ${monday}`,
@@ -37,6 +49,8 @@ export const SYNC = {
   dismissTitle: 'Dismiss this text?',
   dismissMessage: 'It goes from all your devices. What your diary shows there stays.',
   rejectedHeading: 'Not accepted by the server',
+  refusedOnTheWay:
+    'Something between this phone and the server turned it away. Retry, on another network if you can.',
   entities: {
     DiaryEntry: 'Entry',
     Routine: 'Routine',

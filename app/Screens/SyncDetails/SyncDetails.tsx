@@ -6,9 +6,11 @@ import { Sheet } from '@Components/Sheet';
 import { SignInButtons } from '@Components/SignInButtons';
 import { COMMON } from '@Constants/Wording/common';
 import { SYNC } from '@Constants/Wording/sync';
+import { useKeptTexts } from '@Hooks/useDiaryQuery';
 import { badgeStateOf } from '@Services/sync/syncStatus';
 import { momentLabel } from '@Utils/dateLabels';
 import { ConflictItem } from './Components/ConflictItem';
+import { KeptTexts } from './Components/KeptTexts';
 import { RejectedItem } from './Components/RejectedItem';
 import { useSyncDetails } from './hooks/useSyncDetails';
 import { useStyles } from './styles';
@@ -17,6 +19,7 @@ export function SyncDetails() {
   const styles = useStyles();
   const { status, email, rejected, conflicts, isSyncing, syncNow } = useSyncDetails();
   const { pending, problem, lastSyncedAt, nextTryAt } = status;
+  const kept = useKeptTexts();
   const expired = problem === 'signInExpired';
   const heading = (text: string) => (
     <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
@@ -27,7 +30,7 @@ export function SyncDetails() {
   return (
     <Sheet title={SYNC.title}>
       <ScrollView contentContainerStyle={styles.content}>
-        {pending > 0 && <AppText>{SYNC.waiting(pending)}</AppText>}
+        {pending > 0 && <AppText>{status.isSaving ? SYNC.saving : SYNC.waiting(pending)}</AppText>}
         {status.conflicts > 0 ? (
           <AppText>{SYNC.conflicts(status.conflicts)}</AppText>
         ) : (
@@ -51,6 +54,8 @@ export function SyncDetails() {
         {conflicts.map((conflict) => (
           <ConflictItem key={conflict.id} conflict={conflict} />
         ))}
+        {kept.length > 0 && heading(SYNC.kept.heading)}
+        {kept.length > 0 && <KeptTexts texts={kept} />}
       </ScrollView>
       {expired ? (
         <SignInButtons />

@@ -4,7 +4,7 @@ import type { Erasure } from '@Services/api/failures';
 import type { Diary } from '@Services/database/Diary';
 import { countDrafts } from '@Services/database/drafts';
 import { PlatformCache } from '@Services/platform/PlatformCache';
-import { eraseAndClose, isNews } from '@Services/sync/erasure';
+import { eraseAndClose, isNews, keptTexts } from '@Services/sync/erasure';
 import { summariseOutbox } from '@Services/sync/outbox';
 import { SyncEngine } from '@Services/sync/SyncEngine';
 import { syncState } from '@Services/sync/syncState';
@@ -98,7 +98,7 @@ export class OpenAccount {
   unsavedWork(): Promise<UnsavedWork> {
     return this.diary.read(async (reader) => ({
       pending: (await summariseOutbox(reader)).pending,
-      drafts: await countDrafts(reader),
+      drafts: (await countDrafts(reader)) + ((await keptTexts.get(reader))?.length ?? 0),
     }));
   }
 
@@ -133,7 +133,7 @@ export class OpenAccount {
     const [state] = await Promise.all([this.diary.read(syncState.get), this.platform.load()]);
     if (!state) {
       if (!marks) return false;
-      await this.diary.write((writer) => syncState.set(writer, marks));
+      await this.diary.writeQuietly((writer) => syncState.set(writer, marks));
     }
     await Promise.all([marks && this.storeTokens(tokens), this.sync.report()]);
     return true;

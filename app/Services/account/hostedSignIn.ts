@@ -2,7 +2,7 @@ import { AuthRequest, exchangeCodeAsync, Prompt, TokenError } from 'expo-auth-se
 import * as z from 'zod/mini';
 import { aboutResponseSchema, OAUTH_CLIENT, type SignInMethod } from '@Core/oauthClient';
 import { meResponseSchema, tokensResponseSchema } from '@Core/wire';
-import { tokensFrom } from '@Services/api/ApiClient';
+import { tokensFrom, type Tokens } from '@Services/api/ApiClient';
 import { SignInExpiredError, UnreachableError } from '@Services/api/failures';
 import type { Network } from '@Services/api/Network';
 import { request, withTimeout } from '@Services/api/request';
@@ -24,6 +24,8 @@ interface BegunSignIn {
 /** What the hosted page sent back for a sign-in that this phone began. */
 export interface SignInAnswer extends BegunSignIn {
   code: string | null;
+  /** What the code was exchanged for. It works only once, so a retry goes on from these. */
+  tokens?: Tokens;
 }
 
 // Stored, since the system may end the app while the user is fetching the emailed code.
@@ -89,7 +91,7 @@ async function exchange({ apiUrl, clock }: Network, { code, codeVerifier }: Sign
 
 export async function redeem(device: Device, answer: SignInAnswer): Promise<Session> {
   const session = await withTimeout(device.clock, PATIENCE_MS, async () => {
-    const tokens = await exchange(device, answer);
+    const tokens = (answer.tokens ??= await exchange(device, answer));
     const askedAt = device.clock.now();
     const me = await request(device, { path: '/me', answer: meResponseSchema }, tokens.accessToken);
     return sessionFrom(me, tokens, askedAt);

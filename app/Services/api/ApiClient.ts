@@ -33,6 +33,7 @@ export function requestRefresh(network: Network, refreshToken: string): Promise<
 /** Calls the API as one account, and keeps its tokens fresh. */
 export class ApiClient {
   private refreshing?: Promise<void>;
+  /** With these, a call asks only the refresh route, which will say if the diary is deleted. */
   private refused?: Tokens;
 
   constructor(
@@ -71,7 +72,6 @@ export class ApiClient {
   }
 
   private async rotate(spent: Tokens): Promise<void> {
-    if (spent === this.refused) throw new SignInExpiredError();
     const answer = await requestRefresh(this.network, spent.refreshToken).catch(
       (error: unknown) => {
         if (!isRefusal(error, 401)) throw error;

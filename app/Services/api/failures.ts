@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { SYNC } from '@Constants/Wording/sync';
 import type { Stamp } from '@Core/stamps';
 import { erasedResponseSchema, errorResponseSchema } from '@Core/wire';
 
@@ -43,7 +44,7 @@ export class RefusedError extends Error {
     readonly body: unknown,
     readonly retryAfterMs: number,
   ) {
-    super(errorResponseSchema.safeParse(body).data?.message ?? `HTTP ${status}`);
+    super(errorResponseSchema.safeParse(body).data?.message ?? SYNC.refusedOnTheWay);
   }
 }
 

@@ -2,9 +2,10 @@ import type { Entity } from '@Core/entities';
 import { oneAtATime } from '@Utils/oneAtATime';
 import { migrate } from './migrations';
 import { inTransaction, type SqlConnection } from './SqlConnection';
+import type { TypedText } from './typed';
 
 /** What a write can touch. `Outbox` is an item queued; `Rejections` is one refused or retried. */
-export type Topic = Entity | 'Drafts' | 'Outbox' | 'Rejections' | 'Values';
+export type Topic = Entity | 'Drafts' | 'KeptTexts' | 'Outbox' | 'Rejections' | 'Values';
 
 /** The scopes that a committed write touched, by topic. */
 export type Changes = ReadonlyMap<Topic, ReadonlySet<string>>;
@@ -19,23 +20,22 @@ export interface DiaryOptions {
 export type Reader = Readonly<DiaryOptions>;
 
 export interface Writer extends Reader {
-  /** Random, and the same until the diary closes. */
-  tag: string;
+  /** The texts in this write that came from the keyboard. */
+  typed?: TypedText[];
   /** Tells subscribers about a change, once the transaction has committed. */
   touch(topic: Topic, scope?: string): void;
 }
 
 /** One account's local database. All access passes through one queue, in the order asked. */
 export class Diary {
+  /** Told when `write` is called, and again when that write has ended. */
+  onSave?: (stage: 'waiting' | 'ended') => void;
+  private readonly waiting = new Set<readonly unknown[]>();
   private readonly enqueue = oneAtATime();
   private readonly listeners = new Set<(changes: Changes) => void>();
   private readonly newest = new Map<string, unknown>();
 
-  private readonly tag: string;
-
-  private constructor(private readonly options: DiaryOptions) {
-    this.tag = options.newId().slice(-6);
-  }
+  private constructor(private readonly options: DiaryOptions) {}
 
   static async open(options: DiaryOptions): Promise<Diary> {
     // FULL makes a returned save survive a power cut; secure_delete overwrites cleared text.
@@ -56,12 +56,33 @@ export class Diary {
     return this.enqueue(() => work(this.options));
   }
 
-  /** Runs `work` in one transaction. It must not wait on `read` or `write`, which queue behind it. */
-  write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+  /**
+   * Stores a user's change in one transaction. `work` must not wait on `read` or `write`, which
+   * queue behind it. Until then the change counts as these records, or as one.
+   */
+  write<T>(work: (writer: Writer) => Promise<T>, recordIds?: readonly string[]): Promise<T> {
+    const records = recordIds ? [...recordIds] : [work];
+    this.waiting.add(records);
+    this.onSave?.('waiting');
+    return this.enqueue(() =>
+      this.commit(work).finally(() => {
+        this.waiting.delete(records);
+        this.onSave?.('ended');
+      }),
+    );
+  }
+
+  /** How many records, other than these, have a change that is not on the disk yet. */
+  countWaiting(except: readonly unknown[] = []): number {
+    return new Set([...this.waiting].flat().filter((record) => !except.includes(record))).size;
+  }
+
+  /** As `write`, for what is no change by the user: a pull, a routine's fill, a cached answer. */
+  writeQuietly<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
     return this.enqueue(() => this.commit(work));
   }
 
-  /** As `write`, but skipped if a newer one with this key is waiting, so keystrokes never pile up. */
+  /** A quiet write, skipped if a newer one with this key is waiting, so keystrokes never pile up. */
   writeNewest(key: string, work: (writer: Writer) => Promise<void>): Promise<void> {
     this.newest.set(key, work);
     return this.enqueue(async () => {
@@ -85,9 +106,7 @@ export class Diary {
     const changes = new Map<Topic, Set<string>>();
     const touch = (topic: Topic, scope = '') =>
       void changes.set(topic, (changes.get(topic) ?? new Set<string>()).add(scope));
-    const result = await inTransaction(this.options.sql, () =>
-      work({ ...this.options, tag: this.tag, touch }),
-    );
+    const result = await inTransaction(this.options.sql, () => work({ ...this.options, touch }));
     if (changes.size > 0) for (const listener of [...this.listeners]) listener(changes);
     return result;
   }

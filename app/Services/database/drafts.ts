@@ -1,5 +1,6 @@
 import type { Reader, Writer } from './Diary';
 import { selectData } from './records';
+import { textsIn, typedColumn, typedTexts } from './typed';
 
 /** Typed but not saved. A draft stays on this phone, under the id of the record it would become. */
 export interface Draft<Values> {
@@ -28,15 +29,28 @@ export async function countDrafts({ sql }: Reader): Promise<number> {
   return row?.count ?? 0;
 }
 
-/** Runs as the user types, so it tells no subscriber; touch `Drafts` when typing ends. */
-export function putDraft<Values>(
-  { sql }: Writer,
+/** A form's draft has its fields under `changes`. */
+const fieldsOf = ({ values }: Draft<object>) =>
+  'changes' in values ? (values.changes as object) : values;
+
+/** It tells no subscriber. `isTyped` says that any text new to the draft came from the keyboard. */
+export async function putDraft(
+  writer: Writer,
   recordId: string,
   scope: string,
-  draft: Draft<Values>,
+  draft: Draft<object>,
+  isTyped = false,
 ): Promise<void> {
-  const query = 'INSERT OR REPLACE INTO drafts (record_id, scope, data) VALUES (?, ?, ?)';
-  return sql.run(query, recordId, scope, JSON.stringify(draft));
+  const before = await getDraft<object>(writer, recordId);
+  const old = [...draft.replaces, ...(before ? textsIn(fieldsOf(before)) : [])];
+  const justTyped = textsIn(fieldsOf(draft)).filter((text) => isTyped && !old.includes(text));
+  await writer.sql.run(
+    'INSERT OR REPLACE INTO drafts (record_id, scope, data, typed) VALUES (?, ?, ?, ?)',
+    recordId,
+    scope,
+    JSON.stringify(draft),
+    typedColumn(fieldsOf(draft), await typedTexts(writer, justTyped)),
+  );
 }
 
 export function deleteDraft({ sql }: Writer, recordId: string): Promise<void> {

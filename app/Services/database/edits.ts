@@ -1,12 +1,12 @@
 import isEqual from 'fast-deep-equal';
-import { ENTITIES, type Entity, type EntityRecord, type RecordTypes } from '@Core/entities';
-import { isAutomatic, mergeRecord, otherTextsOf } from '@Core/merge';
+import { ENTITIES, type Entity, type RecordTypes } from '@Core/entities';
+import { mergeRecord, otherTextsOf, typedTextOf } from '@Core/merge';
 import { editedRecord, refilledEntry, type Edit } from '@Core/merge/edit';
-import { typedTextOf } from '@Core/merge/state';
 import type { DiaryEntry } from '@Core/records';
 import { AUTOMATIC_STAMP, stampEdit } from '@Core/stamps';
 import type { Writer } from './Diary';
 import { getRecord, putRecords } from './records';
+import { typedColumn } from './typed';
 
 /** A record as an operation states it, without the fields that sync works out. */
 export type Unstamped<E extends Entity> = Omit<RecordTypes[E], 'updatedAt' | 'otherTexts' | 'sync'>;
@@ -43,16 +43,14 @@ export async function editOver<E extends Entity>(
   changes: Partial<Unstamped<E>>,
   edit: Partial<Edit> = {},
 ): Promise<RecordTypes[E]> {
-  const now = writer.now();
-  const { at = stampEdit(now, stored?.updatedAt), replaces = [] } = edit;
+  const { at = stampEdit(writer.now(), stored?.updatedAt), replaces = [] } = edit;
   const fields = withChanges(entity, stored, changes);
   const dismisses = otherTextsOf(entity, stored).some((text) => replaces.includes(text));
-  const doesMore = dismisses || edit.restates?.length || edit.offers?.length || edit.moves;
+  const doesMore = dismisses || edit.restates?.length || edit.offers?.length;
   if (stored && !doesMore && isEqual(fields, stored)) return stored;
-  // Two phones whose clocks are behind a record give their edits of it the same stamp.
-  const tag = edit.at || at !== now.toISOString() ? writer.tag : undefined;
-  const edited = editedRecord(entity, stored, fields, { ...edit, at, tag });
-  return store(writer, entity, stored, edited, replaces);
+  const itemId = writer.newId();
+  const edited = editedRecord(entity, stored, fields, { ...edit, at, itemId });
+  return store(writer, entity, stored, edited, { id: itemId, replaces });
 }
 
 /** Writes what nobody typed, such as a new cycle. An existing record or tombstone stays. */
@@ -75,35 +73,30 @@ export function refillEntry(
   return store(writer, 'DiaryEntry', stored, stored ? refilledEntry(stored, fill) : fill);
 }
 
+/** Merges a record into the stored one, as the server will, and queues it. */
 async function store<E extends Entity>(
   writer: Writer,
   entity: E,
   stored: RecordTypes[E] | undefined,
   incoming: RecordTypes[E],
-  replaces?: readonly string[],
+  item = { id: writer.newId(), replaces: [] as readonly string[] },
 ): Promise<RecordTypes[E]> {
-  const record = mergeRecord(entity, stored, incoming);
+  const replaces = item.replaces.filter((text) => text !== typedTextOf(entity, incoming));
+  const record = mergeRecord(entity, stored, incoming, { id: item.id, replaces });
   await putRecords(writer, [{ entity, record }]);
-  const replaced = replaces?.filter((text) => text !== typedTextOf(entity, incoming));
-  await queueRecord(writer, { entity, record: incoming }, replaced);
-  return record;
-}
-
-export async function queueRecord(
-  writer: Writer,
-  { entity, record }: EntityRecord,
-  replaces: readonly string[] = [],
-): Promise<void> {
   await writer.sql.run(
-    'INSERT INTO outbox (id, entity, record_id, op, payload, queued_at) VALUES (?, ?, ?, ?, ?, ?)',
-    writer.newId(),
+    `INSERT INTO outbox (id, entity, record_id, op, payload, queued_at, typed)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    item.id,
     entity,
     record.id,
-    record.deleted ? 'delete' : 'upsert',
-    JSON.stringify({ ...record, replaces }),
+    incoming.deleted ? 'delete' : 'upsert',
+    JSON.stringify({ ...incoming, replaces }),
     writer.now().toISOString(),
+    typedColumn(incoming, writer.typed),
   );
-  writer.touch('Outbox', isAutomatic(record) ? 'seed' : 'edit');
+  writer.touch('Outbox');
+  return record;
 }
 
 /** Checks the changes as the server will, so that nothing is queued that it would reject. */

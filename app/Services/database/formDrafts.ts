@@ -1,6 +1,6 @@
-import type { Diary, Reader } from './Diary';
+import type { Diary, Reader, Writer } from './Diary';
 import { deleteDraft, getDraft, putDraft, type Draft } from './drafts';
-import { noteTyping } from './typing';
+import { typedTexts } from './typed';
 
 /** What a save needs of a diary. */
 export type Writable = Pick<Diary, 'write'>;
@@ -26,39 +26,41 @@ export async function readFormDraft<Values>(
   return { ...place, stored: await getDraft(reader, place.id) };
 }
 
-/** `typedOver` is what the form opened with, given when the user typed this change. */
 export function keepFormDraft(
   diary: Diary,
   { id, scope, about }: DraftPlace,
   changes: object,
   replaces: string[],
-  typedOver?: object,
+  isTyped = false,
 ) {
   return diary.writeNewest(id, async (writer) => {
     if (Object.keys(changes).length === 0) return deleteDraft(writer, id);
-    const { stored } = await readFormDraft<object>(writer, { id, scope });
-    if (typedOver) await noteTyping(writer, changes, stored?.values.changes, typedOver);
-    await putDraft(writer, id, scope, { values: { ...about, changes }, replaces });
+    await putDraft(writer, id, scope, { values: { ...about, changes }, replaces }, isTyped);
   });
 }
 
 /** Tells the screens that list drafts that typing has ended. */
 export function announceFormDraft(diary: Diary, { scope }: DraftPlace): Promise<void> {
-  return diary.write(async (writer) => writer.touch('Drafts', scope));
+  return diary.writeQuietly(async (writer) => writer.touch('Drafts', scope));
+}
+
+function dropDraft(writer: Writer, { id, scope }: DraftPlace): Promise<void> {
+  writer.touch('Drafts', scope);
+  return deleteDraft(writer, id);
 }
 
 /** A diary whose writes also remove the draft, in the same transaction. */
-export function endingDraft(diary: Diary, { id, scope }: DraftPlace): Writable {
+export function endingDraft(diary: Diary, place: DraftPlace): Writable {
   return {
     write: (work) =>
       diary.write(async (writer) => {
-        await deleteDraft(writer, id);
-        writer.touch('Drafts', scope);
-        return work(writer);
+        const typed = await typedTexts(writer);
+        await dropDraft(writer, place);
+        return work({ ...writer, typed });
       }),
   };
 }
 
 export function discardFormDraft(diary: Diary, place: DraftPlace): Promise<void> {
-  return endingDraft(diary, place).write(async () => undefined);
+  return diary.writeQuietly((writer) => dropDraft(writer, place));
 }

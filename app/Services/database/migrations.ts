@@ -1,3 +1,5 @@
+import type { Entity } from '@Core/entities';
+import { HAS_OLD_NOTES, upgradeNotes } from '@Core/upgradeNotes';
 import { inTransaction, type SqlConnection } from './SqlConnection';
 
 /** Migration n takes `user_version` from n - 1 to n. A released one never changes. */
@@ -58,7 +60,35 @@ const MIGRATIONS = [
    DROP TABLE routine_visits;
    UPDATE records SET scope = data ->> 'updatedAt' WHERE entity = 'Routine' AND data ->> 'deleted';
   `,
+
+  async (sql: SqlConnection) => {
+    await sql.exec(MOVE_TYPING);
+    await dropChecksums(sql);
+  },
 ];
+
+const MOVE_TYPING = `
+  ALTER TABLE outbox ADD typed TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE drafts ADD typed TEXT NOT NULL DEFAULT '[]';
+  CREATE INDEX typing_by_text ON typing (text);
+  UPDATE outbox SET typed = (SELECT json_group_array(json_object('text', text, 'at', typed_at))
+    FROM typing WHERE text IN (SELECT atom FROM json_each(payload)));
+  UPDATE drafts SET typed = (SELECT json_group_array(json_object('text', text, 'at', typed_at))
+    FROM typing WHERE text IN (SELECT trim(atom) FROM json_tree(data, '$.values')));
+  DROP TABLE typing;`;
+
+async function dropChecksums(sql: SqlConnection): Promise<void> {
+  const rows = await sql.all<{ id: string; entity: Entity; data: string }>(
+    'SELECT id, entity, data FROM records WHERE data LIKE ?',
+    HAS_OLD_NOTES,
+  );
+  await sql.run(
+    'UPDATE records SET data = one.value ->> 1 FROM json_each(?) AS one WHERE records.id = one.value ->> 0',
+    JSON.stringify(rows.map(({ id, entity, data }) => [id, upgradeNotes(entity, data)])),
+  );
+  // An item also names what it replaces by its words, which the server goes by.
+  await sql.exec("UPDATE outbox SET payload = json_remove(payload, '$.sync.fates')");
+}
 
 /** The database was written by a later release, and has been left untouched. */
 export class NewerDatabaseError extends Error {}
@@ -70,6 +100,9 @@ export async function migrate(sql: SqlConnection): Promise<void> {
 
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < version) continue;
-    await inTransaction(sql, () => sql.exec(`${migration} PRAGMA user_version = ${index + 1};`));
+    await inTransaction(sql, async () => {
+      await (typeof migration === 'string' ? sql.exec(migration) : migration(sql));
+      await sql.exec(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }

@@ -1,9 +1,7 @@
-import type { EntryContent } from '@Core/day';
+import { NO_CONTENT, type EntryContent } from '@Core/entryContent';
 import { entryId } from '@Core/ids';
 import type { SlotAddress } from '@Core/slots';
 import type { Unstamped } from '../database/edits';
-
-const NO_CONTENT: EntryContent = { text: '', segmentId: null, taskId: null, fromRoutineId: null };
 
 export function entryFields(
   userId: string,

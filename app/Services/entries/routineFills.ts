@@ -40,7 +40,7 @@ export async function storeFill(writer: Writer, address: SlotAddress, fill: Entr
 
 /** Stores the fills of a date that has been opened. Call it for today and earlier only. */
 export function storeFills(diary: Diary, date: CalendarDate): Promise<void> {
-  return diary.write(async (writer) => {
+  return diary.writeQuietly(async (writer) => {
     for (const fill of (await readWithFills(writer, date)).fills) {
       await storeFill(writer, { ...fill, date }, fill.content);
     }

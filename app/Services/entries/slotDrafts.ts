@@ -13,7 +13,7 @@ export function keepSlotDraft(diary: Diary, { at, edit, opened, seen }: SlotDraf
   const id = entryId(diary.userId, at);
   const values = { ...edit, hour: at.hour, slot: at.slot };
   const row: StoredSlotDraft = { values, replaces: seen[at.hour] ?? [], opened, seen };
-  return diary.writeNewest(id, (writer) => putDraft(writer, id, at.date, row));
+  return diary.writeNewest(id, (writer) => putDraft(writer, id, at.date, row, edit.isTyped));
 }
 
 export function endSlotDraft(writer: Writer, at: SlotAddress): Promise<void> {

@@ -84,7 +84,7 @@ export class PlatformCache {
     if (parts.length > 0) {
       const next: PlatformData = Object.assign({}, data.getState(), ...parts);
       // What was fetched is still shown if it cannot be stored.
-      await this.diary.write((writer) => stored.set(writer, next)).catch(() => undefined);
+      await this.diary.writeQuietly((writer) => stored.set(writer, next)).catch(() => undefined);
       data.setState(next);
     }
     for (const answer of answers) if (answer.status === 'rejected') throw answer.reason;

@@ -3,10 +3,15 @@ import { RefusedError } from '@Services/api/failures';
 import type { Clock } from '@Services/api/Network';
 import type { Diary } from '@Services/database/Diary';
 import { fileNewlyKnown } from '@Services/database/records';
-import { forgetTypingAfter } from '@Services/database/typing';
 import { oneAtATime } from '@Utils/oneAtATime';
 import { countConflicts } from './conflicts';
-import { listSendable, postponeItems, summariseOutbox, type OutboxItem } from './outbox';
+import {
+  listLatestPending,
+  listSendable,
+  postponeItems,
+  summariseOutbox,
+  type OutboxItem,
+} from './outbox';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
 import { discardRejected, releaseRejected } from './rejections';
@@ -31,6 +36,8 @@ export class SyncEngine {
   private inFront = true;
   private stopped = false;
   private hasFiled = false;
+  /** The outbox as it was last counted. */
+  private outbox = { pending: 0, latestIds: [] as string[] };
 
   constructor(
     private readonly diary: Diary,
@@ -43,9 +50,12 @@ export class SyncEngine {
     };
     this.link = { diary, api, onProgress };
     diary.subscribe((changes) => {
-      const queued = changes.get('Outbox');
-      if (queued) this.itemsQueued(queued.has('edit'));
+      if (changes.has('Outbox') && this.failures === 0) this.runAfter(AFTER_WRITE_MS);
     });
+    diary.onSave = (stage) => {
+      if (stage === 'waiting') this.status.setState(this.countPending());
+      else void this.report();
+    };
   }
 
   /** Syncs without waiting out a backoff. It never rejects: the outcome is in `status`. */
@@ -98,21 +108,22 @@ export class SyncEngine {
   /** Brings the counts up to date, along with any other news. */
   async report(news: Partial<SyncStatus> = {}): Promise<void> {
     const stored = await this.diary
-      .read(async (reader) => ({
-        ...(await summariseOutbox(reader)),
-        conflicts: await countConflicts(reader),
-        lastSyncedAt: (await readSyncState(reader)).lastSyncedAt ?? null,
-      }))
+      .read(async (reader) => {
+        const { pending, ...summary } = await summariseOutbox(reader);
+        this.outbox = { pending, latestIds: pending > 0 ? await listLatestPending(reader) : [] };
+        const { lastSyncedAt = null } = await readSyncState(reader);
+        return { ...summary, lastSyncedAt, conflicts: await countConflicts(reader) };
+      })
       .catch(() => ({ problem: 'storage' as const }));
-    this.status.setState({ ...news, ...stored });
+    this.status.setState({ ...news, ...stored, ...this.countPending() });
   }
 
-  private itemsQueued(byUser: boolean): void {
-    // The badge must not say "synced" even for the moment that counting takes.
-    if (byUser && this.status.getState().pending === 0) this.status.setState({ pending: 1 });
-    // Deferred, so that the screens' reads for this write are ahead in the database's queue.
-    void Promise.resolve().then(() => this.report());
-    if (this.failures === 0) this.runAfter(AFTER_WRITE_MS);
+  private countPending() {
+    const { diary, outbox } = this;
+    return {
+      pending: outbox.pending + diary.countWaiting(outbox.latestIds),
+      isSaving: diary.countWaiting() > 0,
+    };
   }
 
   private async run(): Promise<void> {
@@ -121,15 +132,16 @@ export class SyncEngine {
     this.status.setState({ running: true });
     let problem: SyncStatus['problem'] = null;
     try {
-      if (!this.hasFiled) await this.diary.write(fileNewlyKnown);
+      if (!this.hasFiled) await this.diary.writeQuietly(fileNewlyKnown);
       this.hasFiled = true;
-      await syncOnce(this.link);
+      // A pull that finds the server restored queues every record, so both start again.
+      do await pushOutbox(this.link);
+      while ((await pullChanges(this.link)) !== 'finished');
       await this.carryOn();
     } catch (error) {
       problem = problemOf(error);
       this.failures += 1;
-      this.cancelTimer?.();
-      if (problem !== 'signInExpired') await this.backOff(error);
+      await this.backOff(error);
     }
     await this.report({ running: false, download: null, problem });
   }
@@ -150,7 +162,7 @@ export class SyncEngine {
     this.runAfter(wait);
     const until = new Date(this.clock.now().getTime() + wait);
     // The timer is what retries, so a full disk does no harm here.
-    await this.diary.write((writer) => postponeItems(writer, until)).catch(() => undefined);
+    await this.diary.writeQuietly((writer) => postponeItems(writer, until)).catch(() => undefined);
   }
 
   private async hasSendable(): Promise<boolean> {
@@ -161,12 +173,4 @@ export class SyncEngine {
     this.cancelTimer?.();
     if (!this.stopped) this.cancelTimer = this.clock.after(ms, () => void this.syncNow());
   }
-}
-
-/** Pushes, then pulls, starting again after a restore. Throws if it cannot finish. */
-function syncOnce(link: SyncLink): Promise<void> {
-  return forgetTypingAfter(link.diary, async () => {
-    do await pushOutbox(link);
-    while ((await pullChanges(link)) !== 'finished');
-  });
 }

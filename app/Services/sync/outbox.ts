@@ -76,13 +76,20 @@ export function postponeItems({ sql }: Writer, until: Date): Promise<void> {
   return sql.run(query, until.toISOString());
 }
 
+const PENDING = `FROM outbox WHERE rejection IS NOT NULL OR entity NOT IN ('DiaryEntry', 'Settings')
+  OR payload ->> 'updatedAt' > '${AUTOMATIC_STAMP}' AND payload ->> '$.sync.refills' IS NULL
+  OR payload ->> '$.replaces[0]' IS NOT NULL`;
+
 export async function summariseOutbox({ sql }: Reader): Promise<OutboxSummary> {
   const [summary] = await sql.all<OutboxSummary>(
     `SELECT count(DISTINCT record_id) AS pending, count(rejection) AS rejected,
-       max(next_try_at) AS nextTryAt
-     FROM outbox WHERE rejection IS NOT NULL OR entity = 'Cycle' 
-       OR payload ->> 'updatedAt' > ? AND payload ->> '$.sync.refills' IS NULL`,
-    AUTOMATIC_STAMP,
+       max(next_try_at) AS nextTryAt ${PENDING}`,
   );
   return summary ?? { pending: 0, rejected: 0, nextTryAt: null };
+}
+
+/** The records of the latest pending items. After a restore the whole diary is pending. */
+export async function listLatestPending({ sql }: Reader): Promise<string[]> {
+  const query = `SELECT record_id AS id ${PENDING} ORDER BY position DESC LIMIT 200`;
+  return (await sql.all<{ id: string }>(query)).map(({ id }) => id);
 }

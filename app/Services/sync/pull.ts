@@ -26,7 +26,7 @@ export async function pullChanges(link: SyncLink): Promise<'finished' | 'restore
 
   /** Returns false, and stores nothing, if the server has been restored. */
   const store = ({ syncEpoch, changes }: PullResponse, progress: Partial<typeof state>) =>
-    diary.write(async (writer) => {
+    diary.writeQuietly(async (writer) => {
       if (await resendIfRestored(writer, syncEpoch)) return false;
       await takeRows(writer, changes);
       await syncState.set(writer, { ...state, ...progress });

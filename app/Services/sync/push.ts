@@ -35,7 +35,7 @@ export async function pushOutbox(link: SyncLink): Promise<void> {
       if (items.length > 1) {
         limit = Math.ceil(items.length / 2);
       } else {
-        await link.diary.write((writer) => setRejection(writer, first.id, error.message));
+        await link.diary.writeQuietly((writer) => setRejection(writer, first.id, error.message));
         limit = BATCH_ITEMS;
       }
     }
@@ -53,7 +53,7 @@ async function pushBatch({ diary, api }: SyncLink, items: OutboxItem[]): Promise
   if (!items.every(({ id }, index) => results[index]?.id === id)) {
     throw new UnreachableError('The answer is not for this batch');
   }
-  await diary.write(async (writer) => {
+  await diary.writeQuietly(async (writer) => {
     await applyResults(writer, results);
     await resendIfRestored(writer, syncEpoch);
   });

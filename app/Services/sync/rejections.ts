@@ -9,7 +9,7 @@ import type { SyncLink } from './SyncLink';
 import { readSyncState } from './syncState';
 
 export function releaseRejected(diary: Diary, item: OutboxItem): Promise<void> {
-  return diary.write((writer) => setRejection(writer, item.id, null));
+  return diary.writeQuietly((writer) => setRejection(writer, item.id, null));
 }
 
 /** Drops a rejected item and takes the server's row in its place. */
@@ -21,7 +21,7 @@ export async function discardRejected({ diary, api }: SyncLink, item: OutboxItem
   // A row from a restored backup must not replace the phone's before that has been sent again.
   const server = await api.call({ path: '/me', answer: meResponseSchema });
 
-  await diary.write(async (writer) => {
+  await diary.writeQuietly(async (writer) => {
     const { deletionRequestedAt } = await readSyncState(writer);
     const wasErased = (server.deletionRequestedAt ?? '') > (deletionRequestedAt ?? '');
     if (!wasErased) await resendIfRestored(writer, server.syncEpoch);
@@ -41,9 +41,11 @@ export async function rebuildRecord(
   serverRow?: SyncedRecord,
 ) {
   let record = serverRow;
-  for (const { payload } of await listItemsFor(writer, recordId)) {
-    const { replaces = [], ...edit } = payload;
-    record = isKnownEntity(entity) ? mergeRecord(entity, record, edit, replaces) : (record ?? edit);
+  for (const { id, payload } of await listItemsFor(writer, recordId)) {
+    const { replaces, ...edit } = payload;
+    record = isKnownEntity(entity)
+      ? mergeRecord(entity, record, edit, { id, replaces })
+      : (record ?? edit);
   }
   if (record) await putRecords(writer, [{ entity, record }]);
   else await writer.sql.run('DELETE FROM records WHERE id = ?', recordId);

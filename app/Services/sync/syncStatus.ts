@@ -7,6 +7,8 @@ import type { Download } from './SyncLink';
 export type SyncProblem = 'offline' | 'signInExpired' | 'server' | 'storage';
 
 export interface SyncStatus extends OutboxSummary {
+  /** A change still waits for the disk. It counts as pending already. */
+  isSaving: boolean;
   running: boolean;
   problem: SyncProblem | null;
   lastSyncedAt: Stamp | null;
@@ -19,6 +21,7 @@ export const INITIAL_STATUS: SyncStatus = {
   pending: 0,
   rejected: 0,
   nextTryAt: null,
+  isSaving: false,
   running: false,
   problem: null,
   lastSyncedAt: null,

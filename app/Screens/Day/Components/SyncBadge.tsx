@@ -23,6 +23,7 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
   const palette = useTheme();
   const navigation = useNavigation();
   const label = useSyncStatus((status) => SYNC.badge[badgeStateOf(status)](status.pending));
+  const isSaving = useSyncStatus((status) => status.isSaving);
   const icon = useSyncStatus(iconOf);
   // The words leave these out, so even a narrow badge shows them.
   const needsIcon = useSyncStatus((status) => status.rejected + status.conflicts > 0);
@@ -31,6 +32,7 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
   return (
     <Touchable
       aria-label={SYNC.badgeName(label)}
+      aria-busy={isSaving}
       onPress={() => navigation.navigate('SyncDetails')}
     >
       <View style={styles.badge}>
