@@ -51,6 +51,18 @@ test('with no cache it says "Connect to load your wheel"', async ({ openPhone })
   await expect(chart(page)).toBeVisible();
 });
 
+test('a part that cannot be fetched marks only itself as out of date', async ({ openPhone }) => {
+  const page = await openWheel(await openPhone());
+  await expect(chart(page)).toBeVisible();
+  await page.context().route('**/subscription', (route) => route.fulfill({ status: 503 }));
+  await moveClock(page, '2027-01-07T09:00');
+  await button(page, 'Refresh').click();
+  await expect(page.getByText('Last fetched 7 Jan 2027')).toBeVisible();
+  await expect(page.getByText('Could not refresh')).toBeHidden();
+  await openTab(page, 'Account');
+  await expect(page.getByText(/as of 6 Jan 2027/i)).toBeVisible();
+});
+
 test('a new account has eight segments and no invented score', async ({ openPhone }) => {
   const page = await openWheel(await openPhone());
   await expect(rows(page)).toHaveText(Array(8).fill(/Not scored yet$/));

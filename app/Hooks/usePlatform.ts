@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { STARTER_SEGMENTS, type Segment } from '@Core/platformData';
-import type { PlatformData } from '@Services/platform/PlatformCache';
+import type { Fetched, PlatformData } from '@Services/platform/PlatformCache';
 import { platformQuery, queriesOf } from '@Stores/queries';
 import { useAccount, useSyncStatus } from './useAccount';
 
@@ -20,7 +20,9 @@ export function usePlatformRefresh() {
   return {
     isFetching: query.isFetching,
     isAskedFor,
-    isStale: query.isError || problem === 'offline' || problem === 'signInExpired',
+    /** Whether this part may be out of date. Each is fetched, and can fail, by itself. */
+    isStale: (part: Fetched<unknown>) =>
+      part.hasFailed || problem === 'offline' || problem === 'signInExpired',
     needsSignIn: problem === 'signInExpired',
     async refresh() {
       setAskedFor(true);

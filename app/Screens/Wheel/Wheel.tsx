@@ -6,6 +6,7 @@ import { PlatformPage, SubscribeNote } from '@Components/PlatformPage';
 import { COMMON } from '@Constants/Wording/common';
 import { WHEEL } from '@Constants/Wording/wheel';
 import { usePlatform, usePlatformRefresh } from '@Hooks/usePlatform';
+import type { Fetched } from '@Services/platform/PlatformCache';
 import { momentLabel } from '@Utils/dateLabels';
 import { Scores } from './Components/Scores';
 import { SnapshotCard } from './Components/SnapshotCard';
@@ -27,15 +28,18 @@ export function Wheel() {
     );
   }
 
-  // When only one part could be fetched, the page is as old as the other.
-  const oldest = snapshot && snapshot.fetchedAt < segments.fetchedAt ? snapshot : segments;
+  const asOf = (part: Fetched<unknown>) =>
+    isStale(part) &&
+    !needsSignIn && (
+      <Note icon="cloud-offline-outline" text={WHEEL.asOf(momentLabel(part.fetchedAt))} />
+    );
+  const scoresNote = asOf(segments);
   return (
     <PlatformPage title={WHEEL.title} caption={WHEEL.fetched(momentLabel(segments.fetchedAt))}>
-      {isStale && !needsSignIn && (
-        <Note icon="cloud-offline-outline" text={WHEEL.asOf(momentLabel(oldest.fetchedAt))} />
-      )}
+      {scoresNote}
       <SubscribeNote />
       <Scores segments={segments.value} />
+      {snapshot && !scoresNote && asOf(snapshot)}
       {snapshot && <SnapshotCard snapshot={snapshot.value} segments={segments.value} />}
     </PlatformPage>
   );

@@ -26,6 +26,8 @@ export interface Fetched<T> {
   /** Keeps its identity for as long as the server sends the same. */
   value: T;
   fetchedAt: Stamp;
+  /** The last try to fetch it again failed. */
+  hasFailed?: boolean;
 }
 
 interface Parts {
@@ -65,36 +67,36 @@ export class PlatformCache {
   /** A part that cannot be fetched stays as it was. Rejects after keeping the others. */
   async refresh(): Promise<PlatformData> {
     const { api, data } = this;
-    const answers = await Promise.allSettled([
-      api
-        .call({ path: '/wheel/segments', answer: segmentsResponseSchema })
-        .then(({ segments }) => ({
-          ...this.fetched('segments', segments),
-          segmentNames: { ...data.getState().segmentNames, ...namesOf(segments) },
-        })),
-      api
-        .call({ path: '/wheel/annual-snapshot', answer: snapshotResponseSchema })
-        .then(({ snapshot }) => this.fetched('snapshot', snapshot)),
-      api
-        .call({ path: '/me', answer: meResponseSchema })
-        .then(({ displayName }) => this.fetched('displayName', displayName)),
-      this.subscriptions.read().then((plan) => this.fetched('subscription', plan)),
-    ]);
-    const parts = answers.flatMap((answer) => (answer.status === 'fulfilled' ? answer.value : []));
-    if (parts.length > 0) {
-      const next: PlatformData = Object.assign({}, data.getState(), ...parts);
-      // What was fetched is still shown if it cannot be stored.
-      await this.diary.writeQuietly((writer) => stored.set(writer, next)).catch(() => undefined);
-      data.setState(next);
-    }
-    for (const answer of answers) if (answer.status === 'rejected') throw answer.reason;
-    return data.getState();
-  }
-
-  private fetched<Part extends keyof Parts>(part: Part, value: Parts[Part]): Partial<PlatformData> {
-    const held: unknown = this.data.getState()[part]?.value;
-    return {
-      [part]: { value: keepIfEqual(held, value), fetchedAt: this.diary.now().toISOString() },
+    const failures: unknown[] = [];
+    let hasNews = false;
+    const renew = async <T>(held: Fetched<T> | undefined, ask: () => Promise<T>) => {
+      try {
+        const value = keepIfEqual(held?.value, await ask());
+        hasNews = true;
+        return { value, fetchedAt: this.diary.now().toISOString() };
+      } catch (error) {
+        failures.push(error);
+        return held && { ...held, hasFailed: true };
+      }
     };
+
+    const held = data.getState();
+    const wheel = api.call({ path: '/wheel/segments', answer: segmentsResponseSchema });
+    const year = api.call({ path: '/wheel/annual-snapshot', answer: snapshotResponseSchema });
+    const me = api.call({ path: '/me', answer: meResponseSchema });
+    const [segments, snapshot, displayName, subscription] = await Promise.all([
+      renew(held.segments, async () => (await wheel).segments),
+      renew(held.snapshot, async () => (await year).snapshot),
+      renew(held.displayName, async () => (await me).displayName),
+      renew(held.subscription, () => this.subscriptions.read()),
+    ]);
+    const segmentNames = { ...held.segmentNames, ...namesOf(segments?.value ?? []) };
+    const next = { segments, snapshot, displayName, subscription, segmentNames };
+    // What was fetched is still shown if it cannot be stored.
+    if (hasNews)
+      await this.diary.writeQuietly((writer) => stored.set(writer, next)).catch(() => undefined);
+    data.setState(next);
+    if (failures.length > 0) throw failures[0];
+    return next;
   }
 }

@@ -11,7 +11,8 @@ import { useClockStore } from '@Stores/clockStore';
 import { dateLabel, momentLabel } from '@Utils/dateLabels';
 import { useStyles } from '../styles';
 
-function Plan({ value: { plan, status, renewsAt }, fetchedAt }: Fetched<Subscription>) {
+function Plan(subscription: Fetched<Subscription>) {
+  const { plan, status, renewsAt } = subscription.value;
   const styles = useStyles();
   const { isStale } = usePlatformRefresh();
   const today = useClockStore((clock) => clock.today);
@@ -21,7 +22,7 @@ function Plan({ value: { plan, status, renewsAt }, fetchedAt }: Fetched<Subscrip
     date && isAhead && (status === 'active' || status === 'trialing') && SUBSCRIPTION.renews(date),
     date && status === 'past_due' && SUBSCRIPTION.paymentDue(date, isAhead),
     SUBSCRIPTION.managedOnWeb,
-    isStale && SUBSCRIPTION.asOf(momentLabel(fetchedAt)),
+    isStale(subscription) && SUBSCRIPTION.asOf(momentLabel(subscription.fetchedAt)),
   ];
   return (
     <>
