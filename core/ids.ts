@@ -21,4 +21,7 @@ export const pulseId = (cycle: string) => naturalId('pulse', cycle);
 
 export const reflectionId = (cycle: string) => naturalId('reflection', cycle);
 
+/** The copy in this cycle of an earlier cycle's goal, action or task. */
+export const copyId = (cycle: string, original: string) => naturalId('copy', cycle, original);
+
 export const settingsId = (userId: string) => naturalId('settings', userId);

@@ -3,6 +3,14 @@ import type { Action, DailyTask, Goal } from './records';
 
 export type PlanEntity = 'Goal' | 'Action' | 'DailyTask';
 
+export interface PlanItemKey {
+  entity: PlanEntity;
+  id: string;
+}
+
+export const keysOf = (entity: PlanEntity, items: readonly { id: string }[]): PlanItemKey[] =>
+  items.map(({ id }) => ({ entity, id }));
+
 /** What each belongs to, and the field that holds that record's id. */
 export const PARENTS = {
   Goal: { entity: 'Cycle', field: 'cycleId' },

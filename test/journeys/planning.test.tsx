@@ -1,5 +1,5 @@
-import { openPhone, serverRecords } from '../native/journey';
-import { seedWeek, SYNC_MS } from './steps';
+import { openPhone, seed, serverRecords } from '../native/journey';
+import { entry, seedWeek, SYNC_MS } from './steps';
 
 async function openWeek(options = {}) {
   await seedWeek();
@@ -48,7 +48,7 @@ test('closing a cycle warns of the drafts in it, which can still be read in that
   expect(phone).toShow(/Your pulse draft and reflection draft can then never be submitted/);
   await phone.tap('Skip and close');
   expect(phone).not.toShow(/draft/i);
-  await phone.tap('Previous cycle');
+  await phone.tap('Previous week');
   await phone.tap('Pulse');
   expect(phone).toShow('Tired');
 });
@@ -85,11 +85,40 @@ test('a rating can be taken away, and no complaint outlives a good Submit', asyn
   expect(Object.values((await serverRecords('Pulse'))[0].progress)).toEqual([]);
 });
 
+test("one tap starts a week with the last one's goals, under what was to change", async () => {
+  const phone = await openWeek({ at: '2027-01-10T15:00' });
+  await phone.tap('Reflect');
+  await phone.fill('What will you change next week?', 'Stretch first');
+  await phone.tap('Submit');
+  await phone.tap("Start with last week's goals");
+  for (const name of ['Stretch first', 'Run, Mon 11', '0 of 4 tasks done']) {
+    expect(phone).toShow(name);
+  }
+  await phone.tap('Undo');
+  expect(phone).toShow('No goals yet');
+  expect(phone).toShow("Start with last week's goals");
+
+  await phone.tap('Previous week');
+  expect(phone).toShow('This week');
+  await phone.tap('Go to 11–17 January');
+  expect(phone).toShow('No goals yet');
+});
+
+test('a week with entries but no cycle can be reached, and shows its hours', async () => {
+  await seed([entry(9, 'Skiing', { date: '2026-12-30' })]);
+  const phone = await openWeek();
+  await phone.tap('Previous week');
+  expect(phone).toShow(/^1 hour logged/);
+  expect(phone).not.toShow(/^Start /);
+  await phone.tap('Go to 4–10 January');
+  expect(phone).toShow('3 of 4 tasks done');
+});
+
 test('a week that was browsed is forgotten by the next day', async () => {
   const phone = await openWeek({ at: '2027-01-12T09:00' });
   await phone.tap('Skip reflection');
   await phone.tap('Skip and close');
-  await phone.tap('Previous cycle');
+  await phone.tap('Previous week');
   expect(phone).toShow('4–10 January');
   await phone.leave();
   jest.setSystemTime(new Date('2027-01-14T09:00'));

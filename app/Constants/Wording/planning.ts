@@ -14,24 +14,35 @@ export const REFUSALS = {
   skipEarly: 'A reflection can be skipped only once its week has passed.',
 } as const;
 
+const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+const finishFirst = (week: string) => `Finish the cycle of ${week} first.`;
+
 export const WEEK = {
-  previous: 'Previous cycle',
-  next: 'Next cycle',
+  previous: 'Previous week',
+  next: 'Next week',
+  goTo: (week: string) => `Go to ${week}`,
   startThisWeek: "Start this week's cycle",
   startNextWeek: "Start next week's cycle",
-  noCycle: 'A fresh week',
-  noCycleHint:
-    'Set a few goals, break them into daily tasks, and give each task an hour of your day.',
-  blocked: 'One cycle at a time',
-  finishFirst: (week: string) => `Finish the cycle of ${week} first.`,
-  goToOpen: 'Go to the open cycle',
-  goToCurrent: 'Go to current',
+  startWithLast: "Start with last week's goals",
+  copies: (goals: number, week: string) =>
+    `Copies ${counted(goals, 'goal')} from ${week}, with actions and tasks`,
+  copied: (goals: number, week: string) => `Copied ${counted(goals, 'goal')} from ${week}`,
+  resolution: 'What you said you would change',
+  fresh: {
+    title: 'A fresh week',
+    hint: 'Set a few goals, break them into daily tasks, and give each task an hour of your day.',
+  },
+  neverStarted: { title: 'No cycle', hint: 'None was started in this week.' },
+  stillToCome: { title: 'No cycle yet', hint: 'It can be started when its week comes.' },
+  blocked: (week: string) => ({ title: 'One cycle at a time', hint: finishFirst(week) }),
+  finishFirst,
   overdue: 'The week has ended. Reflect on it, or skip the reflection, to move on.',
   closed: 'This cycle is closed and read-only.',
   noGoalsYet: { title: 'No goals yet', hint: 'What would make this a good week?' },
   noGoalsSet: { title: 'No goals', hint: 'None were set in this cycle.' },
   tasksDone: (done: number, all: number) =>
-    all === 0 ? 'No tasks' : `${done} of ${all} ${all === 1 ? 'task' : 'tasks'} done`,
+    all === 0 ? 'No tasks' : `${done} of ${counted(all, 'task')} done`,
   completionAtClose: 'Completion when submitted',
   open: 'Open',
   conflict: (name: string) => `${name} also written on another device`,
@@ -51,7 +62,26 @@ export const PLAN = {
   targetLine: (target: string) => `Target: ${target}`,
   noTitle: 'No title',
   strandedHint: 'Copy what you want to keep. This draft opens with the app until you discard it.',
-  deleted: (title: string) => `Deleted “${title}”`,
+  /** "1 action and 4 tasks (3 done)", or nothing. */
+  contents: (actions: number, tasks: number, done: number) =>
+    [actions > 0 && counted(actions, 'action'), tasks > 0 && counted(tasks, 'task')]
+      .filter(Boolean)
+      .join(' and ') + (done > 0 ? ` (${done} done)` : ''),
+  deleteQuestion: (title: string, contents: string) => ({
+    title: `Delete “${title}”?`,
+    message: `This also deletes its ${contents}.`,
+    confirmLabel: 'Delete all',
+    destructive: true,
+  }),
+  deleted: (title: string, contents: string) =>
+    `Deleted “${title}”${contents && ` with its ${contents}`}`,
+} as const;
+
+export const ORPHANS = {
+  why: (parent: string) =>
+    `“${parent}” was deleted on one of your devices, but this was left under it:`,
+  keep: 'Bring back',
+  delete: 'Delete too',
 } as const;
 
 export const CHECK_IN = {

@@ -6,7 +6,7 @@ import { PageHeader } from '@Components/PageHeader';
 import { WeekHours } from '@Components/WeekHours';
 import { SPACE, TAB_BAR_CLEARANCE } from '@Constants/Theme';
 import { WEEK } from '@Constants/Wording/planning';
-import { mondayOf } from '@Core/calendar';
+import { mondayOf, shiftDate } from '@Core/calendar';
 import { useClockStore } from '@Stores/clockStore';
 import { relativeWeekLabel, weekLabel } from '@Utils/dateLabels';
 import { GoalList } from './Components/GoalList';
@@ -22,7 +22,7 @@ export function Week() {
   const { result, showWeek } = useWeekView(today);
   const padding = { paddingHorizontal: SPACE.l, paddingBottom: bottom + TAB_BAR_CLEARANCE };
   const showCurrent = () => showWeek(undefined);
-  const { weekStart = mondayOf(today), previousWeek, nextWeek } = result.data ?? {};
+  const weekStart = result.data?.weekStart ?? mondayOf(today);
 
   return (
     <View style={styles.grow}>
@@ -30,14 +30,12 @@ export function Week() {
         <IconButton
           icon="chevron-back"
           label={WEEK.previous}
-          disabled={!previousWeek}
-          onPress={() => showWeek(previousWeek)}
+          onPress={() => showWeek(shiftDate(weekStart, -7))}
         />
         <IconButton
           icon="chevron-forward"
           label={WEEK.next}
-          disabled={!nextWeek}
-          onPress={() => showWeek(nextWeek)}
+          onPress={() => showWeek(shiftDate(weekStart, 7))}
           style={styles.lastArrow}
         />
       </PageHeader>
@@ -45,16 +43,22 @@ export function Week() {
         {(view) => {
           const notes = (
             <>
-              {weekStart <= today && <WeekHours weekStart={weekStart} />}
+              <WeekHours weekStart={weekStart} />
               <WeekNotes view={view} today={today} onShowCurrent={showCurrent} />
             </>
           );
           return view.plan ? (
-            <GoalList key={weekStart} plan={view.plan} notes={notes} padding={padding} />
+            <GoalList
+              key={weekStart}
+              plan={view.plan}
+              copyable={weekStart === view.currentWeek ? view.planBefore : undefined}
+              notes={notes}
+              padding={padding}
+            />
           ) : (
             <ScrollView contentContainerStyle={[styles.empty, padding]}>
               {notes}
-              <NoCycle standing={view} onShowCurrent={showCurrent} />
+              <NoCycle view={view} today={today} onShowCurrent={showCurrent} />
             </ScrollView>
           );
         }}

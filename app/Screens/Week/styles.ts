@@ -6,8 +6,9 @@ export const useStyles = themedStyles((palette) => ({
   lastArrow: { marginRight: -SPACE.m },
   empty: { flexGrow: 1, gap: SPACE.m },
   summary: { gap: SPACE.m, paddingBottom: SPACE.l },
-  checkIns: { flexDirection: 'row', gap: SPACE.s },
-  checkIn: { flex: 1, gap: SPACE.xs },
+  pair: { flexDirection: 'row', gap: SPACE.s },
+  choices: { gap: SPACE.s },
+  hinted: { gap: SPACE.xs },
   hint: { textAlign: 'center' },
   card: { gap: 0, padding: 0, marginBottom: SPACE.m, overflow: 'hidden' },
   row: {

@@ -26,6 +26,9 @@ export interface Writer extends Reader {
   touch(topic: Topic, scope?: string): void;
 }
 
+/** Stands in for the diary, so that an operation joins a transaction that has begun. */
+export const within = (writer: Writer): Pick<Diary, 'write'> => ({ write: (work) => work(writer) });
+
 /** One account's local database. All access passes through one queue, in the order asked. */
 export class Diary {
   /** Told when `write` is called, and again when that write has ended. */

@@ -1,10 +1,10 @@
-import { weekOf } from '@Core/calendar';
+import { weekOf, type CalendarDate } from '@Core/calendar';
 import { pulseId, reflectionId } from '@Core/ids';
 import { arrangePlan, type PlannedGoal } from '@Core/plan';
 import type { Cycle, Pulse, Reflection } from '@Core/records';
 import type { Reader, Topic } from '../database/Diary';
 import { getDraft } from '../database/drafts';
-import { listLive } from '../database/records';
+import { listLive, selectData } from '../database/records';
 
 /** A cycle with everything in it. */
 export interface CyclePlan {
@@ -38,4 +38,13 @@ export async function readCyclePlan(reader: Reader, cycle: Cycle): Promise<Cycle
     reflection: (await getDraft(reader, reflectionId(cycle.id))) !== undefined,
   };
   return { cycle, goals: arrangePlan(goals, actions, tasks), pulse, reflection, drafted };
+}
+
+const LAST_BEFORE = `SELECT data FROM records
+  WHERE entity = 'Cycle' AND scope < ? AND NOT data ->> 'deleted' ORDER BY scope DESC LIMIT 1`;
+
+/** The last cycle before this week, however many weeks without one lie between. */
+export async function readPlanBefore(reader: Reader, weekStart: CalendarDate) {
+  const [cycle] = await selectData<Cycle>(reader, LAST_BEFORE, weekStart);
+  return cycle && readCyclePlan(reader, cycle);
 }

@@ -4,6 +4,7 @@ import { cycleId } from '@Core/ids';
 import type { Cycle } from '@Core/records';
 import type { Diary, Reader, Writer } from '../database/Diary';
 import { editRecord, seedRecord } from '../database/edits';
+import type { Writable } from '../database/formDrafts';
 import { listLive, selectData } from '../database/records';
 import { refuse, requireOpenCycle } from './guards';
 
@@ -19,7 +20,7 @@ export async function readStanding(reader: Reader, today: CalendarDate): Promise
 }
 
 /** Starts this week's cycle, or tomorrow's on a Sunday whose own is closed. Safe to repeat. */
-export function startCycle(diary: Diary): Promise<Cycle> {
+export function startCycle(diary: Writable): Promise<Cycle> {
   return diary.write(async (writer) => {
     const today = calendarDateOf(writer.now());
     const { startableWeek, currentWeek } = await readStanding(writer, today);

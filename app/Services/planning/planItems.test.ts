@@ -2,7 +2,8 @@ import { REFUSALS } from '@Constants/Wording/planning';
 import { tasksOf } from '@Core/plan';
 import { plannedWeek } from '../../../test/plannedWeek';
 import { findDayTasks, listDayTasks } from './dayTasks';
-import { addPlanItem, changePlanItem, deletePlanItem, restorePlanItem } from './planItems';
+import { readPlanItem } from './forms';
+import { addPlanItem, changePlanItem, deletePlanItem, restorePlanItems } from './planItems';
 import { setTaskDone } from './tasks';
 
 const WEDNESDAY = '2027-01-06';
@@ -70,12 +71,27 @@ test.each([
 ])('deleting a %s hides its task until it is restored', async (entity, name) => {
   const week = await plannedWeek();
   const { diary, task, view } = week;
-  await deletePlanItem(diary, entity, week[name].id);
+  const deleted = await deletePlanItem(diary, entity, week[name].id);
   expect(tasksOf((await view()).plan.goals)).toEqual([]);
+  expect((await view()).orphans).toEqual([]);
   expect(await dayTasks(diary)).toEqual([]);
   await expect(setTaskDone(diary, task.id, true)).rejects.toThrow(REFUSALS.gone);
-  await restorePlanItem(diary, entity, week[name].id);
+  const place = {
+    entity: 'DailyTask',
+    id: task.id,
+    parentId: task.actionId,
+    weekStart: '2027-01-04',
+  };
+  expect((await diary.read((on) => readPlanItem(on, place))).obstacle).toBe(REFUSALS.gone);
+  await restorePlanItems(diary, deleted);
   expect(await dayTasks(diary)).toMatchObject([{ id: task.id, done: false }]);
+});
+
+test("undoing a goal's deletion leaves deleted what was deleted before", async () => {
+  const { diary, goal, task, view } = await plannedWeek();
+  await deletePlanItem(diary, 'DailyTask', task.id);
+  await restorePlanItems(diary, await deletePlanItem(diary, 'Goal', goal.id));
+  expect((await view()).plan.goals).toMatchObject([{ actions: [{ title: 'Run', tasks: [] }] }]);
 });
 
 test('a tick or an edit keeps what was pulled meanwhile', async () => {
@@ -99,7 +115,7 @@ test('a save that changes nothing writes nothing', async () => {
 test('a closed cycle refuses every change to its plan', async () => {
   const { diary, cycle, goal, action, task, pull, queued } = await plannedWeek();
   const dropped = await addPlanItem(diary, 'Action', goal.id, { title: 'Swim' });
-  await deletePlanItem(diary, 'Action', dropped.id);
+  const deleted = await deletePlanItem(diary, 'Action', dropped.id);
   await pull('Cycle', { ...cycle, status: 'closed' });
   const before = await queued();
   for (const change of [
@@ -111,7 +127,7 @@ test('a closed cycle refuses every change to its plan', async () => {
     () => changePlanItem(diary, 'DailyTask', task.id, { title: 'x' }),
     () => setTaskDone(diary, task.id, true),
     () => deletePlanItem(diary, 'Goal', goal.id),
-    () => restorePlanItem(diary, 'Action', dropped.id),
+    () => restorePlanItems(diary, deleted),
   ]) {
     await expect(change()).rejects.toThrow(REFUSALS.closed);
   }

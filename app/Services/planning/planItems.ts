@@ -1,10 +1,18 @@
+import { weekOf, type CalendarDate } from '@Core/calendar';
 import { isInCycle } from '@Core/cycles';
 import type { RecordTypes } from '@Core/entities';
-import { nextOrder, parentIdOf, PARENTS, type PlanEntity } from '@Core/plan';
-import type { Writer } from '../database/Diary';
-import { editRecord, type Unstamped } from '../database/edits';
+import {
+  keysOf,
+  nextOrder,
+  parentIdOf,
+  PARENTS,
+  type PlanEntity,
+  type PlanItemKey,
+} from '@Core/plan';
+import type { Reader, Writer } from '../database/Diary';
+import { editRecord, patchRecord, type Unstamped } from '../database/edits';
 import type { Writable } from '../database/formDrafts';
-import { getRecord, listRecords } from '../database/records';
+import { getRecord, listLive, listRecords } from '../database/records';
 import { refuse, requireLive, requireOpenCycleOver } from './guards';
 
 type PlanItem = Unstamped<'Goal'> | Unstamped<'Action'> | Unstamped<'DailyTask'>;
@@ -57,16 +65,38 @@ export function changePlanItem<E extends PlanEntity>(
   });
 }
 
-function setDeleted(diary: Writable, entity: PlanEntity, id: string, deleted: boolean) {
+/** The live actions and tasks under a goal or an action. */
+export async function listUnder(reader: Reader, weekStart: CalendarDate, id: string) {
+  const actions = await listRecords(reader, 'Action', [id]);
+  const parents = [id, ...actions.map((action) => action.id)];
+  const tasks = await listLive(reader, 'DailyTask', weekOf(weekStart));
+  return {
+    actions: actions.filter(({ deleted }) => !deleted),
+    tasks: tasks.filter(({ actionId }) => parents.includes(actionId)),
+  };
+}
+
+/**
+ * Deletes an item and all that this phone has under it, and returns them, parents first. Whatever
+ * turns up live under it later was therefore added on another phone: see `readOrphans`.
+ */
+export function deletePlanItem(diary: Writable, entity: PlanEntity, id: string) {
   return diary.write(async (writer) => {
-    const stored = (await getRecord(writer, entity, id)) ?? refuse('gone');
-    if (stored.deleted !== deleted) await writePlanItem(writer, entity, { ...stored, deleted });
+    const item = (await getRecord(writer, entity, id)) ?? refuse('gone');
+    const { weekStart } = await requireOpenCycleOver(writer, entity, parentIdOf(item));
+    const { actions, tasks } = await listUnder(writer, weekStart, id);
+    const keys = [{ entity, id }, ...keysOf('Action', actions), ...keysOf('DailyTask', tasks)];
+    for (const key of keys) await patchRecord(writer, key.entity, key.id, { deleted: true });
+    return keys;
   });
 }
 
-/** What is under the item is only hidden, and returns if the item is restored. */
-export const deletePlanItem = (diary: Writable, entity: PlanEntity, id: string) =>
-  setDeleted(diary, entity, id, true);
-
-export const restorePlanItem = (diary: Writable, entity: PlanEntity, id: string) =>
-  setDeleted(diary, entity, id, false);
+/** Brings back deleted items, which must be given parents first. */
+export function restorePlanItems(diary: Writable, keys: readonly PlanItemKey[]): Promise<void> {
+  return diary.write(async (writer) => {
+    for (const { entity, id } of keys) {
+      const item = (await getRecord(writer, entity, id)) ?? refuse('gone');
+      await writePlanItem(writer, entity, { ...item, deleted: false });
+    }
+  });
+}

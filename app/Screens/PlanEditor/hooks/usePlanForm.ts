@@ -3,13 +3,15 @@ import { PLAN } from '@Constants/Wording/planning';
 import type { PlanItemPlace } from '@Core/plan';
 import { actionSchema, dailyTaskSchema, goalSchema } from '@Core/records';
 import { useDiary } from '@Hooks/useAccount';
+import { useConfirm } from '@Hooks/useConfirm';
 import { useDraftedForm } from '@Hooks/useDraftedForm';
 import type { PlanItemFields, PlanItemView } from '@Services/planning/forms';
 import {
   addPlanItem,
   changePlanItem,
   deletePlanItem,
-  restorePlanItem,
+  listUnder,
+  restorePlanItems,
 } from '@Services/planning/planItems';
 import { abridge } from '@Utils/abridge';
 import { showToast, showWriteFailure } from '@Utils/toasts';
@@ -23,10 +25,11 @@ const SCHEMAS = {
 };
 
 export function usePlanForm(
-  { entity, parentId }: PlanItemPlace,
+  { entity, parentId, weekStart }: PlanItemPlace,
   { item, saved, draft }: PlanItemView,
 ) {
   const diary = useDiary();
+  const confirm = useConfirm();
   const form = useDraftedForm<PlanItemFields>({
     schema: SCHEMAS[entity],
     saved,
@@ -37,12 +40,20 @@ export function usePlanForm(
         : addPlanItem(to, entity, parentId, values),
   });
 
-  const remove = ({ id, title }: { id: string; title: string }) =>
-    form.finish(async (from) => {
-      await deletePlanItem(from, entity, id);
-      showToast(PLAN.deleted(abridge(title, 40)), () =>
-        restorePlanItem(diary, entity, id).catch(showWriteFailure),
+  async function remove(id: string, title: string) {
+    const { actions, tasks } = await diary.read((reader) => listUnder(reader, weekStart, id));
+    const done = tasks.filter((task) => task.done);
+    const contents = PLAN.contents(actions.length, tasks.length, done.length);
+    if (contents && !(await confirm(PLAN.deleteQuestion(title, contents)))) return;
+    await form.finish(async (from) => {
+      const deleted = await deletePlanItem(from, entity, id);
+      showToast(PLAN.deleted(title, contents), () =>
+        restorePlanItems(diary, deleted).catch(showWriteFailure),
       );
     });
-  return { ...form, remove: item && (() => remove(item)) };
+  }
+  return {
+    ...form,
+    remove: item && (() => remove(item.id, abridge(item.title, 40)).catch(showWriteFailure)),
+  };
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
@@ -12,6 +11,7 @@ import { skipReflection } from '@Services/planning/cycles';
 import { useClockStore } from '@Stores/clockStore';
 import { showWriteFailure } from '@Utils/toasts';
 import { useStyles } from '../styles';
+import { HintedButton, type HintedButtonProps } from './HintedButton';
 
 export function CheckInButtons({ plan }: { plan: CyclePlan }) {
   const { cycle, pulse, reflection, drafted } = plan;
@@ -34,8 +34,8 @@ export function CheckInButtons({ plan }: { plan: CyclePlan }) {
 
   return (
     <>
-      <View style={styles.checkIns}>
-        <HintedButton
+      <View style={styles.pair}>
+        <CheckInButton
           kind={isPulseDue && !mayReflect ? 'main' : 'plain'}
           label={pulse ? (isClosed ? PULSE.view : PULSE.edit) : PULSE.title}
           hint={pulse ? PULSE.summary(pulse.energy, pulse.late) : PULSE.hints[stage]}
@@ -43,7 +43,7 @@ export function CheckInButtons({ plan }: { plan: CyclePlan }) {
           disabled={!pulse && !isPulseDue}
           onPress={() => navigation.navigate('Pulse', params)}
         />
-        <HintedButton
+        <CheckInButton
           kind={mayReflect ? 'main' : 'plain'}
           label={isClosed && reflection ? REFLECTION.view : REFLECTION.reflect}
           hint={REFLECTION.hints[isClosed ? closedAs : mayReflect ? 'due' : 'early']}
@@ -59,20 +59,12 @@ export function CheckInButtons({ plan }: { plan: CyclePlan }) {
   );
 }
 
-interface HintedButtonProps extends ComponentProps<typeof Button> {
-  hint: string;
-  /** A draft can always be opened, if only to be read and discarded. */
-  hasDraft: boolean;
-}
-
-function HintedButton({ hint, hasDraft, disabled, ...button }: HintedButtonProps) {
+/** A draft can always be opened, if only to be read and discarded. */
+function CheckInButton({ hasDraft, ...button }: HintedButtonProps & { hasDraft: boolean }) {
   const styles = useStyles();
   return (
-    <View style={styles.checkIn}>
-      <Button {...button} disabled={disabled && !hasDraft} />
-      <AppText variant="small" ink="muted" style={styles.hint}>
-        {hint}
-      </AppText>
+    <View style={styles.grow}>
+      <HintedButton {...button} disabled={button.disabled && !hasDraft} />
       {hasDraft && (
         <AppText variant="small" ink="accentText" style={styles.hint}>
           {CHECK_IN.draftHint}

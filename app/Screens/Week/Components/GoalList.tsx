@@ -12,17 +12,20 @@ import { useClockStore } from '@Stores/clockStore';
 import { useStyles } from '../styles';
 import { CheckInButtons } from './CheckInButtons';
 import { GoalCard } from './GoalCard';
+import { CopyButton } from './StartButtons';
 
 // By default the list would hold a card still as a note appears above it, hiding the note.
 const FROM_THE_TOP = { disabled: true };
 
 interface GoalListProps {
   plan: CyclePlan;
+  /** The cycle whose goals this one may still start with, while it has none. */
+  copyable?: CyclePlan;
   notes: ReactNode;
   padding: ViewStyle;
 }
 
-export function GoalList({ plan, notes, padding }: GoalListProps) {
+export function GoalList({ plan, copyable, notes, padding }: GoalListProps) {
   const styles = useStyles();
   return (
     <FlashList
@@ -38,12 +41,16 @@ export function GoalList({ plan, notes, padding }: GoalListProps) {
           <CheckInButtons plan={plan} />
         </View>
       }
-      ListFooterComponent={<AfterGoals {...plan} />}
+      ListFooterComponent={<AfterGoals plan={plan} copyable={copyable} />}
     />
   );
 }
 
-function AfterGoals({ cycle, goals }: CyclePlan) {
+function AfterGoals({
+  plan: { cycle, goals },
+  copyable,
+}: Pick<GoalListProps, 'plan' | 'copyable'>) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const isPast = useClockStore(({ today }) => cycle.status === 'closed' || isOverdue(cycle, today));
   const addGoal = cycle.status === 'open' && (
@@ -63,7 +70,10 @@ function AfterGoals({ cycle, goals }: CyclePlan) {
   if (goals.length > 0) return addGoal;
   return (
     <EmptyState icon="flag-outline" {...(isPast ? WEEK.noGoalsSet : WEEK.noGoalsYet)}>
-      {addGoal}
+      <View style={styles.choices}>
+        {addGoal}
+        {!isPast && <CopyButton last={copyable} />}
+      </View>
     </EmptyState>
   );
 }

@@ -1,28 +1,28 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { WEEK } from '@Constants/Wording/planning';
-import type { CycleStanding } from '@Core/cycles';
+import { mondayOf } from '@Core/calendar';
 import { weekLabel } from '@Utils/dateLabels';
-import { StartButton } from './StartButton';
+import { StartButtons } from './StartButtons';
+import type { WeekPartProps } from './WeekNotes';
 
-interface NoCycleProps {
-  standing: CycleStanding;
-  onShowCurrent: () => void;
-}
+/** A week without a cycle: the ways to start one, or why it cannot be started. */
+export function NoCycle({ view, today, onShowCurrent }: WeekPartProps) {
+  const { weekStart, startableWeek, currentWeek, planBefore } = view;
+  if (weekStart === startableWeek) {
+    return (
+      <EmptyState icon="flag-outline" {...WEEK.fresh}>
+        <StartButtons week={weekStart} last={planBefore} onStarted={onShowCurrent} />
+      </EmptyState>
+    );
+  }
 
-/** A week without a cycle: the way to start one, or the cycle that must be closed first. */
-export function NoCycle({ standing: { startableWeek, currentWeek }, onShowCurrent }: NoCycleProps) {
-  return startableWeek ? (
-    <EmptyState icon="flag-outline" title={WEEK.noCycle} hint={WEEK.noCycleHint}>
-      <StartButton week={startableWeek} onStarted={onShowCurrent} />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="hourglass-outline"
-      title={WEEK.blocked}
-      hint={WEEK.finishFirst(weekLabel(currentWeek))}
-    >
-      <Button label={WEEK.goToOpen} onPress={onShowCurrent} />
+  const current = weekLabel(currentWeek);
+  const otherWeek = weekStart < today ? WEEK.neverStarted : WEEK.stillToCome;
+  const why = weekStart === mondayOf(today) ? WEEK.blocked(current) : otherWeek;
+  return (
+    <EmptyState icon="hourglass-outline" {...why}>
+      <Button label={WEEK.goTo(current)} onPress={onShowCurrent} />
     </EmptyState>
   );
 }

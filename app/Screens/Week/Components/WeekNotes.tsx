@@ -7,22 +7,29 @@ import type { CheckIn } from '@Core/plan';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
 import type { WeekView } from '@Services/planning/weekView';
 import { weekLabel } from '@Utils/dateLabels';
-import { StartButton } from './StartButton';
+import { OrphansCard } from './OrphansCard';
+import { StartButtons } from './StartButtons';
 
-interface WeekNotesProps {
+export interface WeekPartProps {
   view: WeekView;
   today: CalendarDate;
   onShowCurrent: () => void;
 }
 
 /** Where the cycle stands, and any text that waits to be seen. */
-export function WeekNotes(props: WeekNotesProps) {
-  const { plan } = props.view;
+export function WeekNotes(props: WeekPartProps) {
+  const { plan, planBefore, weekStart, startableWeek, orphans } = props.view;
   const navigation = useNavigation();
+  const isBeingPlanned = plan?.cycle.status === 'open' || weekStart === startableWeek;
+  const resolution = isBeingPlanned && planBefore?.reflection?.change;
 
   return (
     <>
       <StandingNote {...props} />
+      {resolution ? <Note icon="book-outline" text={WEEK.resolution} detail={resolution} /> : null}
+      {orphans.map((each) => (
+        <OrphansCard key={each.parent.id} {...each} />
+      ))}
       {plan &&
         conflictsIn(plan).map((conflict) => (
           <Note
@@ -46,29 +53,30 @@ function conflictsIn({ cycle, pulse, reflection }: CyclePlan): CheckIn[] {
     .map((entity) => ({ entity, cycleId: cycle.id, weekStart: cycle.weekStart }));
 }
 
-function StandingNote({ view, today, onShowCurrent }: WeekNotesProps) {
+function StandingNote({ view, today, onShowCurrent }: WeekPartProps) {
   const { plan, weekStart, currentWeek, startableWeek } = view;
   if (!plan) return null;
   const toCurrent =
-    weekStart === currentWeek ? undefined : { label: WEEK.goToCurrent, onPress: onShowCurrent };
+    weekStart === currentWeek
+      ? undefined
+      : { label: WEEK.goTo(weekLabel(currentWeek)), onPress: onShowCurrent };
 
   if (plan.cycle.status === 'closed') {
     return (
       <>
         <Note icon="lock-closed-outline" text={WEEK.closed} action={toCurrent} />
         {startableWeek && !toCurrent && (
-          <StartButton week={startableWeek} onStarted={onShowCurrent} />
+          <StartButtons week={startableWeek} last={plan} onStarted={onShowCurrent} />
         )}
       </>
     );
   }
   if (currentWeek < weekStart && !startableWeek) {
-    const action = { label: WEEK.open, onPress: onShowCurrent };
     return (
       <Note
         icon="hourglass-outline"
         text={WEEK.finishFirst(weekLabel(currentWeek))}
-        action={action}
+        action={toCurrent}
       />
     );
   }
