@@ -31,7 +31,8 @@ test('unchanged segments keep their identity, and one failed part spoils no othe
   const after = dataOf(phone);
   expect(after.segments.value).toBe(before.segments.value);
   expect(after.segments.fetchedAt > before.segments.fetchedAt).toBe(true);
-  expect(after.subscription).toBe(before.subscription);
+  expect(after.segments.hasFailed).toBeUndefined();
+  expect(after.subscription).toEqual({ ...before.subscription, hasFailed: true });
 });
 
 test('the plan comes from the subscription source', async () => {

@@ -133,16 +133,17 @@ describe('reflection', () => {
   });
 });
 
-test('a draft whose cycle closed elsewhere shows on any week until discarded', async () => {
+test('a draft whose cycle closed elsewhere is marked in that week until discarded', async () => {
   const { diary, cycle, checkIn, draftOf, type, reflect, pull, setTime, view } =
     await weekAt('2027-01-10T12:00');
   await type('Reflection', ANSWERS);
   await pull('Cycle', { ...cycle, status: 'closed' });
   await expect(reflect()).rejects.toThrow(REFUSALS.closed);
   setTime('2027-02-01T09:00');
-  expect(await view()).toMatchObject({ weekStart: '2027-02-01', drafts: [checkIn('Reflection')] });
+  const drafted = async () => (await view('2027-01-04')).plan.drafted;
+  expect(await drafted()).toEqual({ pulse: false, reflection: true });
   await discardFormDraft(diary, await draftOf('Reflection'));
-  expect((await view()).plan.drafted).toEqual({ pulse: false, reflection: false });
+  expect(await drafted()).toEqual({ pulse: false, reflection: false });
 });
 
 test('a draft that no longer changes anything is dropped', async () => {
