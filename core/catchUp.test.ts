@@ -1,4 +1,4 @@
-import { gapsOn, slotToLog, wakingDate } from './catchUp';
+import { firstGapOn, slotToLog, wakingDate } from './catchUp';
 import { BLANK_SLOT } from './day';
 import { slotKey } from './slots';
 
@@ -12,29 +12,30 @@ const december = (dates, first, last) =>
 const OFFICE = [...december([21, 22, 23], 7, 20), ...december([24], 5, 22)];
 const LATE = december([21, 22, 23], 12, 22);
 
-const gaps = (date, keys, history, today, hour) =>
-  gapsOn(date, day(keys), history, { today, hour }).map(slotKey).join(' ');
+const gap = (date, keys, history, today, hour) =>
+  firstGapOn(date, day(keys), history, { today, hour });
 
 test.each([
-  ['the hours before a planned entry', '8A 14A', [], 15, '9A 10A 11A 12A 13A'],
-  ['those hours when the plan is all there is', '14A', [], 15, '9A 10A 11A 12A 13A'],
-  ['from the usual start, not the earliest', '9A', OFFICE, 11, '7A 8A 10A'],
-  ['from an entry before the usual start', '5A', OFFICE, 8, '6A 7A'],
-  ['nothing before a late riser is up', '', LATE, 12, ''],
-  ['no hour with either slot filled', '10A 11B', [], 12, '9A'],
-  ['up to the last row', '12A 13A 14A 15A 16A 17A 18A 19A 20A', LATE, 23, '21A 22A'],
-])('today counts %s', (_, keys, history, hour, expected) => {
-  expect(gaps(WEDNESDAY, keys, history, WEDNESDAY, hour)).toBe(expected);
+  ['after the last entry, though a plan follows', '8A 14A', [], 15, 9],
+  ['at 09:00 when a plan is all there is', '14A', [], 15, 9],
+  ['at the usual start, not the earliest', '9A', OFFICE, 11, 7],
+  ['after an entry before the usual start', '5A', OFFICE, 8, 6],
+  ['nowhere before a late riser is up', '', LATE, 12, undefined],
+  ['at no hour with either slot filled', '9A 10B', [], 12, 11],
+  ['at the last row', '12A 13A 14A 15A 16A 17A 18A 19A 20A 21A', LATE, 23, 22],
+])('catching up on today starts %s', (_, keys, history, hour, expected) => {
+  expect(gap(WEDNESDAY, keys, history, WEDNESDAY, hour)).toBe(expected);
 });
 
 test('a weekend starts when weekends do', () => {
   const history = [...OFFICE, ...december([19, 20, 26], 10, 22)];
-  expect(gaps(SATURDAY, '', history, SATURDAY, 11)).toBe('10A');
+  expect(gap(SATURDAY, '', history, SATURDAY, 11)).toBe(10);
 });
 
 test('yesterday ends when days usually do', () => {
-  const keys = '7A 8A 9A 10A 11A 13A 14A 15A 16A 17A 18A';
-  expect(gaps(TUESDAY, keys, OFFICE, WEDNESDAY, 8)).toBe('12A 19A 20A');
+  const keys = '7A 8A 9A 10A 11A 12A 13A 14A 15A 16A 17A 18A 19A';
+  expect(gap(TUESDAY, keys, OFFICE, WEDNESDAY, 8)).toBe(20);
+  expect(gap(TUESDAY, `${keys} 20A`, OFFICE, WEDNESDAY, 8)).toBeUndefined();
 });
 
 test('the day turns at 05:00', () => {

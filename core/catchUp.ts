@@ -49,19 +49,18 @@ export function wakingDate({ today, hour }: LocalTime): CalendarDate {
   return hour < FIRST_HOUR ? shiftDate(today, -1) : today;
 }
 
-/** Slot A of each empty hour that has passed, within the user's day. */
-export function gapsOn(
+/** The first empty hour that has passed, within the user's day. */
+export function firstGapOn(
   date: CalendarDate,
   slots: DaySlots,
   history: readonly LoggedDay[],
   now: LocalTime,
-): SlotPosition[] {
+): number | undefined {
   const usual = usualHours(date, history);
   const used = HOURS.filter((hour) => !isEmptyHour(slots, hour));
   const first = Math.min(usual.first, ...used);
   const last = date === now.today ? now.hour - 1 : Math.max(usual.last, ...used);
-  const empty = HOURS.filter((hour) => hour >= first && hour <= last && isEmptyHour(slots, hour));
-  return empty.map((hour) => ({ hour, slot: 'A' }));
+  return HOURS.find((hour) => hour >= first && hour <= last && isEmptyHour(slots, hour));
 }
 
 /** Where "+" leads among the slots of the waking date. */

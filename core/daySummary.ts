@@ -1,25 +1,37 @@
+import type { CalendarDate, LocalTime } from './calendar';
 import { statesAt, type DaySlots } from './day';
 import { HOURS } from './slots';
 
+export type SlotsByDate = Record<CalendarDate, DaySlots>;
+
+/** An hour is logged once it has begun, and planned until then. */
+export interface Hours {
+  logged: number;
+  planned: number;
+}
+
 /**
- * The hours that each segment fills, in the segments' order; then those with no known segment.
- * Two entries in one hour have half of it each, so the parts add up to the hours logged.
+ * The hours that each segment fills, largest first. Entries with no known segment count together.
+ * Two entries in one hour have half of it each, so the parts add up to the hours filled.
  */
 export function hoursBySegment<S extends { id: string }>(
-  days: readonly DaySlots[],
+  days: SlotsByDate,
   segments: readonly S[],
-) {
-  const totals = new Map<S | undefined, number>();
-  for (const slots of days) {
+  now: LocalTime,
+): (Hours & { segment?: S })[] {
+  const known = segments.map((segment) => ({ segment, logged: 0, planned: 0 }));
+  const others = { logged: 0, planned: 0 };
+  for (const [date, slots] of Object.entries(days)) {
     for (const hour of HOURS) {
+      const hasBegun = date === now.today ? hour <= now.hour : date < now.today;
       const entries = statesAt(slots, hour).flatMap(({ entry }) => entry ?? []);
       for (const { segmentId } of entries) {
-        const segment = segments.find(({ id }) => id === segmentId);
-        totals.set(segment, (totals.get(segment) ?? 0) + 1 / entries.length);
+        const total = known.find(({ segment }) => segment.id === segmentId) ?? others;
+        total[hasBegun ? 'logged' : 'planned'] += 1 / entries.length;
       }
     }
   }
-  return [...segments, undefined]
-    .map((segment) => ({ segment, hours: totals.get(segment) ?? 0 }))
-    .filter(({ hours }) => hours > 0);
+  return [...known, others]
+    .filter(({ logged, planned }) => logged + planned > 0)
+    .sort((one, other) => other.logged - one.logged || other.planned - one.planned);
 }

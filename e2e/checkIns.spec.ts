@@ -37,8 +37,7 @@ test('Week and Reflection sum the hours of that week alone', async ({ openWeek, 
   const page = await openWeek({ at: SUNDAY_AFTERNOON });
   await expect(button(page, '2 hours logged, by segment')).toBeVisible();
   await button(page, 'Reflect').click();
-  await expect(shown(page, 'Health 1.5 hours')).toBeVisible();
-  await expect(shown(page, 'Career 0.5 hours')).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText(['Health1.5', 'Career0.5']);
 });
 
 test('check 8: reflection', async ({ openWeek, serverRecords }) => {

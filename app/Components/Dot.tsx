@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import { themedStyles } from '@Hooks/useTheme';
-import { fillStyle } from '@Utils/cachedStyles';
 
 /** A segment's colour beside its name. It takes the room of a small icon. */
 export function Dot({ colour }: { colour: string }) {
   const styles = useStyles();
-  return <View style={[styles.dot, fillStyle(colour)]} />;
+  return <View style={[styles.dot, { backgroundColor: colour }]} />;
 }
 
 const useStyles = themedStyles(() => ({

@@ -2,84 +2,60 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { DAY } from '@Constants/Wording/day';
-import type { DaySlots } from '@Core/day';
-import { hoursBySegment } from '@Core/daySummary';
+import type { Hours, SlotsByDate } from '@Core/daySummary';
 import { HOURS } from '@Core/slots';
-import { useSegments } from '@Hooks/usePlatform';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useShares } from '@Hooks/useShares';
+import { themedStyles } from '@Hooks/useTheme';
 import { AppText } from './AppText';
-import { Dot } from './Dot';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface DaysProps {
-  days: readonly DaySlots[];
-}
+const LABEL = { variant: 'small', maxFontSizeMultiplier: 1.3 } as const;
 
-function useShares(days: readonly DaySlots[]) {
-  const palette = useTheme();
-  return hoursBySegment(days, useSegments()).map(({ segment, hours }) => ({
-    key: segment?.id ?? '',
-    name: segment?.name ?? DAY.noSegment,
-    colour: segment?.colour ?? palette.neutral,
-    hours,
-  }));
-}
-
-/** The hours logged on some days, by segment. It is full when all of their hours are. */
-export const HoursBar = memo(function HoursBar({ days, ...rest }: DaysProps & TouchableProps) {
+/** Some days' hours by segment: those logged, then as a thin line those planned. */
+export const HoursBar = memo(function HoursBar(props: TouchableProps & { days: SlotsByDate }) {
+  const { days, ...rest } = props;
   const styles = useStyles();
   const shares = useShares(days);
-  const logged = shares.reduce((sum, { hours }) => sum + hours, 0);
-  const unlogged = days.length * HOURS.length - logged;
+  const sum = (kind: keyof Hours) => shares.reduce((total, share) => total + share[kind], 0);
+  const [logged, planned] = [sum('logged'), sum('planned')];
+  const empty = Object.keys(days).length * HOURS.length - logged - planned;
+  const parts = (kind: keyof Hours) =>
+    shares.map(
+      ({ key, colour, [kind]: flex }) =>
+        flex > 0 && <View key={key} style={[styles[kind], { flex, backgroundColor: colour }]} />,
+    );
+
   return (
-    <Touchable aria-label={DAY.hoursBySegment(logged)} {...rest}>
-      <AppText variant="small" ink="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {DAY.hours(logged)}
-      </AppText>
+    <Touchable aria-label={DAY.hoursBySegment({ logged, planned })} {...rest}>
+      <View style={styles.labels}>
+        <AppText {...LABEL}>{DAY.hoursLogged(logged)}</AppText>
+        {planned > 0 && (
+          <AppText ink="muted" {...LABEL}>
+            {DAY.hoursPlanned(planned)}
+          </AppText>
+        )}
+      </View>
       <View style={styles.bar}>
-        {shares.map(({ key, colour, hours }) => (
-          <View key={key} style={{ flex: hours, backgroundColor: colour }} />
-        ))}
-        {unlogged > 0 && <View style={{ flex: unlogged }} />}
+        {parts('logged')}
+        {parts('planned')}
+        {empty > 0 && <View style={{ flex: empty }} />}
       </View>
     </Touchable>
   );
 });
 
-/** Names the colours of an `HoursBar`. */
-export function HoursLegend({ days }: DaysProps) {
-  const styles = useStyles();
-  const shares = useShares(days);
-  return (
-    <View style={styles.legend}>
-      {shares.map(({ key, name, colour, hours }) => (
-        <View key={key} style={styles.share}>
-          <Dot colour={colour} />
-          <AppText variant="caption" style={styles.name}>
-            {name} {DAY.hours(hours)}
-          </AppText>
-        </View>
-      ))}
-      {shares.length === 0 && (
-        <AppText variant="caption" ink="muted" style={styles.name}>
-          {DAY.nothingLogged}
-        </AppText>
-      )}
-    </View>
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
   bar: {
     height: 8,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 1,
     marginVertical: 2,
     borderRadius: RADIUS.pill,
     overflow: 'hidden',
     backgroundColor: palette.rule,
   },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m, rowGap: SPACE.xs },
-  share: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  logged: { height: 8 },
+  planned: { height: 4 },
 }));

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import type { CalendarDate } from '@Core/calendar';
 import { useDiaryQuery } from '@Hooks/useDiaryQuery';
 import { readWeekSlots } from '@Services/entries/overview';
-import { HoursBar, HoursLegend } from './HoursBar';
+import { HoursBar } from './HoursBar';
+import { HoursLegend } from './HoursLegend';
 
 interface WeekHoursProps {
   weekStart: CalendarDate;
@@ -21,7 +22,7 @@ export function WeekHours({ weekStart, startsOpen = false }: WeekHoursProps) {
   );
   return (
     <View>
-      <HoursBar days={days ?? []} aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} />
+      <HoursBar days={days ?? {}} aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} />
       {isOpen && days && <HoursLegend days={days} />}
     </View>
   );

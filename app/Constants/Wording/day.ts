@@ -1,9 +1,16 @@
+import type { Hours } from '@Core/daySummary';
+
 const hours = (count: number) => `${count} ${count === 1 ? 'hour' : 'hours'}`;
+const hoursLogged = (count: number) => `${hours(count)} logged`;
+const hoursPlanned = (count: number) => `${count} planned`;
+const totals = ({ logged, planned }: Hours) =>
+  planned > 0 ? `${hoursLogged(logged)}, ${hoursPlanned(planned)}` : hoursLogged(logged);
 
 export const DAY = {
   previousDay: 'Previous day',
   nextDay: 'Next day',
   today: 'Today',
+  openSearch: 'Search',
   chooseDate: 'Choose a date',
   year: 'Year',
   month: 'Month',
@@ -14,10 +21,15 @@ export const DAY = {
   clearSearch: 'Clear search',
   nothingFound: 'No entry matches. Try a shorter part of a word.',
   hours,
-  toCatchUp: (count: number) => `${hours(count)} to catch up`,
-  toCatchUpYesterday: (count: number) => `Yesterday: ${hours(count)} to catch up`,
+  catchUp: 'Catch up',
+  catchUpFrom: (hour: string) => `from ${hour}`,
+  catchUpYesterday: 'on yesterday',
   dismissCatchUp: 'Dismiss for today',
-  hoursBySegment: (count: number) => `${hours(count)} logged, by segment`,
+  hoursLogged,
+  hoursPlanned,
+  hoursBySegment: (all: Hours) => `${totals(all)}, by segment`,
+  segmentHours: (name: string, its: Hours) => `${name}, ${totals(its)}`,
+  legend: { title: 'Hours by segment', logged: 'Logged', planned: 'Planned' },
   noSegment: 'No segment',
   nothingLogged: 'Nothing logged yet. Tap an hour on Day to write in it.',
   todaysTasks: "Today's tasks",
@@ -27,6 +39,7 @@ export const DAY = {
   currentHour: 'current hour',
   slotName: (hour: string, slot: string) => `${hour} slot ${slot}`,
   empty: 'empty',
+  slotHint: { A: 'Tap any hour to write', B: 'A second thing goes here' },
   routine: 'routine',
   taskToDo: 'Task, not done',
   taskDone: 'Task, done',

@@ -1,6 +1,6 @@
 import { shiftDate, weekOf, type CalendarDate } from '@Core/calendar';
 import type { LoggedDay } from '@Core/catchUp';
-import type { DaySlots } from '@Core/day';
+import type { SlotsByDate } from '@Core/daySummary';
 import type { Reader } from '../database/Diary';
 import { readDay } from './readDay';
 
@@ -13,6 +13,11 @@ const WRITTEN_BETWEEN = `records INDEXED BY records_by_scope
 export async function readWrittenDates({ sql }: Reader, from: CalendarDate, to: CalendarDate) {
   const query = `SELECT DISTINCT scope AS date FROM ${WRITTEN_BETWEEN}`;
   return (await sql.all<{ date: CalendarDate }>(query, from, to)).map(({ date }) => date);
+}
+
+export async function isDiaryEmpty({ sql }: Reader): Promise<boolean> {
+  const query = `SELECT 1 FROM ${WRITTEN_BETWEEN} LIMIT 1`;
+  return (await sql.all(query, '0000-01-01', '9999-12-31')).length === 0;
 }
 
 const RECENT_DAYS = 28;
@@ -28,8 +33,8 @@ export function readLoggedDays({ sql }: Reader, today: CalendarDate): Promise<Lo
 }
 
 /** The week's seven days, each as Day shows it. */
-export async function readWeekSlots(reader: Reader, weekStart: CalendarDate): Promise<DaySlots[]> {
-  const days: DaySlots[] = [];
-  for (const date of weekOf(weekStart)) days.push((await readDay(reader, date)).slots);
+export async function readWeekSlots(reader: Reader, weekStart: CalendarDate): Promise<SlotsByDate> {
+  const days: SlotsByDate = {};
+  for (const date of weekOf(weekStart)) days[date] = (await readDay(reader, date)).slots;
   return days;
 }

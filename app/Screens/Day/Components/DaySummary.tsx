@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@Components/AppText';
-import { HoursBar, HoursLegend } from '@Components/HoursBar';
+import { HoursBar } from '@Components/HoursBar';
+import { HoursLegend } from '@Components/HoursLegend';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
@@ -10,33 +12,23 @@ import { useDay, useDayStore } from '@Hooks/useDay';
 import { useTheme } from '@Hooks/useTheme';
 import { useGridStore } from '@Stores/gridStore';
 import { useCatchUp } from '../hooks/useCatchUp';
-import { HEADER_TEXT, MOST_HEADER_SCALE, useStyles } from '../styles';
+import { HEADER_TEXT, useStyles } from '../styles';
 import { HoldingNote } from './HoldingNote';
 
-const FITS_LARGER_OFFER = 320;
-
-const CatchUp = memo(function CatchUp({
-  label,
-  open,
-  dismiss,
-}: NonNullable<ReturnType<typeof useCatchUp>>) {
+const CatchUp = memo(function CatchUp(props: NonNullable<ReturnType<typeof useCatchUp>>) {
+  const { where, open, dismiss } = props;
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoom = width / Math.min(fontScale, MOST_HEADER_SCALE) >= FITS_LARGER_OFFER;
   return (
     <>
-      <Touchable aria-label={label} onPress={open} style={styles.shrinks}>
-        <AppText
-          variant={hasRoom ? 'caption' : 'small'}
-          ink="accentText"
-          maxFontSizeMultiplier={MOST_HEADER_SCALE}
-          style={styles.catchUp}
-        >
-          {/* "Yesterday:" takes a line of its own, which leaves the bar its width. */}
-          {hasRoom ? label.replace(': ', ':\n') : label}
+      <Touchable aria-label={`${DAY.catchUp} ${where}`} onPress={open}>
+        <AppText variant="caption" ink="accentText" {...HEADER_TEXT}>
+          {DAY.catchUp}
+        </AppText>
+        <AppText variant="small" ink="muted" {...HEADER_TEXT}>
+          {where}
         </AppText>
       </Touchable>
-      <Touchable aria-label={DAY.dismissCatchUp} onPress={dismiss} style={styles.dismiss}>
+      <Touchable aria-label={DAY.dismissCatchUp} onPress={dismiss} style={styles.tool}>
         <Icon name="close" size={16} colour={useTheme().muted} />
       </Touchable>
     </>
@@ -68,8 +60,9 @@ export function DaySummary() {
   const styles = useStyles();
   const [showsLegend, setShowsLegend] = useState(false);
   // The entry that was saved is painted first, and the sums just after.
-  const slots = useDeferredValue(useDay((state) => state.days[state.date]?.slots));
-  const days = useMemo(() => [slots ?? {}], [slots]);
+  const days = useDeferredValue(
+    useDay(useShallow(({ date, days }) => (days[date] ? { [date]: days[date].slots } : {}))),
+  );
   const toggleLegend = useCallback(() => setShowsLegend((shows) => !shows), []);
   const held = useGridStore((grid) => (grid.dragging ? null : grid.held));
   const catchUp = useCatchUp();
@@ -91,9 +84,9 @@ export function DaySummary() {
         </View>
       )}
       {showsLegend && (
-        <View style={styles.legend}>
+        <ScrollView tabIndex={0} style={styles.legend} contentContainerStyle={styles.legendLines}>
           <HoursLegend days={days} />
-        </View>
+        </ScrollView>
       )}
     </>
   );
