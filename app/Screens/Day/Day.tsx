@@ -12,6 +12,7 @@ import { TaskStrip } from './Components/TaskStrip';
 import { WeekdayStrip } from './Components/WeekdayStrip';
 import { useDayUpkeep } from './hooks/useDayUpkeep';
 import { useDrag } from './hooks/useDrag';
+import { useFollowClock } from './hooks/useFollowClock';
 import { useStyles } from './styles';
 
 export function Day() {
@@ -21,6 +22,7 @@ export function Day() {
   const readFailed = useDay((state) => state.readFailed);
   const drag = useDrag();
   useDayUpkeep();
+  useFollowClock();
 
   const retry = () => void days.show(days.state.getState().date);
   return (

@@ -5,7 +5,7 @@ import { useDayStore } from '@Hooks/useDay';
 import { storeFills } from '@Services/entries/routineFills';
 import { useClockStore } from '@Stores/clockStore';
 import type { DayState } from '@Stores/dayStore';
-import { letGo, revealHour, useGridStore } from '@Stores/gridStore';
+import { letGo, useGridStore } from '@Stores/gridStore';
 import { hideToast, showWriteFailure } from '@Utils/toasts';
 
 /** An entry that waits for a tap can go to any date. A drag ends with its day, a task with its chip. */
@@ -16,7 +16,7 @@ function releaseIfGone({ date, days }: DayState, before: DayState): void {
   if (isDragOver || (isTaskGone && !dragging)) letGo();
 }
 
-/** What Day does unasked: it stores routine fills and follows the clock. */
+/** Stores the routine fills of the date on show, and lets go of what can no longer be placed. */
 export function useDayUpkeep(): void {
   const diary = useDiary();
   const days = useDayStore();
@@ -38,17 +38,7 @@ export function useDayUpkeep(): void {
   );
 
   useEffect(() => {
-    const stops = [
-      days.state.subscribe(releaseIfGone),
-      useClockStore.subscribe(({ today, hour }, before) => {
-        if (days.state.getState().date !== before.today) return;
-        if (today !== before.today) void days.show(today);
-        // More than one hour at a step means that the app was away.
-        if (today !== before.today || hour - before.hour > 1) revealHour(hour);
-      }),
-      letGo,
-      hideToast,
-    ];
+    const stops = [days.state.subscribe(releaseIfGone), letGo, hideToast];
     return () => stops.forEach((stop) => stop());
   }, [days]);
 }
