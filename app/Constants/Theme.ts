@@ -13,6 +13,8 @@ const white = {
   muted: '#63605A',
   /** Stands for "no segment" beside segment colours. */
   neutral: '#9A9C9C',
+  /** An entry with no segment. It shows against the page and the current hour's wash. */
+  uncoloured: '#D9D9D6',
   accent: '#405DF0',
   onAccent: WHITE,
   accentText: '#3450DC',
@@ -30,7 +32,14 @@ const white = {
 export type Palette = typeof white;
 
 export const PALETTES: Record<PaperTone, Palette> = {
-  cream: { ...white, page: '#FAF4E6', field: '#EFE7D3', rule: '#E2D9C2', accentWash: '#EBE8E7' },
+  cream: {
+    ...white,
+    page: '#FAF4E6',
+    field: '#EFE7D3',
+    rule: '#E2D9C2',
+    uncoloured: '#DDD2B6',
+    accentWash: '#EBE8E7',
+  },
   white,
   dark: {
     ...white,
@@ -40,6 +49,7 @@ export const PALETTES: Record<PaperTone, Palette> = {
     rule: '#46494C',
     ink: WHITE,
     muted: '#B9BCBD',
+    uncoloured: '#54575C',
     accentText: '#A5B4FF',
     accentWash: '#323749',
     danger: '#FFB4AB',

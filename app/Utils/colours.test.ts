@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { PALETTES } from '@Constants/Theme';
 import { inkOn } from './colours';
 
 // The standard's own formula, apart from the library that the app uses.
@@ -10,15 +11,25 @@ function luminance(hex) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+function contrast(...colours) {
+  const [dark, light] = colours.map(luminance).sort((a, b) => a - b);
+  return (light + 0.05) / (dark + 0.05);
+}
+
 test('text reaches a contrast of 4.5 on any colour', () => {
   const colour = fc
     .noBias(fc.nat(0xffffff))
     .map((value) => `#${value.toString(16).padStart(6, '0')}`);
   fc.assert(
     fc.property(colour, (fill) => {
-      const [dark, light] = [luminance(fill), luminance(inkOn(fill))].sort((a, b) => a - b);
-      expect((light + 0.05) / (dark + 0.05)).toBeGreaterThanOrEqual(4.5);
+      expect(contrast(fill, inkOn(fill))).toBeGreaterThanOrEqual(4.5);
     }),
     { seed: 1, numRuns: 20_000 },
   );
+});
+
+test.each(Object.keys(PALETTES))('on %s, an entry with no segment shows on any row', (tone) => {
+  const { uncoloured, page, accentWash } = PALETTES[tone];
+  for (const ground of [page, accentWash])
+    expect(contrast(uncoloured, ground)).toBeGreaterThan(1.2);
 });

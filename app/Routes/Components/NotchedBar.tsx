@@ -28,7 +28,8 @@ export function NotchedBar() {
 }
 
 const useStyles = themedStyles((palette) => ({
-  bar: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, flexDirection: 'row' },
+  // Paper fills the dip and the corners, so that no scrap of what scrolls behind shows there.
+  bar: { position: 'absolute', inset: 0, flexDirection: 'row', backgroundColor: palette.page },
   wing: { flex: 1, backgroundColor: palette.bar },
   // The parts overlap by a point, so that no seam shows at fractional widths.
   left: { borderTopLeftRadius: RADIUS.sheet, marginRight: -1 },

@@ -29,6 +29,8 @@ interface GridParts {
 const EDGE = 24;
 /** With less of a row than this in view, its last line of text is cut. */
 const READABLE = 32;
+/** How long rows, and the strips above them, can take to reach their size after a change. */
+const SETTLING_MS = 1000;
 
 /** The grid's geometry: which slot is at a point of the window, and scrolling to an hour. */
 export class GridSurface {
@@ -37,6 +39,7 @@ export class GridSurface {
   private offset = 0;
   /** The first row that starts in view, and where it was in the list. */
   private anchor = { hour: FIRST_HOUR, top: 0 };
+  private revealed = { hour: FIRST_HOUR, until: 0 };
 
   /** Returns how to detach. */
   attach(parts: GridParts): () => void {
@@ -77,13 +80,10 @@ export class GridSurface {
     this.scrollTo(this.offset + distance);
   }
 
-  /** Brings an hour into view unless it is there already, low enough to show the ones before. */
+  /** Brings an hour into view, and keeps it there while the layout settles. */
   reveal(hour: number): void {
-    const { top, bottom } = this.row(nearestRow(hour));
-    const clear = this.height - TARGET;
-    if (top >= this.offset && bottom <= this.offset + clear) return;
-    const aim = Math.min(top, Math.max(top - this.height * 0.6, bottom - clear));
-    this.scrollTo(HOURS.map((row) => this.row(row).top).find((rowTop) => rowTop >= aim) ?? top);
+    this.revealed = { hour, until: performance.now() + SETTLING_MS };
+    this.scrollToHour(hour);
   }
 
   noteScroll(offset = this.parts?.list.getAbsoluteLastScrollOffset() ?? 0): void {
@@ -91,11 +91,7 @@ export class GridSurface {
     const hour = HOURS.find((row) => this.row(row).top >= offset) ?? LAST_HOUR;
     this.anchor = { hour, top: this.row(hour).top };
     const topHour = HOURS.find((row) => this.row(row).bottom - offset >= READABLE) ?? LAST_HOUR;
-    const bottomHour = this.hourNear({ x: 0, y: Infinity });
-    const known = useGridStore.getState();
-    if (topHour !== known.topHour || bottomHour !== known.bottomHour) {
-      useGridStore.setState({ topHour, bottomHour });
-    }
+    if (topHour !== useGridStore.getState().topHour) useGridStore.setState({ topHour });
   }
 
   /** Keeps the same hours in view when rows above them have grown or shrunk. */
@@ -103,6 +99,16 @@ export class GridSurface {
     const shift = this.row(this.anchor.hour).top - this.anchor.top;
     this.noteScroll(Math.max(0, this.offset + shift));
     if (Math.abs(shift) >= 1) this.scrollTo(this.offset);
+    if (performance.now() < this.revealed.until) this.scrollToHour(this.revealed.hour);
+  }
+
+  /** Does nothing if the hour is in view. Otherwise puts it low enough to show the ones before. */
+  private scrollToHour(hour: number): void {
+    const { top, bottom } = this.row(nearestRow(hour));
+    const clear = this.height - TARGET;
+    if (top >= this.offset && bottom <= this.offset + clear) return;
+    const aim = Math.min(top, Math.max(top - this.height * 0.6, bottom - clear));
+    this.scrollTo(HOURS.map((row) => this.row(row).top).find((rowTop) => rowTop >= aim) ?? top);
   }
 
   private get height(): number {

@@ -23,6 +23,8 @@ const NARROWEST_SHARE = 0.21;
 const SHORT_TEXT = 10;
 // Hangul, Chinese and Japanese. An emoji already has a length of two.
 const WIDE_LETTERS = /[\u2e80-\ud7a3\uff00-\uff60]/g;
+// Each is up to half as wide again as most letters.
+const BROAD_LETTERS = /[\p{Lu}mwжшщю]/gu;
 
 export function columnsFor(width: number, fontScale: number): Columns {
   const label = Math.round(LABEL_WIDTH * Math.min(Math.max(1, fontScale), MOST_LABEL_SCALE));
@@ -33,7 +35,7 @@ export function columnsFor(width: number, fontScale: number): Columns {
   };
 }
 
-/** The rows that runs tie to this one. They share their widths, so that each run is a rectangle. */
+/** The rows that blocks tie to this one. They share their widths, so each block is a rectangle. */
 function rowsTiedTo(slots: DaySlots | undefined, hour: number): number[] {
   const isTied = (row: number) => SLOTS.some((slot) => joinsAbove(slots, { hour: row, slot }));
   const rows = [hour];
@@ -42,35 +44,47 @@ function rowsTiedTo(slots: DaySlots | undefined, hour: number): number[] {
   return rows;
 }
 
-/** Estimates a column's widths: its longest text on one line, and the least that reads well. */
+const clamp = (value: number, low: number, high: number) => Math.min(Math.max(value, low), high);
+
+const lettersIn = (word: string) => word.length + (word.match(BROAD_LETTERS)?.length ?? 0) / 2;
+
+/** Estimates the widths that a column needs. */
 function needsOf(slots: DaySlots | undefined, rows: number[], slot: Slot, { letter }: Columns) {
-  let [line, least] = [0, 0];
+  /** Its longest text on one line; a cell that breaks no word; a cell that reads well. */
+  const needs = { line: 0, word: TARGET, comfort: 0 };
   for (const hour of rows) {
-    const { entry } = slotAt(slots, { hour, slot });
+    const { entry, otherTexts, rejected } = slotAt(slots, { hour, slot });
+    if (!entry) continue;
     // A wide letter counts as two, and a line can break after it.
-    const text = entry?.text.replace(WIDE_LETTERS, 'x ');
-    if (!text) continue;
-    const hasMark = entry?.fromRoutineId || entry?.taskId;
-    const around = 2 * SLOT_PADDING + (hasMark ? MARK_SIZE + SPACE.xs : 0);
-    const words = text.split(/\s/).map(({ length }) => length);
-    line = Math.max(line, text.length * letter);
-    // One letter to spare, since a short word can be all broad ones.
-    const letters = Math.max(Math.min(text.length, SHORT_TEXT), ...words) + 1;
-    least = Math.max(least, letters * letter + around);
+    const text = entry.text.replace(WIDE_LETTERS, 'x ');
+    const marks = [entry.fromRoutineId, entry.taskId, otherTexts[0], rejected].filter(Boolean);
+    const around = 2 * SLOT_PADDING + Math.ceil(marks.length / 2) * (MARK_SIZE + SPACE.xs);
+    const cellFor = (letters: number) => Math.ceil(letters * letter + around);
+    needs.line = Math.max(needs.line, text.length * letter);
+    needs.word = Math.max(needs.word, cellFor(Math.max(...text.split(/\s/).map(lettersIn)) + 0.5));
+    needs.comfort = Math.max(needs.comfort, cellFor(Math.min(text.length, SHORT_TEXT) + 1));
   }
-  return { line, least };
+  return needs;
 }
 
-/** Slot A's width in a row. A long text takes the room that the other slot can spare. */
+type Needs = ReturnType<typeof needsOf>;
+
+/** Half the row, unless a text is long. Then that takes the room which the other can spare. */
+function shareByLength(a: Needs, b: Needs, room: number): number {
+  const [long, short] = a.line >= b.line ? [a, b] : [b, a];
+  const half = room / 2;
+  if (long.line <= 2 * (half - 2 * SLOT_PADDING)) return half;
+  const share = Math.max(NARROWEST_SHARE, short.line / (short.line + long.line));
+  const narrow = Math.min(half, Math.ceil(Math.max(short.comfort, share * room)));
+  return long === a ? room - narrow : narrow;
+}
+
+/** Slot A's width in a row. No word breaks if the row has room for both slots' longest. */
 export function widthOfA(slots: DaySlots | undefined, hour: number, columns: Columns): number {
   const rows = rowsTiedTo(slots, hour);
   const [a, b] = [needsOf(slots, rows, 'A', columns), needsOf(slots, rows, 'B', columns)];
-  const [long, short] = a.line >= b.line ? [a, b] : [b, a];
-  const half = columns.slots / 2;
-  const fitsTwoLines = long.line <= 2 * (half - 2 * SLOT_PADDING) && long.least <= half;
-  if (fitsTwoLines) return half;
-
-  const share = Math.max(NARROWEST_SHARE, short.line / (short.line + long.line));
-  const narrow = Math.min(half, Math.ceil(Math.max(TARGET, short.least, share * columns.slots)));
-  return long === a ? columns.slots - narrow : narrow;
+  const [least, most] = [a.word, columns.slots - b.word];
+  if (least <= most) return clamp(shareByLength(a, b, columns.slots), least, most);
+  // One word must break, so the shorter stays whole if half the row is enough for it.
+  return clamp(columns.slots / 2, most, least);
 }

@@ -12,7 +12,7 @@ export const WEEK_OVERLAP = 3;
 export const GHOST_WIDTH = 150;
 
 const RULE = 1;
-const CELL = { height: 46, margin: 3, padding: 5 };
+const CELL = { height: 46, margin: 3, padding: 5, radius: RADIUS.card - 3 };
 
 export const useStyles = themedStyles((palette) => ({
   fills: { flex: 1 },
@@ -23,8 +23,10 @@ export const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingHorizontal: SPACE.l,
+    justifyContent: 'flex-end',
+    paddingLeft: SPACE.l,
   },
+  textButton: { paddingLeft: SPACE.m },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   badge: {
     minHeight: 32,
@@ -40,15 +42,22 @@ export const useStyles = themedStyles((palette) => ({
   strip: { flexDirection: 'row', alignItems: 'center', marginTop: 2 },
   week: { flex: 1, flexDirection: 'row', marginHorizontal: -WEEK_OVERLAP },
 
-  summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.l },
-  bar: { flex: 1, minWidth: 64, marginRight: SPACE.s },
-  legend: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
-  catchUp: { textAlign: 'right' },
-  dismiss: { paddingLeft: SPACE.s },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginTop: SPACE.xs,
+    paddingLeft: SPACE.l,
+  },
+  bar: { flex: 1, minWidth: 100, marginRight: SPACE.m },
+  // A long legend scrolls, so that some of the grid stays in view.
+  legend: { flexGrow: 0, maxHeight: '36%' },
+  legendLines: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.xs },
   tool: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   namedTool: { flexShrink: 1, paddingLeft: SPACE.xs, paddingRight: SPACE.l },
   holding: {
     minHeight: TARGET,
+    marginTop: SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
@@ -67,7 +76,6 @@ export const useStyles = themedStyles((palette) => ({
   taskChips: { gap: 6, paddingRight: SPACE.l },
 
   grid: { flex: 1, borderTopWidth: RULE, borderColor: palette.rule, userSelect: 'none' },
-  unseen: { opacity: 0 },
   row: {
     flexDirection: 'row',
     paddingRight: SPACE.s,
@@ -95,9 +103,9 @@ export const useStyles = themedStyles((palette) => ({
     marginVertical: CELL.margin,
     paddingVertical: CELL.padding,
     paddingHorizontal: SLOT_PADDING,
-    borderRadius: RADIUS.card - 3,
+    borderRadius: CELL.radius,
   },
-  // Each hour draws its own part of a run within its own row, where Android delivers touches.
+  // Each hour draws its own part of a block within its own row, where Android delivers touches.
   joinsAbove: {
     marginTop: 0,
     paddingTop: CELL.padding + CELL.margin,
@@ -110,7 +118,16 @@ export const useStyles = themedStyles((palette) => ({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  runReminder: { position: 'absolute', left: SLOT_PADDING, right: SLOT_PADDING },
+  reminder: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  reminderText: { position: 'absolute', left: 0, right: 0 },
+  hintEdge: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: CELL.radius,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.neutral,
+  },
   marks: { maxHeight: 2 * MARK_SIZE + SPACE.xs, flexWrap: 'wrap' },
   open: { borderWidth: 1.5, borderColor: withAlpha(palette.accentText, 0.35) },
   outlined: {

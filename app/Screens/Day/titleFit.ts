@@ -5,22 +5,23 @@ import { MOST_HEADER_SCALE } from './styles';
 
 // Widths in points. The badge is given room for "2 pending", so that a save never resizes the date.
 const BADGE_TEXT = 68;
+const TODAY_TEXT = 42;
 const ICON = 20;
 /** The mean width of a date's letters, for each point of their size. */
 const LETTER = 0.56;
-const LEAST_BESIDE_BADGE = 100;
+const LEAST_BESIDE_BUTTONS = 90;
 const LEAST_WITH_BADGE_ICON = 190;
 
 export type TitleRoom = ReturnType<typeof titleRoom>;
 
-/** Shares the title row between the date, the Today button and the sync badge. */
+/** Shares the title row between the date, the sync badge, Today and Search. */
 export function titleRoom(windowWidth: number, fontScale: number) {
   const scale = Math.min(fontScale, MOST_HEADER_SCALE);
-  const line = Math.min(windowWidth, MAX_APP_WIDTH) - 2 * SPACE.l - ICON;
-  const beside = line - TARGET - 2 * SPACE.m - BADGE_TEXT * scale;
-  const hasOwnLine = beside < LEAST_BESIDE_BADGE;
+  const line = Math.min(windowWidth, MAX_APP_WIDTH) - SPACE.l - ICON;
+  const beside = line - (BADGE_TEXT + TODAY_TEXT) * scale - 3 * SPACE.m - TARGET;
+  const hasOwnLine = beside < LEAST_BESIDE_BUTTONS;
   const hasBadgeIcon = beside >= LEAST_WITH_BADGE_ICON;
-  const width = hasOwnLine ? line : beside - (hasBadgeIcon ? ICON : 0);
+  const width = hasOwnLine ? line - SPACE.l : beside - (hasBadgeIcon ? ICON : 0);
   return { width, scale, hasOwnLine, hasBadgeIcon };
 }
 
@@ -29,7 +30,7 @@ export function fitDate(date: CalendarDate, today: CalendarDate, { width, scale 
   const wanted = TYPE.title.fontSize * scale;
   const largestFor = (text: string) => Math.floor(width / (text.length * LETTER));
   const full = dayLabel(date, today);
-  const label = largestFor(full) >= 0.85 * wanted ? full : dayLabel(date, today, true);
+  const label = largestFor(full) >= 0.75 * wanted ? full : dayLabel(date, today, true);
   return {
     label,
     fontSize: Math.min(wanted, largestFor(label)),

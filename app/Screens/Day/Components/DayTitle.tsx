@@ -6,7 +6,6 @@ import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
 import { useDay, useShowNow } from '@Hooks/useDay';
-import { useTheme } from '@Hooks/useTheme';
 import { useClockStore } from '@Stores/clockStore';
 import { relativeDayLabel } from '@Utils/dateLabels';
 import { HEADER_TEXT, useStyles } from '../styles';
@@ -39,29 +38,25 @@ function DateHeading({ room }: { room: TitleRoom }) {
   );
 }
 
-function TodayButton() {
-  const palette = useTheme();
-  const showNow = useShowNow();
-  const today = useClockStore((clock) => clock.today);
-  const isOnToday = useDay(({ date }) => date === today);
-  return (
-    <IconButton
-      icon={isOnToday ? 'locate-outline' : 'locate'}
-      label={DAY.today}
-      colour={isOnToday ? palette.muted : palette.accentText}
-      onPress={showNow}
-    />
-  );
-}
-
 export function DayTitle() {
+  const styles = useStyles();
+  const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const room = titleRoom(width, fontScale);
   return (
-    <View style={useStyles().titleRow}>
+    <View style={styles.titleRow}>
       <DateHeading room={room} />
-      <TodayButton />
       <SyncBadge hasIcon={room.hasBadgeIcon} />
+      <Touchable aria-label={DAY.today} onPress={useShowNow()} style={styles.textButton}>
+        <AppText variant="caption" ink="accentText" {...HEADER_TEXT}>
+          {DAY.today}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="search"
+        label={DAY.openSearch}
+        onPress={() => navigation.navigate('DatePicker', { search: true })}
+      />
     </View>
   );
 }

@@ -17,7 +17,7 @@ function Ghost({ drag: { finger } }: { drag: GridDrag }) {
   const hours = useGridStore(
     ({ outlined }) => outlined && hoursLabel(outlined.map(({ hour }) => hour)),
   );
-  const fill = useSegment(held?.segmentId)?.colour ?? (held ? palette.field : palette.accent);
+  const fill = useSegment(held?.segmentId)?.colour ?? (held ? palette.uncoloured : palette.accent);
   const { width } = useWindowDimensions();
   const margin = Math.max(0, width - MAX_APP_WIDTH) / 2;
   const furthest = width - 2 * margin - GHOST_WIDTH;

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, type ComponentProps } from 'react';
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_BAR_CLEARANCE } from '@Constants/Theme';
 import { HOURS } from '@Core/slots';
-import { useGridStore } from '@Stores/gridStore';
 import type { GridDrag } from '../GridDrag';
 import { useGridGestures } from '../hooks/useGridGestures';
 import { useGridSurface } from '../hooks/useGridSurface';
@@ -19,17 +18,6 @@ const ALL_ROWS = {
   overrideProps: { initialDrawBatchSize: HOURS.length },
   maintainVisibleContentPosition: { disabled: true },
 };
-
-/** Hides the rows until they are in place. Showing them then does not render the list again. */
-function Sliding({ style, children }: ComponentProps<typeof Animated.View>) {
-  const styles = useStyles();
-  const isDrawn = useGridStore((grid) => grid.isDrawn);
-  return (
-    <Animated.View style={[styles.fills, !isDrawn && styles.unseen, style]}>
-      {children}
-    </Animated.View>
-  );
-}
 
 export const HourGrid = memo(function HourGrid({ drag }: { drag: GridDrag }) {
   const styles = useStyles();
@@ -45,7 +33,7 @@ export const HourGrid = memo(function HourGrid({ drag }: { drag: GridDrag }) {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.grid} {...frameProps}>
-        <Sliding style={sliding}>
+        <Animated.View style={[styles.fills, sliding]}>
           <FlashList
             data={HOURS}
             renderItem={renderItem}
@@ -54,7 +42,7 @@ export const HourGrid = memo(function HourGrid({ drag }: { drag: GridDrag }) {
             {...ALL_ROWS}
             {...listProps}
           />
-        </Sliding>
+        </Animated.View>
       </View>
     </GestureDetector>
   );

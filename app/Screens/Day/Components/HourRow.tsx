@@ -1,13 +1,12 @@
 import { useFlashListContext } from '@shopify/flash-list';
-import { memo, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
+import { nearestRow } from '@Core/slots';
 import { useDerivedFromDay } from '@Hooks/useDay';
-import { useEditorStore } from '@Hooks/useEditor';
 import { useClockStore } from '@Stores/clockStore';
-import { useGridStore } from '@Stores/gridStore';
 import { hourLabel } from '@Utils/dateLabels';
 import type { TapSlot } from '../hooks/useTapSlot';
 import { lookOf, type SlotLook } from '../slotLook';
@@ -43,14 +42,18 @@ const HourLabel = memo(function HourLabel(props: HourRowProps & { isNow: boolean
 
 interface RowProps extends HourRowProps {
   isNow: boolean;
+  /** The grid opens at this row, so a new diary's hints go in it. */
+  isNearestNow: boolean;
   width: number;
   a: SlotLook;
   b: SlotLook;
 }
 
-const Row = memo(function Row({ hour, columns, isNow, width, a, b, onPress }: RowProps) {
+const Row = memo(function Row(props: RowProps) {
+  const { hour, columns, isNow, isNearestNow, width, a, b, onPress } = props;
   const styles = useStyles();
   const isEmpty = a.text === undefined && b.text === undefined;
+  const cell = { hour, onPress, mayHint: isEmpty && isNearestNow };
 
   // New widths mean that a long text has come or gone. Untold, the list would move the rows below
   // a frame late.
@@ -65,9 +68,9 @@ const Row = memo(function Row({ hour, columns, isNow, width, a, b, onPress }: Ro
     <View style={[styles.row, isNow && styles.now]}>
       {isNow && <View style={styles.nowMark} />}
       <HourLabel hour={hour} columns={columns} isNow={isNow} onPress={onPress} />
-      <SlotCell hour={hour} slot="A" width={width} onPress={onPress} {...a} />
+      <SlotCell slot="A" width={width} {...cell} {...a} />
       <View style={[styles.slotGap, isEmpty && styles.divider]} />
-      <SlotCell hour={hour} slot="B" onPress={onPress} {...b} />
+      <SlotCell slot="B" {...cell} {...b} />
     </View>
   );
 });
@@ -76,17 +79,12 @@ const Row = memo(function Row({ hour, columns, isNow, width, a, b, onPress }: Ro
 export const HourRow = memo(function HourRow(props: HourRowProps) {
   const { hour, columns } = props;
   const dateIfNow = useClockStore((clock) => (clock.hour === hour ? clock.today : null));
-  const latest = useDerivedFromDay(({ date, days }) => ({
+  const isNearestNow = useClockStore((clock) => nearestRow(clock.hour) === hour);
+  const shown = useDerivedFromDay(({ date, days }) => ({
     isNow: date === dateIfNow,
     width: widthOfA(days[date]?.slots, hour, columns),
     a: lookOf(days[date], { hour, slot: 'A' }),
     b: lookOf(days[date], { hour, slot: 'B' }),
   }));
-  // A row that is off screen or behind the editor follows just after the rest has been painted.
-  // Either way it ends on the latest day, so it need not repaint when it comes into view.
-  const deferred = useDeferredValue(latest);
-  const { topHour, bottomHour } = useGridStore.getState();
-  const { visit } = useEditorStore().view.getState().editor;
-  const isInView = !visit && hour >= topHour - 1 && hour <= bottomHour;
-  return <Row {...props} {...(isInView ? latest : deferred)} />;
+  return <Row {...props} {...shown} isNearestNow={isNearestNow} />;
 });

@@ -16,12 +16,14 @@ import type { TapSlot } from '../hooks/useTapSlot';
 import type { SlotLook } from '../slotLook';
 import { MARK_SIZE } from '../slotWidths';
 import { useStyles } from '../styles';
+import { SlotHint } from './SlotHint';
 
 interface SlotCellProps extends SlotLook {
   hour: number;
   slot: Slot;
   /** Without one, the cell takes the rest of its row. */
   width?: number;
+  mayHint: boolean;
   onPress: TapSlot;
 }
 
@@ -32,44 +34,38 @@ interface Mark {
   isHidden?: boolean;
 }
 
-function marksOf(look: SlotLook): Mark[] {
-  const isHidden = look.isMarkedAbove;
+function marksOf(look: SlotLook, isFirstInView: boolean): Mark[] {
+  const isHidden = look.isMarkedAbove && !isFirstInView;
   const marks: (Mark | false)[] = [
     look.isRejected && { icon: 'alert-circle', says: DAY.rejected },
     look.isInConflict && { icon: 'git-compare-outline', says: COMMON.alsoWritten },
     look.isRoutine && { icon: 'repeat', isHidden },
     look.isTaskDone === true && { icon: 'checkmark-circle', says: DAY.taskDone, isHidden },
-    look.isTaskDone === false && { icon: 'ellipse-outline', says: DAY.taskToDo, isHidden },
+    look.isTaskDone === false && { icon: 'link', says: DAY.taskToDo, isHidden },
   ];
   return marks.filter((mark) => mark !== false);
 }
 
-/** Repeats a run's text in its first row on screen. It takes no room, so no row moves. */
-function RunReminder({ hour, look, ink }: { hour: number; look: SlotLook; ink: string }) {
-  const styles = useStyles();
-  const isFirstInView = useGridStore(
-    ({ topHour }) => topHour === hour || (topHour === hour + 1 && !look.joinsBelow),
-  );
-  if (!isFirstInView) return null;
-  return (
-    <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.runReminder}>
-      {look.text}
-    </AppText>
+/** Whether the hours of this slot's block above it have all scrolled off. */
+function useIsFirstInView(hour: number, { joinsAbove, joinsBelow }: SlotLook): boolean {
+  return useGridStore(
+    ({ topHour }) => joinsAbove && (topHour === hour || (topHour === hour + 1 && !joinsBelow)),
   );
 }
 
 export const SlotCell = memo(function SlotCell(props: SlotCellProps) {
-  const { hour, slot, width, onPress, ...look } = props;
+  const { hour, slot, width, mayHint, onPress, ...look } = props;
   const styles = useStyles();
   const palette = useTheme();
   const segment = useSegment(look.segmentId);
   const isFilled = look.text !== undefined;
   const highlight = useSlotHighlight({ hour, slot }, isFilled);
+  const isFirstInView = useIsFirstInView(hour, look);
 
-  const solid = segment?.colour ?? palette.field;
+  const solid = segment?.colour ?? palette.uncoloured;
   const isFaint = highlight === 'lifted';
   const ink = isFilled && segment && !isFaint ? inkOn(solid) : palette.ink;
-  const marks = marksOf(look);
+  const marks = marksOf(look, isFirstInView);
   const marksId = `marks-${hour}${slot}`;
   const hint = marks.flatMap(({ says }) => says ?? []).join('. ') || undefined;
   const kind = look.isRoutine && DAY.routine;
@@ -91,7 +87,15 @@ export const SlotCell = memo(function SlotCell(props: SlotCellProps) {
         highlight === 'outlined' && styles.outlined,
       ]}
     >
-      {look.joinsAbove && <RunReminder hour={hour} look={look} ink={ink} />}
+      {mayHint && <SlotHint slot={slot} />}
+      {/* The block's text again. It takes no height, so no row moves while scrolling. */}
+      {isFirstInView && (
+        <View style={styles.reminder}>
+          <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.reminderText}>
+            {look.text}
+          </AppText>
+        </View>
+      )}
       {isFilled && !look.joinsAbove && (
         <AppText variant="caption" colour={ink} style={styles.fills}>
           {look.text}

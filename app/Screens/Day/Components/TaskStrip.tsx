@@ -13,17 +13,17 @@ import type { GridDrag } from '../GridDrag';
 import { dragWith, LONG_PRESS_MS } from '../hooks/useDrag';
 import { HEADER_TEXT, useStyles } from '../styles';
 
-// Less than the 8 to 10 points sideways at which a phone starts to scroll the strip, so that a
-// pull on a slant drags too.
-const PULL = 4;
+// A phone starts to scroll at 8 to 10 points sideways, so the finger's main direction decides.
+const PULL = 8;
 
 interface TaskChipProps {
   task: DayTask;
   drag: GridDrag;
-  stripScrolls: boolean;
+  /** What a browser may do with a finger on the chip. */
+  touchAction: 'pan-x' | 'none';
 }
 
-const TaskChip = memo(function TaskChip({ task, drag, stripScrolls }: TaskChipProps) {
+const TaskChip = memo(function TaskChip({ task, drag, touchAction }: TaskChipProps) {
   const styles = useStyles();
   const isHeld = useGridStore(({ held }) => held?.task?.id === task.id);
   const colour = useSegment(task.segmentId)?.colour;
@@ -43,7 +43,8 @@ const TaskChip = memo(function TaskChip({ task, drag, stripScrolls }: TaskChipPr
   }, [drag, task]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction={stripScrolls ? 'pan-x' : 'none'}>
+    // The library reads `touchAction` only as it attaches, so a new value needs a new detector.
+    <GestureDetector key={touchAction} gesture={gesture} touchAction={touchAction}>
       <View collapsable={false}>
         <Chip
           label={task.title}
@@ -97,7 +98,7 @@ export function TaskStrip({ drag }: { drag: GridDrag }) {
       >
         {/* Keyed by place, so that a change of day keeps each chip and its gestures. */}
         {tasks.map((task, place) => (
-          <TaskChip key={place} task={task} drag={drag} stripScrolls={scrolls} />
+          <TaskChip key={place} task={task} drag={drag} touchAction={scrolls ? 'pan-x' : 'none'} />
         ))}
       </ScrollView>
     </View>

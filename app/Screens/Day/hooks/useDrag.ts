@@ -9,6 +9,8 @@ import { GridDrag } from '../GridDrag';
 import type { Point } from '../GridSurface';
 
 export const LONG_PRESS_MS = 300;
+/** How far a finger can wander during a long press. */
+const HOLD_SLOP = 15;
 
 export function useDrag(): GridDrag {
   const days = useDayStore();
@@ -29,6 +31,10 @@ export function useDrag(): GridDrag {
   return drag;
 }
 
+/** A quick swipe can drift far enough down to start a pull, but it goes much further sideways. */
+const isSwipe = (from: Point, to: Point) =>
+  Math.abs(to.x - from.x) > Math.max(HOLD_SLOP, 2 * Math.abs(to.y - from.y));
+
 /** Makes a pan gesture drag `task`, or else whatever in the grid it starts on. */
 export function dragWith(
   pan: PanGesture,
@@ -37,8 +43,11 @@ export function dragWith(
   task?: Held,
 ): PanGesture {
   const { finger } = drag;
-  const touch = (point: Point) => drag.touch(point);
-  const begin = () => drag.begin(task);
+  let start: Point = { x: 0, y: 0 };
+  const touch = (point: Point) => drag.touch((start = point));
+  const begin = (point: Point) => {
+    if (!isSwipe(start, point)) drag.begin(task);
+  };
   const end = (point: Point, completed: boolean) => drag.end(point, completed) && onSlowTap(point);
 
   return pan
@@ -49,7 +58,7 @@ export function dragWith(
     .onStart(({ absoluteX: x, absoluteY: y }) => {
       'worklet';
       finger.set({ x, y });
-      scheduleOnRN(begin);
+      scheduleOnRN(begin, { x, y });
     })
     .onUpdate(({ absoluteX: x, absoluteY: y }) => {
       'worklet';

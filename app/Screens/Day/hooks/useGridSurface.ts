@@ -8,7 +8,7 @@ import { useGridStore } from '@Stores/gridStore';
 import type { GridSurface } from '../GridSurface';
 import { columnsFor } from '../slotWidths';
 
-/** Ties the surface to the list and the frame around it. It is ready once at the current hour. */
+/** Ties the surface to the list and the frame around it. It opens at the current hour. */
 export function useGridSurface(surface: GridSurface) {
   const { bottom } = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
@@ -29,9 +29,11 @@ export function useGridSurface(surface: GridSurface) {
   useEffect(
     () =>
       useGridStore.subscribe(({ reveal }, before) => {
-        // The request often comes with a change of day or of text, whose rows are laid out first.
-        if (reveal && reveal !== before.reveal)
-          requestAnimationFrame(() => surface.reveal(reveal.hour));
+        if (!reveal || reveal === before.reveal) return;
+        // A request often comes with a change of day or of text, whose rows are laid out first.
+        requestAnimationFrame(() => {
+          if (reveal === useGridStore.getState().reveal) surface.reveal(reveal.hour);
+        });
       }),
     [surface],
   );
@@ -43,8 +45,8 @@ export function useGridSurface(surface: GridSurface) {
       ref: list,
       scrollEventThrottle: 16,
       onScroll: () => surface.noteScroll(),
-      onCommitLayoutEffect: () => surface.keepPlace(),
-      onLoad() {
+      onCommitLayoutEffect() {
+        if (useGridStore.getState().isDrawn) return surface.keepPlace();
         surface.reveal(useClockStore.getState().hour);
         useGridStore.setState({ isDrawn: true });
       },
