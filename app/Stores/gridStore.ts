@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { FIRST_HOUR, LAST_HOUR, type SlotAddress } from '@Core/slots';
+import { FIRST_HOUR, type SlotAddress } from '@Core/slots';
 import { addressesOf, type Span } from '@Core/spans';
 import type { DayTask } from '@Services/planning/dayTasks';
 
@@ -9,8 +9,6 @@ export type Held = { text: string; segmentId: string | null } & (
 );
 
 interface GridState {
-  /** The rows have been measured and scrolled to the current hour. */
-  isDrawn: boolean;
   held: Held | null;
   /** A finger is down, moving what is held or else selecting hours. */
   dragging: boolean;
@@ -18,8 +16,6 @@ interface GridState {
   outlined: SlotAddress[] | null;
   /** The first row whose text has not scrolled off. */
   topHour: number;
-  /** The last row of which anything shows. */
-  bottomHour: number;
   /** A request to scroll an hour into view. Each is a new object. */
   reveal: { hour: number } | null;
 }
@@ -27,12 +23,10 @@ interface GridState {
 const POINTING_MS = 2000;
 
 export const useGridStore = create<GridState>(() => ({
-  isDrawn: false,
   held: null,
   dragging: false,
   outlined: null,
   topHour: FIRST_HOUR,
-  bottomHour: LAST_HOUR,
   reveal: null,
 }));
 

@@ -1,6 +1,6 @@
 import { slotAt, type DaySlots } from '@Core/day';
-import type { SlotAddress, SlotPosition } from '@Core/slots';
-import { areAlike, type Span } from '@Core/spans';
+import type { SlotPosition } from '@Core/slots';
+import { areAlike } from '@Core/spans';
 import type { DayView } from '@Services/entries/readDay';
 
 /** Whether a slot is in one block with the hour before. */

@@ -18,7 +18,7 @@ export function useGridSurface(surface: GridSurface) {
   );
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<number>>(null);
-  useEffect(() => () => useGridStore.setState({ isDrawn: false }), []);
+  const hasOpened = useRef(false);
 
   useLayoutEffect(() => {
     if (!frame.current || !list.current) return;
@@ -46,9 +46,10 @@ export function useGridSurface(surface: GridSurface) {
       scrollEventThrottle: 16,
       onScroll: () => surface.noteScroll(),
       onCommitLayoutEffect() {
-        if (useGridStore.getState().isDrawn) return surface.keepPlace();
+        if (hasOpened.current) return surface.keepPlace();
+        hasOpened.current = true;
+        surface.noteScroll();
         surface.reveal(useClockStore.getState().hour);
-        useGridStore.setState({ isDrawn: true });
       },
     },
   };

@@ -27,7 +27,7 @@ function EarlierSlot(position: SlotPosition) {
   const { oneLine } = useSizes();
   const date = useSheet(({ at }) => at.date);
   const entry = useSheet((_, slots) => slotAt(slots, position).entry);
-  const fill = useSegment(entry?.segmentId)?.colour ?? palette.rule;
+  const fill = useSegment(entry?.segmentId)?.colour ?? palette.uncoloured;
   return (
     <Touchable
       aria-label={EDITOR.goTo(slotLabel(position), entry?.text ?? DAY.empty)}
