@@ -20,7 +20,10 @@ function smallTargets(page) {
       all
         .filter((one) => one.checkVisibility())
         .map((one) => ({ name: one.ariaLabel, box: one.getBoundingClientRect() }))
-        .filter(({ name, box }) => name !== 'Close' && Math.min(box.width, box.height) < 43.99)
+        .filter(
+          ({ name, box }) =>
+            !/^(Close|Leave)/.test(name) && Math.min(box.width, box.height) < 43.99,
+        )
         .map(({ name }) => name),
     );
 }
@@ -88,7 +91,7 @@ for (const [name, viewport] of [
     await expectSlot(page, 21, 'Read');
     await button(page, 'Log an hour').click();
     await field(page).fill('A long day. '.repeat(23));
-    for (const control of [field(page), button(page, 'Save'), button(page, 'Save and next')]) {
+    for (const control of [field(page), button(page, 'Save'), button(page, /^Save and next/)]) {
       await expect(control).toBeInViewport({ ratio: 1 });
     }
     await radio(page, 'Fun').click();

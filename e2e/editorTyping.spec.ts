@@ -5,25 +5,18 @@ import {
   expectEditorAt,
   expectSlot,
   field,
+  NEXT,
   openSlot,
   radio,
   slowDisk,
-  writeEntry,
+  toast,
 } from './support/diary';
-import {
-  button,
-  EMAIL,
-  expect,
-  expectBadge,
-  expectSynced,
-  goOffline,
-  moveClock,
-  openTab,
-  slot,
-  test,
-} from './support/fixtures';
+import { button, EMAIL, expect, moveClock, openTab, slot, test } from './support/fixtures';
 
-test('one tap opens a slot with the caret at the end', async ({ openPhone, seed }) => {
+test('a slot opens with the caret at the end, and an hour on its empty slot', async ({
+  openPhone,
+  seed,
+}) => {
   await seed(EMAIL, [entry(9, 'Gym')]);
   const page = await openPhone();
   await expectSlot(page, 9, 'Gym');
@@ -31,14 +24,8 @@ test('one tap opens a slot with the caret at the end', async ({ openPhone, seed 
   await expect(field(page)).toBeFocused();
   await page.keyboard.type(' class');
   await expect(field(page)).toHaveValue('Gym class');
-});
-
-test('an hour opens its first empty slot', async ({ openPhone, seed }) => {
-  await seed(EMAIL, [entry(9, 'Gym')]);
-  const page = await openPhone();
-  await expectSlot(page, 9, 'Gym');
+  await closeWith(page, 'Save');
   await button(page, 'Log 09:00').click();
-  await expectEditorAt(page, 9);
   await expect(radio(page, 'Slot B')).toBeChecked();
 });
 
@@ -54,7 +41,7 @@ test('"+" opens the current hour from anywhere, or the nearest row', async ({ op
     await moveClock(page, `2027-01-06T${time}`);
     await button(page, 'Log an hour').click();
     await expectEditorAt(page, hour);
-    await expect(page.getByRole('dialog')).toContainText('Wed 6 January');
+    await expect(page.getByRole('dialog')).toContainText('Wed 6 Jan');
     await closeWith(page, 'Close');
     await expect(slot(page, hour)).toBeInViewport();
   }
@@ -82,18 +69,6 @@ test('four hours take one tap and typing, however slow the disk', async ({ openP
   }
 });
 
-test('"Save and next" closes after the last empty hour', async ({ openPhone }) => {
-  const page = await openPhone();
-  await openSlot(page, 21);
-  await field(page).fill('Read');
-  await button(page, 'Save and next').tap();
-  await expectEditorAt(page, 22);
-  await expect(field(page)).toBeFocused();
-  await page.keyboard.type('Sleep\n');
-  await expect(field(page)).toBeHidden();
-  await expectSlot(page, 22, 'Sleep');
-});
-
 test('Return during composition does not save', async ({ openPhone }) => {
   const page = await openPhone();
   await openSlot(page, 9);
@@ -113,10 +88,7 @@ test('Return during composition does not save', async ({ openPhone }) => {
   await expect(field(page)).toHaveValue('会議');
 });
 
-test('a double tap saves once, and touches nothing behind', async ({
-  openPhone,
-  serverRecords,
-}) => {
+test('a double tap acts once, and touches nothing behind', async ({ openPhone, serverRecords }) => {
   const page = await openPhone();
   // Both taps are sent at once, as waiting between them would depend on the machine's speed.
   const doubleTap = async (name) => {
@@ -126,9 +98,12 @@ test('a double tap saves once, and touches nothing behind', async ({
   };
   await openSlot(page, 9);
   await field(page).fill('Gym');
-  await doubleTap('Save and next');
+  await doubleTap(NEXT);
   await expectEditorAt(page, 10);
-  await doubleTap('Same as 09:00');
+  await doubleTap('Use Gym');
+  await doubleTap(/^Undo/);
+  await doubleTap(/^Redo/);
+  await doubleTap(NEXT);
   await expectEditorAt(page, 11);
   await expect(field(page)).toBeFocused();
   await field(page).fill('Lunch');
@@ -137,38 +112,44 @@ test('a double tap saves once, and touches nothing behind', async ({
   await expect.poll(() => serverRecords(EMAIL, 'DiaryEntry')).toHaveLength(3);
 });
 
-test('the strip and A/B save as they go', async ({ openPhone }) => {
+test('a planned day is corrected, and Undo and Redo walk through it', async ({
+  openPhone,
+  seed,
+}) => {
+  await seed(EMAIL, [
+    ...[9, 10, 11, 12].map((hour) => entry(hour, 'Work', 'career')),
+    entry(13, 'Lunch'),
+    entry(7, 'Walk', 'health'),
+  ]);
   const page = await openPhone();
-  await openSlot(page, 9);
-  await page.keyboard.type('Gym');
-  await radio(page, 'Health').click();
-  await radio(page, 'Slot B').click();
-  await page.keyboard.type('Podcast');
-  await button(page, 'Go to 11:00').click();
-  await page.keyboard.type('Call');
-  await button(page, 'Go to 09:00').click();
-  await expect(field(page)).toHaveValue('Podcast');
-  const marks = button(page, 'Go to 09:00').locator('div:empty');
-  await expect(marks.first()).toHaveCSS('background-color', 'rgb(127, 209, 160)');
-  await closeWith(page, 'Close');
-  await expectSlot(page, 9, 'Gym, Health');
-  await expectSlot(page, 9, 'Podcast', 'B');
-  await expectSlot(page, 11, 'Call', 'B');
-});
+  await openSlot(page, 11);
+  await page.getByRole('switch', { name: 'All 4 hours' }).tap();
+  await radio(page, 'Until 12:00').tap();
+  await expect(page.getByText('Takes Work out of 12:00–13:00')).toBeVisible();
+  await button(page, 'Save and next: 12:00').tap();
 
-test('a slot left unchanged writes nothing', async ({ openPhone, seed }) => {
-  await seed(EMAIL, [entry(9, 'Gym', 'health')]);
-  const page = await openPhone();
-  await expectSlot(page, 9, 'Gym, Health');
-  await expectSynced(page);
-  await goOffline(page);
-  await openSlot(page, 9);
-  await button(page, 'Go to 10:00').click();
-  await button(page, 'Go to 09:00').click();
-  await page.keyboard.type('  ');
-  await closeWith(page, 'Save');
-  await writeEntry(page, 12, 'Lunch');
-  await expectBadge(page, '1 pending');
+  // Its ends are those of "Work", so only the selection tells that it is a new entry.
+  await button(page, 'Go to 10:00 slot A, Work').tap();
+  await expect(field(page)).toHaveValue('Work');
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.insertText('Walk');
+  await expect(page.getByText('Replaces Work')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await radio(page, 'Fun').tap();
+  await button(page, 'Undo this edit').tap();
+  await expect(radio(page, 'Career')).toBeChecked();
+  await button(page, 'Undo Walk').tap();
+  await expectEditorAt(page, 10);
+  await button(page, 'Redo Walk').tap();
+  await expect(field(page)).toBeFocused();
+  await closeWith(page, 'Close');
+  await expectSlot(page, 10, 'Walk, Health');
+
+  for (const name of ['Undo', 'Undo']) await button(page, name).tap();
+  await expect(toast(page)).toContainText('Undid “Cleared 12:00–13:00: Work”');
+  await expectSlot(page, 12, 'Work, Career');
+  for (const name of ['Redo', 'Redo']) await button(page, name).tap();
+  await expectSlot(page, 10, 'Walk, Health');
 });
 
 test('text over the limit is kept whole, and Save says how much to remove', async ({
@@ -181,7 +162,7 @@ test('text over the limit is kept whole, and Save says how much to remove', asyn
   await field(page).fill('😀'.repeat(270));
   await expect(page.getByText('10 left')).toBeVisible();
   await page.keyboard.insertText('x'.repeat(22));
-  for (const save of ['Save', 'Save and next', 'Go to 10:00']) {
+  for (const save of ['Save', NEXT]) {
     await button(page, save).click();
     await expect(page.getByRole('alert')).toHaveText('Too long: remove 12 characters');
     await expect(field(page)).toHaveValue('😀'.repeat(270) + 'x'.repeat(22));
@@ -190,39 +171,6 @@ test('text over the limit is kept whole, and Save says how much to remove', asyn
   await closeWith(page, 'Save');
   await expect(slot(page, 9)).toHaveText('😀'.repeat(280));
 });
-
-for (const [width, height, first] of [
-  [390, 844, 9],
-  [390, 500, 10],
-  [320, 568, 9],
-]) {
-  test(`at ${width}×${height} the strip stays under the finger, and no line is sliced`, async ({
-    openPhone,
-    seed,
-  }) => {
-    await seed(EMAIL, [
-      entry(9, 'Gym'),
-      entry(10, 'Physio for my back, twice a day. '.repeat(8).trim()),
-    ]);
-    const page = await openPhone({ viewport: { width, height }, reducedMotion: 'reduce' });
-    await openSlot(page, first);
-    await button(page, 'Go to 11:00').hover();
-    const places = () =>
-      Promise.all(['Undo', 'Go to 11:00'].map((name) => centreOf(button(page, name))));
-    const before = await places();
-    for (const hour of [11, 10, 9, 10]) {
-      await button(page, `Go to ${String(hour).padStart(2, '0')}:00`).tap();
-      await expectEditorAt(page, hour);
-      expect(await places()).toEqual(before);
-    }
-    const lines = await field(page).evaluate(
-      (box) => box.clientHeight / parseFloat(getComputedStyle(box).lineHeight),
-    );
-    expect(lines).toBeGreaterThanOrEqual(7);
-    expect(lines % 1).toBe(0);
-    await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
-  });
-}
 
 test('any script is stored and shown as typed', async ({ openPhone, serverRecords }) => {
   const page = await openPhone();

@@ -178,20 +178,24 @@ test('a swipe that starts on an entry scrolls the grid', async ({ openPhone, see
   await expectSlot(page, 12, 'Gym');
 });
 
-test('nothing moves or drops onto a draft', async ({ openPhone, seed }) => {
-  await seed(EMAIL, [entry(9, 'Gym')]);
+test('a block with no room stays in hand, and then goes beside what is there', async ({
+  openPhone,
+  seed,
+}) => {
+  const both = [entry(12, 'Lunch'), entry(12, 'Radio', null, { slot: 'B' })];
+  await seed(EMAIL, [entry(9, 'Gym'), entry(10, 'Gym'), ...both, entry(14, 'Call')]);
   const page = await openPhone();
+  const touch = await lift(page, slot(page, 9), 'Gym');
+  await touch.moveTo(await centreOf(slot(page, 11)));
+  await touch.up();
+  await expect(page.getByText('Both slots at 12:00 are taken')).toBeVisible();
   await expectSlot(page, 9, 'Gym');
-  await openSlot(page, 10);
-  await page.keyboard.type('Unfinished');
-  await closeWith(page, 'Close');
-  await openSlot(page, 9);
-  await closeWith(page, 'Move');
-  await slot(page, 10).click();
-  await expect(page.getByText('A draft is in the way')).toBeVisible();
-  await expectSlot(page, 10, 'Unfinished, draft');
-  await slot(page, 11).click();
-  await expectSlot(page, 11, 'Gym');
+  // A tap is ignored for a moment after any drag.
+  await page.waitForTimeout(200);
+  await slot(page, 13).click();
+  await expectSlot(page, 13, 'Gym');
+  await expectSlot(page, 14, 'Gym', 'B');
+  await expect(page.getByText('Moved Gym to 13:00–15:00, beside Call')).toBeVisible();
 });
 
 test('a tapped task takes the hour’s free slot, or is refused', async ({ openPhone, seed }) => {

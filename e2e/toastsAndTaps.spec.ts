@@ -1,8 +1,6 @@
-import { centreOf, fillDisk } from './support/diary';
+import { centreOf, fillDisk, toast } from './support/diary';
 import { button, expect, openTab } from './support/fixtures';
 import { field, radio, shown, test } from './support/planning';
-
-const toast = (page) => page.getByRole('status').filter({ has: button(page, 'Dismiss') });
 
 /** Two taps of a finger on one spot. The second comes as soon as the screen has changed. */
 async function tapTwice(page, name) {

@@ -2,6 +2,6 @@ import { Pressable, type PressableProps } from 'react-native';
 import { COMMON } from '@Constants/Wording/common';
 
 /** The area around a sheet or dialog, which closes it. */
-export function Backdrop(props: Pick<PressableProps, 'onPress' | 'style'>) {
+export function Backdrop(props: Pick<PressableProps, 'onPress' | 'style' | 'aria-label'>) {
   return <Pressable role="button" aria-label={COMMON.close} {...props} />;
 }

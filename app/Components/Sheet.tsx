@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SPACE } from '@Constants/Theme';
+import { COMMON } from '@Constants/Wording/common';
 import { useDismiss } from '@Hooks/useDismiss';
 import { themedStyles } from '@Hooks/useTheme';
 import { KEEPS_FOCUS } from '@Utils/keepsFocus';
@@ -50,7 +51,7 @@ export function SheetGrip(props: ViewProps) {
 
 interface SheetProps {
   title: string;
-  /** It has no visible title and hardly any spacing, and its children bring their own grips. */
+  /** It has no visible title and hardly any spacing, and brings its own grips and Close button. */
   isBare?: boolean;
   /** Put what may overflow in a ScrollView: the sheet never grows past the screen. */
   children: ReactNode;
@@ -69,7 +70,11 @@ export function Sheet({ title, isBare, children }: SheetProps) {
   return (
     <View style={styles.screen}>
       <AboveKeyboard>
-        <Backdrop onPress={dismiss} style={{ flexGrow: 1, minHeight: top + SPACE.s }} />
+        <Backdrop
+          aria-label={isBare ? COMMON.leave(title) : COMMON.close}
+          onPress={dismiss}
+          style={{ flexGrow: 1, minHeight: top + SPACE.s }}
+        />
         <ScreenToast />
         <Animated.View
           role="dialog"

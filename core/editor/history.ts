@@ -72,13 +72,19 @@ export function undo(state: EditorState, days: KnownDays): Outcome {
   if (inverse.length === 0) {
     return { ...unchanged(rest), report: { type: 'changedSince', step: last } };
   }
-  const step = { ...last, inverse, changes: inverseOfAll(days, inverse), savedIn: undefined };
+  const step = {
+    ...last,
+    inverse,
+    changes: inverseOfAll(days, inverse),
+    savedIn: undefined,
+    unsaved: undefined,
+  };
   const outcome: Outcome = {
     state: { ...rest, undone: [...undone, step] },
     changes: inverse,
     report: { type: 'undid', step },
   };
-  return thenShowStep(outcome, days, step);
+  return last.unsaved ? thenShow(outcome, last.unsaved) : thenShowStep(outcome, days, step);
 }
 
 export function redo(state: EditorState, days: KnownDays): Outcome {

@@ -236,6 +236,12 @@ describe('Undo and Redo', () => {
     expect(editor.visit.edit.text).toBe('Rang the bank');
   });
 
+  test('typed words come back with the entry that Clear removed', () => {
+    put(at(9), 'Gym');
+    send(open(9), type('Gym and sauna'), 'clear', 'undo');
+    expect([grid(), editor.visit.edit.text]).toEqual(['9A Gym', 'Gym and sauna']);
+  });
+
   test('Undo leaves the hours that have changed since, and says what it did', () => {
     send(open(9), type('Work'), until(12), 'save');
     put(at(10), 'Dentist');

@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from '../limits';
 import { overwrite, type SlotChange } from '../slotChanges';
 import { HOURS, otherSlot, type SlotAddress } from '../slots';
 import { addressesOf, areAlike, blockAt, endOf, isSpanFree, type Span } from '../spans';
-import { excessLength } from '../text';
+import { excessLength, isBlank } from '../text';
 import { withWords } from './editing';
 import { record } from './history';
 import type {
@@ -116,7 +116,8 @@ export function saveVisit(
     const changes = addressesOf(edit.span).flatMap((address) =>
       changeAt(visit, slotsOn(days, at), address, null),
     );
-    return thenClose(record(state, days, { action: 'save', at, changes }));
+    const unsaved = edit.isTyped && !isBlank(edit.text) ? visit : undefined;
+    return thenClose(record(state, days, { action: 'save', at, changes, unsaved }));
   }
   if (isTooLong(edit.text)) return refuse(state, visit);
   return event.type === 'save'

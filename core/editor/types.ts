@@ -82,6 +82,8 @@ export interface Step {
   beside?: string[];
   /** The visit whose field it saved, which the keyboard may yet correct. */
   savedIn?: Visit;
+  /** What had been typed when Clear was tapped. Undo brings it back. */
+  unsaved?: SlotDraft;
 }
 
 export interface EditorState {

@@ -43,6 +43,11 @@ export const field = (page: Page) => page.getByRole('textbox', { name: 'Entry', 
 
 export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
+export const NEXT = /^(Next|Save and next): /;
+
+export const toast = (page: Page) =>
+  page.getByRole('status').filter({ has: button(page, 'Dismiss') });
+
 export const expectEditorAt = (page: Page, hour: number) =>
   expect(page.getByRole('dialog').getByRole('heading')).toHaveText(
     new RegExp(`^${String(hour).padStart(2, '0')}:00–`),
@@ -59,7 +64,7 @@ export async function openSlot(page: Page, hour: number, letter: 'A' | 'B' = 'A'
   await expect(field(page)).toBeFocused();
 }
 
-export async function closeWith(page: Page, name: 'Save' | 'Clear' | 'Close' | 'Move') {
+export async function closeWith(page: Page, name: string | RegExp) {
   await button(page, name).click();
   await expect(field(page)).toBeHidden();
 }

@@ -24,14 +24,19 @@ test('Back closes every sheet and page, and leaves the app only from Day', async
   expect(phone.system.appState).toBe('background');
 });
 
-test('Back keeps an entry as a draft, and the next tap brings the keyboard up again', async () => {
+test('Back saves a new entry, and asks about a changed one', async () => {
   const phone = await openPhone();
   await phone.tap(slotName(9));
   await phone.type('Gy');
   await backPastKeyboard(phone);
-  expect(phone.slot(9)).toBe('Gy, draft');
+  expect(phone.slot(9)).toBe('Gy');
   await phone.tap(slotName(9));
   await phone.type('m');
+  await backPastKeyboard(phone);
+  await phone.back();
+  expect(phone).not.toShow('Keep editing');
+  await phone.back();
+  expect(phone).toShow('Save this change to Gy?');
   await phone.tap('Save');
   expect(phone.slot(9)).toBe('Gym');
 });

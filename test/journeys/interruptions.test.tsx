@@ -25,8 +25,7 @@ test('an entry keeps its last key when the app is killed while it is typed', asy
   await phone.tap(slotName(9));
   await phone.type('Call Sam');
   await phone.restart();
-  expect(phone.slot(9)).toBe('Call Sam, draft');
-  await phone.tap(slotName(9));
+  expect(phone).toShow('09:00–10:00');
   expect(phone.keyboard.focused.text).toBe('Call Sam');
 });
 
@@ -37,9 +36,10 @@ if (IS_ANDROID) {
     await phone.type('Call');
     await phone.endActivity();
     await phone.open();
-    expect(phone.slot(9)).toBe('Call, draft');
-    await phone.tap(slotName(9));
-    expect(phone.keyboard.focused.text).toBe('Call');
+    await phone.type(' Sam');
+    await phone.tap('Save');
+    expect(phone.slot(9)).toBe('Call Sam');
+    expect(phone).not.toShow('Slot editor');
   });
 }
 

@@ -1,4 +1,5 @@
-import { openPhone } from '../native/journey';
+import { openPhone, seed } from '../native/journey';
+import { entry, slotName } from './steps';
 
 async function typeAtNine(text) {
   const phone = await openPhone();
@@ -19,15 +20,14 @@ test.each([
     '',
     0,
   ]);
-  await phone.tap('Undo');
-  await phone.tap('Redo');
+  await phone.tap(/^Undo/);
+  await phone.tap(/^Redo/);
   await phone.restart();
   expect([phone.slot(9), phone.slot(10)]).toEqual([corrected, 'empty']);
 });
 
 test.each([
-  ['Save and next', [10]],
-  ['Go to 12:00', [12]],
+  ['Save and next: 10:00', [10]],
   ['Slot B', [9, 'B']],
 ])('a quick key after "%s" starts the next slot', async (way, next) => {
   const phone = await typeAtNine('Gym');
@@ -51,16 +51,39 @@ test('a correction of the letters that a chip replaced changes nothing', async (
   expect([phone.slot(10), phone.slot(11)]).toEqual(['Emails', 'empty']);
 });
 
-test('two quick hops keep the keyboard up', async () => {
+test('a backspace after quick keys removes one of them', async () => {
   const phone = await typeAtNine('Gym');
   await phone.atOnce(() => {
-    phone.tap('Go to 11:00');
-    phone.tap('Go to 12:00');
+    phone.pressReturn();
+    phone.type('lu');
+  }, 50);
+  await phone.type(['Backspace']);
+  expect([phone.slot(9), phone.keyboard.focused.text]).toEqual(['Gym', 'l']);
+});
+
+test('a quick key after Replace starts the new entry', async () => {
+  await seed([entry(9, 'Work', { segmentId: 'career' })]);
+  const phone = await openPhone();
+  await phone.tap(slotName(9));
+  await phone.atOnce(() => {
+    phone.tap('Replace');
+    phone.type('V');
+  });
+  await phone.type('et');
+  await phone.pressReturn();
+  expect([phone.slot(9), phone.keyboard.drops]).toEqual(['Vet', 0]);
+});
+
+test('two quick changes of slot keep the keyboard up', async () => {
+  const phone = await typeAtNine('Gym');
+  await phone.atOnce(() => {
+    phone.tap('Go to 08:00 slot A, empty');
+    phone.tap('Go to 07:00 slot A, empty');
   });
   await phone.type('Lunch');
   expect(phone.keyboard.drops).toBe(0);
   await phone.tap('Save');
-  expect([9, 11, 12].map((hour) => phone.slot(hour))).toEqual(['Gym', 'empty', 'Lunch']);
+  expect([9, 8, 7].map((hour) => phone.slot(hour))).toEqual(['Gym', 'empty', 'Lunch']);
 });
 
 test('a hardware Enter moves on by one hour', async () => {

@@ -24,14 +24,14 @@ test('dragging over empty hours opens them with the keyboard up', async () => {
   expect([9, 11, 12].map((hour) => phone.slot(hour))).toEqual(['Work', 'Work', 'empty']);
 });
 
-test('swiping the sheet down keeps its text and lowers the keyboard', async () => {
+test('swiping the sheet down saves its text and lowers the keyboard', async () => {
   const phone = await openPhone();
   await phone.tap(slotName(9));
   await phone.type('Gym');
   await phone.swipe('09:00–10:00', { y: 200, isCancelled: true });
   expect(phone).toShow('Slot editor');
   await phone.swipe('09:00–10:00', { y: 200 });
-  expect(phone.slot(9)).toBe('Gym, draft');
+  expect(phone.slot(9)).toBe('Gym');
   expect(phone.keyboard.isUp).toBe(false);
 });
 

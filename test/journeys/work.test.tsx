@@ -5,7 +5,7 @@ import { entry, slotName, SYNC_MS } from './steps';
 
 const HABITS = ['Gym', 'Emails', 'Lunch', 'Team call', 'Reading', 'Walk', 'Errands'];
 
-/** Long enough for a step's own work, and over before sync starts or the next sheet is built. */
+/** Long enough for a step's own work, and over before sync starts. */
 const STEP_MS = 100;
 
 /** The most components that each step may render, libraries' included, and its SQL statements. */
@@ -15,7 +15,6 @@ const BUDGETS = {
   laterKey: { renders: 10, sql: 5 },
   saveAndNext: { renders: 245, sql: 19 },
   chip: { renders: 190, sql: 18 },
-  hop: { renders: 105, sql: 0 },
   eightHours: { renders: 485, sql: 33 },
   save: { renders: 85, sql: 19 },
   changeOfDay: { renders: 335, sql: 5 },
@@ -46,12 +45,11 @@ test.each([14, 140])('with %i days logged, each step keeps to its budget', async
   await count('open', tap(slotName(9)));
   await count('firstKey', () => phone.type('G'));
   await count('laterKey', () => phone.type('y'));
-  await count('saveAndNext', tap('Save and next'));
-  await count('chip', tap('Same as 09:00'));
-  await count('hop', tap('Go to 12:00'));
+  await count('saveAndNext', tap(/^Save and next/));
+  await count('chip', tap(/^Use /));
   await phone.type('Course');
-  for (const name of ['Until…', 'Until 20:00']) await phone.tap(name);
-  await count('eightHours', tap('Save and next'));
+  await phone.tap('Until 19:00');
+  await count('eightHours', tap(/^Save and next/));
   await phone.type('Swim');
   await count('save', tap('Save'));
   await phone.tap('Previous day');

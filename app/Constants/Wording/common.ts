@@ -2,6 +2,7 @@ export const COMMON = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  leave: (sheet: string) => `Leave the ${sheet}`,
   dismiss: 'Dismiss',
   save: 'Save',
   delete: 'Delete',

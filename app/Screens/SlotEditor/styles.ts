@@ -28,8 +28,10 @@ export const useStyles = themedStyles((palette) => ({
   vacant: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.neutral },
 
   when: { marginLeft: SPACE.xs, marginRight: 'auto' },
+  wraps: { flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
+  ownRow: { width: '90%' },
   redo: { minWidth: TARGET, alignItems: 'center' },
-  undo: { width: 2 * TARGET, flexShrink: 1, alignItems: 'flex-end', paddingRight: SPACE.xs },
+  undo: { flex: 1, maxWidth: 2 * TARGET, alignItems: 'flex-end', paddingRight: SPACE.xs },
   slotSwitch: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: palette.field },
   slotChoice: {
     alignItems: 'center',

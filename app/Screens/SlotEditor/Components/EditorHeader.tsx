@@ -17,11 +17,12 @@ import { Later } from './Later';
 import { SlotSwitch } from './SlotSwitch';
 
 function When() {
-  const { heading, oneLine } = useSizes();
+  const styles = useStyles();
+  const { heading, oneLine, wrapsHeader } = useSizes();
   const today = useClockStore((clock) => clock.today);
   const span = useSheet(({ edit }) => edit.span);
   return (
-    <View style={useStyles().when}>
+    <View style={[styles.when, wrapsHeader && styles.ownRow]}>
       <AppText variant={heading} role="heading" aria-live="polite" {...oneLine}>
         {spanLabel(span)}
       </AppText>
@@ -81,8 +82,10 @@ function RedoButton() {
 }
 
 export function EditorHeader() {
+  const styles = useStyles();
+  const { heights, wrapsHeader } = useSizes();
   return (
-    <SheetGrip style={[useStyles().row, { height: useSizes().heights.header }]}>
+    <SheetGrip style={[styles.row, wrapsHeader && styles.wraps, { height: heights.header }]}>
       <When />
       <Later>
         <RedoButton />

@@ -16,6 +16,7 @@ export function useSizes() {
   const mostScale = Math.max(1, Math.min(MOST_TEXT_SCALE, width / WIDTH_FOR.header));
   const scale = Math.max(1, Math.min(window.fontScale, mostScale));
   const fits = (part: keyof typeof WIDTH_FOR) => width >= WIDTH_FOR[part] * scale;
+  const wrapsHeader = width < WIDTH_FOR.header;
   const toolRows = fits('tools') ? 1 : 2;
 
   return {
@@ -23,11 +24,14 @@ export function useSizes() {
     mostScale,
     oneLine: { numberOfLines: 1, maxFontSizeMultiplier: mostScale },
     heading: fits('largeHeading') ? ('heading' as const) : ('body' as const),
+    wrapsHeader,
     toolRows,
     hasToolIcons: fits('toolIcons') || toolRows > 1,
     hasReturnIcon: fits('buttons'),
     heights: {
-      header: Math.max(TARGET, (TYPE.heading.lineHeight + TYPE.small.lineHeight) * scale),
+      header:
+        (wrapsHeader ? TARGET : 0) +
+        Math.max(TARGET, (TYPE.heading.lineHeight + TYPE.small.lineHeight) * scale),
       until: TARGET,
       label: TYPE.small.lineHeight * scale,
       note: TYPE.caption.lineHeight * scale,
