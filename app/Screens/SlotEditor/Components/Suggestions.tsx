@@ -77,8 +77,8 @@ const Chips = memo(function Chips({ typed, ...place }: ChipPlace & { typed: stri
       </AppText>
     );
   }
-  // Keyed by place, so that a keystroke relabels the chips and mounts few.
-  return chips.map((chip, index) => <SuggestionChip key={index} chip={chip} {...place} />);
+  // Keyed by what they write, so that a press begun on one chip never ends on another.
+  return chips.map((chip) => <SuggestionChip key={JSON.stringify(chip)} chip={chip} {...place} />);
 });
 
 /** Chips are ranked after the keystroke or the new slot has been painted, and take no tap till then. */
