@@ -97,7 +97,8 @@ describe.each(ENGINES)('sessions on %s', (engine) => {
     ['a sign-out', signOut],
     ['a deletion', erase],
   ])('a refresh that races with %s leaves no live session', async (_, end) => {
-    for (let round = 0; round < 40; round++) {
+    // SQLite has one connection, so its requests can interleave in few ways.
+    for (let round = 0; round < (engine === 'sqlite' ? 5 : 40); round++) {
       const phone = await server.quickSignIn();
       const answers = await Promise.all([refresh(phone), end(phone), refresh(phone)]);
       for (const tokens of [phone, ...answers.map(({ body }) => body)]) {

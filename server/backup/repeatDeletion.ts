@@ -18,7 +18,7 @@ async function removeRows(queries: Queries, userId: string, keys: string[]) {
 
 /**
  * Goes through the records that reached this database after the deletion. The user may have started
- * again here, so it removes only those that a backup brought or that are stamped before it.
+ * again here, so it removes only those stamped before it, or unchanged since a backup brought them.
  * Each call of the result handles one page, and says whether there was one.
  */
 function oldRecordRemover(userId: string, deletedAt: Stamp) {
@@ -30,9 +30,10 @@ function oldRecordRemover(userId: string, deletedAt: Stamp) {
   return async (queries: Queries): Promise<boolean> => {
     const rows = await readPage(queries, userId, cursor);
     const old = [];
-    for (const { key, entity, serverTime, body, fromBackup } of rows) {
+    for (const { key, entity, serverTime, body, backupStamp } of rows) {
       const { id, updatedAt, cycleId } = JSON.parse(body);
-      if (!fromBackup && updatedAt > deletedAt) cyclesInUse.add(entity === 'Cycle' ? id : cycleId);
+      const isNew = updatedAt > deletedAt && updatedAt !== backupStamp;
+      if (isNew) cyclesInUse.add(entity === 'Cycle' ? id : cycleId);
       else if (entity === 'Cycle') oldCycles.add(key);
       else old.push(key);
       cursor = serverTime;

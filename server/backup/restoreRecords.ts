@@ -33,25 +33,19 @@ export function restoreRecords(database: Database, account: BackupAccount, rows:
     // Asked for each page, since the user can delete their diary while the restore runs.
     if (isErasedSince(diary, account)) return 0;
     const live = await LockedRows.open(queries, diary, keys);
-    const takenWhole: string[] = [];
     let changed = 0;
     for (const row of rows) {
       const stored = await live.get(row.key);
       const combined = combine(stored, row);
       if (!combined) continue;
-      await live.replace(stored, combined);
-      if (combined === row) takenWhole.push(row.key);
+      await live.replace(
+        stored,
+        combined,
+        combined === row ? JSON.parse(row.body).updatedAt : null,
+      );
       changed += 1;
     }
     await live.save();
-    if (takenWhole.length > 0) {
-      await queries
-        .updateTable('record')
-        .set({ fromBackup: 1 })
-        .where('userId', '=', userId)
-        .where('key', 'in', takenWhole)
-        .execute();
-    }
     return changed;
   });
 }

@@ -28,12 +28,13 @@ export interface RecordRow {
   body: string;
   /** The ids of the outbox items already merged into it, joined by spaces. */
   appliedItems: string;
+  /** If a restore brought the record, the `updatedAt` that it had in the backup. */
+  backupStamp: Stamp | null;
 }
 
 export interface Tables {
   diary: DiaryRow;
-  /** `fromBackup` marks a record that a restore brought, until its body changes. */
-  record: RecordRow & { fromBackup: 1 | null };
+  record: RecordRow;
   platformData: { userId: string; kind: string; body: string; updatedAt: number };
   /** The deletions since the last compaction. */
   pendingCompaction: { erasedAt: number };

@@ -6,6 +6,9 @@ export const PAGE = { rows: 500, bytes: 1024 * 1024 };
 
 export const ROW_BYTES = sql<number>`octet_length(body) + octet_length("appliedItems")`;
 
+/** For a query that another index serves better. SQLite would pick the one by time, and scan. */
+export const UNINDEXED_TIME = sql<number>`"serverTime" + 0`;
+
 export function rowsAfter(queries: Queries, userId: string, serverTime: number) {
   return queries
     .selectFrom('record')

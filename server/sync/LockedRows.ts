@@ -7,7 +7,7 @@ import { ROW_BYTES, rowsAfter } from '../database/recordPages';
 const SMALL_ROW_BYTES = 8192;
 
 type RowKey = Pick<RecordRow, 'userId' | 'key'>;
-export type RowContent = Omit<RecordRow, 'userId' | 'serverTime'>;
+export type RowContent = Pick<RecordRow, 'key' | 'entity' | 'body' | 'appliedItems'>;
 
 export const bytesOf = (row?: RowContent) =>
   row ? Buffer.byteLength(row.body) + row.appliedItems.length : 0;
@@ -38,11 +38,11 @@ const saveRows = prepared((queries, rows: [RecordRow, ...RecordRow[]]) =>
     .insertInto('record')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(['userId', 'key']).doUpdateSet(({ ref }) => ({
+      conflict.columns(['userId', 'key']).doUpdateSet(({ fn, ref }) => ({
         serverTime: ref('excluded.serverTime'),
         body: ref('excluded.body'),
         appliedItems: ref('excluded.appliedItems'),
-        fromBackup: sql`case when record.body = excluded.body then record."fromBackup" end`,
+        backupStamp: fn.coalesce('excluded.backupStamp', 'record.backupStamp'),
       })),
     ),
 );
@@ -96,9 +96,13 @@ export class LockedRows {
   }
 
   /** Gives the row a new server time, so that every phone pulls it. */
-  async replace(stored: RowContent | undefined, { key, entity, body, appliedItems }: RowContent) {
+  async replace(
+    stored: RowContent | undefined,
+    { key, entity, body, appliedItems }: RowContent,
+    backupStamp: RecordRow['backupStamp'] = null,
+  ) {
     const serverTime = ++this.lastServerTime;
-    const row = { userId: this.userId, key, entity, serverTime, body, appliedItems };
+    const row = { userId: this.userId, key, entity, serverTime, body, appliedItems, backupStamp };
     const bytes = bytesOf(row);
     this.storedBytes += bytes - bytesOf(stored);
     if (bytes <= SMALL_ROW_BYTES) {

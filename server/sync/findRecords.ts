@@ -3,19 +3,17 @@ import type { EntityRecord } from '@Core/entities';
 import { settingsId } from '@Core/ids';
 import { preferencesIn } from '@Core/preferences';
 import type { Queries } from '../database/database';
+import { UNINDEXED_TIME } from '../database/recordPages';
 import { unscopedKey } from './recordKeys';
 
 /** A user's records, less those that a deletion has yet to remove. */
 export function recordsOf(queries: Queries, userId: string) {
   const erasedUpTo = queries.selectFrom('diary').select('erasedUpTo').where('userId', '=', userId);
-  return (
-    queries
-      .selectFrom('record')
-      .select(['entity', 'body'])
-      .where('userId', '=', userId)
-      // The `+ 0` keeps SQLite from choosing the index by time, which would scan the diary.
-      .where(sql`"serverTime" + 0`, '>', sql`coalesce(${erasedUpTo}, 0)`)
-  );
+  return queries
+    .selectFrom('record')
+    .select(['entity', 'body'])
+    .where('userId', '=', userId)
+    .where(UNINDEXED_TIME, '>', sql<number>`coalesce(${erasedUpTo}, 0)`);
 }
 
 /** Scans the diary. That is quick enough, since a phone asks only when its user taps Discard. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { mondayOf, shiftDate, type CalendarDate } from '@Core/calendar';
 import type { Entity } from '@Core/entities';
 import type { Queries } from '../database/database';
+import { UNINDEXED_TIME } from '../database/recordPages';
 import { idIn } from './recordKeys';
 
 /** Far more than a few weeks hold. Any more come with the ordinary pull. */
@@ -41,5 +42,5 @@ export async function rowsAround(queries: Queries, userId: string, date: Calenda
   const tasks = await keysOf(['DailyTask'], actions.map(idIn));
   const keys = [entries.map(({ key }) => key), standing, cycles, goals, actions, tasks].flat();
   // PostgreSQL refuses an empty list.
-  return rows.where('key', 'in', ['', ...keys]).orderBy('key');
+  return rows.where('key', 'in', ['', ...keys]).orderBy(UNINDEXED_TIME);
 }

@@ -5,7 +5,7 @@ import { required } from './001-diaries';
 export async function trackDeletions(queries: Queries) {
   const { schema } = queries;
   await schema.createTable('pendingCompaction').addColumn('erasedAt', 'bigint', required).execute();
-  await schema.alterTable('record').addColumn('fromBackup', 'integer').execute();
+  await schema.alterTable('record').addColumn('backupStamp', 'text').execute();
   await schema.alterTable('diary').addColumn('tag', 'text').execute();
 
   const diaries = await queries.selectFrom('diary').selectAll().execute();
