@@ -1,4 +1,4 @@
-import { wedgePath } from './wheelGeometry';
+import { layOutWheel, wedgePath } from './wheelGeometry';
 
 const corners = (path) =>
   [...path.matchAll(/(-?\d+\.\d\d) (-?\d+\.\d\d)/g)].map(([, x, y]) => [+x + 0, +y + 0]);
@@ -24,4 +24,9 @@ test('a single segment is a whole disc, with no spoke', () => {
     [0, -50],
   ]);
   expect(path).not.toContain('L');
+});
+
+test('a name whose inner line would touch its neighbour gives way to its number', () => {
+  const { labels } = layOutWheel(['Spirituality and contribution', ...Array(9).fill('Fun')], 280);
+  expect(labels.slice(0, 2).map(({ text }) => text)).toEqual(['1', 'Fun']);
 });

@@ -49,16 +49,24 @@ export function layOutWheel(names: string[], size: number) {
   const wrapped = names.map((name) => wrap(name, width));
   const rimLines = Math.max(...wrapped.map((lines) => lines?.length ?? 1));
   const radius = size / 2 - rimLines * lineHeight - SPACE.xs;
+  /** A wedge narrows inwards, so the nearer to the rim a line lies, the less room it has. */
+  const fitsAt = (line: string, fromRim: number) =>
+    widthOf(line) <=
+    (2 * Math.PI * (radius + SPACE.xs + (fromRim + 0.5) * lineHeight)) / names.length;
   const labels = wrapped.map((whole, index) => {
-    const lines = whole ?? [String(index + 1)];
     const turn = (index + 0.5) / names.length;
     const isUpsideDown = turn > 0.25 && turn < 0.75;
+    const isNamed = whole?.every((line, n) =>
+      fitsAt(line, isUpsideDown ? n : whole.length - 1 - n),
+    );
+    const lines = whole && isNamed ? whole : [String(index + 1)];
     return {
+      isNamed,
       text: lines.join('\n'),
       width: Math.max(width, 2 * fontSize) + SPACE.s,
       degrees: turn * 360 - (isUpsideDown ? 180 : 0),
       ...pointAt(radius + SPACE.xs + (lines.length * lineHeight) / 2, turn),
     };
   });
-  return { size, radius, labels, isNumbered: wrapped.includes(undefined) };
+  return { size, radius, labels, isNumbered: labels.some(({ isNamed }) => !isNamed) };
 }
