@@ -23,6 +23,8 @@ type LoggedSpan = Span & Pick<DiaryEntry, 'text' | 'segmentId'>;
 interface FormSubject {
   routineId?: string;
   prefill?: LoggedSpan;
+  /** The days first ticked for that span, which a reopened draft must keep. */
+  weekdays?: number[];
 }
 
 export type RoutineFormView = Awaited<ReturnType<typeof readRoutineForm>>;
@@ -53,14 +55,16 @@ export async function readRoutineForm(reader: Reader, about: FormSubject) {
   const block = routineBlocks(routines.filter(({ deleted }) => deleted === opened?.deleted)).find(
     (members) => members.some(({ id }) => id === routineId),
   );
+  const found = block ? fieldsOf(block) : prefill ? await fieldsFrom(reader, prefill) : NEW_ROUTINE;
+  const weekdays = about.weekdays ?? found.weekdays;
   const source = prefill ? `${prefill.date} ${slotKey(prefill)}` : 'nothing';
   return {
     ids: block?.map(({ id }) => id) ?? [],
-    saved: block ? fieldsOf(block) : prefill ? await fieldsFrom(reader, prefill) : NEW_ROUTINE,
+    saved: { ...found, weekdays },
     draft: await readFormDraft<RoutineFields>(reader, {
       id: routineId ?? `routine from ${source}`,
       scope: ROUTINE_DRAFTS,
-      about,
+      about: prefill ? { ...about, weekdays } : about,
     }),
   };
 }

@@ -136,6 +136,10 @@ test('the weekdays offered are those on which the text was lately logged in thos
     })),
   );
   const prefill = { text: 'Work', date: '2027-01-06', hour: 9, slot: 'A', hours: 8 };
-  const { saved } = await diary.read((reader) => readRoutineForm(reader, { prefill }));
+  const { saved, draft } = await diary.read((reader) => readRoutineForm(reader, { prefill }));
   expect(saved).toMatchObject({ text: 'Work', hour: 9, hours: 8, weekdays: [1, 2, 3] });
+
+  const now = () => new Date('2027-06-01T09:00');
+  const reopened = await diary.read((reader) => readRoutineForm({ ...reader, now }, draft.about));
+  expect(reopened.saved).toEqual(saved);
 });
