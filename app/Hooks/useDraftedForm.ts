@@ -37,8 +37,9 @@ interface FormOptions<Values extends FieldValues> {
 }
 
 /**
- * Every form but the Slot editor. It stores each change as a draft, validates, saves and closes.
- * It keeps what it opened with, so a pull alters neither the fields nor what counts as changed.
+ * Every form but the Slot editor. It stores each change as a draft, validates, saves, and asks
+ * before changes are left behind. It keeps what it opened with, so a pull alters neither the fields
+ * nor what counts as changed.
  */
 export function useDraftedForm<Values extends FieldValues>(options: FormOptions<Values>) {
   const navigation = useNavigation();

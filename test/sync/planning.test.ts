@@ -16,8 +16,9 @@ const account = accountPerTest();
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const GOAL = { title: 'Get fit', segmentId: 'health', target: '15 km' };
 
-const week = ({ diary }) => diary.read((on) => readWeekView(on, calendarDateOf(diary.now())));
-const goalsOn = async (phone) => (await week(phone)).plan.goals;
+const week = ({ diary }, chosen) =>
+  diary.read((on) => readWeekView(on, calendarDateOf(diary.now()), chosen));
+const goalsOn = async (phone, chosen) => (await week(phone, chosen)).plan.goals;
 
 let a, b, cycle, goal, action;
 const addTask = ({ diary }, title) =>
@@ -51,7 +52,7 @@ describe("starting with the last cycle's goals, two weeks later", () => {
     await startWithLastGoals(a.diary);
     await syncInTurn(a, b);
     expect(await goalsOn(b)).toMatchObject(FRESH);
-    expect((await week(b)).planBefore.goals).toMatchObject(copy({ done: true }));
+    expect(await goalsOn(b, cycle.weekStart)).toMatchObject(copy({ done: true }));
   });
 
   test.each(['first', 'last'])(

@@ -79,7 +79,7 @@ export const PLAN = {
 
 export const ORPHANS = {
   why: (parent: string) =>
-    `“${parent}” was deleted on one of your devices, but this was left under it:`,
+    `“${parent}” has been deleted, but this was added under it on one of your devices:`,
   keep: 'Bring back',
   delete: 'Delete too',
 } as const;

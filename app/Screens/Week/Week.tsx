@@ -6,7 +6,7 @@ import { PageHeader } from '@Components/PageHeader';
 import { WeekHours } from '@Components/WeekHours';
 import { SPACE, TAB_BAR_CLEARANCE } from '@Constants/Theme';
 import { WEEK } from '@Constants/Wording/planning';
-import { mondayOf, shiftDate } from '@Core/calendar';
+import { mondayOf } from '@Core/calendar';
 import { useClockStore } from '@Stores/clockStore';
 import { relativeWeekLabel, weekLabel } from '@Utils/dateLabels';
 import { GoalList } from './Components/GoalList';
@@ -19,23 +19,18 @@ export function Week() {
   const styles = useStyles();
   const today = useClockStore((clock) => clock.today);
   const { bottom } = useSafeAreaInsets();
-  const { result, showWeek } = useWeekView(today);
+  const { result, step, showCurrent } = useWeekView(today);
   const padding = { paddingHorizontal: SPACE.l, paddingBottom: bottom + TAB_BAR_CLEARANCE };
-  const showCurrent = () => showWeek(undefined);
   const weekStart = result.data?.weekStart ?? mondayOf(today);
 
   return (
     <View style={styles.grow}>
       <PageHeader title={weekLabel(weekStart)} caption={relativeWeekLabel(weekStart, today)}>
-        <IconButton
-          icon="chevron-back"
-          label={WEEK.previous}
-          onPress={() => showWeek(shiftDate(weekStart, -7))}
-        />
+        <IconButton icon="chevron-back" label={WEEK.previous} onPress={() => step(-1)} />
         <IconButton
           icon="chevron-forward"
           label={WEEK.next}
-          onPress={() => showWeek(shiftDate(weekStart, 7))}
+          onPress={() => step(1)}
           style={styles.lastArrow}
         />
       </PageHeader>
@@ -51,7 +46,7 @@ export function Week() {
             <GoalList
               key={weekStart}
               plan={view.plan}
-              copyable={weekStart === view.currentWeek ? view.planBefore : undefined}
+              copyable={weekStart === view.currentWeek ? view.last : undefined}
               notes={notes}
               padding={padding}
             />

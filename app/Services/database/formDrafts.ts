@@ -39,7 +39,7 @@ export function keepFormDraft(
   });
 }
 
-/** Tells the screens that list drafts that typing has ended. */
+/** Tells the screens that show a draft that typing has ended. */
 export function announceFormDraft(diary: Diary, { scope }: DraftPlace): Promise<void> {
   return diary.writeQuietly(async (writer) => writer.touch('Drafts', scope));
 }

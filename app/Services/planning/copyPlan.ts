@@ -3,7 +3,7 @@ import { copyId } from '@Core/ids';
 import type { PlanEntity } from '@Core/plan';
 import { within, type Diary, type Writer } from '../database/Diary';
 import { editRecord, seedRecord, type Unstamped } from '../database/edits';
-import { readPlanBefore } from './cyclePlan';
+import { readCycleBefore, readCyclePlan } from './cyclePlan';
 import { startCycle } from './cycles';
 import { deletePlanItem } from './planItems';
 
@@ -17,9 +17,10 @@ async function writeCopy<E extends PlanEntity>(writer: Writer, entity: E, copy: 
 export function startWithLastGoals(diary: Diary): Promise<string[]> {
   return diary.write(async (writer) => {
     const cycle = await startCycle(within(writer));
-    const last = await readPlanBefore(writer, cycle.weekStart);
+    const last = await readCycleBefore(writer, cycle.weekStart);
     if (!last) return [];
-    const days = daysBetween(last.cycle.weekStart, cycle.weekStart);
+    const { goals } = await readCyclePlan(writer, last);
+    const days = daysBetween(last.weekStart, cycle.weekStart);
     const idOf = ({ id }: { id: string }) => copyId(cycle.id, id);
     const copyOf = (item: { id: string; title: string }) => ({
       id: idOf(item),
@@ -27,7 +28,7 @@ export function startWithLastGoals(diary: Diary): Promise<string[]> {
       deleted: false,
     });
 
-    for (const goal of last.goals) {
+    for (const goal of goals) {
       const { segmentId, target, order } = goal;
       const cycleId = cycle.id;
       await writeCopy(writer, 'Goal', { ...copyOf(goal), cycleId, segmentId, target, order });
@@ -40,7 +41,7 @@ export function startWithLastGoals(diary: Diary): Promise<string[]> {
         }
       }
     }
-    return last.goals.map(idOf);
+    return goals.map(idOf);
   });
 }
 

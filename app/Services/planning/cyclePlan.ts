@@ -3,7 +3,7 @@ import { pulseId, reflectionId } from '@Core/ids';
 import { arrangePlan, type PlannedGoal } from '@Core/plan';
 import type { Cycle, Pulse, Reflection } from '@Core/records';
 import type { Reader, Topic } from '../database/Diary';
-import { getDraft } from '../database/drafts';
+import { listDraftPlaces } from '../database/drafts';
 import { listLive, selectData } from '../database/records';
 
 /** A cycle with everything in it. */
@@ -33,9 +33,10 @@ export async function readCyclePlan(reader: Reader, cycle: Cycle): Promise<Cycle
   const tasks = await listLive(reader, 'DailyTask', weekOf(cycle.weekStart));
   const [pulse] = await listLive(reader, 'Pulse', [cycle.id]);
   const [reflection] = await listLive(reader, 'Reflection', [cycle.id]);
+  const drafts = (await listDraftPlaces(reader)).map(({ id }) => id);
   const drafted = {
-    pulse: (await getDraft(reader, pulseId(cycle.id))) !== undefined,
-    reflection: (await getDraft(reader, reflectionId(cycle.id))) !== undefined,
+    pulse: drafts.includes(pulseId(cycle.id)),
+    reflection: drafts.includes(reflectionId(cycle.id)),
   };
   return { cycle, goals: arrangePlan(goals, actions, tasks), pulse, reflection, drafted };
 }
@@ -44,7 +45,6 @@ const LAST_BEFORE = `SELECT data FROM records
   WHERE entity = 'Cycle' AND scope < ? AND NOT data ->> 'deleted' ORDER BY scope DESC LIMIT 1`;
 
 /** The last cycle before this week, however many weeks without one lie between. */
-export async function readPlanBefore(reader: Reader, weekStart: CalendarDate) {
-  const [cycle] = await selectData<Cycle>(reader, LAST_BEFORE, weekStart);
-  return cycle && readCyclePlan(reader, cycle);
+export async function readCycleBefore(reader: Reader, weekStart: CalendarDate) {
+  return (await selectData<Cycle>(reader, LAST_BEFORE, weekStart)).at(0);
 }

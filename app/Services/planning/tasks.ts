@@ -1,6 +1,6 @@
 import { mondayOf, type CalendarDate } from '@Core/calendar';
 import type { SlotChange } from '@Core/slotChanges';
-import type { Diary, Reader, Writer } from '../database/Diary';
+import { within, type Diary, type Reader, type Writer } from '../database/Diary';
 import { findDayTasks, type DayTask } from './dayTasks';
 import { changePlanItem } from './planItems';
 
@@ -33,6 +33,6 @@ export async function moveTasksWithEntries(writer: Writer, changes: readonly Slo
     if (!task || task.readOnly || !date || mondayOf(date) !== mondayOf(task.date)) continue;
     // A date that the task has been given since the move stays.
     if (entry.isUndo && task.date !== entry.movedFrom.date) continue;
-    await changePlanItem({ write: (work) => work(writer) }, 'DailyTask', task.id, { date });
+    await changePlanItem(within(writer), 'DailyTask', task.id, { date });
   }
 }

@@ -2,16 +2,32 @@ import type { CalendarDate } from '@Core/calendar';
 import type { CycleStanding } from '@Core/cycles';
 import type { Reader } from '../database/Diary';
 import { listLive } from '../database/records';
-import { readCyclePlan, readPlanBefore, type CyclePlan } from './cyclePlan';
+import { readCycleBefore, readCyclePlan, type CyclePlan } from './cyclePlan';
 import { readStanding } from './cycles';
 import { readOrphans, type Orphans } from './orphans';
+
+/** What the cycle before a week hands on to it. */
+export interface LastCycle {
+  weekStart: CalendarDate;
+  goalCount: number;
+  /** Its reflection's answer to what should change. */
+  change?: string;
+}
 
 export interface WeekView extends CycleStanding {
   weekStart: CalendarDate;
   /** Missing where the week has no cycle. */
   plan?: CyclePlan;
-  planBefore?: CyclePlan;
+  last?: LastCycle;
   orphans: Orphans[];
+}
+
+async function readLastCycle(reader: Reader, week: CalendarDate): Promise<LastCycle | undefined> {
+  const cycle = await readCycleBefore(reader, week);
+  if (!cycle) return undefined;
+  const goals = await listLive(reader, 'Goal', [cycle.id]);
+  const [reflection] = await listLive(reader, 'Reflection', [cycle.id]);
+  return { weekStart: cycle.weekStart, goalCount: goals.length, change: reflection?.change };
 }
 
 /** Reads the chosen week, or else the current one, and nothing that grows with the diary. */
@@ -27,7 +43,7 @@ export async function readWeekView(
     ...standing,
     weekStart,
     plan: cycle && (await readCyclePlan(reader, cycle)),
-    planBefore: await readPlanBefore(reader, weekStart),
+    last: await readLastCycle(reader, weekStart),
     orphans: cycle?.status === 'open' ? await readOrphans(reader, cycle) : [],
   };
 }

@@ -8,6 +8,7 @@ import { Completion } from '@Components/Planning/Completion';
 import { PLAN, WEEK } from '@Constants/Wording/planning';
 import { isOverdue } from '@Core/cycles';
 import type { CyclePlan } from '@Services/planning/cyclePlan';
+import type { LastCycle } from '@Services/planning/weekView';
 import { useClockStore } from '@Stores/clockStore';
 import { useStyles } from '../styles';
 import { CheckInButtons } from './CheckInButtons';
@@ -20,7 +21,7 @@ const FROM_THE_TOP = { disabled: true };
 interface GoalListProps {
   plan: CyclePlan;
   /** The cycle whose goals this one may still start with, while it has none. */
-  copyable?: CyclePlan;
+  copyable?: LastCycle;
   notes: ReactNode;
   padding: ViewStyle;
 }

@@ -8,11 +8,11 @@ import type { WeekPartProps } from './WeekNotes';
 
 /** A week without a cycle: the ways to start one, or why it cannot be started. */
 export function NoCycle({ view, today, onShowCurrent }: WeekPartProps) {
-  const { weekStart, startableWeek, currentWeek, planBefore } = view;
+  const { weekStart, startableWeek, currentWeek, last } = view;
   if (weekStart === startableWeek) {
     return (
       <EmptyState icon="flag-outline" {...WEEK.fresh}>
-        <StartButtons week={weekStart} last={planBefore} onStarted={onShowCurrent} />
+        <StartButtons week={weekStart} last={last} onStarted={onShowCurrent} />
       </EmptyState>
     );
   }

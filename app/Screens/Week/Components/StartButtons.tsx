@@ -5,8 +5,8 @@ import { WEEK } from '@Constants/Wording/planning';
 import type { CalendarDate } from '@Core/calendar';
 import { useDiary } from '@Hooks/useAccount';
 import { removeCopies, startWithLastGoals } from '@Services/planning/copyPlan';
-import type { CyclePlan } from '@Services/planning/cyclePlan';
 import { startCycle } from '@Services/planning/cycles';
+import type { LastCycle } from '@Services/planning/weekView';
 import { useClockStore } from '@Stores/clockStore';
 import { weekLabel } from '@Utils/dateLabels';
 import { showToast, showWriteFailure } from '@Utils/toasts';
@@ -14,8 +14,7 @@ import { useStyles } from '../styles';
 import { HintedButton } from './HintedButton';
 
 interface StartProps {
-  /** The cycle before the one to be started. */
-  last?: CyclePlan;
+  last?: LastCycle;
   onStarted?: () => void;
 }
 
@@ -43,8 +42,8 @@ export function StartButtons({ week, last, onStarted }: StartProps & { week: Cal
 
 export function CopyButton({ last, onStarted }: StartProps) {
   const diary = useDiary();
-  if (!last?.goals.length) return null;
-  const week = weekLabel(last.cycle.weekStart);
+  if (!last?.goalCount) return null;
+  const week = weekLabel(last.weekStart);
 
   function copied(goalIds: string[]) {
     shieldTap();
@@ -58,7 +57,7 @@ export function CopyButton({ last, onStarted }: StartProps) {
     <HintedButton
       kind="plain"
       label={WEEK.startWithLast}
-      hint={WEEK.copies(last.goals.length, week)}
+      hint={WEEK.copies(last.goalCount, week)}
       onPress={() => startWithLastGoals(diary).then(copied, showWriteFailure)}
     />
   );

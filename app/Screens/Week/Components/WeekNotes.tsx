@@ -18,10 +18,10 @@ export interface WeekPartProps {
 
 /** Where the cycle stands, and any text that waits to be seen. */
 export function WeekNotes(props: WeekPartProps) {
-  const { plan, planBefore, weekStart, startableWeek, orphans } = props.view;
+  const { plan, last, weekStart, startableWeek, orphans } = props.view;
   const navigation = useNavigation();
   const isBeingPlanned = plan?.cycle.status === 'open' || weekStart === startableWeek;
-  const resolution = isBeingPlanned && planBefore?.reflection?.change;
+  const resolution = isBeingPlanned && last?.change;
 
   return (
     <>
@@ -66,7 +66,11 @@ function StandingNote({ view, today, onShowCurrent }: WeekPartProps) {
       <>
         <Note icon="lock-closed-outline" text={WEEK.closed} action={toCurrent} />
         {startableWeek && !toCurrent && (
-          <StartButtons week={startableWeek} last={plan} onStarted={onShowCurrent} />
+          <StartButtons
+            week={startableWeek}
+            last={{ weekStart, goalCount: plan.goals.length }}
+            onStarted={onShowCurrent}
+          />
         )}
       </>
     );
