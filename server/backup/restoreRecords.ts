@@ -1,4 +1,5 @@
 import { mergeRecord } from '@Core/merge';
+import { upgradeNotes } from '@Core/upgradeNotes';
 import { userIdFor } from '../accounts/accounts';
 import type { Database } from '../database/database';
 import { lockDiary } from '../sync/diaries';
@@ -34,7 +35,8 @@ export function restoreRecords(database: Database, account: BackupAccount, rows:
     if (isErasedSince(diary, account)) return 0;
     const live = await LockedRows.open(queries, diary, keys);
     let changed = 0;
-    for (const row of rows) {
+    for (const saved of rows) {
+      const row = { ...saved, body: upgradeNotes(saved.entity, saved.body) };
       const stored = await live.get(row.key);
       const combined = combine(stored, row);
       if (!combined) continue;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../database';
 import { required } from './001-diaries';
+import { upgradeRecords } from './upgradeRecords';
 
 export async function trackDeletions(queries: Queries) {
   const { schema } = queries;
@@ -10,9 +11,10 @@ export async function trackDeletions(queries: Queries) {
 
   const diaries = await queries.selectFrom('diary').selectAll().execute();
   for (const { userId } of diaries) {
+    await upgradeRecords(queries, userId);
     await queries
       .updateTable('diary')
-      .set({ tag: randomUUID() })
+      .set({ tag: randomUUID(), storedBytes: null })
       .where('userId', '=', userId)
       .execute();
   }

@@ -122,3 +122,26 @@ test('an upgrade of the SQLite file of 0.2.0 carries on, whichever transaction i
     await expectEverything(server, '0.2.0').finally(server.close);
   }
 });
+
+test.each(ENGINES)(
+  'no checksum of a cleared text outlasts an upgrade or a restore on %s',
+  async (engine) => {
+    const lines = String(readFileSync('test/released/phone/0.2.0/synced.jsonl')).split('\n');
+    const body = lines.find((line) => line.includes('"hour":5,') && line.includes('checksum'));
+    const plant = ({ queries }) =>
+      queries.updateTable('record').set({ body }).where('entity', '=', 'DiaryEntry').execute();
+    const storage = await releasedStorage('0.1.0', engine);
+    await withDatabase(storage, 'write', plant);
+    const server = await start(storage);
+    const notes = async () =>
+      (await (await signedIn(server, 'other@example.com')).records())[0].sync;
+    const { fates, ...kept } = JSON.parse(body).sync;
+    const expected = { ...kept, replaced: [{ at: fates[0].writtenAt }] };
+    expect(await notes()).toEqual(expected);
+
+    await plant(server.database);
+    await server.restore(await server.backup());
+    expect(await notes()).toEqual(expected);
+    await server.close();
+  },
+);
