@@ -5,7 +5,7 @@ import { pullRecords, seedRecords, signedInSession, type Seed } from '../../test
 import { startStandIn, type StandIn } from '../../test/standIn';
 import { DEFAULT_TIME, startClock } from './clock';
 import { watchForFaults } from './faults';
-import { badge, countDatabaseCalls, expectSignedIn } from './phone';
+import { badge, expectSignedIn } from './phone';
 
 export { expect };
 export * from './clock';
@@ -57,7 +57,6 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       watchForFaults(context, server.url, faults);
       await startClock(context, at);
-      await context.addInitScript(countDatabaseCalls);
       const page = await context.newPage();
       await prepare?.(page);
       await page.goto(server.url);

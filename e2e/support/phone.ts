@@ -24,25 +24,9 @@ export const expectBadge = (page: Page, state: string) =>
 
 export const expectSynced = (page: Page) => expectBadge(page, 'synced');
 
-/** Runs in the page: counts the calls that the database's worker has not answered. */
-export function countDatabaseCalls() {
-  window.databaseCalls = 0;
-  window.Worker = class extends Worker {
-    constructor(...values) {
-      super(...values);
-      // An answer leads straight to a transaction's next call, so it is counted only after that.
-      this.addEventListener('message', () => scheduler.postTask(() => (window.databaseCalls -= 1)));
-    }
-    postMessage(...values) {
-      window.databaseCalls += 1;
-      super.postMessage(...values);
-    }
-  };
-}
-
-/** Closes the app and opens it again, on Day. Unlike a person, a test could outrun the disk. */
+/** Closes the app, once the badge shows no save under way, and opens it again. */
 export async function restart(page: Page) {
-  await expect.poll(() => page.evaluate(() => window.databaseCalls ?? 0)).toBe(0);
+  await expect(page.locator('[aria-label^="Sync: "][aria-busy="true"]')).toHaveCount(0);
   await page.reload();
   await expectSignedIn(page);
 }
