@@ -1,14 +1,16 @@
+import { contentOf, type EntryContent, type EntryDetails } from './entryContent';
+import { writingsOf } from './merge/state';
+import { detailsFor, entryOf, idOf } from './merge/writings';
 import type { DiaryEntry } from './records';
 import { HOURS, slotKey, SLOTS, type SlotPosition } from './slots';
 
-/** What an entry holds, apart from where it is. */
-export type EntryContent = Pick<DiaryEntry, 'text' | 'segmentId' | 'taskId' | 'fromRoutineId'>;
-
 export interface SlotState {
   entry: EntryContent | null;
+  /** The same while the entry is only reworded or recoloured. Unknown until it is stored. */
+  entryKey?: string | null;
   otherTexts: string[];
-  /** The segment that each of the other texts was written with. */
-  otherSegments?: Partial<Record<string, string | null>>;
+  /** The colour and task of each of the other texts. */
+  otherDetails?: Partial<Record<string, EntryDetails>>;
   /** The server refused a change to this slot. */
   rejected: boolean;
 }
@@ -18,19 +20,18 @@ export type DaySlots = Partial<Record<string, SlotState>>;
 
 export const BLANK_SLOT: SlotState = { entry: null, otherTexts: [], rejected: false };
 
-export function contentOf({ text, segmentId, taskId, fromRoutineId }: EntryContent): EntryContent {
-  return { text, segmentId, taskId, fromRoutineId };
-}
-
-type Compared = Pick<EntryContent, 'text' | 'segmentId' | 'taskId'> | null;
-
-/** Whether two entries are the same in all that a user can choose. */
-export function isSameContent(one: Compared, other: Compared): boolean {
-  return (
-    one?.text === other?.text &&
-    one?.segmentId === other?.segmentId &&
-    one?.taskId === other?.taskId
-  );
+export function slotStateOf(record: DiaryEntry): SlotState {
+  const { text, otherTexts, deleted } = record;
+  const writings = writingsOf('DiaryEntry', record);
+  const shown = writings.filter((one) => one.text === text).at(-1);
+  const details = otherTexts.map((other) => [other, detailsFor(other, writings)]);
+  return {
+    ...BLANK_SLOT,
+    entry: deleted ? null : contentOf(record),
+    entryKey: shown && idOf(entryOf(shown)),
+    otherTexts,
+    ...(details.length > 0 && { otherDetails: Object.fromEntries(details) }),
+  };
 }
 
 export function slotAt(slots: DaySlots | undefined, position: SlotPosition): SlotState {

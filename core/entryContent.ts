@@ -22,7 +22,7 @@ export type EntryDetails = z.infer<typeof entryDetailsSchema>;
 export type EntryContent = z.infer<typeof entryContentSchema>;
 
 export const ENTRY_DETAILS = Object.keys(entryDetailsSchema.shape) as (keyof EntryDetails)[];
-export const CONTENT_FIELDS = Object.keys(entryContentSchema.shape) as (keyof EntryContent)[];
+const CONTENT_FIELDS = Object.keys(entryContentSchema.shape) as (keyof EntryContent)[];
 
 export const NO_CONTENT: EntryContent = entryContentSchema.parse({ text: '' });
 
@@ -30,9 +30,17 @@ export function contentOf(entry: EntryContent): EntryContent {
   return Object.fromEntries(CONTENT_FIELDS.map((name) => [name, entry[name]])) as EntryContent;
 }
 
-type Chosen = Omit<EntryContent, 'fromRoutineId'> | null;
+/** All that a user can choose. */
+type Chosen = Omit<EntryContent, 'fromRoutineId'>;
+const CHOSEN_FIELDS = ['text', ...ENTRY_DETAILS] as const;
 
-/** Whether two entries are the same in all that a user can choose. */
-export function isSameContent(one: Chosen, other: Chosen): boolean {
-  return one?.text === other?.text && ENTRY_DETAILS.every((name) => one?.[name] === other?.[name]);
+export function isSameContent(one: Chosen | null, other: Chosen | null): boolean {
+  return CHOSEN_FIELDS.every((name) => one?.[name] === other?.[name]);
+}
+
+/** The entry as it is now, with only those fields changed in which `after` differs from `before`. */
+export function withChanges(now: Chosen, before: Chosen, after: Chosen): Chosen {
+  return Object.fromEntries(
+    CHOSEN_FIELDS.map((name) => [name, (after[name] === before[name] ? now : after)[name]]),
+  ) as Chosen;
 }

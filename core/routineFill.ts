@@ -1,5 +1,5 @@
 import { shiftDate, weekdayOf, type CalendarDate } from './calendar';
-import type { EntryContent } from './day';
+import { NO_CONTENT, type EntryContent } from './entryContent';
 import { isAutomatic } from './merge';
 import type { DiaryEntry, Routine } from './records';
 import { periodAt, periodsOf, routineAsOf } from './routineHistory';
@@ -28,7 +28,7 @@ export function placesOn(date: CalendarDate, routine: Routine): Fill[] {
       if (period?.hour !== hour || !period.active || period.deleted) return [];
       if (!period.weekdays.includes(weekdayOf(date))) return [];
       const { slot, text, segmentId, blockId } = period;
-      const content = { text, segmentId, taskId: null, fromRoutineId: routine.id };
+      const content = { ...NO_CONTENT, text, segmentId, fromRoutineId: routine.id };
       return { hour, slot, blockId, content };
     });
 }

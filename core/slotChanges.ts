@@ -1,8 +1,9 @@
 import type { CalendarDate } from './calendar';
-import { slotAt, type DaySlots, type EntryContent, type SlotState } from './day';
+import { slotAt, type DaySlots, type SlotState } from './day';
+import type { EntryContent } from './entryContent';
 import { slotKey, type SlotAddress } from './slots';
 
-export interface EntryWrite extends Partial<Pick<SlotState, 'otherTexts' | 'otherSegments'>> {
+export interface EntryWrite extends Partial<Pick<SlotState, 'otherTexts' | 'otherDetails'>> {
   /** Null clears the slot. */
   content: EntryContent | null;
   /** Only texts that the user saw this write replace. */
@@ -40,7 +41,7 @@ function slotAfter(state: SlotState, { entry }: SlotChange): SlotState {
   const otherTexts = [
     ...new Set([...state.otherTexts, ...(entry.otherTexts ?? []), ...displaced]),
   ].filter((text) => !entry.replaces.includes(text) && text !== entry.content?.text);
-  return { ...state, entry: entry.content, otherTexts };
+  return { ...state, entry: entry.content, entryKey: undefined, otherTexts };
 }
 
 export function slotsAfter(
@@ -71,7 +72,7 @@ export function inverseOf(before: SlotState, change: SlotChange): SlotChange {
         ...(entry.otherTexts ?? []),
       ],
       otherTexts,
-      otherSegments: before.otherSegments,
+      otherDetails: before.otherDetails,
       shown: entry.content,
       isNew: entry.isNew,
       isUndo: !entry.isUndo,

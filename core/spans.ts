@@ -1,4 +1,5 @@
-import { isFree, slotAt, type DaySlots, type EntryContent } from './day';
+import { isFree, slotAt, type DaySlots } from './day';
+import type { EntryContent } from './entryContent';
 import { isSameAddress, LAST_HOUR, type SlotAddress } from './slots';
 
 /** Adjacent hours of one slot, from `hour` on. */

@@ -1,6 +1,6 @@
 import type { Entity, SyncedRecord } from './entities';
 import type { SyncNotes } from './merge/notes';
-import { stateOf } from './merge/state';
+import { writingsOf } from './merge/state';
 import { AUTOMATIC_STAMP, type Stamp } from './stamps';
 
 /** Release 0.2.0 noted each replaced text as a "fate", with a checksum of its words. */
@@ -21,7 +21,7 @@ export function upgradeNotes(entity: Entity, json: string): string {
   // The entry showed typed words in place of the routine's fill.
   if (covered?.text !== undefined) delete sync.refills;
 
-  const standing = stateOf(entity, { ...record, sync }).writings.map(({ at }) => at);
+  const standing = writingsOf(entity, { ...record, sync }).map(({ at }) => at);
   const replaced = fates
     .map(({ writtenAt: at, tag }) => ({ at, tag }))
     .filter(({ at }) => at !== AUTOMATIC_STAMP && !standing.includes(at));

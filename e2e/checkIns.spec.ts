@@ -103,7 +103,7 @@ test('a draft outlives a restart, and text that it never saw is offered back', a
     .poll(() => serverRecords(EMAIL, 'Pulse'))
     .toMatchObject([{ note: 'Mine', energy: 1, otherTexts: ['Theirs'] }]);
 
-  await expect(shown(page, 'Pulse also written on another device')).toBeVisible();
+  await expect(shown(page, 'Pulse has another version')).toBeVisible();
   await button(page, 'Open').click();
   await button(page, 'Use this').click();
   await button(page, 'Undo').click();

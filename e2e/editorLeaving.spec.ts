@@ -114,11 +114,11 @@ test('a pull leaves the field alone, and the text that loses is offered back', a
   await expect(field(page)).toHaveValue('Gym');
   await closeWith(page, 'Save');
 
-  await expect(slot(page, 9)).toHaveAccessibleDescription('Also written on another device');
+  await expect(slot(page, 9)).toHaveAccessibleDescription('Another version');
   await openSlot(page, 9);
-  await expect(page.getByRole('dialog')).toContainText('Also written on another deviceDentist');
-  await button(page, 'Use this').click();
-  await closeWith(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('Choose a version for 09:00–10:00');
+  await button(page, 'Keep Dentist').click();
+  await closeWith(page, 'Close');
   await expect(slot(page, 9)).toHaveAccessibleDescription('');
   await expect
     .poll(() => serverRecords(EMAIL, 'DiaryEntry'))
@@ -128,12 +128,12 @@ test('a pull leaves the field alone, and the text that loses is offered back', a
 test('a cleared slot shows lost text, until that is dropped', async ({ openPhone, seed }) => {
   await seed(EMAIL, [entry(9, '', null, { deleted: true, otherTexts: ['Dentist'] })]);
   const page = await openPhone();
-  await expect(slot(page, 9)).toHaveAccessibleDescription('Also written on another device');
+  await expect(slot(page, 9)).toHaveAccessibleDescription('Another version');
   await openSlot(page, 9);
   await closeWith(page, 'Save');
   await expect(slot(page, 9)).toHaveAccessibleDescription('');
   await button(page, 'Undo').click();
-  await expect(slot(page, 9)).toHaveAccessibleDescription('Also written on another device');
+  await expect(slot(page, 9)).toHaveAccessibleDescription('Another version');
 });
 
 test('a conflict and new segments show in a sheet that is already open', async ({
@@ -148,7 +148,7 @@ test('a conflict and new segments show in a sheet that is already open', async (
   await setSegments(server, EMAIL, [{ id: 'spirit', name: 'Spirit', colour: '#777777' }]);
   await leaveAndReturn(page);
   await expect(field(page)).toHaveValue('Dentist');
-  await expect(page.getByRole('dialog')).toContainText('Also written on another deviceGym');
+  await expect(button(page, 'Keep Gym')).toBeVisible();
   await radio(page, 'Spirit').click();
   await page.keyboard.type('\nDentist');
   await expect(radio(page, 'Spirit')).toBeChecked();

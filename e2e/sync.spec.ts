@@ -75,36 +75,36 @@ test('the sheet leads to a displaced text on any date, until it is used or dismi
   openPhone,
   seed,
 }) => {
-  const written = (date, text, segmentId, updatedAt) => ({
-    entity: 'DiaryEntry',
-    date,
-    hour: 9,
-    slot: 'A',
-    text,
-    segmentId,
-    updatedAt,
-  });
+  const written = (date, text, segmentId, updatedAt) =>
+    [9, 10, 11].map((hour) => ({
+      entity: 'DiaryEntry',
+      date,
+      hour,
+      slot: 'A',
+      text,
+      segmentId,
+      updatedAt,
+    }));
   await seed(
     EMAIL,
     ['2026-03-04', '2026-11-20'].flatMap((date) => [
-      written(date, 'Swim with Sam', 'health', '2026-12-01T09:00:00Z'),
-      written(date, 'Emails', 'career', '2026-12-01T10:00:00Z'),
+      ...written(date, 'Swim with Sam', 'health', '2026-12-01T09:00:00Z'),
+      ...written(date, 'Emails', 'career', '2026-12-01T10:00:00Z'),
     ]),
   );
   const page = await openPhone();
-  await expectSynced(page);
+  await expectBadge(page, '2 conflicts');
   await badge(page).click();
   const sheet = page.getByRole('dialog', { name: 'Sync' });
-  await expect(sheet).toContainText(/disagree in 2 places.*Swim with Sam/);
+  await expect(sheet).toContainText(/disagree in 2 places.*Emails.*Swim with Sam/);
   await expectAccessible(page);
-  await button(page, 'Open Wed 4 Mar 2026 · 09:00 slot A').click();
-  await button(page, 'Use this').click();
-  await button(page, 'Save').click();
-  await expect(slot(page, 9)).toHaveAccessibleName('09:00 slot A, Swim with Sam, Health');
+  await button(page, 'Open Wed 4 Mar 2026 · 09:00–12:00 slot A').click();
+  await button(page, 'Keep Swim with Sam').click();
+  await page.keyboard.press('Escape');
+  await expect(slot(page, 11)).toHaveAccessibleName('11:00 slot A, Swim with Sam, Health');
 
   await badge(page).click();
-  await button(page, 'Dismiss Fri 20 Nov 2026 · 09:00 slot A').click();
-  await button(page, 'Dismiss text').click();
+  await button(page, 'Keep Emails').click();
   await expect(sheet).toContainText('Everything on this phone is on the server');
 });
 

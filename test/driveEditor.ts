@@ -1,7 +1,9 @@
 import { slotAt } from '@Core/day';
 import { CLOSED_EDITOR, datesNeeded, reduceEditor } from '@Core/editor/reduceEditor';
+import { isTouched } from '@Core/editor/visits';
 import { changeSlots } from '@Services/entries/changeSlots';
 import { readDay } from '@Services/entries/readDay';
+import { keepSlotDraft } from '@Services/entries/slotDrafts';
 
 /** The editor's reducer over a real diary, with no screen. Each event sees what is stored. */
 export function driveEditor(diary) {
@@ -19,7 +21,12 @@ export function driveEditor(diary) {
         const { state } = reduceEditor(editor.state, { type: 'refresh' }, days);
         outcome = reduceEditor(state, event, days);
         editor.state = outcome.state;
-        if (outcome.changes.length > 0) await changeSlots(diary, outcome.changes);
+        const [ended, draft] = [state, editor.state].map(({ visit }) =>
+          visit && isTouched(visit) ? visit : undefined,
+        );
+        if (outcome.changes.length > 0 || (ended && !draft))
+          await changeSlots(diary, outcome.changes, ended?.at);
+        if (draft) await keepSlotDraft(diary, draft);
       }
       return outcome;
     },

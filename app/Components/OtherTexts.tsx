@@ -14,7 +14,7 @@ export function OtherTexts({ texts, onUse, display }: OtherTextsProps) {
     <Note
       key={text}
       icon="git-compare-outline"
-      text={COMMON.alsoWritten}
+      text={COMMON.otherVersion}
       detail={display?.(text) ?? text}
       action={onUse && { label: COMMON.useThis, onPress: () => onUse(text) }}
     />

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../calendar';
-import { slotAt, type EntryContent } from '../day';
+import { slotAt } from '../day';
+import { NO_CONTENT, type EntryContent } from '../entryContent';
 import { overwrite, type SlotChange } from '../slotChanges';
 import { HOURS, isSameAddress, otherSlot, SLOTS, type SlotAddress } from '../slots';
 import { addressesOf, blockAt, isSameSpan, type Span } from '../spans';
@@ -87,7 +88,7 @@ function placeTask(days: KnownDays, taskId: string, to: Target): Plan | Refusal 
     .flatMap((day) => day?.unplacedTasks ?? [])
     .find(({ id }) => id === taskId);
   if (!task) return { type: 'taskGone' };
-  const content = { text: task.title, segmentId: task.segmentId, taskId, fromRoutineId: null };
+  const content = { ...NO_CONTENT, text: task.title, segmentId: task.segmentId, taskId };
   return land(days, 'place', [{ content, to: { ...to, slot: to.slot ?? 'A' } }]);
 }
 

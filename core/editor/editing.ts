@@ -55,8 +55,6 @@ function choose({ at, edit, opened }: Visit, event: Exclude<EditEvent, Typing>, 
       if (isBlank(edit.text)) return withWords(edit, { text: title, segmentId }, id);
       return { ...edit, taskId: id };
     }
-    case 'useWords':
-      return { ...withWords(edit, event.words, null), ...event.words, isPicked: true };
     case 'selectUntil':
       return { ...edit, span: { ...edit.span, hours: Math.max(1, event.hour - edit.span.hour) } };
     case 'toggleBlock': {

@@ -1,4 +1,5 @@
-import { isSameContent, slotAt, type SlotState } from '../day';
+import { slotAt, type SlotState } from '../day';
+import { isSameContent } from '../entryContent';
 import { inverseOf, slotsAfter, type SlotChange } from '../slotChanges';
 import type { EditorState, KnownDays, Outcome, SlotDraft, Step, Visit } from './types';
 import { draftAt, followEntry, isTouched, slotsOn, thenOpen, thenShow, unchanged } from './visits';
@@ -46,7 +47,7 @@ function stillPossible(days: KnownDays, { action }: Step, changes: SlotChange[])
 }
 
 /** An open sheet goes to the step to show it, unless it holds an edit. */
-function thenShowStep(outcome: Outcome, days: KnownDays, step: Step): Outcome {
+export function thenShowStep(outcome: Outcome, days: KnownDays, step: Pick<Step, 'at'>): Outcome {
   const { state, changes } = outcome;
   if (!hasEdit(state.visit)) return state.visit ? thenOpen(outcome, days, step.at) : outcome;
   const { at } = state.visit;

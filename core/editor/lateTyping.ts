@@ -1,4 +1,5 @@
-import { isSameContent, slotAt } from '../day';
+import { slotAt } from '../day';
+import { isSameContent } from '../entryContent';
 import type { SlotChange } from '../slotChanges';
 import { isSameAddress } from '../slots';
 import { withText } from './editing';

@@ -1,4 +1,5 @@
-import { isSameContent, slotAt } from '../day';
+import { slotAt } from '../day';
+import { isSameContent } from '../entryContent';
 import { slotsAfter } from '../slotChanges';
 import { addressesOf } from '../spans';
 import { isBlank } from '../text';

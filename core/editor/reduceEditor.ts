@@ -1,7 +1,8 @@
 import type { CalendarDate } from '../calendar';
+import { changesToKeep } from '../conflicts';
 import { arrange } from './arranging';
 import { editVisit } from './editing';
-import { isStep, redo, undo } from './history';
+import { isStep, record, redo, thenShowStep, undo } from './history';
 import { correct } from './lateTyping';
 import { answer, leave } from './leaving';
 import { saveVisit } from './saving';
@@ -29,6 +30,8 @@ function datesOf(state: EditorState, event: EditorEvent): CalendarDate[] {
   switch (event.type) {
     case 'open':
       return [event.at.date];
+    case 'keepVersion':
+      return [event.conflict.date];
     case 'resume':
       return [event.draft.at.date];
     case 'move':
@@ -57,6 +60,12 @@ function outcomeOf(state: EditorState, event: EditorEvent, days: KnownDays): Out
       return redo(state, days);
     case 'correct':
       return correct(state, event, days);
+    case 'keepVersion': {
+      const { conflict, text } = event;
+      const changes = changesToKeep(text, conflict, slotsOn(days, conflict));
+      const step = { action: 'save' as const, at: visit?.at ?? conflict, changes };
+      return thenShowStep(record(state, days, step), days, step);
+    }
     case 'resume': {
       const slots = slotsOn(days, event.draft.at);
       const draft = { ...draftAt(slots, event.draft.at), ...event.draft };

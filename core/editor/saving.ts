@@ -1,4 +1,5 @@
-import { isSameContent, slotAt, type DaySlots, type EntryContent } from '../day';
+import { slotAt, type DaySlots } from '../day';
+import { isSameContent, NO_CONTENT, type EntryContent } from '../entryContent';
 import { TEXT_LIMITS } from '../limits';
 import { overwrite, type SlotChange } from '../slotChanges';
 import { HOURS, otherSlot, type SlotAddress } from '../slots';
@@ -93,7 +94,7 @@ function saveChip(state: EditorState, visit: Visit, days: KnownDays, chip: Sugge
     return unchanged(state);
   }
 
-  const companion = chip.beside ? { ...chip.beside, taskId: null, fromRoutineId: null } : null;
+  const companion = chip.beside ? { ...NO_CONTENT, ...chip.beside } : null;
   const more = addressesOf(beside).map((address) => ({
     address,
     entry: overwrite(slotAt(slots, address), companion),

@@ -1,4 +1,4 @@
-import { isSameContent, type EntryContent } from '../day';
+import { isSameContent, type EntryContent } from '../entryContent';
 import type { SlotChange } from '../slotChanges';
 
 /** Some hours, in order, and the different texts in them. */

@@ -1,5 +1,7 @@
 import type { CalendarDate } from '../calendar';
-import type { DaySlots, EntryContent } from '../day';
+import type { BlockConflict } from '../conflicts';
+import type { DaySlots, SlotState } from '../day';
+import type { EntryContent } from '../entryContent';
 import type { SlotChange } from '../slotChanges';
 import type { Slot, SlotAddress } from '../slots';
 import type { Span } from '../spans';
@@ -32,7 +34,7 @@ export type KnownDays = Partial<
 >;
 
 /** All that the user can change in the sheet. */
-export interface Edit extends Omit<EntryContent, 'fromRoutineId'> {
+export interface Edit extends Omit<EntryContent, 'fromRoutineId'>, Pick<SlotState, 'entryKey'> {
   /** The hours in the header. */
   span: Span;
   /** The block that "All 4 hours" has selected. */
@@ -101,7 +103,6 @@ export type EditEvent =
   | { type: 'type'; text: string; recalled?: string | null; isOverAll?: boolean }
   | { type: 'pickSegment'; id: string }
   | { type: 'toggleTask'; task: LinkableTask }
-  | { type: 'useWords'; words: Words }
   | { type: 'selectUntil'; hour: number }
   | { type: 'toggleBlock' };
 
@@ -126,6 +127,7 @@ export type EditorEvent =
   | GridEvent
   | { type: 'answer'; answer: 'save' | 'discard' | 'keepEditing' }
   | { type: 'undo' | 'redo' }
+  | { type: 'keepVersion'; conflict: BlockConflict; text: string }
   /** The sheet comes back as it was, after a kill or a failed write. */
   | { type: 'resume'; draft: Omit<SlotDraft, 'opened'> }
   /** The keyboard corrected a field's text after it had been saved. */

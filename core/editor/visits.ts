@@ -1,4 +1,11 @@
-import { isSameContent, slotAt, type DaySlots, type EntryContent } from '../day';
+import { slotAt, type DaySlots } from '../day';
+import {
+  contentOf,
+  isSameContent,
+  NO_CONTENT,
+  withChanges,
+  type EntryContent,
+} from '../entryContent';
 import { slotsAfter } from '../slotChanges';
 import { HOURS, type SlotAddress } from '../slots';
 import { areAlike, isSameSpan } from '../spans';
@@ -12,8 +19,8 @@ export const withVisit = (state: EditorState, visit: Visit) => unchanged({ ...st
 export const slotsOn = (days: KnownDays, { date }: { date: string }) => days[date]?.slots ?? {};
 
 /** The entry that saving this edit gives. Blank text gives none. */
-export function entryOf({ text, segmentId, taskId }: Edit): EntryContent | null {
-  return isBlank(text) ? null : { text: text.trim(), segmentId, taskId, fromRoutineId: null };
+export function entryOf(edit: Edit): EntryContent | null {
+  return isBlank(edit.text) ? null : contentOf({ ...NO_CONTENT, ...edit, text: edit.text.trim() });
 }
 
 export function isTouched({ edit, opened }: SlotDraft): boolean {
@@ -23,12 +30,11 @@ export function isTouched({ edit, opened }: SlotDraft): boolean {
 /** The sheet as it opens on a slot. */
 export function draftAt(slots: DaySlots, { date, hour, slot }: SlotAddress): SlotDraft {
   const at = { date, hour, slot };
-  const { entry, otherTexts } = slotAt(slots, at);
-  const { text = '', segmentId = null, taskId = null } = entry ?? {};
+  const { entry, entryKey, otherTexts } = slotAt(slots, at);
+  const { fromRoutineId, ...content } = entry ?? NO_CONTENT;
   const opened: Edit = {
-    text,
-    segmentId,
-    taskId,
+    ...content,
+    entryKey,
     span: { ...at, hours: 1 },
     block: null,
     isNew: !entry,
@@ -53,23 +59,18 @@ export function followEntry<Draft extends SlotDraft>(draft: Draft, slots: DaySlo
     return { ...draft, ...(isSameContent(opened, fresh.opened) ? { seen: fresh.seen } : fresh) };
   }
   const isReworded = edit.text !== opened.text;
-  const isAnotherEntry = fresh.opened.isNew || (isReworded && fresh.opened.text !== opened.text);
+  const wasReplaced = opened.entryKey && opened.entryKey !== fresh.opened.entryKey;
+  const isAnotherEntry =
+    fresh.opened.isNew || ((isReworded || wasReplaced) && fresh.opened.text !== opened.text);
   if (edit.isNew || isAnotherEntry) return draft;
 
-  const follow = <Name extends keyof Edit>(name: Name) =>
-    (edit[name] === opened[name] ? fresh.opened : edit)[name];
   // The field shows the new words, so the user has seen them wherever they are.
   const shown = HOURS.filter((hour) =>
     areAlike(slotAt(slots, { ...at, hour }).entry, fresh.opened),
   ).map((hour) => [hour, fresh.seen[hour]]);
   return {
     ...draft,
-    edit: {
-      ...edit,
-      text: follow('text'),
-      segmentId: follow('segmentId'),
-      taskId: follow('taskId'),
-    },
+    edit: { ...edit, ...withChanges(fresh.opened, opened, edit) },
     opened: fresh.opened,
     seen: { ...draft.seen, ...Object.fromEntries(shown) },
   };

@@ -40,7 +40,8 @@ export function matchByWords(held: Writing[], sent: Writing[], edit: WordedEdit)
   ];
 }
 
-function identify(sent: Writing, held: Writing[], { notes, replaces }: WordedEdit, tag: string) {
+function identify(sent: Writing, held: Writing[], edit: WordedEdit, newTag: string) {
+  const { notes, replaces } = edit;
   const isLeftAlone = notes && sent.at !== notes.asOf;
   const sameStamp = held.filter(({ at }) => at === sent.at);
   const known =
@@ -51,5 +52,6 @@ function identify(sent: Writing, held: Writing[], { notes, replaces }: WordedEdi
   // New words count as a rewording only if the notes say that the colour and task were left alone.
   const isRewording = notes && ENTRY_DETAILS.every((name) => lastChangeOf(name, notes) !== sent.at);
   const reworded = isRewording && held.find(({ text }) => text && text === replaces[0]);
+  const tag = ((isLeftAlone || sent.text === edit.text) && sent.tag) || newTag;
   return { ...sent, tag, first: reworded ? entryOf(reworded) : undefined };
 }

@@ -22,8 +22,6 @@ export interface Edit {
   offers?: readonly ({ text: string } & Partial<EntryDetails>)[];
 }
 
-const NOTHING: State = { updatedAt: AUTOMATIC_STAMP, parts: new Map(), writings: [] };
-
 /** The record to merge and to push for a user's edit. Only what it changes gets its stamp. */
 export function editedRecord<E extends Entity>(
   entity: E,
@@ -32,7 +30,7 @@ export function editedRecord<E extends Entity>(
   edit: Edit,
 ): RecordTypes[E] {
   const { at, itemId, replaces = [], offers = [] } = edit;
-  const { parts: before, writings } = stored ? stateOf(entity, stored) : NOTHING;
+  const { parts: before, writings } = stateOf(entity, stored);
   const parts = editedParts(entity, before, fields, edit);
   const [textBefore, text] = [typedTextOf(entity, stored), typedTextOf(entity, fields)];
   const isRewritten = textPartOf(entity, parts)?.at === at;

@@ -1,13 +1,12 @@
 import { ENTITIES, type Entity, type RecordTypes } from '../entities';
 import { SYNC_LIMITS } from '../limits';
-import type { DiaryEntry } from '../records';
 import { laterOf } from '../stamps';
 import { matchByWords } from './byWords';
 import { notesOf } from './notes';
 import { mergeParts } from './parts';
 import { isAutomatic, otherTextsOf, textsOnScreen, typedTextOf } from './shown';
 import { recordOf, stateOf, textPartOf } from './state';
-import { detailsFor, mergeWritings } from './writings';
+import { mergeWritings } from './writings';
 
 export * from './shown';
 
@@ -28,18 +27,14 @@ export function mergeRecord<E extends Entity>(
   incoming: RecordTypes[E],
   item?: Item,
 ): RecordTypes[E] {
-  const merged = stored ? mergeTwo(entity, stored, incoming, item) : alone(entity, incoming);
+  const isPlain = !incoming.sync && !item?.replaces && otherTextsOf(entity, incoming).length === 0;
+  const merged = isPlain && !stored ? incoming : mergeTwo(entity, stored, incoming, item);
   return ENTITIES[entity].finish?.(merged, stored, incoming) ?? merged;
-}
-
-function alone<E extends Entity>(entity: E, record: RecordTypes[E]): RecordTypes[E] {
-  const isPlain = !record.sync && otherTextsOf(entity, record).length === 0;
-  return isPlain ? record : recordOf(entity, stateOf(entity, record));
 }
 
 function mergeTwo<E extends Entity>(
   entity: E,
-  stored: RecordTypes[E],
+  stored: RecordTypes[E] | undefined,
   incoming: RecordTypes[E],
   item?: Item,
 ): RecordTypes[E] {
@@ -76,12 +71,4 @@ function mergeTwo<E extends Entity>(
 /** How many texts a record holds, counting the same words again for each phone that typed them. */
 export function countWritings(entity: Entity, record?: RecordTypes[Entity]): number {
   return (record && notesOf(record)?.writings?.length) ?? textsOnScreen(entity, record).length;
-}
-
-/** The segment that each of an entry's other texts has. */
-export function otherSegmentsOf(entry: DiaryEntry): Record<string, string | null> {
-  const { writings } = stateOf('DiaryEntry', entry);
-  return Object.fromEntries(
-    entry.otherTexts.map((text) => [text, detailsFor(text, writings).segmentId]),
-  );
 }

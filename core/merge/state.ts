@@ -19,7 +19,8 @@ export const textPartOf = (entity: Entity, parts: Parts) =>
 const isFill = ({ at, refills }: { at: Stamp; refills?: number }) =>
   at === AUTOMATIC_STAMP || refills !== undefined;
 
-export function stateOf(entity: Entity, record: SyncedRecord): State {
+export function stateOf(entity: Entity, record?: SyncedRecord): State {
+  if (!record) return { updatedAt: AUTOMATIC_STAMP, parts: new Map(), writings: [] };
   const { updatedAt } = record;
   const { byKey } = ENTITIES[entity];
   // A record with no notes changed everything at once, and removed the keys that its map lacks.
@@ -27,8 +28,12 @@ export function stateOf(entity: Entity, record: SyncedRecord): State {
   const notes = notesOf(record) ?? { asOf: updatedAt, changedAt };
   const parts = splitFields(entity, record, notes);
   Object.assign(textPartOf(entity, parts) ?? {}, { refills: notes.refills });
-  const standing = notes.writings ?? writingsShown(entity, record, notes);
-  return { updatedAt, parts, writings: [...standing, ...(notes.replaced ?? [])] };
+  return { updatedAt, parts, writings: writingsOf(entity, record) };
+}
+
+export function writingsOf(entity: Entity, record: SyncedRecord): Writing[] {
+  const notes = notesOf(record) ?? { asOf: record.updatedAt };
+  return [...(notes.writings ?? writingsShown(entity, record, notes)), ...(notes.replaced ?? [])];
 }
 
 /** What a record's own fields tell of its writings. They do not say when `otherTexts` were typed. */

@@ -3,9 +3,9 @@ import { changeSlots } from '@Services/entries/changeSlots';
 import { savePulse } from '@Services/planning/checkIns';
 import { startCycle } from '@Services/planning/cycles';
 import { saveRoutine } from '@Services/routines/routines';
-import { dismissConflict, listConflicts } from '@Services/sync/conflicts';
+import { keepCheckInVersion, listConflicts } from '@Services/sync/conflicts';
 import { driveEditor } from '../driveEditor';
-import { seedRecords } from '../serverRecords';
+import { pullRecords, seedRecords } from '../serverRecords';
 import { accountPerTest, syncInTurn } from './phones';
 
 const account = accountPerTest();
@@ -15,10 +15,9 @@ const edit = (hour, ...events) => [{ type: 'open', at: at(hour) }, ...events, { 
 const words = (text) => ({ type: 'type', text });
 const colour = (id) => ({ type: 'pickSegment', id });
 const move = (from, to, hours = 1) => [{ type: 'move', from: { ...at(from), hours }, to: at(to) }];
-const replace = (hour, text, id) => [
-  ...edit(hour, words('')),
-  ...edit(hour, words(text), colour(id)),
-];
+const replace = (hour, text, id) => edit(hour, words(''), words(text), colour(id));
+const TASK = { id: '00000000-0000-4000-8000-000000000001', title: 'Run', segmentId: null };
+const link = { type: 'toggleTask', task: TASK };
 
 let a, b;
 beforeEach(async () => {
@@ -62,9 +61,9 @@ describe.each(ORDERS)('when one phone acts %s and syncs %s', (acts, syncs) => {
   test.each([
     [
       'a rewording and a recolouring',
-      edit(9, words('Swim')),
+      edit(9, words('Gym class')),
       edit(9, colour('fun')),
-      ['Swim/fun', '', ''],
+      ['Gym class/fun', '', ''],
     ],
     [
       'a replacement and a recolouring',
@@ -81,8 +80,8 @@ describe.each(ORDERS)('when one phone acts %s and syncs %s', (acts, syncs) => {
     [
       'a move and a rewording',
       move(9, 10),
-      edit(9, words('Swim')),
-      [acts === 'first' ? 'Swim/health' : '(Swim)', 'Gym/health', ''],
+      edit(9, words('Gym class')),
+      [acts === 'first' ? 'Gym class/health' : '(Gym class)', 'Gym/health', ''],
     ],
     ['a move and a clear', move(9, 10), edit(9, words('')), ['', 'Gym/health', '']],
     ['the same move twice', move(9, 10), move(9, 10), ['', 'Gym/health', '']],
@@ -112,11 +111,21 @@ describe.each(ORDERS)('when one phone acts %s and syncs %s', (acts, syncs) => {
       ...edit(10, words('Call'), colour('family')),
     ]);
     await syncInTurn(a, b);
-    expect(await meet(edit(9, words('Swim')), move(9, 10))).toEqual([
-      acts === 'first' ? 'Call/family (Swim)' : 'Swim/health (Call)',
+    expect(await meet(edit(9, words('Gym class')), move(9, 10))).toEqual([
+      acts === 'first' ? 'Call/family (Gym class)' : 'Gym class/health (Call)',
       'Gym/health',
       '',
     ]);
+  });
+
+  test.each([
+    ['reworded', edit(9, words('Gym class')), TASK.id],
+    ['replaced', replace(9, 'Lunch', 'family'), null],
+  ])('a task is linked to an entry that the other phone has %s', async (_, other, taskId) => {
+    await act(a, edit(9, words('Gym')));
+    await syncInTurn(a, b);
+    await meet(edit(9, link), other);
+    expect(await a.entry(9)).toMatchObject({ taskId, otherTexts: [] });
   });
 
   test('the same words, with a colour on one phone only, have that colour', async () => {
@@ -138,17 +147,36 @@ describe.each(ORDERS)('when one phone acts %s and syncs %s', (acts, syncs) => {
   });
 });
 
-test('"Use this" brings back the text in its own colour, also after an Undo', async () => {
-  await act(a, edit(9, words('Gym'), colour('health')));
-  await act(b, edit(9, words('Call'), colour('family')));
+test('a block is one conflict, which one choice settles, with its own colour and task', async () => {
+  const until17 = { type: 'selectUntil', hour: 17 };
+  await act(a, edit(9, words('Work'), colour('career'), link, until17));
+  await act(b, edit(9, words('Trip'), colour('fun'), until17));
   await syncInTurn(a, b);
-  const useGym = edit(9, { type: 'useOtherText', text: 'Gym' });
-  await act(b, [...useGym, { type: 'undo' }]);
+  const [conflict, ...others] = await b.diary.read(listConflicts);
+  expect([conflict.hours, others, b.badge]).toEqual([8, [], 'conflicts']);
+
+  const keepWork = { type: 'keepVersion', conflict, text: 'Work' };
+  await act(b, [keepWork, { type: 'undo' }]);
   await syncInTurn(b, a);
-  expect(await morning(a)).toEqual(['Call/family (Gym)', '', '']);
-  await act(a, useGym);
+  expect(await morning(a)).toEqual(Array(3).fill('Trip/fun (Work)'));
+  await act(a, [keepWork]);
   await syncInTurn(a, b);
-  expect(await morning(b)).toEqual(['Gym/health', '', '']);
+  expect([await b.texts(), b.badge]).toEqual([Array(8).fill('Work'), 'synced']);
+  expect(await b.entry(16)).toMatchObject({ segmentId: 'career', taskId: TASK.id });
+});
+
+test.each([
+  ['reworded', edit(9, words('Gym class')), 'Gym class/fun'],
+  ['replaced', replace(9, 'Lunch', 'family'), 'Gym/fun (Lunch)'],
+])('a colour picked in an open sheet, whose entry is then %s', async (_, elsewhere, expected) => {
+  await act(a, edit(9, words('Gym')));
+  await syncInTurn(a, b);
+  const editor = driveEditor(a.diary);
+  await editor.send({ type: 'open', at: at(9) }, colour('fun'));
+  await act(b, elsewhere);
+  await syncInTurn(b, a);
+  await editor.send({ type: 'save' });
+  expect(await morning(a)).toEqual([expected, '', '']);
 });
 
 test('recolouring words just as a pull displaces them leaves the pulled words uncoloured', async () => {
@@ -177,7 +205,7 @@ test('a fill that was cleared and given back can be moved with no conflict', asy
   expect(await a.entry(to)).toMatchObject({ text: 'Gym', otherTexts: [] });
 });
 
-test('conflicts on any date are listed on every phone until they are dismissed', async () => {
+test('conflicts on any date are listed on every phone until a version is kept', async () => {
   const longAgo = { ...at(9), date: '2019-03-04' };
   b.skew = 1000;
   for (const [phone, text] of [
@@ -188,15 +216,20 @@ test('conflicts on any date are listed on every phone until they are dismissed',
     await savePulse(phone.diary, (await startCycle(phone.diary)).id, { energy: 3, note: text }, []);
   }
   await syncInTurn(a, b, a);
-  const conflicts = await a.diary.read((reader) => listConflicts(reader, 50));
+  const conflicts = await a.diary.read(listConflicts);
+  const versions = [{ text: 'Swim' }, { text: 'Gym' }];
   expect(conflicts).toMatchObject([
-    { entity: 'Pulse', weekStart: '2027-01-04', otherTexts: ['Gym'] },
-    { entity: 'DiaryEntry', ...longAgo, otherTexts: ['Gym'] },
+    { entity: 'Pulse', cycle: { weekStart: '2027-01-04' }, versions },
+    { entity: 'DiaryEntry', ...longAgo, versions },
   ]);
   expect(b.status.conflicts).toBe(2);
-  for (const conflict of conflicts) await dismissConflict(a.diary, conflict);
+  await keepCheckInVersion(a.diary, conflicts[0], 'Gym');
+  await act(a, [{ type: 'keepVersion', conflict: conflicts[1], text: 'Swim' }]);
   await syncInTurn(a, b);
   expect([b.status.conflicts, await b.texts()]).toEqual([0, ['Swim']]);
+  expect(await pullRecords(account.server, account.email, 'Pulse')).toMatchObject([
+    { note: 'Gym' },
+  ]);
 });
 
 test.each(['up to date', 'behind'])(

@@ -130,13 +130,10 @@ test.each([
   ['moved', [{ type: 'move', from: { ...at(8), hours: 1 }, to: at(12) }]],
   ['recoloured', [open(8), { type: 'pickSegment', id: 'fun' }, SAVE]],
   ['cleared and brought back', [open(8), { type: 'clear' }, { type: 'undo' }]],
-  [
-    'stretched over more hours',
-    [open(8), { type: 'toggleUntil' }, { type: 'endSpan', lastHour: 10 }, SAVE],
-  ],
+  ['stretched over more hours', [open(8), { type: 'selectUntil', hour: 11 }, SAVE]],
   [
     'taken from a chip',
-    [open(12), { type: 'takeOffer', offer: { text: 'Secret', segmentId: null } }],
+    [open(12), { type: 'useChip', visitId: 1, chip: { text: 'Secret', segmentId: null } }],
   ],
   ['copied to another day', [{ type: 'copyDay', from: '2027-01-06', to: '2027-01-07' }]],
   [
@@ -212,7 +209,7 @@ test('texts typed into forms are kept too, field by field', async () => {
 
 test('entries that 0.1.0 left unsent are judged too', async () => {
   // 80a113d saved "Secret" at 13:20 UTC, then at 15:20 moved it and saved "Typed after".
-  const file = gunzipSync(readFileSync('test/released/unsentEntries.sqlite.gz'));
+  const file = gunzipSync(readFileSync('test/released/phone/0.1.0/unsentEntries.sqlite.gz'));
   account.clock = new ManualClock('2027-01-06T13:20:00Z');
   account.email = 'client@example.com';
   const phone = await account.phone();

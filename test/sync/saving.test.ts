@@ -38,7 +38,7 @@ test('a kill at any point after Save never finds "synced" over an entry that is 
     let saidSynced = false;
     phone.process.fuse = fuse;
     // A sync that began before the save, and ends while it waits, must not say "synced" either.
-    const work = [phone.sync(), save(phone, 9, `Gym ${fuse}`)];
+    const work = [phone.sync(), save(phone, 9, `Gym ${fuse}`).then(() => phone.sync())];
     phone.engine.status.subscribe(() => (saidSynced ||= phone.badge === 'synced'));
     expect(phone.badge).toBe('1 pending');
     await Promise.allSettled(work);

@@ -21,7 +21,7 @@ export const COMMON = {
   draftRestored: 'Draft, not saved yet',
   draftsUnread: 'Unsaved changes could not be reopened. Restart the app to try again.',
   discardDraft: 'Discard draft',
-  alsoWritten: 'Also written on another device',
+  otherVersion: 'Another version',
   useThis: 'Use this',
   logAnHour: 'Log an hour',
 } as const;

@@ -45,7 +45,7 @@ export const WEEK = {
     all === 0 ? 'No tasks' : `${done} of ${counted(all, 'task')} done`,
   completionAtClose: 'Completion when submitted',
   open: 'Open',
-  conflict: (name: string) => `${name} also written on another device`,
+  conflict: (name: string) => `${name} has another version`,
 } as const;
 
 export const PLAN = {

@@ -4,7 +4,6 @@ import { Button } from '@Components/Button';
 import { Note } from '@Components/Note';
 import { Sheet } from '@Components/Sheet';
 import { SignInButtons } from '@Components/SignInButtons';
-import { COMMON } from '@Constants/Wording/common';
 import { SYNC } from '@Constants/Wording/sync';
 import { useKeptTexts } from '@Hooks/useDiaryQuery';
 import { badgeStateOf } from '@Services/sync/syncStatus';
@@ -50,7 +49,7 @@ export function SyncDetails() {
         {rejected.map((item) => (
           <RejectedItem key={item.id} item={item} />
         ))}
-        {conflicts.length > 0 && heading(COMMON.alsoWritten)}
+        {conflicts.length > 0 && heading(SYNC.conflictsHeading)}
         {conflicts.map((conflict) => (
           <ConflictItem key={conflict.id} conflict={conflict} />
         ))}

@@ -1,4 +1,4 @@
-import type { EntryContent } from '@Core/day';
+import type { EntryContent } from '@Core/entryContent';
 import { isAutomatic } from '@Core/merge';
 import type { DiaryEntry, Routine } from '@Core/records';
 import { entriesShown, fillFor, overriddenRoutine, placesOn } from '@Core/routineFill';

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@Core/calendar';
-import { contentOf, slotAt, type DaySlots, type SlotState } from '@Core/day';
-import { otherSegmentsOf } from '@Core/merge';
+import { slotAt, slotStateOf, type DaySlots, type SlotState } from '@Core/day';
 import { slotKey, type SlotPosition } from '@Core/slots';
 import type { Reader } from '../database/Diary';
 import { findDayTasks, listDayTasks, type DayTask } from '../planning/dayTasks';
@@ -35,11 +34,10 @@ export async function readDay(reader: Reader, date: CalendarDate): Promise<DayVi
   const show = (position: SlotPosition, part: Partial<SlotState>) =>
     void (slots[slotKey(position)] = { ...slotAt(slots, position), ...part });
   for (const record of entries) {
-    const entry = record.deleted ? null : contentOf(record);
-    show(record, { entry, otherTexts: record.otherTexts, rejected: rejected.has(record.id) });
-    if (record.otherTexts.length > 0) show(record, { otherSegments: otherSegmentsOf(record) });
+    show(record, { ...slotStateOf(record), rejected: rejected.has(record.id) });
   }
-  for (const fill of fills) show(fill, { entry: fill.content });
+  for (const { content, ...at } of fills)
+    show(at, { entry: content, entryKey: content?.fromRoutineId });
 
   const dated = await listDayTasks(reader, date);
   const linkedElsewhere = entries.flatMap(({ taskId }) =>

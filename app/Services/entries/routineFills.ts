@@ -1,5 +1,5 @@
 import { shiftDate, type CalendarDate } from '@Core/calendar';
-import type { EntryContent } from '@Core/day';
+import type { EntryContent } from '@Core/entryContent';
 import type { Routine } from '@Core/records';
 import { fillChanges } from '@Core/routineFill';
 import { slotKey, type SlotAddress } from '@Core/slots';

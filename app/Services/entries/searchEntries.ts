@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@Core/calendar';
-import type { EntryContent } from '@Core/day';
+import type { EntryContent } from '@Core/entryContent';
 import type { Span } from '@Core/spans';
 import { foldText } from '@Core/text';
 import type { Reader } from '../database/Diary';

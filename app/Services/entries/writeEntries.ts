@@ -1,6 +1,6 @@
 import { CHANGES } from '@Constants/Wording/editor';
 import { calendarDateOf } from '@Core/calendar';
-import { CONTENT_FIELDS, contentOf, type EntryContent } from '@Core/entryContent';
+import { withChanges, type EntryContent } from '@Core/entryContent';
 import { entryId } from '@Core/ids';
 import { isAutomatic } from '@Core/merge';
 import type { DiaryEntry } from '@Core/records';
@@ -43,14 +43,13 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
     const changed = stored && content && storedEntryAfter(stored, content, write);
     const kept = changed ?? content;
     const fields = { ...entryFields(writer.userId, address, kept), ...marks };
-    const segments = new Map(Object.entries(write.otherSegments ?? {}));
     const clears = shown && !content;
     const edited = await editOver({ ...writer, typed }, 'DiaryEntry', stored, fields, {
       // Words that the user kept are not replaced, even if a pull has just displaced them.
       replaces: replaces.filter((text) => text === fields.text || text !== content?.text),
       isNew: Boolean(content && !changed),
       restates: clears ? ['text'] : [],
-      offers: write.otherTexts?.map((text) => ({ text, segmentId: segments.get(text) })),
+      offers: write.otherTexts?.map((text) => ({ ...write.otherDetails?.[text], text })),
     });
     const refills = returnedFill && edited.deleted && address.date <= calendarDateOf(writer.now());
     entries.set(id, refills ? await storeFill(writer, address, returnedFill) : edited);
@@ -65,9 +64,5 @@ function storedEntryAfter(stored: DiaryEntry, content: EntryContent, write: Entr
   const { shown, isNew } = write;
   if (isNew || stored.deleted || isAutomatic(stored)) return undefined;
   if (stored.text !== shown?.text) return undefined;
-  const changes = CONTENT_FIELDS.filter((name) => content[name] !== shown[name]);
-  return {
-    ...contentOf(stored),
-    ...Object.fromEntries(changes.map((name) => [name, content[name]])),
-  };
+  return { ...content, ...withChanges(stored, shown, content) };
 }

@@ -4,7 +4,7 @@ import type { Clock } from '@Services/api/Network';
 import type { Diary } from '@Services/database/Diary';
 import { fileNewlyKnown } from '@Services/database/records';
 import { oneAtATime } from '@Utils/oneAtATime';
-import { countConflicts } from './conflicts';
+import { listConflicts } from './conflicts';
 import {
   listLatestPending,
   listSendable,
@@ -112,7 +112,7 @@ export class SyncEngine {
         const { pending, ...summary } = await summariseOutbox(reader);
         this.outbox = { pending, latestIds: pending > 0 ? await listLatestPending(reader) : [] };
         const { lastSyncedAt = null } = await readSyncState(reader);
-        return { ...summary, lastSyncedAt, conflicts: await countConflicts(reader) };
+        return { ...summary, lastSyncedAt, conflicts: (await listConflicts(reader)).length };
       })
       .catch(() => ({ problem: 'storage' as const }));
     this.status.setState({ ...news, ...stored, ...this.countPending() });

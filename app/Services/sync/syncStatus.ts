@@ -13,7 +13,7 @@ export interface SyncStatus extends OutboxSummary {
   problem: SyncProblem | null;
   lastSyncedAt: Stamp | null;
   download: Download | null;
-  /** Records with texts from another phone that await a decision. */
+  /** Blocks and check-ins whose versions await a choice. */
   conflicts: number;
 }
 
@@ -35,12 +35,15 @@ export function problemOf(error: unknown): SyncProblem {
   return error instanceof RefusedError ? 'server' : 'storage';
 }
 
-export type BadgeState = 'pending' | 'offline' | 'signIn' | 'paused' | 'syncing' | 'synced';
+export type BadgeState =
+  'pending' | 'offline' | 'signIn' | 'paused' | 'conflicts' | 'syncing' | 'synced';
 
 /** `syncing` is a phone that does not have the whole diary yet. */
-export function badgeStateOf({ pending, problem, lastSyncedAt, download }: SyncStatus): BadgeState {
+export function badgeStateOf(status: SyncStatus): BadgeState {
+  const { pending, problem, conflicts, lastSyncedAt, download } = status;
   if (pending > 0) return 'pending';
   if (problem === 'signInExpired') return 'signIn';
   if (problem) return problem === 'storage' ? 'paused' : 'offline';
+  if (conflicts > 0) return 'conflicts';
   return download || !lastSyncedAt ? 'syncing' : 'synced';
 }

@@ -38,7 +38,7 @@ function marksOf(look: SlotLook, isFirstInView: boolean): Mark[] {
   const isHidden = look.isMarkedAbove && !isFirstInView;
   const marks: (Mark | false)[] = [
     look.isRejected && { icon: 'alert-circle', says: DAY.rejected },
-    look.isInConflict && { icon: 'git-compare-outline', says: COMMON.alsoWritten },
+    look.isInConflict && { icon: 'git-compare-outline', says: COMMON.otherVersion },
     look.isRoutine && { icon: 'repeat', isHidden },
     look.isTaskDone === true && { icon: 'checkmark-circle', says: DAY.taskDone, isHidden },
     look.isTaskDone === false && { icon: 'link', says: DAY.taskToDo, isHidden },

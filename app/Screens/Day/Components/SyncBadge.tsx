@@ -22,7 +22,9 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
   const styles = useStyles();
   const palette = useTheme();
   const navigation = useNavigation();
-  const label = useSyncStatus((status) => SYNC.badge[badgeStateOf(status)](status.pending));
+  const label = useSyncStatus((status) =>
+    SYNC.badge[badgeStateOf(status)](status.pending || status.conflicts),
+  );
   const isSaving = useSyncStatus((status) => status.isSaving);
   const icon = useSyncStatus(iconOf);
   // The words leave these out, so even a narrow badge shows them.

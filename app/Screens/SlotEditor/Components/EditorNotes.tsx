@@ -1,29 +1,33 @@
 import { View } from 'react-native';
 import { Note } from '@Components/Note';
-import { OtherTexts } from '@Components/OtherTexts';
-import { slotAt } from '@Core/day';
+import { VersionsCard } from '@Components/VersionsCard';
+import { SYNC } from '@Constants/Wording/sync';
+import { conflictAt } from '@Core/conflicts';
 import { useEditor, useEditorView } from '@Hooks/useEditor';
-import { useSheet } from '../hooks/useSheet';
+import { spanLabel } from '@Utils/changeLabels';
 import { useStyles } from '../styles';
 
-/** A failure, and the versions of this slot that lost a conflict. */
+/** A failure, and the versions to choose from if this slot is in conflict. */
 export function EditorNotes() {
   const styles = useStyles();
   const send = useEditor();
   const problem = useEditorView((view) => view.problem);
-  const { otherTexts, otherSegments } = useSheet(({ at }, slots) => slotAt(slots, at));
-  if (problem === undefined && otherTexts.length === 0) return null;
+  const sheet = useEditorView(
+    ({ sheet }) => sheet && conflictAt(sheet.slots, sheet.visit.at) && sheet,
+  );
+  const conflict = sheet && conflictAt(sheet.slots, sheet.visit.at);
+  if (problem === undefined && !conflict) return null;
 
-  const segments = new Map(Object.entries(otherSegments ?? {}));
   return (
     <View style={styles.notes}>
       {problem !== undefined && <Note isError icon="alert-circle-outline" text={problem} />}
-      <OtherTexts
-        texts={otherTexts}
-        onUse={(text) =>
-          send({ type: 'useWords', words: { text, segmentId: segments.get(text) ?? null } })
-        }
-      />
+      {conflict && (
+        <VersionsCard
+          title={SYNC.chooseFor(spanLabel(conflict))}
+          versions={conflict.versions}
+          onKeep={(text) => send({ type: 'keepVersion', conflict, text })}
+        />
+      )}
     </View>
   );
 }

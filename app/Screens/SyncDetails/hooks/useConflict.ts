@@ -4,7 +4,7 @@ import { useDiary } from '@Hooks/useAccount';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useDayStore } from '@Hooks/useDay';
 import { useEditor } from '@Hooks/useEditor';
-import { dismissConflict, type Conflict } from '@Services/sync/conflicts';
+import { keepCheckInVersion, type Conflict } from '@Services/sync/conflicts';
 import { showWriteFailure } from '@Utils/toasts';
 
 export function useConflict(conflict: Conflict) {
@@ -18,23 +18,21 @@ export function useConflict(conflict: Conflict) {
     if (!navigation.isFocused()) return;
     navigation.goBack();
     if (conflict.entity !== 'DiaryEntry') {
-      const { entity, cycleId, weekStart } = conflict;
-      return navigation.navigate(entity, { cycleId, weekStart });
+      const { entity, cycle } = conflict;
+      return navigation.navigate(entity, { cycleId: cycle.id, weekStart: cycle.weekStart });
     }
     const { date, hour, slot } = conflict;
     await days.show(date);
     send({ type: 'open', at: { date, hour, slot } });
   }
 
-  async function dismiss() {
-    const confirmed = await confirm({
-      title: SYNC.dismissTitle,
-      message: SYNC.dismissMessage,
-      confirmLabel: SYNC.dismissConfirm,
-      destructive: true,
-    });
-    if (confirmed) await dismissConflict(diary, conflict).catch(showWriteFailure);
+  /** Day's Undo takes back the choice for a block. A check-in has none, so it asks first. */
+  async function keep(text: string) {
+    if (conflict.entity === 'DiaryEntry') return send({ type: 'keepVersion', conflict, text });
+    if (await confirm(SYNC.keepQuestion)) {
+      await keepCheckInVersion(diary, conflict, text).catch(showWriteFailure);
+    }
   }
 
-  return { open, dismiss };
+  return { open, keep };
 }

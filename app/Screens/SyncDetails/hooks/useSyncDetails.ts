@@ -11,10 +11,8 @@ export function useSyncDetails() {
   const { sync, profile } = useAccount();
   const status = useSyncStatus((whole) => whole);
   const rejected = useDiaryQuery(['rejected'], ['Rejections'], listRejected).data ?? [];
-  const conflicts =
-    useDiaryQuery(['conflicts'], CONFLICT_TOPICS, (reader) =>
-      listConflicts(reader, CONFLICTS_SHOWN),
-    ).data ?? [];
+  const all = useDiaryQuery(['conflicts'], CONFLICT_TOPICS, listConflicts).data ?? [];
+  const conflicts = all.slice(0, CONFLICTS_SHOWN);
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function syncNow() {
