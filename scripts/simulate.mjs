@@ -20,37 +20,29 @@ const WITHOUT_RULE = {
     becomes: 'if (body === stored?.body) return; const serverTime =',
   },
   10: {
-    file: 'core/merge/writings.ts',
-    code: '.filter(isKept)',
-    becomes: '.filter(isKept).slice(-1)',
+    file: 'core/merge/state.ts',
+    code: '!!one.text)',
+    becomes: '!!one.text).slice(-1)',
   },
   12: {
     file: 'app/Services/sync/restore.ts',
     code: 'json_insert(data,',
-    becomes: "json_insert(json_remove(data, '$.sync.fates'),",
+    becomes: "json_insert(json_remove(data, '$.sync.replaced'),",
   },
-  14: { file: 'core/merge/edit.ts', code: 'new Set(restates)', becomes: 'new Set(stated.keys())' },
+  13: { file: 'app/Services/sync/erasure.ts', code: 'at > moment', becomes: 'true' },
+  14: { file: 'core/merge/edit.ts', code: 'restates.includes(name)', becomes: '!isText' },
   15: {
     file: 'core/merge/parts.ts',
-    code: 'new Map(stored)',
-    becomes: 'new Map([...stored].filter(([name]) => incoming.has(name) || name.includes("/")))',
+    code: 'new Map([...stored, ...sent])',
+    becomes: 'new Map([...stored, ...sent].filter(([name]) => sent.has(name) || isKeyOfMap(name)))',
   },
   16: {
     file: 'core/routineHistory.ts',
     code: 'start <= time',
     becomes: 'true',
   },
-  17: { file: 'core/merge/moves.ts', code: 'move ?? from', becomes: 'false' },
-  18: {
-    file: 'core/merge/writings.ts',
-    code: 'fate.writtenAt === at && fate.tag === tag',
-    becomes: 'fate.writtenAt === at || fate.at > at',
-  },
-  13: {
-    file: 'app/Services/sync/typedSince.ts',
-    code: 'newWords.get(value.trim())',
-    becomes: "(name === 'text' ? { words: value, typedAt: 1 } : undefined)",
-  },
+  17: { file: 'core/merge/edit.ts', code: 'edit.isNew ?', becomes: 'false ?' },
+  18: { file: 'core/merge/byWords.ts', code: '!knowsIds || isListed(one)', becomes: 'true' },
 };
 
 const { values } = parseArgs({

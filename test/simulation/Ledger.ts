@@ -1,11 +1,12 @@
+import { EntryLog } from './EntryLog';
 import { FieldLog } from './FieldLog';
 
 interface Debt {
   place: string;
   text: string;
-  timesWritten: number;
+  writers: { release?: string }[];
   /** The users who saw this text leave this place since it was last written there. */
-  sawItGo: Set<{ isReleased?: boolean }>;
+  sawItGo: Set<{ release?: string }>;
 }
 
 /**
@@ -16,29 +17,21 @@ export class Ledger {
   private debts = new Map<string, Debt>();
   /** Texts that someone cleared or typed over, as against moved. */
   private destroyed = new Set<string>();
-  /** Those of them that were a slot's own entry, and not on offer beside it. */
-  readonly takenOffGrid = new Set<string>();
-  /** Slots that were cleared at some time. */
-  readonly cleared = new Set<string>();
-  /** How many entries have been made with each text. A move makes none. */
-  private copies = new Map<string, number>();
   /** Records that a user wrote or cleared, which no fill or default may hold in the end. */
   readonly edited = new Set<string>();
   readonly closedCycles = new Set<string>();
   /** Each pulse as it was submitted by a phone that knew of none. */
   firstPulses = [];
   readonly fields = new FieldLog();
-  /** Each text with every segment that it was ever saved with. */
-  readonly colours = new Set<string>();
-  /** Discarding half of a move, or an edit that replaced a text, rightly brings that text back. */
+  readonly entries = new EntryLog();
+  /** Discarding an edit that replaced a text rightly brings that text back. */
   hasDiscarded = false;
 
-  wrote(user, place: string, text: string, { isMove = false } = {}) {
+  wrote(user, place: string, text: string) {
     const debt = this.debtOf(place, text);
-    debt.timesWritten += 1;
-    // The released app names a text by its words, so it can take the same words written later.
-    debt.sawItGo = new Set([...debt.sawItGo].filter((one) => one !== user && one.isReleased));
-    if (!isMove || user.isReleased) this.copies.set(text, (this.copies.get(text) ?? 0) + 1);
+    debt.writers.push(user);
+    // An earlier release names a text by its words, so it can take the same words written later.
+    debt.sawItGo = new Set([...debt.sawItGo].filter((one) => one !== user && one.release));
   }
 
   sawMoved(user, place: string, text: string) {
@@ -54,7 +47,7 @@ export class Ledger {
 
   discarded(place: string, texts: string[]) {
     this.hasDiscarded = true;
-    this.sawDestroyed({ isReleased: true }, place, texts);
+    this.sawDestroyed({ release: 'any' }, place, texts);
     this.edited.delete(place);
     this.closedCycles.delete(place);
     this.fields.leaveOut(place);
@@ -62,14 +55,14 @@ export class Ledger {
   }
 
   wasWritten(place: string, text: string) {
-    return this.debtOf(place, text).timesWritten > 0;
+    return this.debtOf(place, text).writers.length > 0;
   }
 
   /** Takes the texts that each place holds in the end, and lists those that vanished unseen. */
   losses(held: Map<string, string[]>): string[] {
     const anywhere = new Set([...held.values()].flat());
     return [...this.debts.values()]
-      .filter(({ timesWritten }) => timesWritten > 0)
+      .filter(({ writers }) => writers.length > 0)
       .filter(({ place, text, sawItGo }) =>
         sawItGo.size === 0
           ? !held.get(place)?.includes(text)
@@ -82,26 +75,16 @@ export class Ledger {
   returns(held: Map<string, string[]>): string[] {
     return [...this.debts.values()]
       .filter(
-        ({ timesWritten, sawItGo }) =>
-          timesWritten === 1 && [...sawItGo].some((user) => !user.isReleased),
+        ({ writers, sawItGo }) =>
+          writers.length === 1 && [...sawItGo].some((user) => !user.release),
       )
       .filter(({ place, text }) => held.get(place)?.includes(text))
       .map(({ text }) => text);
   }
 
-  /** Of the texts on the grid, those that moves alone have doubled or saved from a clear. */
-  surplus(onGrid: string[]): string[] {
-    return onGrid.filter(
-      (text, index) =>
-        this.copies.get(text) === 1 &&
-        (this.takenOffGrid.has(text) || onGrid.indexOf(text) < index),
-    );
-  }
-
   private debtOf(place: string, text: string): Debt {
     const key = `${place} ${text}`;
-    if (!this.debts.has(key))
-      this.debts.set(key, { place, text, timesWritten: 0, sawItGo: new Set() });
+    if (!this.debts.has(key)) this.debts.set(key, { place, text, writers: [], sawItGo: new Set() });
     return this.debts.get(key);
   }
 }

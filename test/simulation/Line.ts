@@ -1,5 +1,6 @@
 import { flushPromises } from '../phone/ManualClock';
 import type { StandIn } from '../standIn';
+import { asReleased } from './releasedPushes';
 
 const refusal = (status: number) => ({ status, body: { error: 'refused', message: `${status}` } });
 
@@ -12,17 +13,11 @@ export const FAULTS = {
   loginPage: { status: 200, body: undefined },
 };
 
-/** An edit as version 0.1 pushes it: whole, and with none of the fields added since. */
-function asReleased(item) {
-  const { sync, filledBy, history, storedUntil, priority, ...payload } = item.payload;
-  // After a restore it sends records as it pulled them.
-  return payload.replaces && !sync?.refills ? { ...item, payload } : item;
-}
-
 /** One phone's network. A request moves only when a step moves it, so a run can be repeated. */
 export class Line {
   offline = false;
-  isReleased = false;
+  /** The earlier release whose form its pushes take, if any. */
+  release?: string;
   private inFlight = [];
   /** Every push sent, any of which the network may deliver again, however late. */
   private pushes = [];
@@ -39,7 +34,9 @@ export class Line {
       const path = url.slice(this.server.url.length);
       const token = headers.Authorization?.replace('Bearer ', '') ?? '';
       const sent = body && JSON.parse(body);
-      if (this.isReleased && path === '/sync/push') sent.items = sent.items.map(asReleased);
+      if (this.release && path === '/sync/push') {
+        sent.items = sent.items.map((item) => asReleased(this.release, item));
+      }
       const send = () => this.server.call(token, method, path, sent);
       const flight = { send, resolve, reject };
       this.inFlight.push(flight);

@@ -20,19 +20,17 @@ export class User {
   /** The days as the screen last read them. */
   days = {};
   mayBeBehind = true;
-  /** The texts that the open editor has shown. */
-  seen: string[] = [];
-  /** The texts on screen when each draft was begun. */
-  draftBegunOver = new Map<string, string[]>();
+  /** The texts that the open editor has shown, each with its slot. */
+  seen = new Set<string>();
+  typedSinceDeletion = new Set<string>();
 
   constructor(server: StandIn, clock: ManualClock, newId: () => string) {
     this.line = new Line(server);
     this.phone = Object.assign(new TestPhone(server, clock), { fetch: this.line.fetch, newId });
   }
 
-  /** Its pushes have the form that version 0.1 gives them. */
-  get isReleased() {
-    return this.line.isReleased;
+  get release() {
+    return this.line.release;
   }
 
   /** Reads the phone's file from outside the app, so that it works whenever the app dies. */
@@ -106,7 +104,7 @@ export class World {
     return `${kind} ${++this.count}`;
   }
 
-  /** Until a phone hears of a deletion, only the entries typed on it are promised to last. */
+  /** Until a phone hears of a deletion, nothing that it does may reach the server. */
   isUpToDate(user: User) {
     return user.knownDeletion === this.deletionRequestedAt;
   }
@@ -119,6 +117,7 @@ export class World {
     await flushPromises();
     await this.clock.advance(20);
     for (const user of this.users) {
+      user.mayBeBehind = true;
       if (!user.phone.process.alive) await user.restart();
       await user.noticeErasure();
     }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { keptTexts } from '@Services/sync/erasure';
 import { freshSession, pullRecords } from '../serverRecords';
 import { Ledger } from './Ledger';
 import { EMAIL, type World } from './World';
@@ -16,11 +17,7 @@ class LedgerSinceDeletion extends Ledger {
   }
 
   isOld = (text: string) => numberOf(text) <= this.lastOldNumber;
-
-  /** A phone that has not heard yet can still move old texts, and copy tasks and routines. */
-  losses(held) {
-    return super.losses(held).filter((text) => text.includes('Text') && !this.isOld(text));
-  }
+  isNew = (text: string) => text.startsWith('Text') && !this.isOld(text);
 }
 
 export async function deleteElsewhere(world: World) {
@@ -31,9 +28,10 @@ export async function deleteElsewhere(world: World) {
   const { body } = await world.server.call(accessToken, 'POST', '/me/deletion-request');
   world.deletionRequestedAt = body.deletionRequestedAt;
   world.ledger = new LedgerSinceDeletion(numberOf(world.newText()));
+  for (const user of world.users) user.typedSinceDeletion.clear();
 }
 
-/** No text typed before the last deletion is on the server, or anywhere in a phone's file. */
+/** No older text is on the server or in a phone's file, and each phone has what it typed since. */
 export async function checkDeletion({ server, users, ledger }: World) {
   if (!(ledger instanceof LedgerSinceDeletion)) return;
   const held = [await pullRecords(server, EMAIL)];
@@ -43,4 +41,10 @@ export async function checkDeletion({ server, users, ledger }: World) {
   }
   const survivors = JSON.stringify(held).match(TEXTS)?.filter(ledger.isOld) ?? [];
   assert(survivors.length === 0, `Text survived a deletion: ${[...new Set(survivors)]}`);
+
+  for (const { phone, typedSinceDeletion } of users) {
+    const kept = (await phone.diary.read(keptTexts.get)) ?? [];
+    const lost = [...typedSinceDeletion].filter((text) => !kept.some((one) => one.text === text));
+    assert(lost.length === 0, `Text typed after a deletion was lost: ${lost}`);
+  }
 }

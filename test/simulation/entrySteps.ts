@@ -1,4 +1,5 @@
-import { slotAt } from '@Core/day';
+import { conflictAt } from '@Core/conflicts';
+import { blockAt } from '@Core/spans';
 import { storeFills } from '@Services/entries/routineFills';
 import { readDays, sendEvents, TODAY, TOMORROW } from './screen';
 import type { User, World } from './World';
@@ -8,20 +9,21 @@ export const POSITIONS = [
   { hour: 7, slot: 'A' },
   { hour: 7, slot: 'B' },
   { hour: 8, slot: 'A' },
+  { hour: 9, slot: 'A' },
+  { hour: 8, slot: 'A' },
 ] as const;
-
-/** No move reaches it, so its fields can be checked one by one. */
-const QUIET = { hour: 12, slot: 'A' };
 
 const addressOf = (pick: number) => ({
   date: pick % 7 === 6 ? TOMORROW : TODAY,
-  ...POSITIONS[pick % 3],
+  ...POSITIONS[pick % 5],
 });
 
+const LEAVE = [{ type: 'close' }, { type: 'answer', answer: 'discard' }];
+
 async function openEditor(world: World, user: User, pick: number) {
-  const at = { ...addressOf(pick), ...(pick % 4 === 3 && QUIET) };
+  await sendEvents(world, user, LEAVE);
   await readDays(user);
-  await sendEvents(world, user, [{ type: 'open', at }]);
+  await sendEvents(world, user, [{ type: 'open', at: addressOf(pick) }]);
 }
 
 /** Acts in the editor that is open, however long ago it was opened, or else in a new one. */
@@ -30,16 +32,19 @@ const inEditor = (eventsFor) => async (world: World, user: User, pick: number) =
   // Otherwise a pull has landed that the screen has not read yet.
   else if (pick % 2 === 0) await readDays(user);
   const { at } = user.editor.visit;
-  await sendEvents(world, user, eventsFor(world, slotAt(user.days[at.date].slots, at), at));
+  await sendEvents(world, user, eventsFor(world, at, user.days[at.date].slots, pick));
 };
 
 const onGrid = (eventFor) => async (world: World, user: User, pick: number) => {
+  await sendEvents(world, user, LEAVE);
   await readDays(user);
-  await sendEvents(world, user, [{ type: 'close' }, eventFor(pick, user.days)]);
+  await sendEvents(world, user, [eventFor(pick, user.days)]);
 };
 
 const SAVE = { type: 'save' };
+const WHOLE_BLOCK = { type: 'toggleBlock' };
 const typing = (world: World) => ({ type: 'type', text: world.newText() });
+const replacing = (world: World) => ({ ...typing(world), isOverAll: true });
 const picking = (world: World) => ({ type: 'pickSegment', id: world.newText('colour') });
 const words = (world: World) => ({ text: world.newText('Chip'), segmentId: 'fun' });
 
@@ -48,31 +53,47 @@ export const ENTRY_STEPS = {
   save: inEditor((world) => [typing(world), SAVE]),
   saveInColour: inEditor((world) => [typing(world), picking(world), SAVE]),
   saveSameWords: inEditor((world) => [{ type: 'type', text: 'Gym' }, picking(world), SAVE]),
+  replace: inEditor((world) => [replacing(world), SAVE]),
+  replaceInColour: inEditor((world) => [replacing(world), picking(world), SAVE]),
   recolour: inEditor((world) => [picking(world), SAVE]),
-  clear: inEditor(() => [{ type: 'clear' }]),
-  /** Saves a restored draft, or dismisses the other texts. */
-  saveAsShown: inEditor(() => [SAVE]),
-  useOtherText: inEditor((_, { otherTexts: [text] }) =>
-    text ? [{ type: 'useOtherText', text }, SAVE] : [],
-  ),
-  leaveDraft: inEditor((world) => [typing(world), { type: 'close' }]),
-  saveSpan: inEditor((world, _, { hour }) => [
-    typing(world),
-    { type: 'toggleUntil' },
-    { type: 'endSpan', lastHour: hour + 1 },
+  relink: inEditor((world) => [
+    {
+      type: 'toggleTask',
+      task: { id: world.newId(), title: world.newText('Task'), segmentId: null },
+    },
     SAVE,
   ]),
-  takeRun: inEditor((world) => [typing(world), { type: 'takeRun', hours: 2 }, { type: 'close' }]),
+  clear: inEditor(() => [{ type: 'clear' }]),
+  /** Saves an edit that was left open, or settles the slot's other versions. */
+  saveAsShown: inEditor(() => [SAVE]),
+  keepVersion: inEditor((_, at, slots, pick) => {
+    const conflict = conflictAt(slots, at);
+    const version = conflict?.versions[pick % conflict.versions.length];
+    return conflict ? [{ type: 'keepVersion', conflict, text: version.text }, ...LEAVE] : [];
+  }),
+  leaveTyping: inEditor((world) => [typing(world)]),
+  leaveColour: inEditor((world) => [picking(world)]),
   takePair: inEditor((world) => [
-    { type: 'takeOffer', offer: { ...words(world), hours: 2, beside: words(world) } },
-    { type: 'close' },
+    { type: 'useChip', chip: { ...words(world), hours: 2, beside: words(world) } },
+    ...LEAVE,
   ]),
 
-  /** Of one hour or two, perhaps to the other day. A swap if the target is filled. */
-  move: onGrid((pick) => {
-    const from = { ...addressOf(pick), hours: pick % 5 === 0 ? 2 : 1 };
-    const date = pick % 11 === 0 ? TOMORROW : from.date;
-    return { type: 'move', from, to: { date, ...POSITIONS[(pick + 1 + (pick % 2)) % 3] } };
+  saveBlock: inEditor((world, { hour }) => [
+    replacing(world),
+    picking(world),
+    { type: 'selectUntil', hour: hour + 3 },
+    SAVE,
+  ]),
+  rewordBlock: inEditor((world) => [WHOLE_BLOCK, typing(world), SAVE]),
+  recolourBlock: inEditor((world) => [WHOLE_BLOCK, picking(world), SAVE]),
+  clearBlock: inEditor(() => [WHOLE_BLOCK, { type: 'clear' }]),
+
+  /** Of one hour or its whole block, perhaps to the other day. */
+  move: onGrid((pick, days) => {
+    const at = addressOf(pick);
+    const from = pick % 3 ? blockAt(days[at.date].slots, at) : { ...at, hours: 1 };
+    const date = pick % 11 === 0 ? TOMORROW : at.date;
+    return { type: 'move', from, to: { date, ...POSITIONS[(pick + 1 + (pick % 2)) % 5] } };
   }),
   placeTask: onGrid((pick, days) => {
     const to = { ...addressOf(pick), date: TODAY };
@@ -80,6 +101,7 @@ export const ENTRY_STEPS = {
   }),
   copyDay: onGrid(() => ({ type: 'copyDay', from: TODAY, to: TOMORROW })),
   undo: onGrid(() => ({ type: 'undo' })),
+  redo: onGrid(() => ({ type: 'redo' })),
 
   openToday: (_: World, { phone }: User) => storeFills(phone.diary, TODAY),
 };

@@ -72,6 +72,7 @@ export const MISHAP_STEPS = {
   async replacePhone(world: World, user: User) {
     await user.syncCalmly();
     user.phone.disk.clear();
+    user.typedSinceDeletion.clear();
     world.backup = null;
     await user.restart();
   },

@@ -13,12 +13,10 @@ import { changeSettings } from '@Services/settings/settings';
 import { NotAllowedError } from '@Utils/failures';
 import { seedRecords } from '../serverRecords';
 import { POSITIONS } from './entrySteps';
-import { fieldsOf } from './FieldLog';
+import { fieldsOf, RATED_GOALS } from './FieldLog';
 import { EMAIL, type User, type World } from './World';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
-
-const RATED_GOALS = [1, 2, 3].map((n) => `00000000-0000-4000-9000-00000000000${n}`);
 
 /** Acts on the cycle that Week shows, starting it if need be. A rule may refuse the act. */
 const inWeek = (act) => async (world: World, user: User, pick: number) => {
@@ -31,8 +29,6 @@ const inWeek = (act) => async (world: World, user: User, pick: number) => {
     const upToDate = world.isUpToDate(user);
     const noted = await act({ world, user, diary, plan, pick });
     if (upToDate) noted?.note?.(world.ledger);
-    // Its new words outlive the deletion, in a record that is written afresh.
-    else if (noted?.id) world.ledger.fields.leaveOut(noted.id);
   } catch (error) {
     if (!(error instanceof NotAllowedError)) throw error;
   }
@@ -88,7 +84,7 @@ export const PLANNING_STEPS = {
       ? deletePlanItem(diary, entity, id)
       : changePlanItem(diary, entity, id, changes));
     const changed = deletes ? ['deleted'] : Object.keys(changes);
-    return { id, note: ({ fields }) => fields.note(user, user.stored(id), changed) };
+    return { note: ({ fields }) => fields.note(user, user.stored(id), changed) };
   }),
 
   /** A later release adds a goal with a field that these phones do not know. */
@@ -116,14 +112,14 @@ export const PLANNING_STEPS = {
     const [was, now] = [fieldsOf(pulse ?? { note: '' }), fieldsOf(saved)];
     const changed = ['note', 'energy', ...RATED_GOALS].filter((name) => was[name] !== now[name]);
     return {
-      id: saved.id,
       note(ledger) {
         ledger.sawDestroyed(
           user,
           saved.id,
           seen.filter((text) => text !== saved.note),
         );
-        if (note || (saved.note && user.isReleased)) ledger.wrote(user, saved.id, saved.note);
+        if (note || (saved.note && user.release === '0.1.0'))
+          ledger.wrote(user, saved.id, saved.note);
         ledger.fields.note(user, saved, changed);
         if (!pulse) ledger.firstPulses.push(saved);
       },

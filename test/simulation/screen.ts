@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { slotAt } from '@Core/day';
 import { reduceEditor } from '@Core/editor/reduceEditor';
+import { isTouched } from '@Core/editor/visits';
 import { entryId } from '@Core/ids';
-import { isAutomatic, stampOf } from '@Core/merge';
-import { isSameAddress } from '@Core/slots';
+import { HOURS } from '@Core/slots';
 import { changeSlots } from '@Services/entries/changeSlots';
 import { readDay } from '@Services/entries/readDay';
+import { keepSlotDraft } from '@Services/entries/slotDrafts';
+import { DETAILS } from './EntryLog';
 import type { User, World } from './World';
 
 // The editor's reducer as a user meets it, with each stored change noted as they would tell it.
@@ -14,9 +16,9 @@ export const TODAY = '2027-01-10';
 /** Its routine fills are shown but not stored. */
 export const TOMORROW = '2027-01-11';
 
-const idOf = ({ phone }: User, address) => entryId(phone.diary.userId, address);
-const textOf = (entry) => (entry ? [entry.text] : []);
+const placeOf = ({ date, hour, slot }) => `${date} ${hour} ${slot}`;
 const slotOn = ({ days }: User, address) => slotAt(days[address.date].slots, address);
+const textsOf = ({ entry, otherTexts }) => (entry ? [entry.text, ...otherTexts] : otherTexts);
 
 export async function readDays(user: User) {
   user.days = await user.phone.diary.read(async (reader) => ({
@@ -25,108 +27,115 @@ export async function readDays(user: User) {
   }));
   user.editor = reduceEditor(user.editor, { type: 'refresh' }, user.days).state;
   user.mayBeBehind = false;
+  look(user);
+}
+
+/** Once the user has begun an edit, they notice new words only if the field shows them. */
+function look(user: User) {
+  const { visit } = user.editor;
+  for (const address of visit ? HOURS.map((hour) => ({ ...visit.at, hour })) : []) {
+    for (const text of textsOf(slotOn(user, address))) {
+      if (
+        isTouched(visit) &&
+        text !== visit.edit.text &&
+        visit.opened.text !== slotOn(user, address).entry?.text
+      )
+        continue;
+      user.seen.add(`${placeOf(address)} ${text}`);
+    }
+  }
 }
 
 export async function sendEvents(world: World, user: User, events) {
+  const { diary } = user.phone;
   for (const event of events) {
-    const { visit, done } = user.editor;
-    const { state, changes } = reduceEditor(user.editor, event, user.days);
-    const before = changes.map(({ address }) => user.stored(idOf(user, address)));
-    if (changes.length > 0) await changeSlots(user.phone.diary, changes);
+    const { visit } = user.editor;
+    const { state, changes } = reduceEditor(
+      user.editor,
+      { visitId: visit?.id, ...event },
+      user.days,
+    );
+    const ids = changes.map(({ address }) => entryId(diary.userId, address));
+    const before = ids.map((id) => user.stored(id));
+    if (changes.length > 0) await changeSlots(diary, changes, visit?.at);
     user.editor = state;
 
-    if (event.type === 'useOtherText') {
-      const { entry, otherTexts } = slotOn(user, visit.at);
-      user.seen = [...user.seen, ...textOf(entry), ...otherTexts];
+    for (const [index, { address, entry, isTyped }] of changes.entries()) {
+      const slot = slotOn(user, address);
+      // On the grid, Undo and Redo can also settle versions that their own step showed.
+      const onGrid = /undo|redo|keepVersion/.test(event.type) ? slot : { ...slot, otherTexts: [] };
+      const seen =
+        visit && event.type !== 'keepVersion'
+          ? textsOf(slot).filter((text) => user.seen.has(`${placeOf(address)} ${text}`))
+          : textsOf(onGrid);
+      const story = {
+        ...entry,
+        isTyped,
+        seen,
+        before: before[index],
+        saved: user.stored(ids[index]),
+      };
+      if (JSON.stringify(story.saved) === JSON.stringify(story.before)) continue;
+      if (world.isUpToDate(user)) noteWrite(world, user, story);
+      else noteAfterDeletion(world, user, story);
     }
-    for (const [index, { address, entry, draft }] of changes.entries()) {
-      const isTypedIn = visit && isSameAddress(visit.at, address);
-      // Undo takes back what its step wrote, even if another phone has displaced that since.
-      const undone =
-        event.type === 'undo' &&
-        done.at(-1).changes.find((one) => isSameAddress(one.address, address));
-      const onGrid = [slotOn(user, address).entry, undone?.entry?.shown].flatMap(textOf);
-      const seen = isTypedIn ? user.seen : onGrid;
-      if (entry) noteWrite(world, user, address, entry, before[index], seen);
-      if (draft) noteDraft(user, address, draft, isTypedIn, entry);
+    if (state.visit?.id !== visit?.id) {
+      user.seen.clear();
+      look(user);
     }
-    if (state.visit && state.visit.id !== visit?.id) user.seen = seenOnOpening(user, state.visit);
-    if (!user.mayBeBehind) await checkShown(user, changes);
+    if (changes.length > 0 && !user.mayBeBehind) await checkShown(user, changes);
   }
-  user.mayBeBehind = true;
+  if (user.editor.visit && isTouched(user.editor.visit))
+    await keepSlotDraft(diary, user.editor.visit);
 }
 
-const draftKey = (user: User, address, draft) =>
-  `${user.knownDeletion} ${idOf(user, address)} ${JSON.stringify(draft.values)}`;
-
-function noteDraft(user: User, address, draft, isTypedIn: boolean, write) {
-  const key = draftKey(user, address, draft);
-  const earlier = [...(user.draftBegunOver.get(key) ?? []), ...textOf(write?.content)];
-  user.draftBegunOver.set(key, isTypedIn ? user.seen : earlier);
-}
-
-/** A draft hides the slot's entry, so the user has seen only what it was begun over. */
-function seenOnOpening(user: User, { at, foundDraft }) {
-  const { entry, otherTexts } = slotOn(user, at);
-  const under = foundDraft
-    ? user.draftBegunOver.get(draftKey(user, at, foundDraft))
-    : textOf(entry);
-  return [...(under ?? []), ...otherTexts];
-}
-
-function noteWrite(world: World, user: User, address, write, before, seen: string[]) {
-  const { ledger } = world;
-  const { content, movedFrom, movedTo, otherTexts: putBack = [] } = write;
-  const id = idOf(user, address);
-  const [showed, saved] = [slotOn(user, address).entry, user.stored(id)];
-  if (!saved || JSON.stringify(saved) === JSON.stringify(before)) return;
-
-  const gone = seen.filter((text) => text !== content?.text && text !== saved.text);
+function noteWrite({ ledger }: World, user: User, story) {
+  const { content, shown, isNew, movedTo, seen, before, saved, otherTexts: putBack = [] } = story;
+  const { id } = saved;
+  const held = before ? [before.text, ...before.otherTexts] : [];
+  // Undo gives words back to their routine, and puts a version that was chosen back on offer.
+  const stays = [!content?.fromRoutineId && content?.text, !saved.fromRoutineId && saved.text];
+  const gone = seen
+    .filter((text) => held.includes(text) && !stays.includes(text))
+    .filter((text) => text === shown?.text || !saved.otherTexts.includes(text));
   if (movedTo) for (const text of gone) ledger.sawMoved(user, id, text);
   else ledger.sawDestroyed(user, id, gone);
-  if (!movedTo && !user.isReleased && gone.includes(before?.text))
-    ledger.takenOffGrid.add(before.text);
-  if (!content) ledger.cleared.add(id);
-  if (!content && before)
-    ledger.fields.waive(id, 'segmentId', stampOf('DiaryEntry', before, 'segmentId'));
-  // Undo has given these words back to their routine.
-  if (content?.fromRoutineId) ledger.sawDestroyed(user, id, [content.text]);
-  for (const text of putBack) ledger.wrote(user, id, text);
-  if (movedFrom || movedTo || content?.fromRoutineId) ledger.fields.leaveOut(id);
-  if (isAutomatic(saved) || (content?.fromRoutineId && saved.deleted)) return;
-
-  // Choosing what a pull has just brought changes nothing.
-  const wasPlain = before && !before.deleted && !isAutomatic(before);
-  const changes = (name: string) =>
-    (wasPlain ? [showed, before] : [showed]).every(
-      (old) => (old?.[name] ?? null) !== (content?.[name] ?? null),
-    );
-  // Words are also written anew when a fill, or an entry that has just gone, is recoloured.
-  const isReworded = changes('text');
-  const isRestated = user.isReleased || stampOf('DiaryEntry', saved, 'text') === saved.updatedAt;
-  if (content && (isReworded || isRestated)) {
-    ledger.wrote(user, id, isReworded ? content.text : saved.text, { isMove: !!movedFrom });
+  for (const text of putBack) {
+    ledger.wrote(user, id, text);
+    ledger.entries.began({ ...saved, text, ...story.otherDetails?.[text] });
   }
-  ledger.colours.add(`${saved.text} ${saved.segmentId}`);
-  if (!world.isUpToDate(user)) return ledger.fields.leaveOut(id);
-
   ledger.edited.add(id);
-  const isRecoloured = content && changes('segmentId');
-  const changed = [...(isReworded ? ['text'] : []), ...(isRecoloured ? ['segmentId'] : [])];
-  const confirmed =
-    !wasPlain || showed?.fromRoutineId
-      ? ['text', 'segmentId']
-      : before.otherTexts.length
-        ? ['segmentId']
-        : [];
-  ledger.fields.note(user, saved, changed, confirmed);
+
+  const wasOwn = before && !before.deleted && !before.fromRoutineId;
+  if (!content || content.fromRoutineId) {
+    const clears = wasOwn || (shown && !content && !story.isUndo);
+    return ledger.fields.note(user, { ...saved, text: '' }, clears ? ['text'] : [], ['text']);
+  }
+  const isSameEntry = wasOwn && !isNew && before.text === shown?.text && user.release !== '0.1.0';
+  const writesWords = !isSameEntry || content.text !== before.text;
+  if (writesWords) ledger.wrote(user, id, content.text);
+  if (writesWords) ledger.fields.note(user, { ...saved, ...content }, ['text']);
+  if (!isSameEntry) return ledger.entries.began({ ...saved, ...content });
+  // An earlier release does not say whether its new words are a rewording.
+  if (writesWords) ledger.entries.reworded({ ...saved, ...content }, before.text, !user.release);
+  const chosen = DETAILS.filter(
+    (name) => ![shown, before].some((old) => old[name] === content[name]),
+  );
+  ledger.entries.chose({ ...saved, ...content }, chosen);
 }
 
-async function checkShown({ phone }: User, changes) {
+/** Nothing from this phone may reach the server, and it must keep what was typed since. */
+function noteAfterDeletion({ ledger }: World, user: User, { content, seen, isTyped, movedTo }) {
+  const gone = movedTo ? [] : seen.filter((text) => text !== content?.text);
+  for (const text of gone) user.typedSinceDeletion.delete(text);
+  if (isTyped && content && ledger.isNew(content.text)) user.typedSinceDeletion.add(content.text);
+}
+
+async function checkShown(user: User, changes) {
+  await readDays(user);
   for (const { address, entry: write } of changes) {
-    if (!write || write.content?.fromRoutineId) continue;
-    const { slots } = await phone.diary.read((reader) => readDay(reader, address.date));
-    const { entry } = slotAt(slots, address);
+    if (write.content?.fromRoutineId) continue;
+    const { entry } = slotOn(user, address);
     // A routine may fill a slot that has just been emptied.
     const own = entry?.fromRoutineId ? null : entry;
     assert.deepEqual(own, write.content, 'An edit does not show on its own phone');

@@ -10,7 +10,11 @@ const STEPS = { ...ENTRY_STEPS, ...PLANNING_STEPS, ...MISHAP_STEPS };
 
 /** How much more often than the others these are drawn. */
 const WEIGHTS = {
-  save: 6,
+  save: 5,
+  replace: 2,
+  saveBlock: 3,
+  recolourBlock: 2,
+  keepVersion: 2,
   saveInColour: 3,
   saveSameWords: 2,
   recolour: 4,
@@ -41,7 +45,15 @@ const stepName = fc.constantFrom(
 const scenarioOf = (maxLength: number) =>
   fc.record({
     deletes: fc.constantFrom(false, false, false, true),
-    hasReleasedPhone: fc.constantFrom(false, false, true),
+    releases: fc.constantFrom(
+      [],
+      [],
+      [],
+      ['0.1.0'],
+      ['0.2.0', '0.2.0'],
+      ['0.1.0', '0.2.0'],
+      ['0.1.0', '0.1.0'],
+    ),
     skews: fc.array(fc.constantFrom(...SKEWS), { minLength: 3, maxLength: 3 }),
     /** Each is a step's name, the phone that takes it, and a number that decides its choices. */
     steps: fc.array(fc.tuple(stepName, fc.nat(2), fc.nat(41)), { maxLength, size: 'max' }),
@@ -57,13 +69,13 @@ export async function simulate(options: {
   let clock = newClock();
   const server = await startStandIn({ now: () => clock.now() });
 
-  async function play({ deletes, hasReleasedPhone, skews, steps }) {
+  async function play({ deletes, releases, skews, steps }) {
     await server.reset();
     clock = newClock();
     const world = new World(server, clock, deletes);
-    world.users[2].line.isReleased = hasReleasedPhone;
     try {
-      for (const [index, { phone }] of world.users.entries()) {
+      for (const [index, { phone, line }] of world.users.entries()) {
+        line.release = releases[index];
         phone.skew = skews[index];
         await phone.signIn(EMAIL);
       }

@@ -22,11 +22,11 @@ test.each([
   ['2', 'An edit does not show on its own phone'],
   ['8', 'A phone and the server disagree'],
   ['10', 'Text vanished unseen'],
-  ['12', /A replaced text came back|revived a text/],
+  ['12', 'A replaced text came back'],
   ['13', 'Text survived a deletion'],
   ['14', 'A change was undone'],
   ['15', 'A change was undone'],
-  ['17', 'A move doubled or revived a text'],
+  ['17', "has another entry's"],
   ['18', 'Text vanished unseen'],
 ])(
   'without rule %s the simulation fails with "%s"',
