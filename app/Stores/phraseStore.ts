@@ -36,7 +36,7 @@ export class PhraseStore {
     void this.fetchOlder(foldText(text));
     const key = phraseOf(text);
     const { date } = this.days.state.getState();
-    const justSaved = this.habits.unseenIn(date, this.days.slotsOn(date)).get(key);
+    const justSaved = this.habits.justSaved(date, this.days.slotsOn(date)).get(key);
     return (justSaved ?? this.habits.phrases.get(key)?.latest)?.segmentId ?? null;
   }
 

@@ -1,87 +1,64 @@
-import { slotAt, type DaySlots } from '../day';
+import { statesAt } from '../day';
 import type { Suggestion } from '../editor/types';
-import { HOURS, otherSlot } from '../slots';
-import { isSpanFree, type Span } from '../spans';
-import { foldText, phraseOf, tidyText } from '../text';
+import type { Span } from '../spans';
+import { foldText, tidyText } from '../text';
 import { candidatesAt, type Candidate, type ShownDay } from './candidates';
 import type { Habits } from './Habits';
-import { PLAIN, shapesOf, type Room, type Shape } from './shapes';
+import { matchesOf } from './matching';
+import { shapesOf, type Shape } from './shapes';
 
-const PLACES = 5;
-const MOST_MATCHES = 4;
+const MOST_PHRASES = 5;
+const MOST_SHAPES = 2;
+/** A block or a pair is usual when it has this share of its phrase's weight. */
+const USUAL = 1 / 3;
 
-/** About how many letters wide a chip is. */
-function widthOf({ text, hours, beside }: Suggestion): number {
-  const [edges, until] = [5, 11];
-  return edges + text.length + (hours ? until : 0) + (beside ? edges + beside.text.length : 0);
-}
+/** Longer text than this, logged on one day only, is a note about that day and no habit. */
+const LONGEST_LABEL = 30;
+/** Someone who has typed this much of a note does want it again. */
+const NOTE_START = 12;
 
-function roomAt(slots: DaySlots, span: Span): Room {
-  const { hour, slot, hours } = span;
-  // Over a saved entry a chip brings only its words.
-  if (slotAt(slots, { hour, slot }).entry) return { isFree: [], isFreeBeside: false };
-  const onwards = HOURS.filter((later) => later >= hour);
-  return {
-    isFree: onwards.map((later) => isSpanFree(slots, { ...span, hours: later + 1 - hour })),
-    isFreeBeside: isSpanFree(slots, { ...span, slot: otherSlot(slot) }),
-    chosenHours: hours > 1 ? hours : undefined,
-  };
-}
+/** Ranks the diary's phrases for a span once, and then gives the chips for any typed text. */
+export function chipsFor(habits: Habits, day: ShownDay, span: Span) {
+  const ranked = [...candidatesAt(habits, day, span).values()].sort((a, b) => b.weight - a.weight);
+  const keysAt = (hour: number) =>
+    statesAt(day.slots, hour).map(({ entry }) => entry && habits.keyOf(entry.text));
+  const [hourBefore, thisHour] = [keysAt(span.hour - 1), keysAt(span.hour)];
 
-/** Prepares a span's chips, and then gives those for any typed text, the best first. */
-export function chipsFor(
-  habits: Habits,
-  day: ShownDay,
-  span: Span,
-): (typed: string) => Suggestion[] {
-  const candidatesFor = candidatesAt(habits, day, span);
-  const room = roomAt(day.slots, span);
+  function isNote({ key, words, taskId }: Candidate): boolean {
+    if (words.text.length <= LONGEST_LABEL || taskId || hourBefore.includes(key)) return false;
+    const phrase = habits.phrases.get(key);
+    return !phrase?.uses.some(({ date }) => date !== phrase.latest.date);
+  }
 
-  function endingOf(shape: Shape) {
-    const beside = shape.beside && habits.phrases.get(shape.beside)?.latest;
+  /** The best few phrases, and after them the day's other tasks. */
+  function bestOf(candidates: Candidate[], query = ''): Candidate[] {
+    return candidates
+      .filter(({ key }) => key && !thisHour.includes(key))
+      .filter((one) => query.length >= NOTE_START || !isNote(one))
+      .filter(({ taskId }, place) => place < MOST_PHRASES || taskId);
+  }
+
+  function chipOf({ words, taskId }: Candidate, shape?: Shape): Suggestion {
+    const beside = shape?.beside && habits.phrases.get(shape.beside)?.latest;
     return {
+      text: words.text,
+      segmentId: words.segmentId,
+      ...(taskId && { taskId }),
+      ...(shape && shape.hours > 1 && { hours: shape.hours }),
       ...(beside && { beside: { text: beside.text, segmentId: beside.segmentId } }),
-      ...(shape.hours > 1 && { hours: shape.hours }),
     };
   }
 
-  const chipOf = ({ words: { text, segmentId }, taskId }: Candidate, shape: Shape): Suggestion => ({
-    text,
-    segmentId,
-    ...(taskId && { taskId }),
-    ...endingOf(shape),
-  });
+  const longerChipsOf = (candidate: Candidate, leastShare = 0) =>
+    shapesOf(candidate.votes, day.slots, span)
+      .filter(({ weight }) => weight >= leastShare * candidate.weight)
+      .slice(0, MOST_SHAPES)
+      .map((shape) => chipOf(candidate, shape));
 
-  /** Few places show without scrolling, so the best spares the most taps for its width. */
-  function habitChips(): Suggestion[] {
-    const chips = candidatesFor('', PLACES)
-      .sort((a, b) => b.chance - a.chance)
-      .filter(({ taskId, repeats }, place) => place < PLACES || taskId || repeats)
-      .flatMap((candidate) =>
-        [...shapesOf(candidate.precedents, room, 'usual')].map(([shape, taps]) => {
-          const chip = chipOf(candidate, shape);
-          return { chip, worth: (candidate.chance * taps) / widthOf(chip) };
-        }),
-      )
-      .sort((a, b) => b.worth - a.worth)
-      .map(({ chip }) => chip);
-
-    // However unlikely, the hour before, the tasks and a run's single hour can be scrolled to.
-    const best = chips.slice(0, PLACES);
-    const isKept = ({ text, hours, beside, taskId }: Suggestion) =>
-      !hours && !beside && (taskId || best.some((chip) => chip.text === text));
-    return [...best, ...chips.slice(PLACES).filter(isKept)];
-  }
-
-  return (typed) => {
-    const [query, exact] = [foldText(tidyText(typed)), phraseOf(typed)];
-    if (query === '') return habitChips();
-
-    const fit = ({ key, folded }: Candidate) =>
-      Number(key === exact) + Number(folded.startsWith(query));
-    const matches = candidatesFor(query, MOST_MATCHES)
-      .sort((a, b) => fit(b) - fit(a) || b.chance - a.chance)
-      .filter(({ taskId }, place) => place < MOST_MATCHES || taskId);
-    return matches.map((match) => chipOf(match, PLAIN));
+  return (typed: string): Suggestion[] => {
+    const query = foldText(tidyText(typed));
+    if (!query) return bestOf(ranked).flatMap((one) => [...longerChipsOf(one, USUAL), chipOf(one)]);
+    const matches = bestOf(matchesOf(typed, ranked, habits), query);
+    return matches.flatMap((one, place) => [chipOf(one), ...(place ? [] : longerChipsOf(one))]);
   };
 }
