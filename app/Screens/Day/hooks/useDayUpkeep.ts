@@ -6,6 +6,7 @@ import { storeFills } from '@Services/entries/routineFills';
 import { useClockStore } from '@Stores/clockStore';
 import type { DayState } from '@Stores/dayStore';
 import { letGo, useGridStore } from '@Stores/gridStore';
+import { phraseStoreOf } from '@Stores/phraseStore';
 import { hideToast, showWriteFailure } from '@Utils/toasts';
 
 /** An entry that waits for a tap can go to any date. A drag ends with its day, a task with its chip. */
@@ -41,4 +42,7 @@ export function useDayUpkeep(): void {
     const stops = [days.state.subscribe(releaseIfGone), letGo, hideToast];
     return () => stops.forEach((stop) => stop());
   }, [days]);
+
+  // The chips' phrases are read once Day is up, so that the first tap need not wait for them.
+  useEffect(() => void phraseStoreOf(diary), [diary]);
 }
