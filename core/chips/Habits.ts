@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize.js';
 import { daysBetween, type CalendarDate } from '../calendar';
 import type { DaySlots } from '../day';
 import type { Words } from '../editor/types';
@@ -31,12 +30,18 @@ const savedLater = (one: PhraseUse, other: PhraseUse) =>
 export class Habits {
   readonly phrases = new Map<string, Phrase>();
   private readonly days = new Map<CalendarDate, DayPhrases & { uses: PhraseUse[] }>();
-
-  /** A text's key in `phrases`, or "" if it is blank. Normalising is slow on Hermes. */
-  readonly keyOf = memoize((text: string) => phraseOf(tidyText(text)));
+  /** Normalising is slow on Hermes, so each distinct text goes through it once. */
+  private readonly keys = new Map<string, string>();
 
   constructor(uses: readonly PhraseUse[] = []) {
     this.add(uses);
+  }
+
+  /** A text's key in `phrases`, or "" if it is blank. */
+  keyOf(text: string): string {
+    let key = this.keys.get(text);
+    if (key === undefined) this.keys.set(text, (key = phraseOf(tidyText(text))));
+    return key;
   }
 
   add(uses: readonly PhraseUse[]): void {

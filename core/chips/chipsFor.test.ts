@@ -124,6 +124,12 @@ describe('the rest of the day', () => {
     expect(names(WORK, { slots })).toEqual(['Dentist']);
     expect(names(WORK, { slots, typed: 'w' })).toEqual([]);
   });
+
+  test('replacing an entry offers no block or pair', () => {
+    const slots = { '9A': saved('Vet') };
+    expect(names(WORK, { slots })).toEqual(['Work']);
+    expect(names(COMMUTE, { slots, typed: 'c' })).toEqual(['Commute']);
+  });
 });
 
 describe('notes', () => {

@@ -27,6 +27,8 @@ function freeFrom(slots: DaySlots, { hour, slot }: SlotPosition): number {
 
 /** How a phrase's votes were written, heaviest first. Each stops short of any other entry. */
 export function shapesOf(votes: Vote[], slots: DaySlots, span: Span): Shape[] {
+  // In place of a saved entry, the row is better spent on more phrases.
+  if (slotAt(slots, span).entry) return [];
   // Once the user has selected hours, a chip fills just those.
   const room = span.hours > 1 ? 1 : 1 + freeFrom(slots, { ...span, hour: span.hour + 1 });
   const roomBeside = freeFrom(slots, { ...span, slot: otherSlot(span.slot) });
