@@ -83,12 +83,10 @@ export function RoutineForm({ title, view }: { title: string; view: RoutineFormV
             ))}
           </View>
         </Labelled>
-        <Labelled label={COMMON.segment}>
-          <SegmentPicker
-            selectedId={segmentId}
-            onPick={(id) => setValue('segmentId', id === segmentId ? null : id)}
-          />
-        </Labelled>
+        <SegmentPicker
+          selectedId={segmentId}
+          onPick={(id) => setValue('segmentId', id === segmentId ? null : id)}
+        />
       </Page>
     </FormFrame>
   );

@@ -1,3 +1,4 @@
+import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { WEEK } from '@Constants/Wording/planning';
@@ -10,9 +11,16 @@ import type { WeekPartProps } from './WeekNotes';
 export function NoCycle({ view, today, onShowCurrent }: WeekPartProps) {
   const { weekStart, startableWeek, currentWeek, last } = view;
   if (weekStart === startableWeek) {
-    return (
+    const buttons = <StartButtons week={weekStart} last={last} onStarted={onShowCurrent} />;
+    // Only a first week is explained, so that on a small phone both ways to start are in sight.
+    return last?.goalCount ? (
+      <>
+        <AppText variant="title">{WEEK.fresh.title}</AppText>
+        {buttons}
+      </>
+    ) : (
       <EmptyState icon="flag-outline" {...WEEK.fresh}>
-        <StartButtons week={weekStart} last={last} onStarted={onShowCurrent} />
+        {buttons}
       </EmptyState>
     );
   }
