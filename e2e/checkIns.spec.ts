@@ -91,6 +91,7 @@ test('a draft outlives a restart, and text that it never saw is offered back', a
   await button(page, 'Edit pulse').click();
   await field(page, 'Note').fill('Mine');
   await button(page, 'Back').click();
+  await expect(shown(page, 'Has a draft')).toBeVisible();
   await restart(page);
   await openTab(page, 'Week');
   await writeElsewhere(page, pulseOf(plan, { note: 'Theirs', energy: 1 }));

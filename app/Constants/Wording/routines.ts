@@ -23,8 +23,6 @@ export const ROUTINES = {
   delete: 'Delete routine',
   saved: 'Routine saved',
   deleted: 'Routine deleted',
-  unsaved: (text: string) => `“${text}” is not saved yet.`,
-  openDraft: 'Open draft',
   deletedElsewhere: 'This routine was deleted on another device. Saving a change brings it back.',
   clash: 'Clashes go to the routine made first.',
   otherWins: (other: string, when: string) => `“${other}” fills ${when}.`,

@@ -14,10 +14,6 @@ export async function getDraft<Values>(reader: Reader, recordId: string) {
   return (await selectData<Draft<Values>>(reader, query, recordId)).at(0);
 }
 
-export function listDrafts<Values>(reader: Reader, scope: string) {
-  return selectData<Draft<Values>>(reader, 'SELECT data FROM drafts WHERE scope = ?', scope);
-}
-
 /** Where each draft is kept, the one written last first. */
 export function listDraftPlaces({ sql }: Reader) {
   const query = 'SELECT record_id AS id, scope FROM drafts ORDER BY rowid DESC';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
-import { listDrafts } from '@Services/database/drafts';
+import { selectData } from '@Services/database/records';
 import { readSettings } from '@Services/settings/settings';
 import { keptTexts } from '@Services/sync/erasure';
 import { syncState } from '@Services/sync/syncState';
@@ -87,7 +87,8 @@ describe.each(Object.entries(RELEASES))(
         const phone = await upgradedPhone(release);
         await expectWhole(phone);
         expect(phone.status).toMatchObject(status);
-        expect(await phone.diary.read((reader) => listDrafts(reader, at(9).date))).toMatchObject([
+        const query = 'SELECT data FROM drafts WHERE scope = ?';
+        expect(await phone.diary.read((on) => selectData(on, query, at(9).date))).toMatchObject([
           { values: { text: 'Half a thought' } },
         ]);
         if (which === 'the same') {
