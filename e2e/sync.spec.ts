@@ -71,7 +71,7 @@ test('the sheet says what waits and why, and Sync now sends it', async ({ openPh
   await expect(sheet).toContainText('Everything on this phone is on the server');
 });
 
-test('the sheet leads to a displaced text on any date, until it is used or dismissed', async ({
+test('one choice settles a block on any date, in the editor or the badge’s sheet', async ({
   openPhone,
   seed,
 }) => {
@@ -93,7 +93,7 @@ test('the sheet leads to a displaced text on any date, until it is used or dismi
     ]),
   );
   const page = await openPhone();
-  await expectBadge(page, '2 conflicts');
+  await expectBadge(page, 'conflict');
   await badge(page).click();
   const sheet = page.getByRole('dialog', { name: 'Sync' });
   await expect(sheet).toContainText(/disagree in 2 places.*Emails.*Swim with Sam/);

@@ -78,7 +78,7 @@ describe.each(ENGINES)('with a 128 MB heap on %s', (engine) => {
   test.each([
     ['DiaryEntry', 'otherTexts', () => numbers(200_000)],
     ['DiaryEntry', 'replaces', () => numbers(200_000)],
-    ['DiaryEntry', 'sync', () => ({ fates: numbers(200_000) })],
+    ['DiaryEntry', 'sync', () => ({ replaced: numbers(200_000) })],
     ['Routine', 'weekdays', () => numbers(200_000)],
     ['Pulse', 'progress', () => ({ ...numbers(200_000) })],
     ['Goal', 'nested', () => numbers(2000).reduce((inner) => [inner])],

@@ -153,7 +153,7 @@ test('a block is one conflict, which one choice settles, with its own colour and
   await act(b, edit(9, words('Trip'), colour('fun'), until17));
   await syncInTurn(a, b);
   const [conflict, ...others] = await b.diary.read(listConflicts);
-  expect([conflict.hours, others, b.badge]).toEqual([8, [], 'conflicts']);
+  expect([conflict.hours, others, b.badge]).toEqual([8, [], 'conflict']);
 
   const keepWork = { type: 'keepVersion', conflict, text: 'Work' };
   await act(b, [keepWork, { type: 'undo' }]);

@@ -5,7 +5,7 @@ export const SYNC = {
     offline: () => 'offline',
     signIn: () => 'sign in',
     paused: () => 'paused',
-    conflicts: (count: number) => `${count} ${count === 1 ? 'conflict' : 'conflicts'}`,
+    conflict: () => 'conflict',
     syncing: () => 'syncing',
     synced: () => 'synced',
   },

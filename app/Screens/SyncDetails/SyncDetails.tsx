@@ -33,7 +33,8 @@ export function SyncDetails() {
         {status.conflicts > 0 ? (
           <AppText>{SYNC.conflicts(status.conflicts)}</AppText>
         ) : (
-          badgeStateOf(status) === 'synced' && <AppText>{SYNC.upToDate}</AppText>
+          badgeStateOf(status) === 'synced' &&
+          kept.length === 0 && <AppText>{SYNC.upToDate}</AppText>
         )}
         <AppText variant="caption" ink="muted">
           {lastSyncedAt ? SYNC.lastSynced(momentLabel(lastSyncedAt)) : SYNC.neverSynced}

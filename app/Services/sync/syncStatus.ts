@@ -36,7 +36,7 @@ export function problemOf(error: unknown): SyncProblem {
 }
 
 export type BadgeState =
-  'pending' | 'offline' | 'signIn' | 'paused' | 'conflicts' | 'syncing' | 'synced';
+  'pending' | 'offline' | 'signIn' | 'paused' | 'conflict' | 'syncing' | 'synced';
 
 /** `syncing` is a phone that does not have the whole diary yet. */
 export function badgeStateOf(status: SyncStatus): BadgeState {
@@ -44,6 +44,6 @@ export function badgeStateOf(status: SyncStatus): BadgeState {
   if (pending > 0) return 'pending';
   if (problem === 'signInExpired') return 'signIn';
   if (problem) return problem === 'storage' ? 'paused' : 'offline';
-  if (conflicts > 0) return 'conflicts';
+  if (conflicts > 0) return 'conflict';
   return download || !lastSyncedAt ? 'syncing' : 'synced';
 }

@@ -22,14 +22,12 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
   const styles = useStyles();
   const palette = useTheme();
   const navigation = useNavigation();
-  const label = useSyncStatus((status) =>
-    SYNC.badge[badgeStateOf(status)](status.pending || status.conflicts),
-  );
+  const label = useSyncStatus((status) => SYNC.badge[badgeStateOf(status)](status.pending));
   const isSaving = useSyncStatus((status) => status.isSaving);
   const icon = useSyncStatus(iconOf);
-  // The words leave these out, so even a narrow badge shows them.
-  const needsIcon = useSyncStatus((status) => status.rejected + status.conflicts > 0);
-  const colour = useSyncStatus((status) => status.rejected > 0) ? palette.danger : palette.ink;
+  // The words leave a rejection out, so even a narrow badge shows its icon.
+  const isRejected = useSyncStatus((status) => status.rejected > 0);
+  const colour = isRejected ? palette.danger : palette.ink;
 
   return (
     <Touchable
@@ -38,7 +36,7 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
       onPress={() => navigation.navigate('SyncDetails')}
     >
       <View style={styles.badge}>
-        {(hasIcon || needsIcon) && <Icon name={icon} size={16} colour={colour} />}
+        {(hasIcon || isRejected) && <Icon name={icon} size={16} colour={colour} />}
         <AppText variant="caption" colour={colour} {...HEADER_TEXT}>
           {label}
         </AppText>

@@ -55,7 +55,7 @@ export function useCatchUp() {
       dismiss() {
         shieldTap();
         days.diary
-          .write((writer) => dismissedOn.set(writer, waking))
+          .writeQuietly((writer) => dismissedOn.set(writer, waking))
           .then(() => refetch(), showWriteFailure);
       },
     };
