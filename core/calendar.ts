@@ -31,6 +31,11 @@ export function localTimeOf(moment: Date): LocalTime {
   return { today: lightFormat(clock, 'yyyy-MM-dd'), hour: clock.getHours() };
 }
 
+/** An hour is logged once it has begun, and planned until then. */
+export function hasBegun({ date, hour }: { date: CalendarDate; hour: number }, now: LocalTime) {
+  return date === now.today ? hour <= now.hour : date < now.today;
+}
+
 /** The moment of the date's local noon. */
 export const noonOf = (date: CalendarDate): Date => fromZonedTime(`${date}T12:00:00`, zone);
 

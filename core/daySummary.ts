@@ -1,10 +1,9 @@
-import type { CalendarDate, LocalTime } from './calendar';
+import { hasBegun, type CalendarDate, type LocalTime } from './calendar';
 import { statesAt, type DaySlots } from './day';
 import { HOURS } from './slots';
 
 export type SlotsByDate = Record<CalendarDate, DaySlots>;
 
-/** An hour is logged once it has begun, and planned until then. */
 export interface Hours {
   logged: number;
   planned: number;
@@ -23,11 +22,10 @@ export function hoursBySegment<S extends { id: string }>(
   const others = { logged: 0, planned: 0 };
   for (const [date, slots] of Object.entries(days)) {
     for (const hour of HOURS) {
-      const hasBegun = date === now.today ? hour <= now.hour : date < now.today;
       const entries = statesAt(slots, hour).flatMap(({ entry }) => entry ?? []);
       for (const { segmentId } of entries) {
         const total = known.find(({ segment }) => segment.id === segmentId) ?? others;
-        total[hasBegun ? 'logged' : 'planned'] += 1 / entries.length;
+        total[hasBegun({ date, hour }, now) ? 'logged' : 'planned'] += 1 / entries.length;
       }
     }
   }

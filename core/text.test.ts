@@ -23,15 +23,35 @@ test.each([
   ['Ｇｙｍ', '\u200egym\u200b'],
   ['İş', 'iş'],
   ['❤️', '❤'],
+  ['Mum’s', "mum's"],
+  ['Mum´s', 'Mum`s'],
+  ['„Faust“ and «Nana»', '"Faust" and "Nana"'],
+  ['9–5 — again', '9-5 -- again'],
 ])('%s and %s are one phrase', (one, other) => expect(phraseOf(one)).toBe(phraseOf(other)));
 
 test.each([
   ['Bạn', 'Bán'],
   ['año', 'ano'],
   ['мой', 'мои'],
+  ['ΟΔΌΣ', 'οδος'],
+  ['Michał', 'michal'],
+  ['Løb', 'lob'],
+  ['Đi chợ', 'di cho'],
+  ['Œuf', 'oeuf'],
+  ['قَهْوَة', 'قهوة'],
+  ['أحمـــد', 'احمد'],
+  ['שָׁלוֹם', 'שלום'],
 ])('%s and %s are two phrases that match the same typing', (one, other) => {
   expect(phraseOf(one)).not.toBe(phraseOf(other));
   expect(foldText(one)).toBe(foldText(other));
+});
+
+test.each([
+  ['がく', 'かく'],
+  ['काम', 'कम'],
+  ['ข้าว', 'ขาว'],
+])('%s and %s are different words', (one, other) => {
+  expect(foldText(one)).not.toBe(foldText(other));
 });
 
 test('a form reads invisible text as empty, and a stored record keeps it', () => {

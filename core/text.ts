@@ -1,3 +1,5 @@
+import deburr from 'lodash/deburr.js';
+
 /** The one measure of length for phone and server: code points, after trimming. */
 export function textLength(text: string): number {
   return [...text.trim()].length;
@@ -26,9 +28,18 @@ export function tidyText(text: string): string {
 // The joiners U+200C and U+200D stay, since they change Persian words and emoji.
 const LAYOUT_HINTS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]|\ufe0e|\ufe0f/g;
 
-/** Two texts are the same phrase when this is equal. It ignores case, spacing and Unicode form. */
+// With the primes and lone accents that keyboards give in place of an apostrophe.
+const QUOTES = /[\p{Quotation_Mark}`´ʻʼ′″]+/gu;
+const DASHES = /\p{Dash}+/gu;
+
+/**
+ * Two texts are the same phrase when this is equal. It ignores case, spacing, Unicode form and the
+ * style of quotes and dashes.
+ */
 export function phraseOf(text: string): string {
   return text
+    .replace(QUOTES, "'")
+    .replace(DASHES, '-')
     .normalize('NFKD')
     .replace(LAYOUT_HINTS, '')
     .toUpperCase()
@@ -39,10 +50,14 @@ export function phraseOf(text: string): string {
     .trim();
 }
 
-// Accents on Latin, Greek and Cyrillic letters. Marks in other scripts change the word.
-const ACCENTS = /[\u0300-\u036f]/g;
+// Hebrew points, Arabic vowel signs and the stroke that stretches an Arabic word. Writers mostly
+// leave them out, whereas the marks of Indic scripts, Thai and kana change the word.
+const OPTIONAL_MARKS = /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]|\u0640/g;
 
-/** The form in which typed text is matched: as `phraseOf`, and without accents. */
+/**
+ * The form in which typed text is matched: as `phraseOf`, and without accents. Phones store it, so
+ * a change to either needs a migration.
+ */
 export function foldText(text: string): string {
-  return phraseOf(text.normalize('NFKD').replace(ACCENTS, ''));
+  return deburr(phraseOf(text)).replace(OPTIONAL_MARKS, '').trim();
 }

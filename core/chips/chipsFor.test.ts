@@ -205,6 +205,7 @@ describe('typing', () => {
 
   test('spellings are one phrase, as last saved, but accents make two', () => {
     expect(narrowed(['GYM  bag', 'gym bag'], 'g')).toEqual(['GYM  bag']);
+    expect(narrowed(['Mum’s løb', "mum's løb"], "mum's lob")).toEqual(['Mum’s løb']);
     const uses = [
       logged('Bạn', 1, 9, { segmentId: 'friends' }),
       logged('Bán', 2, 9, { segmentId: 'career' }),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@Components/AboveKeyboard';
@@ -10,16 +10,37 @@ import { TextBox } from '@Components/TextBox';
 import { COMMON } from '@Constants/Wording/common';
 import { DAY } from '@Constants/Wording/day';
 import { isBlank } from '@Core/text';
-import type { StackScreenProps } from '@Types/navigation';
+import type { Found } from '@Services/entries/searchEntries';
+import type { StackRoutes, StackScreenProps } from '@Types/navigation';
 import { dateLabel } from '@Utils/dateLabels';
 import { Calendar } from './Components/Calendar';
 import { SearchResults } from './Components/SearchResults';
+import { useLeftSearch, type LeftSearch } from './hooks/useLeftSearch';
 import { usePicking } from './hooks/usePicking';
 import { useStyles } from './styles';
 
-function Choices({ dismiss, pickDate, pickToday, pickEntry }: ReturnType<typeof usePicking>) {
+interface ChoicesProps extends ReturnType<typeof usePicking> {
+  params: StackRoutes['DatePicker'];
+}
+
+function Choices({ params, dismiss, pickDate, pickToday, pickEntry }: ChoicesProps) {
   const styles = useStyles();
-  const [typed, setTyped] = useState('');
+  const { left, keep } = useLeftSearch(params);
+  const [typed, setTyped] = useState(left?.typed ?? '');
+  const restored = typed === left?.typed ? left : undefined;
+  const visit = useCallback(
+    (found: Found, search: LeftSearch) => {
+      keep(search);
+      void pickEntry(found);
+    },
+    [keep, pickEntry],
+  );
+
+  function retype(text: string) {
+    keep(undefined);
+    setTyped(text);
+  }
+
   return (
     <>
       <View style={styles.search}>
@@ -27,7 +48,9 @@ function Choices({ dismiss, pickDate, pickToday, pickEntry }: ReturnType<typeof 
           aria-label={DAY.search}
           placeholder={DAY.search}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={retype}
+          autoFocus={params?.search}
+          selectTextOnFocus={Boolean(restored)}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
@@ -36,14 +59,14 @@ function Choices({ dismiss, pickDate, pickToday, pickEntry }: ReturnType<typeof 
         <IconButton
           icon={typed ? 'close-circle' : 'close'}
           label={typed ? DAY.clearSearch : COMMON.cancel}
-          onPress={typed ? () => setTyped('') : dismiss}
+          onPress={typed ? () => retype('') : dismiss}
         />
       </View>
       <View style={styles.body}>
         {isBlank(typed) ? (
           <Calendar onPick={pickDate} onToday={pickToday} />
         ) : (
-          <SearchResults typed={typed} onPick={pickEntry} />
+          <SearchResults typed={typed} left={restored} onPick={visit} />
         )}
       </View>
     </>
@@ -73,7 +96,7 @@ export function DatePicker({ route }: StackScreenProps<'DatePicker'>) {
                 {DAY.copyInto(dateLabel(copyTo, 'EEE d MMMM'))}
               </AppText>
             )}
-            <Choices {...picking} />
+            <Choices params={route.params} {...picking} />
           </View>
         </View>
       </AboveKeyboard>

@@ -35,8 +35,16 @@ export const useStyles = themedStyles((palette) => ({
     left: SPACE.l,
     top: SPACE.m,
     bottom: SPACE.s,
-    width: 6,
+    width: 8,
+    borderWidth: 2,
     borderRadius: RADIUS.pill,
+  },
+  planned: {
+    marginTop: SPACE.s,
+    marginHorizontal: SPACE.l,
+    paddingTop: SPACE.s,
+    borderTopWidth: 1,
+    borderColor: palette.rule,
   },
   nothingFound: { padding: SPACE.xl, textAlign: 'center' },
 

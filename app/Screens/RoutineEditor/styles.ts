@@ -8,7 +8,7 @@ export const useStyles = themedStyles(() => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, maxWidth: '100%' },
   day: { flexGrow: 1 },
   hour: { flexGrow: 1, minWidth: '15%' },
-  end: { minWidth: '15%' },
+  end: { minWidth: '15.4%' },
   slot: { flex: 1 },
   warning: { maxHeight: 140, flexGrow: 0 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },

@@ -1,4 +1,5 @@
 import type { Entity } from '@Core/entities';
+import { foldText } from '@Core/text';
 import { HAS_OLD_NOTES, upgradeNotes } from '@Core/upgradeNotes';
 import { inTransaction, type SqlConnection } from './SqlConnection';
 
@@ -64,6 +65,7 @@ const MIGRATIONS = [
   async (sql: SqlConnection) => {
     await sql.exec(MOVE_TYPING);
     await dropChecksums(sql);
+    await refoldPhrases(sql);
   },
 ];
 
@@ -88,6 +90,18 @@ async function dropChecksums(sql: SqlConnection): Promise<void> {
   );
   // An item also names what it replaces by its words, which the server goes by.
   await sql.exec("UPDATE outbox SET payload = json_remove(payload, '$.sync.fates')");
+}
+
+/** Rebuilds the keys by which entries are searched. Plain letters and digits fold as they did. */
+async function refoldPhrases(sql: SqlConnection): Promise<void> {
+  const rows = await sql.all<{ id: string; text: string }>(
+    `SELECT id, data ->> 'text' AS text FROM records
+     WHERE phrase IS NOT NULL AND data ->> 'text' GLOB '*[^A-Za-z0-9 ,.]*'`,
+  );
+  await sql.run(
+    'UPDATE records SET phrase = one.value ->> 1 FROM json_each(?) AS one WHERE records.id = one.value ->> 0',
+    JSON.stringify(rows.map(({ id, text }) => [id, foldText(text)])),
+  );
 }
 
 /** The database was written by a later release, and has been left untouched. */

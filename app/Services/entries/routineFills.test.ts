@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import { shiftDate } from '@Core/calendar';
 import { slotAt } from '@Core/day';
@@ -10,6 +11,7 @@ import { deleteRoutine, listRoutines, saveRoutine } from '../routines/routines';
 import { changeSlots } from './changeSlots';
 import { readDay } from './readDay';
 import { storeFills } from './routineFills';
+import { searchEntries } from './searchEntries';
 
 /** Days are counted from January 2027, whose 4th and 11th are Mondays. */
 const dateOf = (day: number) => shiftDate('2027-01-01', day - 1);
@@ -314,5 +316,28 @@ describe('a database of the first release', () => {
       '8A Breakfast*, 19A Swim*',
       '10A Porridge*, 19A Swim*',
     ]);
+  });
+});
+
+// It has Breakfast at 07:00 and Work from 09:00 to 12:00. On the 5th, the first hour of each was
+// cleared from the 6th, and Breakfast was then moved to 08:00.
+describe('a database of release 0.2.0', () => {
+  beforeEach(async () => {
+    const file = gunzipSync(readFileSync('test/released/routinesAndPhrases.sqlite.gz'));
+    diary = await openNodeDiary({ sql: nodeConnection(new Database(file)) });
+  });
+
+  test('shows its days as it did', async () => {
+    expect(await shown(6)).toBe('10A Work*, 11A Work*');
+    expect(await shown(7)).toBe('8A Breakfast*, 9A Work*, 10A Work*, 11A Work*');
+  });
+
+  test.each([
+    ["mum's", 'Mum’s birthday'],
+    ['michal', 'Obiad z Michałem'],
+  ])('finds %j in %j', async (typed, text) => {
+    const time = { today: dateOf(6), hour: 9 };
+    const { logged } = await diary.read((reader) => searchEntries(reader, typed, time, 10));
+    expect(logged).toMatchObject([{ text }]);
   });
 });

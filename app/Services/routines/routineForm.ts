@@ -51,10 +51,7 @@ export async function readRoutineForm(reader: Reader, about: FormSubject) {
   const { routineId, prefill } = about;
   // A draft can lead to a routine that has since been deleted.
   const routines = await listRecords(reader, 'Routine');
-  const opened = routines.find(({ id }) => id === routineId);
-  const block = routineBlocks(routines.filter(({ deleted }) => deleted === opened?.deleted)).find(
-    (members) => members.some(({ id }) => id === routineId),
-  );
+  const block = routineBlocks(routines).find((hours) => hours.some(({ id }) => id === routineId));
   const found = block ? fieldsOf(block) : prefill ? await fieldsFrom(reader, prefill) : NEW_ROUTINE;
   const weekdays = about.weekdays ?? found.weekdays;
   const source = prefill ? `${prefill.date} ${slotKey(prefill)}` : 'nothing';

@@ -1,74 +1,87 @@
-import { memo, useEffect, useRef, type Ref } from 'react';
-import { FlatList, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { FlatList } from 'react-native';
 import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
 import { ReadFailure } from '@Components/Loaded';
-import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
-import { useSegment } from '@Hooks/usePlatform';
-import { useTheme } from '@Hooks/useTheme';
 import type { Found } from '@Services/entries/searchEntries';
-import { fillStyle } from '@Utils/cachedStyles';
-import { spanLabel } from '@Utils/changeLabels';
-import { dateLabel } from '@Utils/dateLabels';
-import { useSearch } from '../hooks/useSearch';
+import type { LeftSearch } from '../hooks/useLeftSearch';
+import { useSearch, type SearchAnswer } from '../hooks/useSearch';
 import { useStyles } from '../styles';
+import { FoundRow } from './FoundRow';
 
-type PickFound = (found: Found) => void;
+const ROWS_IN_VIEW = 9;
 
-const FoundRow = memo(function FoundRow({ found, onPick }: { found: Found; onPick: PickFound }) {
-  const styles = useStyles();
-  const palette = useTheme();
-  const segment = useSegment(found.segmentId);
-  const when = `${dateLabel(found.date, 'EEE d MMM yyyy')}, ${spanLabel(found)}`;
-  return (
-    <Touchable
-      aria-label={[found.text, segment?.name, when].filter(Boolean).join(', ')}
-      onPress={() => onPick(found)}
-      style={styles.found}
-    >
-      <View style={[styles.foundColour, fillStyle(segment?.colour ?? palette.neutral)]} />
-      <AppText>{found.text}</AppText>
-      <AppText variant="small" ink="muted">
-        {when}
-      </AppText>
-    </Touchable>
-  );
-});
+interface Visits {
+  /** The search to come back to. */
+  left?: LeftSearch;
+  onPick: (found: Found, left: LeftSearch) => void;
+}
 
-interface FoundListProps {
-  found: Found[];
-  onPick: PickFound;
-  onEndReached: () => void;
-  ref: Ref<FlatList<Found>>;
+interface FoundListProps extends Visits {
+  answer: SearchAnswer;
+  onEarlier: () => void;
 }
 
 // Not a FlashList, which would measure its rows and render again for every letter typed.
-const FoundList = memo(function FoundList({ found, onPick, ...rest }: FoundListProps) {
+const FoundList = memo(function FoundList({ answer, left, onPick, onEarlier }: FoundListProps) {
   const styles = useStyles();
+  const { typed, days, logged, planned, hasEarlier } = answer;
+  const list = useRef<FlatList<Found>>(null);
+  const offset = useRef(0);
+  const offsetToRestore = useRef(left?.offset);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
+
+  function restoreOffset() {
+    if (!offsetToRestore.current) return;
+    list.current?.scrollToOffset({ offset: offsetToRestore.current, animated: false });
+    offsetToRestore.current = undefined;
+  }
+
+  const pick = useCallback(
+    (found: Found, row: number) =>
+      onPick(found, { typed, days, date: found.date, row, offset: offset.current }),
+    [days, onPick, typed],
+  );
+
   return (
     <FlatList
-      data={found}
-      renderItem={({ item }) => <FoundRow found={item} onPick={onPick} />}
-      initialNumToRender={9}
+      ref={list}
+      data={[...logged, ...planned]}
+      renderItem={({ item, index }) => (
+        <>
+          {index === logged.length && (
+            <AppText variant="caption" ink="muted" role="heading" style={styles.planned}>
+              {DAY.plans}
+            </AppText>
+          )}
+          <FoundRow found={item} row={index} isPlanned={index >= logged.length} onPick={pick} />
+          {index === logged.length - 1 && hasEarlier && (
+            <Button kind="link" label={DAY.showEarlier} onPress={onEarlier} />
+          )}
+        </>
+      )}
+      initialNumToRender={(left?.row ?? 0) + ROWS_IN_VIEW}
       windowSize={2}
-      onEndReachedThreshold={0.5}
+      onContentSizeChange={restoreOffset}
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={
         <AppText role="status" ink="muted" style={styles.nothingFound}>
           {DAY.nothingFound}
         </AppText>
       }
-      {...rest}
     />
   );
 });
 
-export function SearchResults({ typed, onPick }: { typed: string; onPick: PickFound }) {
-  const list = useRef<FlatList<Found>>(null);
-  const { result, findMore } = useSearch(typed);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
-
+/** What was logged, newest first, and under it what is planned. */
+export function SearchResults({ typed, left, onPick }: Visits & { typed: string }) {
+  const { result, showEarlier } = useSearch(typed, left?.days);
   if (result.isError) return <ReadFailure onRetry={() => void result.refetch()} />;
-  const found = result.data?.found;
-  return found && <FoundList ref={list} found={found} onPick={onPick} onEndReached={findMore} />;
+  return (
+    result.data && (
+      <FoundList answer={result.data} left={left} onPick={onPick} onEarlier={showEarlier} />
+    )
+  );
 }

@@ -1,22 +1,28 @@
 import { useCallback, useState } from 'react';
 import { useDiaryQuery } from '@Hooks/useDiaryQuery';
 import { searchEntries } from '@Services/entries/searchEntries';
+import { useClockStore } from '@Stores/clockStore';
 
-const FIRST_HOURS = 30;
+const FIRST_DAYS = 10;
 
-/** The entries that match, with more of them each time that the end of the list is reached. */
-export function useSearch(typed: string) {
-  const [asked, setAsked] = useState({ typed, hours: FIRST_HOURS });
-  const result = useDiaryQuery(['search', asked], ['DiaryEntry'], (reader) =>
-    searchEntries(reader, asked.typed, asked.hours),
+/** The blocks that match. `showEarlier` doubles how many dates are listed. */
+export function useSearch(typed: string, days = FIRST_DAYS) {
+  const now = useClockStore();
+  const [asked, setAsked] = useState({ typed, days });
+  const result = useDiaryQuery(
+    ['search', asked, now],
+    ['DiaryEntry', 'Routine'],
+    async (reader) => ({
+      ...asked,
+      ...(await searchEntries(reader, asked.typed, now, asked.days)),
+    }),
   );
   // One search at a time, so that quick typing does not queue one up for every letter.
   const isSearching = result.isPending || result.isPlaceholderData;
-  if (asked.typed !== typed && !isSearching) setAsked({ typed, hours: FIRST_HOURS });
+  if (asked.typed !== typed && !isSearching) setAsked({ typed, days: FIRST_DAYS });
 
-  const hasMore = result.data?.hasMore;
-  const findMore = useCallback(() => {
-    if (hasMore) setAsked((last) => ({ ...last, hours: 2 * last.hours }));
-  }, [hasMore]);
-  return { result, findMore };
+  const showEarlier = useCallback(() => setAsked((last) => ({ ...last, days: 2 * last.days })), []);
+  return { result, days: asked.days, showEarlier };
 }
+
+export type SearchAnswer = NonNullable<ReturnType<typeof useSearch>['result']['data']>;
