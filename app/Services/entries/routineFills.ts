@@ -2,7 +2,7 @@ import { shiftDate, type CalendarDate } from '@Core/calendar';
 import type { EntryContent } from '@Core/entryContent';
 import type { Routine } from '@Core/records';
 import { fillChanges } from '@Core/routineFill';
-import { slotKey, type SlotAddress } from '@Core/slots';
+import type { SlotAddress } from '@Core/slots';
 import type { Diary, Reader, Writer } from '../database/Diary';
 import { refillEntry } from '../database/edits';
 import { getRecord, listRecords, selectData } from '../database/records';

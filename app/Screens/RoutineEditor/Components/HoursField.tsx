@@ -8,7 +8,37 @@ import { hourLabel } from '@Utils/dateLabels';
 import { useStyles } from '../styles';
 import { Labelled } from './Labelled';
 
-const chipLabel = (time: number) => hourLabel(time).slice(0, 2);
+interface TimeChoicesProps {
+  name: string;
+  caption: string;
+  times: number[];
+  chosen: number;
+  nameOf: (time: number) => string;
+  onPick: (time: number) => void;
+}
+
+function TimeChoices({ name, caption, times, chosen, nameOf, onPick }: TimeChoicesProps) {
+  const styles = useStyles();
+  return (
+    <Labelled label={caption}>
+      <View role="radiogroup" aria-label={name} style={styles.chips}>
+        {times.map((time) => (
+          <Chip
+            key={time}
+            role="radio"
+            label={hourLabel(time).slice(0, 2)}
+            aria-label={nameOf(time)}
+            selected={time === chosen}
+            onPress={() => onPick(time)}
+            style={styles.hour}
+          />
+        ))}
+      </View>
+    </Labelled>
+  );
+}
+
+const untilLabel = (time: number) => ROUTINES.until(hourLabel(time));
 
 /** The times at which a routine starts and ends. A new start keeps its length. */
 export function HoursField({ control }: { control: Control<RoutineFields> }) {
@@ -17,43 +47,28 @@ export function HoursField({ control }: { control: Control<RoutineFields> }) {
   const { field: hours } = useController({ control, name: 'hours' });
   const length = hoursThatFit(start.value, hours.value);
   const end = start.value + length;
-  const ends = HOURS.map((hour) => hour + 1).filter((time) => time > start.value);
 
   return (
     <>
-      <Labelled label={ROUTINES.from(hourLabel(start.value))}>
-        <View role="radiogroup" aria-label={ROUTINES.start} style={styles.chips}>
-          {HOURS.map((hour) => (
-            <Chip
-              key={hour}
-              role="radio"
-              label={chipLabel(hour)}
-              aria-label={hourLabel(hour)}
-              selected={hour === start.value}
-              onPress={() => {
-                start.onChange(hour);
-                hours.onChange(hoursThatFit(hour, length));
-              }}
-              style={styles.hour}
-            />
-          ))}
-        </View>
-      </Labelled>
-      <Labelled label={`${ROUTINES.until(hourLabel(end))} · ${ROUTINES.length(length)}`}>
-        <View role="radiogroup" aria-label={ROUTINES.end} style={styles.chips}>
-          {ends.map((time) => (
-            <Chip
-              key={time}
-              role="radio"
-              label={chipLabel(time)}
-              aria-label={ROUTINES.until(hourLabel(time))}
-              selected={time === end}
-              onPress={() => hours.onChange(time - start.value)}
-              style={styles.end}
-            />
-          ))}
-        </View>
-      </Labelled>
+      <TimeChoices
+        name={ROUTINES.start}
+        caption={ROUTINES.from(hourLabel(start.value))}
+        times={HOURS}
+        chosen={start.value}
+        nameOf={hourLabel}
+        onPick={(time) => {
+          start.onChange(time);
+          hours.onChange(hoursThatFit(time, length));
+        }}
+      />
+      <TimeChoices
+        name={ROUTINES.end}
+        caption={`${untilLabel(end)} · ${ROUTINES.length(length)}`}
+        times={HOURS.map((hour) => hour + 1).filter((time) => time > start.value)}
+        chosen={end}
+        nameOf={untilLabel}
+        onPick={(time) => hours.onChange(time - start.value)}
+      />
     </>
   );
 }
