@@ -1,20 +1,6 @@
-import {
-  localTimeOf,
-  shiftDate,
-  wallClockOf,
-  weekdayOf,
-  type CalendarDate,
-  type LocalTime,
-} from './calendar';
+import { shiftDate, weekdayOf, type CalendarDate, type LocalTime } from './calendar';
 import { isEmptyHour, slotToOpen, type DaySlots } from './day';
-import {
-  FIRST_HOUR,
-  HOURS,
-  LAST_HOUR,
-  nearestRow,
-  type SlotAddress,
-  type SlotPosition,
-} from './slots';
+import { FIRST_HOUR, HOURS, LAST_HOUR, nearestRow, type SlotPosition } from './slots';
 
 /** The first and the last hour that hold an entry on a date. */
 export interface LoggedDay {
