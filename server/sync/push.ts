@@ -8,7 +8,6 @@ import type { Services } from '../services';
 import { lockDiary, refuseIfErased } from './diaries';
 import { bytesOf, LockedRows } from './LockedRows';
 import { checkItems, sentIdOf, type ValidItem } from './pushItems';
-import { keyOf } from './recordKeys';
 
 const { recordBytes, recordTexts, diaryBytes, pushItems } = SYNC_LIMITS;
 
