@@ -42,7 +42,7 @@ const WITHOUT_RULE = {
     becomes: 'true',
   },
   17: { file: 'core/merge/edit.ts', code: 'edit.isNew ?', becomes: 'false ?' },
-  18: { file: 'core/merge/byWords.ts', code: '!knowsIds || isListed(one)', becomes: 'true' },
+  18: { file: 'core/merge/writings.ts', code: 'at + tag', becomes: 'at' },
 };
 
 const { values } = parseArgs({

@@ -111,8 +111,9 @@ function noteWrite({ ledger }: World, user: User, story) {
     const clears = wasOwn || (shown && !content && !story.isUndo);
     return ledger.fields.note(user, { ...saved, text: '' }, clears ? ['text'] : [], ['text']);
   }
-  const isSameEntry = wasOwn && !isNew && before.text === shown?.text && user.release !== '0.1.0';
-  const writesWords = !isSameEntry || content.text !== before.text;
+  const isSameEntry = wasOwn && !isNew && before.text === shown?.text;
+  // Every edit from 0.1.0 writes its words again.
+  const writesWords = !isSameEntry || content.text !== before.text || user.release === '0.1.0';
   if (writesWords) ledger.wrote(user, id, content.text);
   if (writesWords) ledger.fields.note(user, { ...saved, ...content }, ['text']);
   if (!isSameEntry) return ledger.entries.began({ ...saved, ...content });

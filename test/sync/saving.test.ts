@@ -34,6 +34,7 @@ test('the badge counts each record from the moment of Save, while the disk is st
 test('a kill at any point after Save never finds "synced" over an entry that is not stored', async () => {
   const phone = await account.phone();
   for (let fuse = 0, wasKilled = true; wasKilled; fuse++) {
+    await phone.save(9, '');
     await phone.sync();
     let saidSynced = false;
     phone.process.fuse = fuse;
@@ -43,6 +44,7 @@ test('a kill at any point after Save never finds "synced" over an entry that is 
     expect(phone.badge).toBe('1 pending');
     await Promise.allSettled(work);
     wasKilled = !phone.process.alive;
+    if (!wasKilled) expect(phone.status).toMatchObject({ pending: 0, problem: null, rejected: 0 });
     await phone.restart();
     expect(saidSynced || wasKilled).toBe(true);
     if (saidSynced) expect(await account.serverTexts()).toContain(`Gym ${fuse}`);
