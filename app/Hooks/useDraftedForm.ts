@@ -113,14 +113,14 @@ export function useDraftedForm<Values extends FieldValues>(options: FormOptions<
   // A full disk must not hold the user here. A draft that it will not give up comes back later.
   const discard = () => finish(() => discardFormDraft(diary, draft).catch(() => undefined));
 
-  const answer = (act?: () => void) => () => {
-    setAsking(false);
-    act?.();
-  };
   const answers = {
-    onSave: answer(keepsDraft ? keepDraft : submit),
-    onDiscard: answer(discard),
-    onKeepEditing: answer(),
+    onSave() {
+      setAsking(false);
+      if (keepsDraft) void keepDraft();
+      else submit();
+    },
+    onDiscard: () => void discard(),
+    onKeepEditing: () => setAsking(false),
   };
 
   return {

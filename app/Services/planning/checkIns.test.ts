@@ -134,7 +134,7 @@ describe('reflection', () => {
 });
 
 test('a draft whose cycle closed elsewhere is marked in that week until discarded', async () => {
-  const { diary, cycle, checkIn, draftOf, type, reflect, pull, setTime, view } =
+  const { diary, cycle, draftOf, type, reflect, pull, setTime, view } =
     await weekAt('2027-01-10T12:00');
   await type('Reflection', ANSWERS);
   await pull('Cycle', { ...cycle, status: 'closed' });
