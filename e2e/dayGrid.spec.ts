@@ -97,24 +97,23 @@ test('a finger scrolls the task strip, even as it drifts, and a pull places a ta
   await seedTasks(seed, EMAIL, 'Book physio', 'Call the bank', 'Send proposal', 'Swim', 'Walk');
   const page = await openPhone({ at: '2027-01-06T06:20' });
   await restart(page);
-  const chip = button(page, 'Send proposal');
-  await chip.click({ trial: true });
   const touch = await finger(page);
-  const flick = async (x, y) => {
-    const from = await centreOf(chip);
+  const flick = async (name, x, y) => {
+    await button(page, name).click({ trial: true });
+    const from = await centreOf(button(page, name));
     await Promise.all([touch.down(from), touch.moveTo({ x: from.x + x, y: from.y + y }, 1)]);
     return from;
   };
-  const before = await flick(-60, 14);
+  const before = await flick('Send proposal', -60, 14);
   await touch.moveTo({ x: 80, y: before.y + 60 });
   await touch.up();
   await expect(button(page, 'Walk')).toBeInViewport({ ratio: 1 });
 
-  await chip.click({ trial: true });
-  await flick(30, 25);
+  await restart(page);
+  await flick('Book physio', 20, 25);
   await touch.moveTo(await centreOf(slot(page, 6, 'B')), 2);
   await touch.up();
-  await expectSlot(page, 6, 'Send proposal, Health', 'B');
+  await expectSlot(page, 6, 'Book physio, Health', 'B');
 });
 
 test('nothing of the grid shows in the notch around "+"', async ({ openPhone, seed }) => {
