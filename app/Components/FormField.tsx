@@ -1,10 +1,16 @@
+import { use, useEffect, useRef, useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
-import { SPACE } from '@Constants/Theme';
+import { useWindowDimensions, View } from 'react-native';
+import { SPACE, TYPE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { AppText } from './AppText';
+import { FormRoom } from './FormScroll';
 import { LengthNote } from './LengthNote';
 import { TextBox, type TextBoxProps } from './TextBox';
+
+const TALL = 96;
+/** A long text scrolls inside its field, which leaves the rest of the room to its label and error. */
+const MOST_OF_THE_ROOM = 0.7;
 
 interface FormFieldProps<Values extends FieldValues, Output> extends TextBoxProps {
   control: Control<Values, unknown, Output>;
@@ -22,8 +28,25 @@ export function FormField<Values extends FieldValues, Output>(
   const { field, fieldState } = useController({ control, name });
   const { value, ref, onChange, onBlur } = field;
   const text: string = value ?? '';
+
+  const room = use(FormRoom);
+  const oneLine = TYPE.heading.lineHeight * useWindowDimensions().fontScale + 2 * SPACE.m;
+  const maxHeight = Math.max(oneLine, MOST_OF_THE_ROOM * room.height);
+  const heights = { minHeight: Math.min(TALL, maxHeight), maxHeight };
+
+  const frame = useRef<View>(null);
+  const [height, setHeight] = useState(0);
+  const [isFocused, setFocused] = useState(false);
+  useEffect(() => {
+    if (isFocused && frame.current) room.reveal(frame.current);
+  }, [isFocused, room, height]);
+
   return (
-    <View style={styles.field}>
+    <View
+      ref={frame}
+      style={styles.field}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <AppText variant="caption" ink="muted" aria-hidden>
         {label}
       </AppText>
@@ -32,8 +55,12 @@ export function FormField<Values extends FieldValues, Output>(
         aria-label={label}
         value={text}
         onChangeText={onChange}
-        onBlur={onBlur}
-        style={[rest.multiline && styles.tall, style]}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur();
+        }}
+        style={[rest.multiline && heights, style]}
         {...rest}
       />
       <LengthNote text={text} limit={limit} error={fieldState.error?.message} />
@@ -41,4 +68,4 @@ export function FormField<Values extends FieldValues, Output>(
   );
 }
 
-const useStyles = themedStyles(() => ({ field: { gap: SPACE.xs }, tall: { minHeight: 96 } }));
+const useStyles = themedStyles(() => ({ field: { gap: SPACE.xs } }));

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { SPACE } from '@Constants/Theme';
+import { View } from 'react-native';
+import { SPACE, TARGET } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { AboveKeyboard } from './AboveKeyboard';
+import { FormScroll } from './FormScroll';
 import { PageHeader } from './PageHeader';
 import { ScreenToast } from './Toast';
 
@@ -22,9 +23,9 @@ export function Page({ title, caption, footer, children }: PageProps) {
   return (
     <AboveKeyboard>
       <PageHeader title={title} caption={caption} onBack={() => navigation.goBack()} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FormScroll style={styles.scroll} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScroll>
       <ScreenToast />
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </AboveKeyboard>
@@ -32,6 +33,8 @@ export function Page({ title, caption, footer, children }: PageProps) {
 }
 
 const useStyles = themedStyles(() => ({
+  // A tall footer gives way, so that a field still shows above the keyboard.
+  scroll: { flex: 1, minHeight: 2 * TARGET },
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.s },
-  footer: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  footer: { flexShrink: 1, gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
 }));

@@ -1,11 +1,12 @@
 import { useWatch } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { WeekdayButton } from '@Components/DateButton';
 import { FormField } from '@Components/FormField';
 import { FormFrame } from '@Components/FormFrame';
 import { FailureNote } from '@Components/FormNotes';
+import { FormScroll } from '@Components/FormScroll';
 import { SegmentPicker } from '@Components/SegmentPicker';
 import { Sheet } from '@Components/Sheet';
 import { COMMON } from '@Constants/Wording/common';
@@ -34,11 +35,7 @@ export function PlanForm({ title, place, view }: PlanFormProps) {
   return (
     <FormFrame leaving={leaving}>
       <Sheet title={title}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.fields}
-        >
+        <FormScroll style={styles.scroll} contentContainerStyle={styles.fields}>
           {view.parent && (
             <AppText ink="muted" numberOfLines={2}>
               {PLAN.under(view.parent.title)}
@@ -82,7 +79,7 @@ export function PlanForm({ title, place, view }: PlanFormProps) {
               ))}
             </View>
           )}
-        </ScrollView>
+        </FormScroll>
         <FailureNote text={failure} />
         <View style={styles.buttons}>
           {remove && (
