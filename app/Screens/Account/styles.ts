@@ -3,8 +3,14 @@ import { themedStyles } from '@Hooks/useTheme';
 
 export const useStyles = themedStyles((palette) => ({
   person: { paddingBottom: SPACE.m, borderBottomWidth: 1, borderBottomColor: palette.rule },
-  plan: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.s },
-  planName: { flexGrow: 1, flexShrink: 1 },
+  plan: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.s,
+  },
+  planName: { flexShrink: 1 },
   status: {
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.xs,

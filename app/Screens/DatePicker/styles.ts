@@ -52,7 +52,8 @@ export const useStyles = themedStyles((palette) => ({
   years: { paddingHorizontal: SPACE.s },
   year: { minWidth: YEAR_WIDTH, paddingHorizontal: 2 },
   months: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.s },
-  month: { minWidth: '16.6%', flexGrow: 1, alignItems: 'center' },
+  // Not `minWidth`: when it breaks lines, Yoga takes that share of the grandparent's width.
+  month: { width: '16.6%', alignItems: 'center' },
   week: { flexDirection: 'row' },
   weekdays: {
     flexDirection: 'row',

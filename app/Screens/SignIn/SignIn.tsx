@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Note } from '@Components/Note';
 import { PrivacyLink } from '@Components/PrivacyLink';
@@ -11,6 +11,8 @@ import { useStyles } from './styles';
 
 export function SignIn({ deletion }: { deletion: DeletionNotice | null }) {
   const styles = useStyles();
+  // Large text needs the sketch's room, to keep the buttons in sight.
+  const hasSketch = useWindowDimensions().fontScale < 1.3;
   return (
     <WholeScreen>
       <View style={styles.welcome}>
@@ -26,7 +28,7 @@ export function SignIn({ deletion }: { deletion: DeletionNotice | null }) {
             {deletion.hasNewWords && <Note icon="create-outline" text={SIGN_IN.newWordsKept} />}
           </View>
         ) : (
-          <DaySketch />
+          hasSketch && <DaySketch />
         )}
       </View>
       <AppText variant="caption" ink="muted" style={styles.hint}>

@@ -119,7 +119,7 @@ export const useStyles = themedStyles((palette) => ({
   leftInput: { position: 'absolute', left: 0, right: 0, maxHeight: TARGET, opacity: 0 },
   replace: { paddingHorizontal: SPACE.m },
 
-  options: { flexShrink: SHRINKS_FIRST, minHeight: TARGET, marginHorizontal: -SPACE.m },
+  options: { flexShrink: SHRINKS_FIRST, minHeight: TARGET - SPACE.s, marginHorizontal: -SPACE.m },
   scrolled: { paddingHorizontal: SPACE.m },
   more: {
     position: 'absolute',

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { tilesHeight } from '@Components/SegmentPicker';
 import { MAX_APP_WIDTH, SPACE, TARGET, TYPE } from '@Constants/Theme';
 
-const MOST_TEXT_SCALE = 1.4;
+const MOST_TEXT_SCALE = 1.3;
 /** The screen width that each of these needs for one line, at the usual text size. */
 const WIDTH_FOR = { header: 260, tools: 300, toolIcons: 360, buttons: 360, largeHeading: 380 };
 
