@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, useMemo, useRef, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -20,6 +20,7 @@ import { Backdrop } from './Backdrop';
 import { Springy } from './Springy';
 import { ScreenToast } from './Toast';
 
+const DRAG_START = 12;
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 const ROUNDED_TOP = { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet };
@@ -33,7 +34,7 @@ export function SheetGrip(props: ViewProps) {
     if (!pull) throw new Error('A grip must be inside a sheet');
     const { pulled, dismiss } = pull;
     return Gesture.Pan()
-      .activeOffsetY(12)
+      .activeOffsetY(DRAG_START)
       .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
       .onEnd(({ translationY, velocityY }, wasReleased) => {
         const isFarOrFast = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
@@ -42,9 +43,20 @@ export function SheetGrip(props: ViewProps) {
       });
   }, [pull]);
 
+  // In a modal on iOS, a pan does not cancel the press under the finger. Taking the touch does.
+  const touchedAt = useRef(0);
+  const takesDrags: ViewProps = {
+    onStartShouldSetResponderCapture({ nativeEvent }) {
+      touchedAt.current = nativeEvent.pageY;
+      return false;
+    },
+    onMoveShouldSetResponderCapture: ({ nativeEvent }) =>
+      nativeEvent.pageY - touchedAt.current >= DRAG_START,
+  };
+
   return (
     <GestureDetector gesture={swipe}>
-      <View collapsable={false} {...KEEPS_FOCUS} {...props} />
+      <View collapsable={false} {...KEEPS_FOCUS} {...takesDrags} {...props} />
     </GestureDetector>
   );
 }
