@@ -25,9 +25,12 @@ export class AppRun {
   private root;
   private tasks = new Map();
 
-  constructor() {
+  constructor(private layout = undefined) {
     jest.resetModules();
-    watchCommits((name) => this.log.renders.push(name));
+    watchCommits(
+      (name) => this.log.renders.push(name),
+      (views) => layout?.noteCommit(views),
+    );
     jest.doMock('react-native/Libraries/ReactNative/AppRegistry', () => ({
       AppRegistry: {
         registerComponent: (_name, provide) => void (this.root = provide),
@@ -95,6 +98,7 @@ export class AppRun {
   }
 
   private takeNext() {
+    this.layout?.catchUp();
     const index = this.queue.findIndex(({ kind }) => !this.held.has(kind));
     return index < 0 ? undefined : this.queue.splice(index, 1)[0];
   }

@@ -1,10 +1,11 @@
 import { AppRun, loaded } from './AppRun';
+import type { Layout } from './layout/Layout';
 import { Disk } from './modules/Disk';
 import { installNativeSide } from './modules/install';
 import { Keyboard } from './modules/Keyboard';
 import { Notifications } from './modules/Notifications';
 import { IS_ANDROID, System } from './modules/System';
-import { panEvents, pointOf, scrollViewTakesTap, selfAndAncestors } from './touches';
+import { keepsPress, panEvents, pointOf, scrollViewTakesTap, selfAndAncestors } from './touches';
 
 // How long a person takes before the next move.
 const PAUSE_MS = 400;
@@ -21,6 +22,8 @@ export class Phone {
   readonly system: System;
   /** Undefined while the app is not running. */
   run?: AppRun;
+  /** Set it before the app opens, to have its views laid out. */
+  layout?: Layout;
   private isAhead = false;
 
   constructor(
@@ -152,6 +155,20 @@ export class Phone {
     return this.wait();
   }
 
+  /** iOS's swipe from the left edge. RNSScreenStack.mm asks the stack's last screen, shown or not. */
+  swipeBack() {
+    const { props } = this.screen.UNSAFE_root.findAll(({ type }) =>
+      /^RNS(Modal)?Screen$/.test(typeof type === 'string' && type),
+    ).at(-1);
+    if (props.stackPresentation === 'push' && props.gestureEnabled !== false) {
+      const report = props.preventNativeDismiss
+        ? props.onNativeDismissCancelled
+        : props.onDismissed;
+      this.run.post(() => void report({ nativeEvent: { dismissCount: 1 } }));
+    }
+    return this.wait();
+  }
+
   // Keys
 
   async type(text) {
@@ -190,7 +207,7 @@ export class Phone {
 
   /** Starts the app's JavaScript with no screen, as Android does for a notification. */
   start() {
-    this.run = new AppRun();
+    this.run = new AppRun(this.layout);
     installNativeSide(this.run, this);
     loaded('../../index');
   }
@@ -244,7 +261,9 @@ export class Phone {
 
   private async pan(element, destination, options) {
     const from = pointOf(element, this.system.window);
-    const { down, rest } = panEvents(element, from, destination(from), options);
+    const to = destination(from);
+    const { down, rest, hasPanned } = panEvents(element, from, to, options);
+    const isPressed = isControl(element) && keepsPress(element, from, to, hasPanned);
     for (const event of down) this.run.emit('onGestureHandlerStateChange', event);
     await this.wait(options.holdMs);
     for (const event of rest) {
@@ -254,6 +273,8 @@ export class Phone {
       );
       await this.wait(FRAME_MS);
     }
+    const { fireEvent } = loaded('@testing-library/react-native');
+    if (isPressed) this.run.post(() => void fireEvent.press(element));
     await this.wait();
   }
 

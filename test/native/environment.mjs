@@ -1,8 +1,10 @@
 import { mkdirSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import { buildSync } from 'esbuild';
+import { openSync } from 'fontkit';
 
 const SERVER_SIDE = ['standIn', 'serverRecords', 'signInFlow'];
 
@@ -23,10 +25,15 @@ function loadServerSide() {
 
 let serverSide;
 
+const openFont = (path) => openSync(createRequire(import.meta.url).resolve(path));
+
 /** Loads the real server outside the sandbox, away from the phone's clock, globals and mocks. */
 export default class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.loadServerSide = () => (serverSide ??= loadServerSide());
+    // Yoga is an ES module, which the sandbox cannot load.
+    const { default: Yoga } = await import('yoga-layout');
+    this.global.layoutTools = { Yoga, openFont };
   }
 }

@@ -5,6 +5,8 @@ import { ROW_HEIGHT } from './modules/views';
 const [UNDETERMINED, FAILED, BEGAN, CANCELLED, ACTIVE, END] = [0, 1, 2, 3, 4, 5];
 const MOVES = 6;
 const SLOP = 10;
+/** A finger can move this far from the middle of a control and still press it. */
+const PRESS_RETENTION = 50;
 
 export function* selfAndAncestors(element) {
   for (let node = element; node; node = node.parent) yield node;
@@ -23,6 +25,22 @@ export const scrollViewTakesTap = (element) =>
     ({ type, props }) =>
       type === 'RCTScrollView' && (props.keyboardShouldPersistTaps ?? 'never') === 'never',
   );
+
+/**
+ * Whether the press under a finger outlives its movement. A view around it can take the touch, and
+ * a pan that starts cancels it, though not in a modal on iOS (RNGestureHandlerManager.mm).
+ */
+export function keepsPress(element, from, to, hasPanned) {
+  const views = [...selfAndAncestors(element)].filter(({ type }) => typeof type === 'string');
+  if (hasPanned && !views.some(({ type }) => type === 'RNSModalScreen')) return false;
+  const isTaken = (question, { x: pageX, y: pageY }) =>
+    views.some(({ props }) => props[question]?.({ nativeEvent: { pageX, pageY } }));
+  return (
+    Math.hypot(to.x - from.x, to.y - from.y) <= PRESS_RETENTION &&
+    !isTaken('onStartShouldSetResponderCapture', from) &&
+    !isTaken('onMoveShouldSetResponderCapture', to)
+  );
+}
 
 /** How far along the movement a pan starts, as PanGestureHandler.kt and RNPanHandler.m decide it. */
 function activation({ config }, { x, y }, holdMs) {
@@ -73,6 +91,7 @@ export function panEvents(element, from, to, { holdMs, isCancelled }) {
   const along = (move) => start + ((1 - start) * (move + 1)) / MOVES;
   return {
     down,
+    hasPanned: true,
     rest: [
       ...losses,
       event(winner, start, ACTIVE, BEGAN),

@@ -11,7 +11,7 @@ const isInText = (fiber) => fiber !== null && (fiber.type === 'Text' || isInText
  * Reports each component of each commit, the way React DevTools finds them. It also objects to bare
  * text, as a phone's renderer does and the test renderer does not. Call before React loads.
  */
-export function watchCommits(report) {
+export function watchCommits(report, afterCommit) {
   function visit(fiber) {
     const { alternate, tag, flags, type } = fiber;
     if (COMPONENT_TAGS.has(tag) && flags & PERFORMED_WORK) report(nameOf(type));
@@ -26,6 +26,9 @@ export function watchCommits(report) {
     isDisabled: false,
     supportsFiber: true,
     inject: () => 1,
-    onCommitFiberRoot: (_renderer, root) => visit(root.current),
+    onCommitFiberRoot(_renderer, root) {
+      visit(root.current);
+      afterCommit(root.containerInfo);
+    },
   };
 }

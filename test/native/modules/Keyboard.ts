@@ -100,7 +100,11 @@ export class Keyboard {
       }
 
       render() {
-        return createElement('TextInput', { ...this.props, value: this.props.text });
+        return createElement('TextInput', {
+          ...this.props,
+          value: this.props.text,
+          readText: () => this.text,
+        });
       }
 
       private followWindow() {

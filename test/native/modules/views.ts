@@ -1,6 +1,6 @@
 import { loaded } from '../AppRun';
 
-/** Nothing is laid out here. Lists take every row to be this high, and all their rows to fit. */
+/** Without a layout, lists take every row to be this high, and all their rows to fit. */
 export const ROW_HEIGHT = 56;
 const LIST_HEIGHT = 1400;
 
@@ -37,7 +37,7 @@ function screenComponent(name, run, InWindow) {
 }
 
 /** Puts our text fields and screens among the inert views of React Native's preset. */
-export function replaceViews(run, { keyboard, system }) {
+export function replaceViews(run, { keyboard, system, layout }) {
   jest.dontMock('react-native/Libraries/Components/TextInput/TextInput');
   const InWindow = loaded('react').createContext(true);
   const registry = loaded('react-native/Libraries/NativeComponent/NativeComponentRegistry');
@@ -53,6 +53,7 @@ export function replaceViews(run, { keyboard, system }) {
     findNodeHandle: (view) => view && (tags.get(view) ?? tags.set(view, tags.size + 1).size),
   }));
 
+  if (layout) return layout.attach(run);
   const MEASURING = '@shopify/flash-list/dist/recyclerview/utils/measureLayout';
   const box = (height) => () => ({ x: 0, y: 0, width: system.window.width, height });
   jest.doMock(MEASURING, () => ({
