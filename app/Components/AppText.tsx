@@ -1,7 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 import { FONT_FAMILY, TYPE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { inkStyle } from '@Utils/cachedStyles';
 
 /** A title is large already. Any larger, and it would leave no room for a field above the keyboard. */
 const MOST_TITLE_SCALE = 1.5;
@@ -19,7 +18,7 @@ export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest 
   return (
     <Text
       maxFontSizeMultiplier={variant === 'title' ? MOST_TITLE_SCALE : undefined}
-      style={[styles.font, styles[variant], inkStyle(colour ?? palette[ink]), style]}
+      style={[styles.font, styles[variant], { color: colour ?? palette[ink] }, style]}
       {...rest}
     />
   );

@@ -1,7 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { fillStyle } from '@Utils/cachedStyles';
 import { inkOn } from '@Utils/colours';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -33,7 +32,7 @@ export function Button(props: ButtonProps) {
       aria-label={label}
       {...rest}
       disabled={busy || rest.disabled}
-      style={[styles.row, kind !== 'link' && styles.filled, fillStyle(fill), style]}
+      style={[styles.row, kind !== 'link' && styles.filled, { backgroundColor: fill }, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={ink} />}
       {icon && !busy && <Icon name={icon} size={18} colour={ink} />}

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { fillStyle } from '@Utils/cachedStyles';
 import { inkOn } from '@Utils/colours';
 import { AppText } from './AppText';
 import { Dot } from './Dot';
@@ -22,7 +21,7 @@ interface ChipProps extends TouchableProps {
 
 /** A chip springs as it appears. Only its ground does, so that a new label costs no more. */
 const Swell = memo(function Swell({ fill }: { fill: string }) {
-  return <Springy motion="swell" style={[useStyles().ground, fillStyle(fill)]} />;
+  return <Springy motion="swell" style={[useStyles().ground, { backgroundColor: fill }]} />;
 });
 
 /**
@@ -43,7 +42,7 @@ export function Chip({ snug, ...props }: ChipProps) {
       style={[styles.target, style]}
       {...rest}
     >
-      <View style={[styles.pill, snug && styles.snug, fillStyle(fill)]}>
+      <View style={[styles.pill, snug && styles.snug, { backgroundColor: fill }]}>
         {!rest.role && <Swell fill={fill} />}
         {icon ? <Icon name={icon} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>

@@ -2,9 +2,10 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { Text } from 'react-native';
 import { useTheme } from '@Hooks/useTheme';
-import { inkStyle, stylePer } from '@Utils/cachedStyles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+const GLYPH = { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } as const;
 
 interface IconProps {
   name: IconName;
@@ -22,14 +23,9 @@ export const Icon = memo(function Icon({ name, size = 20, colour }: IconProps) {
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[glyphStyle(size), inkStyle(colour ?? palette.ink)]}
+      style={[GLYPH, { fontSize: size, color: colour ?? palette.ink }]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 });
-
-const glyphStyle = stylePer(
-  (fontSize: number) =>
-    ({ fontSize, fontFamily: Ionicons.getFontFamily(), userSelect: 'none' }) as const,
-);

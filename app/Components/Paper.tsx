@@ -10,7 +10,6 @@ import { FONT_FAMILY, MAX_APP_WIDTH, PALETTES } from '@Constants/Theme';
 import { PaletteContext, themedStyles } from '@Hooks/useTheme';
 import { paintWindow } from '@Services/settings/paintWindow';
 import { useToneStore } from '@Stores/toneStore';
-import { fillStyle } from '@Utils/cachedStyles';
 
 void preventAutoHideAsync();
 
@@ -28,7 +27,7 @@ export function Paper({ children }: PropsWithChildren) {
   }, [ready]);
 
   return (
-    <View style={[styles.page, fillStyle(palette.page)]}>
+    <View style={[styles.page, { backgroundColor: palette.page }]}>
       <StatusBar style={barInk} />
       <NavigationBar style={barInk} />
       <View role="main" style={styles.column}>

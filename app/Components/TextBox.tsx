@@ -2,7 +2,6 @@ import type { Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILY, RADIUS, SPACE, TYPE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { stylePer } from '@Utils/cachedStyles';
 import { withAlpha } from '@Utils/colours';
 
 // No `maxLength`: it cuts pasted text, breaks Korean composition, and on iOS can report empty text.
@@ -24,17 +23,17 @@ export function TextBox({ tint, style, ...rest }: TextBoxProps) {
       selectionColor={Platform.OS === 'android' ? withAlpha(caret, 0.35) : caret}
       placeholderTextColor={palette.muted}
       keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-      style={[styles.box, tintStyle(tint), style]}
+      style={[styles.box, tint !== undefined && tinted(tint), style]}
       {...rest}
     />
   );
 }
 
-const tintStyle = stylePer((tint: string) => ({
+const tinted = (tint: string) => ({
   borderColor: tint,
   outlineColor: tint,
   backgroundColor: withAlpha(tint, 0.2),
-}));
+});
 
 const useStyles = themedStyles((palette) => ({
   box: {

@@ -6,7 +6,6 @@ import { DAY } from '@Constants/Wording/day';
 import { useSegment } from '@Hooks/usePlatform';
 import { useTheme } from '@Hooks/useTheme';
 import type { Found } from '@Services/entries/searchEntries';
-import { fillStyle } from '@Utils/cachedStyles';
 import { spanLabel } from '@Utils/changeLabels';
 import { dateLabel } from '@Utils/dateLabels';
 import { useStyles } from '../styles';
@@ -33,7 +32,11 @@ export const FoundRow = memo(function FoundRow({ found, row, isPlanned, onPick }
       style={styles.found}
     >
       <View
-        style={[styles.foundColour, { borderColor: colour }, !isPlanned && fillStyle(colour)]}
+        style={[
+          styles.foundColour,
+          { borderColor: colour },
+          !isPlanned && { backgroundColor: colour },
+        ]}
       />
       <AppText>{found.text}</AppText>
       <AppText variant="small" ink="muted">
