@@ -39,7 +39,7 @@ export function isSameContent(one: Chosen | null, other: Chosen | null): boolean
 }
 
 /** The entry as it is now, with only those fields changed in which `after` differs from `before`. */
-export function withChanges(now: Chosen, before: Chosen, after: Chosen): Chosen {
+export function withEditsSince(now: Chosen, before: Chosen, after: Chosen): Chosen {
   return Object.fromEntries(
     CHOSEN_FIELDS.map((name) => [name, (after[name] === before[name] ? now : after)[name]]),
   ) as Chosen;

@@ -29,7 +29,7 @@ export interface PlanItemPlace {
   id?: string;
   parentId: string;
   weekStart: CalendarDate;
-  /** The date that a new task's form first offered, which a reopened draft must keep. */
+  /** The date that a new task's form first showed, which a reopened draft must keep. */
   date?: CalendarDate;
 }
 

@@ -19,7 +19,7 @@ export interface FillChange extends SlotPosition {
 
 const hoursEverHeld = (routine: Routine) => new Set(periodsOf(routine).map(({ hour }) => hour));
 
-/** Where a routine would go on a date, earliest first. The day of a move can offer two places. */
+/** Where a routine would go on a date, earliest first. The day of a move can have two places. */
 export function placesOn(date: CalendarDate, routine: Routine): Fill[] {
   return [...hoursEverHeld(routine)]
     .sort((a, b) => a - b)
@@ -34,7 +34,7 @@ export function placesOn(date: CalendarDate, routine: Routine): Fill[] {
 }
 
 /** The latest dates up to `last` that a routine may fill with a wanted text, at most `count`. */
-export function datesOffered(
+export function datesDue(
   routine: Routine,
   isWanted: (text: string) => boolean,
   last: CalendarDate,

@@ -79,10 +79,10 @@ function createEditorStore(diary: Diary) {
     return outcome.report;
   }
 
-  function toast(text: string, offersHistory: boolean): void {
+  function toast(text: string, isOfStep: boolean): void {
     const { done, undone } = view.getState().editor;
     const [undo, redo] = [() => send({ type: 'undo' }), () => send({ type: 'redo' })];
-    if (!offersHistory) return showToast(text);
+    if (!isOfStep) return showToast(text);
     showToast(text, done.length > 0 ? undo : undefined, undone.length > 0 ? redo : undefined);
   }
 

@@ -12,13 +12,15 @@ export const weekdayLabel = (weekday: number, pattern = 'EEE') =>
 
 /** "Mon–Wed, Fri, Sat": three or more days in a row make a range. */
 export function weekdaysLabel(weekdays: readonly number[]): string {
-  const runs: string[][] = [];
+  const ranges: string[][] = [];
   for (const day of WEEKDAYS.filter((each) => weekdays.includes(each))) {
-    if (!weekdays.includes(day - 1)) runs.push([]);
-    runs.at(-1)?.push(weekdayLabel(day));
+    if (!weekdays.includes(day - 1)) ranges.push([]);
+    ranges.at(-1)?.push(weekdayLabel(day));
   }
-  if (runs[0]?.length === WEEKDAYS.length) return 'Every day';
-  return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
+  if (ranges[0]?.length === WEEKDAYS.length) return 'Every day';
+  return ranges
+    .flatMap((range) => (range.length > 2 ? `${range[0]}–${range.at(-1)}` : range))
+    .join(', ');
 }
 
 type WeeklyHours = Pick<RoutineFields, 'hour' | 'hours' | 'weekdays'>;

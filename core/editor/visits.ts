@@ -3,7 +3,7 @@ import {
   contentOf,
   isSameContent,
   NO_CONTENT,
-  withChanges,
+  withEditsSince,
   type EntryContent,
 } from '../entryContent';
 import { slotsAfter } from '../slotChanges';
@@ -70,7 +70,7 @@ export function followEntry<Draft extends SlotDraft>(draft: Draft, slots: DaySlo
   ).map((hour) => [hour, fresh.seen[hour]]);
   return {
     ...draft,
-    edit: { ...edit, ...withChanges(fresh.opened, opened, edit) },
+    edit: { ...edit, ...withEditsSince(fresh.opened, opened, edit) },
     opened: fresh.opened,
     seen: { ...draft.seen, ...Object.fromEntries(shown) },
   };

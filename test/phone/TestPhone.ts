@@ -3,7 +3,6 @@ import Database from 'better-sqlite3';
 import { type Device } from '@Services/account/Device';
 import { OpenAccount } from '@Services/account/OpenAccount';
 import { Diary } from '@Services/database/Diary';
-import { listOutbox } from '@Services/sync/outbox';
 import { signedInSession } from '../serverRecords';
 import type { StandIn } from '../standIn';
 import { AppProcess, KilledError } from './AppProcess';
@@ -50,7 +49,11 @@ export class TestPhone {
   }
 
   outbox() {
-    return this.diary.read(listOutbox);
+    return this.diary.read(async ({ sql }) => {
+      const rows = await sql.all(`SELECT id, entity, record_id AS recordId, op, payload,
+        queued_at AS queuedAt, rejection FROM outbox ORDER BY position`);
+      return rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) }));
+    });
   }
 
   sync() {

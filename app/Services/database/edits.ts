@@ -44,7 +44,7 @@ export async function editOver<E extends Entity>(
   edit: Partial<Edit> = {},
 ): Promise<RecordTypes[E]> {
   const { at = stampEdit(writer.now(), stored?.updatedAt), replaces = [] } = edit;
-  const fields = withChanges(entity, stored, changes);
+  const fields = checkedRecord(entity, stored, changes);
   const dismisses = otherTextsOf(entity, stored).some((text) => replaces.includes(text));
   const doesMore = dismisses || edit.restates?.length || edit.offers?.length;
   if (stored && !doesMore && isEqual(fields, stored)) return stored;
@@ -60,7 +60,7 @@ export async function seedRecord<E extends Entity>(
   fields: Unstamped<E>,
 ): Promise<RecordTypes[E]> {
   const stored = await getRecord(writer, entity, fields.id);
-  return stored ?? store(writer, entity, undefined, withChanges(entity, undefined, fields));
+  return stored ?? store(writer, entity, undefined, checkedRecord(entity, undefined, fields));
 }
 
 /** Writes or withdraws a routine's fill in place of `stored`. Any edit made elsewhere beats it. */
@@ -69,7 +69,7 @@ export function refillEntry(
   stored: DiaryEntry | undefined,
   fields: Unstamped<'DiaryEntry'>,
 ): Promise<DiaryEntry> {
-  const fill = withChanges('DiaryEntry', undefined, fields);
+  const fill = checkedRecord('DiaryEntry', undefined, fields);
   return store(writer, 'DiaryEntry', stored, stored ? refilledEntry(stored, fill) : fill);
 }
 
@@ -100,7 +100,7 @@ async function store<E extends Entity>(
 }
 
 /** Checks the changes as the server will, so that nothing is queued that it would reject. */
-function withChanges<E extends Entity>(
+function checkedRecord<E extends Entity>(
   entity: E,
   stored: RecordTypes[E] | undefined,
   changes: object,

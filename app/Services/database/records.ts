@@ -45,7 +45,7 @@ export async function listLive<E extends Entity>(reader: Reader, entity: E, scop
   return (await listRecords(reader, entity, scopes)).filter((record) => !record.deleted);
 }
 
-const phraseOf = ({ entity, record }: EntityRecord) =>
+const searchKeyOf = ({ entity, record }: EntityRecord) =>
   entity === 'DiaryEntry' && 'text' in record && !record.deleted ? foldText(record.text) : null;
 
 /** Stores rows as they are, in one statement, with no merge and no outbox item. */
@@ -53,7 +53,7 @@ export async function putRecords(writer: Writer, changes: EntityRecord[]): Promi
   const rows = changes.map((change) => {
     const scope = scopeOf(change);
     writer.touch(change.entity, scope);
-    return [change.record.id, change.entity, scope, phraseOf(change), change.record];
+    return [change.record.id, change.entity, scope, searchKeyOf(change), change.record];
   });
   await writer.sql.run(
     `INSERT OR REPLACE INTO records (id, entity, scope, phrase, data)

@@ -1,6 +1,6 @@
 import { hasBegun, type CalendarDate, type LocalTime } from '@Core/calendar';
 import type { DiaryEntry, Routine } from '@Core/records';
-import { datesOffered, entriesShown } from '@Core/routineFill';
+import { datesDue, entriesShown } from '@Core/routineFill';
 import type { Span } from '@Core/spans';
 import { compareText } from '@Core/stamps';
 import { foldText } from '@Core/text';
@@ -62,8 +62,8 @@ export async function searchEntries(reader: Reader, typed: string, now: LocalTim
 /** Each date's matching blocks, newest date first: at least `wanted` dates, if there are that many. */
 async function findUpToToday(search: Search, wanted: number, tried = wanted): Promise<Found[][]> {
   const { routines, matches, today } = search;
-  const offered = routines.flatMap((routine) => datesOffered(routine, matches, today, tried));
-  const dates = [...new Set([...offered, ...(await datesStored(search, tried))])]
+  const due = routines.flatMap((routine) => datesDue(routine, matches, today, tried));
+  const dates = [...new Set([...due, ...(await datesStored(search, tried))])]
     .sort((a, b) => compareText(b, a))
     .slice(0, tried);
 
@@ -73,7 +73,7 @@ async function findUpToToday(search: Search, wanted: number, tried = wanted): Pr
     `scope IN (SELECT value FROM json_each(?))
      AND (+scope IN (SELECT value FROM json_each(?)) OR ${MATCHES})`,
     JSON.stringify(dates),
-    JSON.stringify(offered),
+    JSON.stringify(due),
   );
   const byDate = new Map(dates.map((date) => [date, [] as DiaryEntry[]]));
   for (const entry of entries) byDate.get(entry.date)?.push(entry);

@@ -1,6 +1,6 @@
 import { CHANGES } from '@Constants/Wording/editor';
 import { calendarDateOf } from '@Core/calendar';
-import { withChanges, type EntryContent } from '@Core/entryContent';
+import { withEditsSince, type EntryContent } from '@Core/entryContent';
 import { entryId } from '@Core/ids';
 import { isAutomatic } from '@Core/merge';
 import type { DiaryEntry } from '@Core/records';
@@ -64,5 +64,5 @@ function storedEntryAfter(stored: DiaryEntry, content: EntryContent, write: Entr
   const { shown, isNew } = write;
   if (isNew || stored.deleted || isAutomatic(stored)) return undefined;
   if (stored.text !== shown?.text) return undefined;
-  return { ...content, ...withChanges(stored, shown, content) };
+  return { ...content, ...withEditsSince(stored, shown, content) };
 }

@@ -25,8 +25,6 @@ async function selectItems({ sql }: Reader, query: string, ...values: SqlValue[]
   return rows.map((row): OutboxItem => ({ ...row, payload: JSON.parse(row.payload) }));
 }
 
-export const listOutbox = (reader: Reader) => selectItems(reader, `${ITEMS} ORDER BY position`);
-
 export const listSendable = (reader: Reader, limit: number) =>
   selectItems(reader, `${ITEMS} WHERE rejection IS NULL ORDER BY position LIMIT ?`, limit);
 
