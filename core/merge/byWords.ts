@@ -50,8 +50,10 @@ function identify(sent: Writing, held: Writing[], edit: WordedEdit, newTag: stri
   if (known) return { ...sent, tag: known.tag };
 
   // New words count as a rewording only if the notes say that the colour and task were left alone.
-  const isRewording = notes && ENTRY_DETAILS.every((name) => lastChangeOf(name, notes) !== sent.at);
+  const isSaved = sent.text === edit.text;
+  const isRewording =
+    isSaved && notes && ENTRY_DETAILS.every((name) => lastChangeOf(name, notes) !== sent.at);
   const reworded = isRewording && held.find(({ text }) => text && text === replaces[0]);
-  const tag = ((isLeftAlone || sent.text === edit.text) && sent.tag) || newTag;
+  const tag = ((isLeftAlone || isSaved) && sent.tag) || newTag;
   return { ...sent, tag, first: reworded ? entryOf(reworded) : undefined };
 }

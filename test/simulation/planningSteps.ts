@@ -84,11 +84,13 @@ export const PLANNING_STEPS = {
       ? deletePlanItem(diary, entity, id)
       : changePlanItem(diary, entity, id, changes));
     const changed = deletes ? ['deleted'] : Object.keys(changes);
-    return { note: ({ fields }) => fields.note(user, user.stored(id), changed) };
+    const under = deletes && entity === 'Goal' ? tasksOf([goals[0]]) : [];
+    const saved = [{ id }, ...under].map((one) => user.stored(one.id));
+    return { note: ({ fields }) => saved.forEach((one) => fields.note(user, one, changed)) };
   }),
 
-  /** A later release adds a goal with a field that these phones do not know. */
-  planInLaterRelease: inWeek(async ({ world, plan: { cycle } }) => {
+  /** A later release adds a goal with a field that these phones do not know, and one may rename it. */
+  planInLaterRelease: inWeek(async ({ world, user, plan: { cycle }, pick }) => {
     const goal = {
       id: world.newId(),
       cycleId: cycle.id,
@@ -100,6 +102,11 @@ export const PLANNING_STEPS = {
     // No phone holds it yet, so a restore would lose it.
     world.backup = null;
     world.ledger.fields.note({}, saved, ['priority']);
+    if (pick % 2) return;
+    await user.syncCalmly();
+    const title = world.newText();
+    const renamed = await changePlanItem(user.phone.diary, 'Goal', goal.id, { title });
+    world.ledger.fields.note(user, renamed, ['title']);
   }),
 
   savePulse: inWeek(async ({ world, user, diary, plan: { cycle, pulse }, pick }) => {

@@ -92,7 +92,7 @@ export async function sendEvents(world: World, user: User, events) {
 function noteWrite({ ledger }: World, user: User, story) {
   const { content, shown, isNew, movedTo, seen, before, saved, otherTexts: putBack = [] } = story;
   const { id } = saved;
-  const held = before ? [before.text, ...before.otherTexts] : [];
+  const held = [shown?.fromRoutineId && shown.text, before?.text, ...(before?.otherTexts ?? [])];
   // Undo gives words back to their routine, and puts a version that was chosen back on offer.
   const stays = [!content?.fromRoutineId && content?.text, !saved.fromRoutineId && saved.text];
   const gone = seen
@@ -100,6 +100,7 @@ function noteWrite({ ledger }: World, user: User, story) {
     .filter((text) => text === shown?.text || !saved.otherTexts.includes(text));
   if (movedTo) for (const text of gone) ledger.sawMoved(user, id, text);
   else ledger.sawDestroyed(user, id, gone);
+  if (content?.fromRoutineId) ledger.sawDestroyed(user, id, [content.text]);
   for (const text of putBack) {
     ledger.wrote(user, id, text);
     ledger.entries.began({ ...saved, text, ...story.otherDetails?.[text] });
