@@ -37,7 +37,9 @@ describe.each(ENGINES)('limits on %s', (engine) => {
     const texts = Array.from({ length: recordTexts }, (_, n) => `Text ${n}`);
     await phone.push(texts.map((text, n) => entry({ text, updatedAt: at(n) })));
     const next = entry({ text: 'One more', updatedAt: at(200) });
-    expect(reasons(await phone.push([next]))).toEqual([expect.stringContaining('Too many texts')]);
+    expect(reasons(await phone.push([next]))).toEqual([
+      expect.stringContaining('Too many versions'),
+    ]);
     expect(await phone.records()).toMatchObject([
       { text: texts.at(-1), otherTexts: texts.slice(0, -1) },
     ]);
