@@ -20,13 +20,15 @@ const screensOn = (platform) => ({
       'babel-jest',
       {
         configFile: require.resolve('./test/native/babel.config.js'),
-        caller: { name: 'metro', bundler: 'jest', platform },
+        caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
       },
     ],
   },
   // React Native's packages ship code that Node cannot run as it is.
   transformIgnorePatterns: [
     '/node_modules/(?!.*(react-native|expo|navigation|flash-list|tanstack|uuid|zod))',
+    // These parts of them are CommonJS already, and compiling is most of a first run's time.
+    '/node_modules/(@testing-library/|.*(\\.cjs|/commonjs/.*\\.js)$)',
   ],
   moduleNameMapper: aliases,
 });
