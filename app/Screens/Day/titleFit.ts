@@ -15,12 +15,13 @@ const LEAST_WITH_BADGE_ICON = 190;
 export type TitleRoom = ReturnType<typeof titleRoom>;
 
 /** Shares the title row between the date, the sync badge, Today and Search. */
-export function titleRoom(windowWidth: number, fontScale: number) {
+export function titleRoom(windowWidth: number, fontScale: number, hasSyncTrouble = false) {
   const scale = Math.min(fontScale, MOST_HEADER_SCALE);
   const line = Math.min(windowWidth, MAX_APP_WIDTH) - SPACE.l - ICON;
   const beside = line - (BADGE_TEXT + TODAY_TEXT) * scale - 3 * SPACE.m - TARGET;
   const hasOwnLine = beside < LEAST_BESIDE_BUTTONS;
-  const hasBadgeIcon = beside >= LEAST_WITH_BADGE_ICON;
+  // "2 pending" does not say that the phone is offline, so trouble always gets its icon.
+  const hasBadgeIcon = hasSyncTrouble || beside >= LEAST_WITH_BADGE_ICON;
   const width = hasOwnLine ? line - SPACE.l : beside - (hasBadgeIcon ? ICON : 0);
   return { width, scale, hasOwnLine, hasBadgeIcon };
 }

@@ -1,8 +1,5 @@
-import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-
-// By default the library polls a Google address. Our own requests show whether the server is there.
-NetInfo.configure({ reachabilityShouldRun: () => false });
+import { onNetworkNews } from '../device/network';
 
 /** Both sources repeat themselves, so only a change from `true` onwards is passed on. */
 function changesOnly(listener: (value: boolean) => void) {
@@ -13,8 +10,7 @@ function changesOnly(listener: (value: boolean) => void) {
 }
 
 export function watchConnection(listener: (connected: boolean) => void): () => void {
-  const tell = changesOnly(listener);
-  return NetInfo.addEventListener(({ isConnected }) => tell(isConnected !== false));
+  return onNetworkNews(changesOnly(listener));
 }
 
 export function watchForeground(listener: (inFront: boolean) => void): () => void {

@@ -5,6 +5,7 @@ import { Icon } from '@Components/Icon';
 import { IconButton } from '@Components/IconButton';
 import { Touchable } from '@Components/Touchable';
 import { DAY } from '@Constants/Wording/day';
+import { useSyncStatus } from '@Hooks/useAccount';
 import { useDay, useShowNow } from '@Hooks/useDay';
 import { useClockStore } from '@Stores/clockStore';
 import { relativeDayLabel } from '@Utils/dateLabels';
@@ -42,7 +43,8 @@ export function DayTitle() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const room = titleRoom(width, fontScale);
+  const hasSyncTrouble = useSyncStatus(({ problem, rejected }) => problem !== null || rejected > 0);
+  const room = titleRoom(width, fontScale, hasSyncTrouble);
   return (
     <View style={styles.titleRow}>
       <DateHeading room={room} />

@@ -25,9 +25,8 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
   const label = useSyncStatus((status) => SYNC.badge[badgeStateOf(status)](status.pending));
   const isSaving = useSyncStatus((status) => status.isSaving);
   const icon = useSyncStatus(iconOf);
-  // The words leave a rejection out, so even a narrow badge shows its icon.
-  const isRejected = useSyncStatus((status) => status.rejected > 0);
-  const colour = isRejected ? palette.danger : palette.ink;
+  const needsUser = useSyncStatus(({ rejected, conflicts }) => rejected + conflicts > 0);
+  const colour = needsUser ? palette.danger : palette.ink;
 
   return (
     <Touchable
@@ -36,7 +35,7 @@ export function SyncBadge({ hasIcon }: { hasIcon: boolean }) {
       onPress={() => navigation.navigate('SyncDetails')}
     >
       <View style={styles.badge}>
-        {(hasIcon || isRejected) && <Icon name={icon} size={16} colour={colour} />}
+        {hasIcon && <Icon name={icon} size={16} colour={colour} />}
         <AppText variant="caption" colour={colour} {...HEADER_TEXT}>
           {label}
         </AppText>
