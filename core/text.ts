@@ -54,10 +54,12 @@ export function phraseOf(text: string): string {
 // leave them out, whereas the marks of Indic scripts, Thai and kana change the word.
 const OPTIONAL_MARKS = /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]|\u0640/g;
 
+const APOSTROPHES = /\b'/g;
+
 /**
- * The form in which typed text is matched: as `phraseOf`, and without accents. Phones store it, so
- * a change to either needs a migration.
+ * The form in which typed text is matched: as `phraseOf`, without accents or apostrophes. Phones
+ * store it, so a change to either needs a migration.
  */
 export function foldText(text: string): string {
-  return deburr(phraseOf(text)).replace(OPTIONAL_MARKS, '').trim();
+  return deburr(phraseOf(text)).replace(OPTIONAL_MARKS, '').replace(APOSTROPHES, '').trim();
 }

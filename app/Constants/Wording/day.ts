@@ -18,6 +18,7 @@ export const DAY = {
   copyFrom: 'Copy from…',
   copyInto: (date: string) => `Choose a day to copy into the empty slots of ${date}.`,
   search: 'Search entries',
+  backToResults: 'The magnifier leads back to your results.',
   clearSearch: 'Clear search',
   showEarlier: 'Show earlier',
   plans: 'Planned',
@@ -50,6 +51,6 @@ export const DAY = {
   placeHint: 'Then choose a slot for it',
   tapToPlace: (text: string) => `Tap a slot for “${text}”`,
   tapToMove: (text: string, count: number) =>
-    `Tap a slot for “${text}”${count > 1 ? ' to start in' : ''}, on any day`,
+    `Tap a slot for ${hours(count)} of “${text}”, on any day`,
   quickAction: 'Log this hour',
 } as const;

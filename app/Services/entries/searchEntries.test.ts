@@ -36,6 +36,7 @@ test.each([
   ['ΟΔΟΣ', 'οδός', true],
   ['会議', '朝の会議室', true],
   ["mum's", 'Mum’s birthday', true],
+  ['mums', 'Mum’s birthday', true],
   ['michal', 'Obiad z Michałem', true],
   ['%', 'Gym', false],
   ['g_m', 'Gym', false],

@@ -1,14 +1,14 @@
 import { hasBegun, type CalendarDate, type LocalTime } from '@Core/calendar';
 import type { DiaryEntry, Routine } from '@Core/records';
 import { datesDue, entriesShown } from '@Core/routineFill';
-import type { Span } from '@Core/spans';
+import { areAlike, type Span } from '@Core/spans';
 import { compareText } from '@Core/stamps';
 import { foldText } from '@Core/text';
 import type { Reader } from '../database/Diary';
 import { listRecords, selectData } from '../database/records';
 
 /** A block that matches. A lone entry is a block of one hour. */
-export type Found = Span & Pick<DiaryEntry, 'text' | 'segmentId'>;
+export type Found = Span & Pick<DiaryEntry, 'text' | 'segmentId' | 'fromRoutineId'>;
 
 interface Search {
   reader: Reader;
@@ -112,11 +112,11 @@ async function selectEntries({ reader, terms }: Search, condition: string, ...va
 function blocksOf(entries: Omit<Found, 'hours'>[]): Found[] {
   const blocks: Found[] = [];
   entries.sort((a, b) => compareText(a.date + a.slot, b.date + b.slot) || a.hour - b.hour);
-  for (const { date, hour, slot, text, segmentId } of entries) {
+  for (const { date, hour, slot, text, segmentId, fromRoutineId } of entries) {
     const last = blocks.at(-1);
     const follows = last?.date === date && last.slot === slot && last.hour + last.hours === hour;
-    if (follows && last.text === text && last.segmentId === segmentId) last.hours += 1;
-    else blocks.push({ date, hour, slot, hours: 1, text, segmentId });
+    if (follows && areAlike(last, { text, segmentId })) last.hours += 1;
+    else blocks.push({ date, hour, slot, hours: 1, text, segmentId, fromRoutineId });
   }
   return blocks.sort((a, b) => compareText(a.date, b.date) || a.hour - b.hour);
 }

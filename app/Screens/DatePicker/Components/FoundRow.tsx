@@ -24,7 +24,8 @@ export const FoundRow = memo(function FoundRow({ found, row, isPlanned, onPick }
   const segment = useSegment(found.segmentId);
   const colour = segment?.colour ?? palette.neutral;
   const time = `${dateLabel(found.date, 'EEE d MMM yyyy')}, ${spanLabel(found)}`;
-  const when = isPlanned ? DAY.plannedFor(time) : time;
+  const source = found.fromRoutineId ? `, ${DAY.routine}` : '';
+  const when = (isPlanned ? DAY.plannedFor(time) : time) + source;
   return (
     <Touchable
       aria-label={[found.text, segment?.name, when].filter(Boolean).join(', ')}

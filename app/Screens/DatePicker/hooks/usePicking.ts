@@ -1,3 +1,4 @@
+import { DAY } from '@Constants/Wording/day';
 import type { CalendarDate } from '@Core/calendar';
 import type { Span } from '@Core/spans';
 import { useDayStore, useShowNow } from '@Hooks/useDay';
@@ -5,6 +6,7 @@ import { useDismiss } from '@Hooks/useDismiss';
 import { useEditor } from '@Hooks/useEditor';
 import { tickClock } from '@Stores/clockStore';
 import { pointOut } from '@Stores/gridStore';
+import { showToast } from '@Utils/toasts';
 
 /** A pick closes the picker and goes to that date, or copies from it if there is a `copyTo`. */
 export function usePicking(copyTo: CalendarDate | undefined) {
@@ -21,7 +23,9 @@ export function usePicking(copyTo: CalendarDate | undefined) {
 
   async function pickEntry(span: Span) {
     await pickDate(span.date);
-    if (!copyTo) pointOut(span);
+    if (copyTo) return;
+    pointOut(span);
+    showToast(DAY.backToResults);
   }
 
   function pickToday() {
