@@ -7,6 +7,7 @@ import { HOURS } from '@Core/slots';
 import { useShares } from '@Hooks/useShares';
 import { themedStyles } from '@Hooks/useTheme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const LABEL = { variant: 'small', maxFontSizeMultiplier: 1.3 } as const;
@@ -34,6 +35,7 @@ export const HoursBar = memo(function HoursBar(props: TouchableProps & { days: S
             {DAY.hoursPlanned(planned)}
           </AppText>
         )}
+        <Icon name={rest['aria-expanded'] ? 'chevron-up' : 'chevron-down'} size={12} />
       </View>
       <View style={styles.bar}>
         {parts('logged')}
@@ -45,7 +47,7 @@ export const HoursBar = memo(function HoursBar(props: TouchableProps & { days: S
 });
 
 const useStyles = themedStyles((palette) => ({
-  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
   bar: {
     height: 8,
     flexDirection: 'row',

@@ -137,7 +137,7 @@ export const REFLECTION = {
     skipped: 'Skipped',
   },
   unanswered: 'Not answered',
-  closesCycle: 'Submitting closes this cycle for good.',
+  closesCycle: 'There are three questions. Submitting closes this cycle for good.',
   submitted: (percent: number) => `Reflection saved. The cycle closed at ${percent}%.`,
   skip: 'Skip reflection',
   skipQuestion: (drafted: { pulse: boolean; reflection: boolean }) => ({
