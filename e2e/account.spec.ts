@@ -84,11 +84,13 @@ test('sign-out asks first only while something is unsent', async ({ openPhone, s
   await expectSignedOut(page);
 });
 
-test('sign-out asks first about a draft', async ({ openPhone }) => {
+test('sign-out asks first about a draft', async ({ openPhone, seed }) => {
+  await seed(EMAIL, [{ entity: 'Cycle', weekStart: '2027-01-04', status: 'open' }]);
   const page = await openPhone();
-  await button(page, 'Log an hour').click();
-  await page.getByRole('textbox', { name: 'Entry' }).fill('Half a thought');
-  await page.keyboard.press('Escape');
+  await openTab(page, 'Week');
+  await button(page, 'Pulse').click();
+  await page.getByRole('textbox').fill('Half a thought');
+  await button(page, 'Back').click();
   await openAccount(page);
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('1 draft not yet saved');

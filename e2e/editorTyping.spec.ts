@@ -123,6 +123,7 @@ test('a planned day is corrected, and Undo and Redo walk through it', async ({
   ]);
   const page = await openPhone();
   await openSlot(page, 11);
+  await expect(page.getByText('Only 11:00–12:00 is selected')).toBeVisible();
   await page.getByRole('switch', { name: 'All 4 hours' }).tap();
   await radio(page, 'Until 12:00').tap();
   await expect(page.getByText('Takes Work out of 12:00–13:00')).toBeVisible();

@@ -14,6 +14,8 @@ const MOST_TEXT_SCALE = 1.4;
 
 interface LeaveQuestionProps {
   question: string;
+  /** Save would only lead back to the field and its error. */
+  isInvalid?: boolean;
   onSave: () => void;
   onDiscard: () => void;
   onKeepEditing: () => void;
@@ -23,7 +25,8 @@ interface LeaveQuestionProps {
  * Asks what to do with unsaved changes. Put it last in a view that fills the screen. It is no route
  * of its own, so the field beneath keeps its keyboard.
  */
-export function LeaveQuestion({ question, onSave, onDiscard, onKeepEditing }: LeaveQuestionProps) {
+export function LeaveQuestion(props: LeaveQuestionProps) {
+  const { question, isInvalid, onSave, onDiscard, onKeepEditing } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
 
@@ -39,9 +42,19 @@ export function LeaveQuestion({ question, onSave, onDiscard, onKeepEditing }: Le
       <View role="alertdialog" aria-label={question} style={styles.card}>
         <AppText maxFontSizeMultiplier={MOST_TEXT_SCALE}>{question}</AppText>
         <View style={styles.answers}>
-          <Button kind="plain" label={COMMON.keepEditing} onPress={onKeepEditing} {...answer} />
+          <Button
+            kind={isInvalid ? 'main' : 'plain'}
+            label={COMMON.keepEditing}
+            onPress={onKeepEditing}
+            {...answer}
+          />
           <Button kind="danger" label={COMMON.discard} onPress={onDiscard} {...answer} />
-          <Button label={COMMON.save} onPress={onSave} {...answer} />
+          <Button
+            kind={isInvalid ? 'plain' : 'main'}
+            label={COMMON.save}
+            onPress={onSave}
+            {...answer}
+          />
         </View>
       </View>
     </View>

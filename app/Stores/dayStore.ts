@@ -125,11 +125,15 @@ export class DayStore {
     for (const [key, state] of Object.entries(slots)) {
       slots[key] = keepIfEqual(held?.slots[key] ?? BLANK_SLOT, state);
     }
+    const placed = changes.map(
+      ({ address, entry }) => address.date === date && entry.content?.taskId,
+    );
+    const unplacedTasks = day.unplacedTasks.filter(({ id }) => !placed.includes(id));
     const next = keepIfEqual(held, {
       ...day,
       slots,
       tasks: keepIfEqual(held?.tasks, day.tasks),
-      unplacedTasks: keepIfEqual(held?.unplacedTasks, day.unplacedTasks),
+      unplacedTasks: keepIfEqual(held?.unplacedTasks, unplacedTasks),
     });
     if (next !== held) this.state.setState({ days: { ...days, [date]: next } });
   }

@@ -63,7 +63,8 @@ function stepLabel(step: Step): string {
 export function stepName({ action, at, changes }: Step): string {
   if (action !== 'save' && action !== 'place') return STEPS[action];
   const { written, emptied, dropped, isRecolouring } = summarise(changes);
-  if (written.texts.length > 0) return isRecolouring ? STEPS.colour : quote(written.texts[0]);
+  const text = quote(written.texts[0]);
+  if (text) return isRecolouring ? STEPS.colour(text) : text;
   if (emptied.texts.length === 0) return quoteAll(dropped);
   return STEPS.clear(hourLabel(emptied.hours[0] ?? at.hour));
 }
@@ -74,5 +75,6 @@ export function reportLabel(report: Report, dateShown: CalendarDate): string {
   if (!('step' in report)) return CHANGES[report.type];
   const { date } = report.step.at;
   const label = CHANGES[report.type](stepLabel(report.step));
-  return date === dateShown ? label : CHANGES.onDate(label, dateLabel(date, 'EEE d MMM'));
+  const isAllOnShow = report.step.changes.every(({ address }) => address.date === dateShown);
+  return isAllOnShow ? label : CHANGES.onDate(label, dateLabel(date, 'EEE d MMM'));
 }

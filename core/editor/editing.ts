@@ -68,5 +68,5 @@ function choose({ at, edit, opened }: Visit, event: Exclude<EditEvent, Typing>, 
 export function editVisit(visit: Visit, event: EditEvent, slots: DaySlots): Visit {
   const edited =
     event.type === 'type' ? type(visit, event) : { ...visit, edit: choose(visit, event, slots) };
-  return { ...edited, isRefused: false };
+  return { ...edited, isRefused: false, leavingBy: undefined };
 }

@@ -188,6 +188,7 @@ describe('leaving', () => {
     put(at(9), 'Gym');
     send(open(9), type('Gym class'), 'close', answer('keepEditing'));
     expect(editor.visit).toMatchObject({ edit: { text: 'Gym class' }, leavingBy: undefined });
+    expect(send('close', type('Gym classes')).state.visit.leavingBy).toBeUndefined();
     send('close', answer('discard'));
     expect([grid(), editor.visit]).toEqual(['9A Gym', null]);
   });

@@ -10,6 +10,8 @@ export const EDITOR = {
   replace: 'Replace',
   emptyField: 'Empty the field',
   savedHint: 'Edit the words, or tap Replace for a new entry.',
+  blockHint: (hours: string, count: number) =>
+    `Only ${hours} is selected. Tick “All ${count} hours” to change, shorten or move the whole block.`,
   slots: 'Slot',
   slot: (slot: string) => `Slot ${slot}`,
   hours: (count: number) => `${count} hours`,
@@ -28,7 +30,7 @@ export const EDITOR = {
   makeRoutine: 'Make routine',
   clear: withHours('Clear'),
   saveChangeTo: (texts: string) => `Save this change to ${texts}?`,
-  saveTooLong: 'This entry is too long to save. Shorten it, or discard it?',
+  saveTooLong: 'This entry is too long. It must be shortened before it can be saved.',
 } as const;
 
 export const CHIPS = {
@@ -51,7 +53,7 @@ export const NOTES = {
 export const STEPS = {
   edit: 'this edit',
   clear: (hour: string) => `clear ${hour}`,
-  colour: 'the colour',
+  colour: (text: string) => `${text} colour`,
   move: 'the move',
   swap: 'the move',
   copy: 'the copy',
@@ -68,7 +70,7 @@ export const CHANGES = {
   placed: (text: string, hours: string) => `Placed ${text} at ${hours}`,
   beside: (texts: string) => `, beside ${texts}`,
   swapped: (one: string, other: string) => `${one} changed places with ${other}`,
-  copied: (count: number) => `Copied ${count} ${count === 1 ? 'entry' : 'entries'}`,
+  copied: (count: number) => `Copied into ${count} ${count === 1 ? 'slot' : 'slots'}`,
   andMore: (count: number) => ` and ${count} more`,
   onDate: (change: string, date: string) => `${change} (${date})`,
   did: (change: string) => change,

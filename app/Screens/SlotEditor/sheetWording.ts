@@ -4,9 +4,9 @@ import { changesOnSave, isTooLong } from '@Core/editor/saving';
 import { summarise } from '@Core/editor/summary';
 import type { SlotDraft } from '@Core/editor/types';
 import { otherSlot } from '@Core/slots';
-import { addressesOf, endOf } from '@Core/spans';
+import { addressesOf, blockAt, endOf } from '@Core/spans';
 import { isBlank } from '@Core/text';
-import { hoursLabel, quote, quoteAll } from '@Utils/changeLabels';
+import { hoursLabel, quote, quoteAll, spanLabel } from '@Utils/changeLabels';
 
 const nameAll = (texts: string[]) => quoteAll([...new Set(texts)], Infinity);
 
@@ -25,6 +25,14 @@ export function noteOf(draft: SlotDraft, slots: DaySlots): string {
     dropped.length > 0 && NOTES.drops(nameAll(dropped)),
   ];
   return sentences.filter(Boolean).join('. ');
+}
+
+/** What a saved entry shows in place of chips. */
+export function hintOf({ at, edit }: SlotDraft, slots: DaySlots): string {
+  const { hours } = blockAt(slots, at);
+  return hours > 1 && !edit.block
+    ? EDITOR.blockHint(spanLabel(edit.span), hours)
+    : EDITOR.savedHint;
 }
 
 export function placeholderOf({ edit, opened }: SlotDraft, slots: DaySlots): string {

@@ -120,7 +120,11 @@ export class Keyboard {
       }
 
       private endEditing() {
-        if (this.correction !== undefined) this.edit(this.correction);
+        if (this.correction !== undefined) {
+          // iOS reports the word that it puts in as one key.
+          if (!IS_ANDROID) this.send('onKeyPress', { key: this.correction.split(' ').at(-1) });
+          this.edit(this.correction);
+        }
         this.correction = undefined;
         keyboard.field = null;
         const events = IS_ANDROID ? ['onBlur', 'onEndEditing'] : ['onEndEditing', 'onBlur'];

@@ -4,11 +4,11 @@ import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { SegmentTiles } from '@Components/SegmentPicker';
 import { shieldTap } from '@Components/TapShield';
-import { EDITOR } from '@Constants/Wording/editor';
 import { useEditor, useEditorView } from '@Hooks/useEditor';
 import { useScrollBack } from '../hooks/useScrollBack';
 import { useSheet } from '../hooks/useSheet';
 import { useSizes } from '../hooks/useSizes';
+import { hintOf } from '../sheetWording';
 import { useStyles } from '../styles';
 import { EditorNotes } from './EditorNotes';
 import { EditorTools } from './EditorTools';
@@ -38,6 +38,7 @@ function ChipRow({ height, choosingTask, onChosen }: ChipRowProps) {
   const scrolling = useScrollBack(useSheet(({ edit }) => edit));
   const isLinked = useSheet(({ edit }) => edit.taskId !== null);
   const isNew = useSheet(({ edit }) => edit.isNew);
+  const hint = useSheet(hintOf);
   const showsTasks = choosingTask || isLinked;
   return (
     <View style={[styles.chipRow, { height }]}>
@@ -51,8 +52,14 @@ function ChipRow({ height, choosingTask, onChosen }: ChipRowProps) {
           {showsTasks ? <TaskLinks choosing={choosingTask} onChosen={onChosen} /> : <Suggestions />}
         </ScrollView>
       ) : (
-        <AppText variant="small" ink="muted" maxFontSizeMultiplier={mostScale} style={styles.hint}>
-          {EDITOR.savedHint}
+        <AppText
+          variant="small"
+          ink="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={mostScale}
+          style={styles.hint}
+        >
+          {hint}
         </AppText>
       )}
     </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren } from 'react';
 import { FormFrame } from '@Components/FormFrame';
+import { isTooLong } from '@Core/editor/saving';
 import { useEditorStore } from '@Hooks/useEditor';
 import { useSheet } from '../hooks/useSheet';
 import { questionOf } from '../sheetWording';
@@ -9,6 +10,7 @@ import { questionOf } from '../sheetWording';
 export function LeaveGuard({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   const { view, send, reduce } = useEditorStore();
+  const isInvalid = useSheet(({ edit }) => isTooLong(edit.text));
   const question = useSheet((visit, slots) => visit.leavingBy && questionOf(visit, slots));
 
   useEffect(
@@ -28,6 +30,8 @@ export function LeaveGuard({ children }: PropsWithChildren) {
     onKeepEditing: () => send({ type: 'answer', answer: 'keepEditing' }),
   };
   return (
-    <FormFrame leaving={question ? { question, ...answers } : undefined}>{children}</FormFrame>
+    <FormFrame leaving={question ? { question, isInvalid, ...answers } : undefined}>
+      {children}
+    </FormFrame>
   );
 }
