@@ -42,10 +42,11 @@ export function changesToKeep(
     const slot = slotAt(slots, address);
     const version = versionsIn(slot).find((one) => one.text === text);
     if (!version || slot.otherTexts.length === 0) return [];
-    const content = text ? version : null;
+    // A routine's fill that is chosen becomes the user's own entry.
+    const content = text ? { ...version, fromRoutineId: null } : null;
     return {
       address,
-      entry: { content, replaces, shown: slot.entry, isNew: content !== slot.entry },
+      entry: { content, replaces, shown: slot.entry, isNew: version !== slot.entry },
     };
   });
 }
