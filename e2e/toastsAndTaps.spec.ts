@@ -35,6 +35,7 @@ async function deleteRun(page) {
 }
 
 async function expectToastBetween(page, above, below) {
+  await below.waitFor();
   await expect(async () => {
     const [top, middle, bottom] = await Promise.all(
       [above, toast(page), below].map((part) => part.boundingBox()),
