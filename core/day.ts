@@ -2,7 +2,7 @@ import { contentOf, type EntryContent, type EntryDetails } from './entryContent'
 import { writingsOf } from './merge/state';
 import { detailsFor, entryOf, idOf } from './merge/writings';
 import type { DiaryEntry } from './records';
-import { HOURS, slotKey, SLOTS, type SlotPosition } from './slots';
+import { slotKey, SLOTS, type SlotPosition } from './slots';
 
 export interface SlotState {
   entry: EntryContent | null;

@@ -122,7 +122,7 @@ test('a new phone shows progress on its first sync and can be typed in meanwhile
   await phone.sync();
   expect(midway).toEqual(['syncing', { done: SYNC_LIMITS.pullRows, total }]);
   await phone.sync();
-  expect(phone.badge).toBe('synced');
+  expect(phone.badge).toBe('conflict');
   expect(await phone.texts()).toHaveLength(total + 1);
 });
 

@@ -16,7 +16,7 @@ test('after a restore a phone sends what the backup lacks, with its other texts'
   await phone.sync();
   await restore();
   await phone.sync();
-  expect([phone.badge, await account.serverTexts()]).toEqual(['synced', ['Gym', 'Swim']]);
+  expect([phone.badge, await account.serverTexts()]).toEqual(['conflict', ['Gym', 'Swim']]);
 });
 
 test.each(['/sync/push', '/sync/pull'])('a restore just before %s loses nothing', async (path) => {

@@ -42,7 +42,6 @@ const untilLabel = (time: number) => ROUTINES.until(hourLabel(time));
 
 /** The times at which a routine starts and ends. A new start keeps its length. */
 export function HoursField({ control }: { control: Control<RoutineFields> }) {
-  const styles = useStyles();
   const { field: start } = useController({ control, name: 'hour' });
   const { field: hours } = useController({ control, name: 'hours' });
   const length = hoursThatFit(start.value, hours.value);
