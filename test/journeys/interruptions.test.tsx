@@ -1,3 +1,4 @@
+import { entryId } from '@Core/ids';
 import { IS_ANDROID, openPhone, seed, server, serverRecords } from '../native/journey';
 import { entry, seedWeek, slotName, SYNC_MS, writeEntry } from './steps';
 
@@ -27,6 +28,39 @@ test('an entry keeps its last key when the app is killed while it is typed', asy
   await phone.restart();
   expect(phone).toShow('09:00–10:00');
   expect(phone.keyboard.focused.text).toBe('Call Sam');
+});
+
+test('the drafts that an earlier release left on the grid reopen in turn, once', async () => {
+  const [{ userId }] = await seed([entry(9, 'Gym')]);
+  const phone = await openPhone();
+  for (const [date, text, replaces] of [
+    ['2027-01-06', 'Gym class', ['Gym']],
+    ['2027-01-02', 'Market', []],
+  ]) {
+    const values = {
+      text,
+      segmentId: null,
+      taskId: null,
+      segmentFrom: 'entry',
+      hour: 9,
+      slot: 'A',
+    };
+    const insert = 'INSERT INTO drafts (record_id, scope, data) VALUES (?, ?, ?) RETURNING 1';
+    phone.disk.query(
+      insert,
+      entryId(userId, { date, ...values }),
+      date,
+      JSON.stringify({ values, replaces }),
+    );
+  }
+  await phone.restart();
+  for (const text of ['Market', 'Gym class']) {
+    expect(phone.keyboard.focused.text).toBe(text);
+    await phone.tap('Save');
+  }
+  await phone.restart();
+  expect(phone).not.toShow('Slot editor');
+  expect(phone.slot(9)).toBe('Gym class');
 });
 
 if (IS_ANDROID) {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import { selectData } from '@Services/database/records';
+import { slotDraftFrom } from '@Services/entries/slotDrafts';
 import { readSettings } from '@Services/settings/settings';
 import { keptTexts } from '@Services/sync/erasure';
 import { syncState } from '@Services/sync/syncState';
@@ -81,16 +82,25 @@ describe.each(Object.entries(RELEASES))(
 
     beforeEach(() => seedServer(release));
 
+    test('reopens its draft, which leaving then saves', async () => {
+      const { diary } = await upgradedPhone(release);
+      const { date } = at(9);
+      const query = 'SELECT data FROM drafts WHERE scope = ?';
+      const [row] = await diary.read((on) => selectData(on, query, date));
+      const [editor, draft] = [driveEditor(diary), slotDraftFrom(date, row)];
+      await editor.send({ type: 'resume', draft }, { type: 'close' });
+      expect(await editor.slot(draft.at)).toMatchObject({
+        entry: { text: 'Half a thought' },
+        otherTexts: [],
+      });
+    });
+
     test.each(['the same', 'a restored'])(
       'opens whole, and syncs with %s server',
       async (which) => {
         const phone = await upgradedPhone(release);
         await expectWhole(phone);
         expect(phone.status).toMatchObject(status);
-        const query = 'SELECT data FROM drafts WHERE scope = ?';
-        expect(await phone.diary.read((on) => selectData(on, query, at(9).date))).toMatchObject([
-          { values: { text: 'Half a thought' } },
-        ]);
         if (which === 'the same') {
           const { syncEpoch } = (await freshSession(server, EMAIL)).me;
           await phone.diary.write(async (on) =>
