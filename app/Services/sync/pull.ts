@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import * as z from 'zod/mini';
 import { calendarDateOf } from '@Core/calendar';
 import type { EntityRecord } from '@Core/entities';
 import { pullResponseSchema, type PullQuery, type PullResponse } from '@Core/wire';
@@ -10,6 +11,14 @@ import { resendIfRestored } from './restore';
 import type { SyncLink } from './SyncLink';
 import { readSyncState, syncState } from './syncState';
 
+const isChange = (row?: Partial<EntityRecord>) =>
+  typeof row?.entity === 'string' && typeof row.record?.id === 'string';
+
+// The wire's schema copies every record, which would hold up a phone's taps for each page.
+const pageSchema = z.extend(pullResponseSchema, {
+  changes: z.custom<EntityRecord[]>((rows) => Array.isArray(rows) && rows.every(isChange)),
+});
+
 /** Pulls page after page. It stops early after a restore, when the phone must push first. */
 export async function pullChanges(link: SyncLink): Promise<'finished' | 'restored'> {
   const { diary, api } = link;
@@ -18,7 +27,7 @@ export async function pullChanges(link: SyncLink): Promise<'finished' | 'restore
   function ask(query: PullQuery) {
     const given = Object.entries({ ...query, deletionRequestedAt: state.deletionRequestedAt });
     const search = new URLSearchParams(given.filter((pair): pair is [string, string] => !!pair[1]));
-    const page = api.call({ path: `/sync/pull?${search}`, answer: pullResponseSchema });
+    const page = api.call({ path: `/sync/pull?${search}`, answer: pageSchema });
     // A page downloads while the one before is stored. Its failure is met when it is awaited.
     page.catch(() => undefined);
     return page;
