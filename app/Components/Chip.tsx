@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
@@ -6,7 +5,6 @@ import { inkOn } from '@Utils/colours';
 import { AppText } from './AppText';
 import { Dot } from './Dot';
 import { Icon, type IconName } from './Icon';
-import { Springy } from './Springy';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends TouchableProps {
@@ -18,11 +16,6 @@ interface ChipProps extends TouchableProps {
   /** For chips that stretch to fill a row, so that more of them fit in it. */
   snug?: boolean;
 }
-
-/** A chip springs as it appears. Only its ground does, so that a new label costs no more. */
-const Swell = memo(function Swell({ fill }: { fill: string }) {
-  return <Springy motion="swell" style={[useStyles().ground, { backgroundColor: fill }]} />;
-});
 
 /**
  * A pill, with any children after its label. With the role `radio` or `checkbox`, `selected` is
@@ -43,7 +36,6 @@ export function Chip({ snug, ...props }: ChipProps) {
       {...rest}
     >
       <View style={[styles.pill, snug && styles.snug, { backgroundColor: fill }]}>
-        {!rest.role && <Swell fill={fill} />}
         {icon ? <Icon name={icon} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
           {label}
@@ -65,7 +57,6 @@ const useStyles = themedStyles(() => ({
     paddingHorizontal: SPACE.s + 2,
     borderRadius: RADIUS.pill,
   },
-  ground: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
   snug: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 }));

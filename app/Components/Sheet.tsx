@@ -99,7 +99,7 @@ export function Sheet({ title, isBare, children }: SheetProps) {
             following,
           ]}
         >
-          <Springy motion="rise" style={styles.edge}>
+          <Springy style={styles.edge}>
             <View style={[styles.handle, isBare && styles.highHandle]} />
           </Springy>
           <Pull value={pull}>

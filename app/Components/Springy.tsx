@@ -4,31 +4,26 @@ import { createCSSAnimatedComponent, css, useReducedMotion } from 'react-native-
 
 const AnimatedView = createCSSAnimatedComponent(View);
 
+const risen = (by: number) => ({ transform: [{ translateY: -by }] });
+
 /** Keyframes run with no JavaScript, where `withSpring` would work on every frame. */
-function spring(pose: (stretch: number) => { scale: number } | { translateY: number }) {
-  const at = (stretch: number) => ({ transform: [pose(stretch)] });
-  return {
-    animationName: css.keyframes({ from: at(0), '30%': at(1), '65%': at(-0.25), to: at(0) }),
-    animationDuration: 260,
-    animationTimingFunction: 'ease-out',
-  } as const;
-}
-
-const SPRINGS = {
-  rise: spring((stretch) => ({ translateY: -12 * stretch })),
-  swell: spring((stretch) => ({ scale: 1 + 0.06 * stretch })),
-};
-
-interface SpringyProps extends ViewProps {
-  motion: keyof typeof SPRINGS;
-}
+const SPRING = {
+  animationName: css.keyframes({
+    from: risen(0),
+    '30%': risen(12),
+    '65%': risen(-3),
+    to: risen(0),
+  }),
+  animationDuration: 260,
+  animationTimingFunction: 'ease-out',
+} as const;
 
 /**
  * Springs once as it appears, just after that is painted.
  * Use it within or beside a control, never around one, so that no target moves under a finger.
  */
-export function Springy({ motion, style, ...rest }: SpringyProps) {
+export function Springy({ style, ...rest }: ViewProps) {
   const isShown = useDeferredValue(true, false);
   const isStill = useReducedMotion() || !isShown;
-  return <AnimatedView style={[style, !isStill && SPRINGS[motion]]} {...rest} />;
+  return <AnimatedView style={[style, !isStill && SPRING]} {...rest} />;
 }

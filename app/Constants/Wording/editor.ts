@@ -26,7 +26,7 @@ export const EDITOR = {
   linkTo: (title: string) => `Link to ${title}`,
   done: 'Done',
   noTasks: 'No tasks for this day. Add them in Week.',
-  move: 'Move',
+  pickUp: 'Move',
   makeRoutine: 'Make routine',
   clear: withHours('Clear'),
   saveChangeTo: (texts: string) => `Save this change to ${texts}?`,

@@ -4,7 +4,7 @@ import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { SegmentTiles } from '@Components/SegmentPicker';
 import { shieldTap } from '@Components/TapShield';
-import { useEditor, useEditorView } from '@Hooks/useEditor';
+import { useEditor } from '@Hooks/useEditor';
 import { useScrollBack } from '../hooks/useScrollBack';
 import { useSheet } from '../hooks/useSheet';
 import { useSizes } from '../hooks/useSizes';
@@ -35,7 +35,7 @@ interface ChipRowProps {
 function ChipRow({ height, choosingTask, onChosen }: ChipRowProps) {
   const styles = useStyles();
   const { mostScale } = useSizes();
-  const scrolling = useScrollBack(useSheet(({ edit }) => edit));
+  const scrolling = useScrollBack(({ editor }) => editor.visit?.edit);
   const isLinked = useSheet(({ edit }) => edit.taskId !== null);
   const isNew = useSheet(({ edit }) => edit.isNew);
   const hint = useSheet(hintOf);
@@ -85,12 +85,12 @@ export function EditorOptions() {
 
   const [room, setRoom] = useState(Infinity);
   const [needed, setNeeded] = useState(0);
-  const news = useEditorView(({ editor, problem }) => problem ?? editor.lastVisitId);
+  const scrolling = useScrollBack(({ editor, problem }) => problem ?? editor.lastVisitId);
   const isCut = needed > room + 1;
   return (
     <View style={styles.options}>
       <ScrollView
-        {...useScrollBack(news)}
+        {...scrolling}
         persistentScrollbar
         contentContainerStyle={styles.scrolled}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}

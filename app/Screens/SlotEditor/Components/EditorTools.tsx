@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
@@ -26,11 +27,23 @@ function Tool({ icon, label, ...rest }: TouchableProps & { icon: IconName; label
   );
 }
 
-export function EditorTools(props: { choosingTask: boolean; onTask: () => void }) {
+const ICONS = { pickUp: 'swap-vertical', makeRoutine: 'repeat', clear: 'trash-outline' } as const;
+
+/** Clear needs a saved entry in the selected hours. For the others, words in the field will do. */
+const HoursTool = memo(function HoursTool({ type }: { type: keyof typeof ICONS }) {
   const send = useEditor();
-  const hours = useSheet(({ edit }) => edit.span.hours);
-  const isFree = useSheet(({ edit }, slots) => isSpanFree(slots, edit.span));
-  const hasNoWords = useSheet(({ edit }) => isBlank(edit.text)) && isFree;
+  const label = useSheet(({ edit }) =>
+    type === 'clear' ? EDITOR.clear(edit.span.hours) : EDITOR[type],
+  );
+  const disabled = useSheet(
+    ({ edit }, slots) => isSpanFree(slots, edit.span) && (type === 'clear' || isBlank(edit.text)),
+  );
+  return (
+    <Tool icon={ICONS[type]} label={label} disabled={disabled} onPress={() => send({ type })} />
+  );
+});
+
+export function EditorTools(props: { choosingTask: boolean; onTask: () => void }) {
   return (
     <View style={useStyles().tools}>
       <Tool
@@ -39,24 +52,9 @@ export function EditorTools(props: { choosingTask: boolean; onTask: () => void }
         aria-expanded={props.choosingTask}
         onPress={props.onTask}
       />
-      <Tool
-        icon="swap-vertical"
-        label={EDITOR.move}
-        disabled={hasNoWords}
-        onPress={() => send({ type: 'pickUp' })}
-      />
-      <Tool
-        icon="repeat"
-        label={EDITOR.makeRoutine}
-        disabled={hasNoWords}
-        onPress={() => send({ type: 'makeRoutine' })}
-      />
-      <Tool
-        icon="trash-outline"
-        label={EDITOR.clear(hours)}
-        disabled={isFree}
-        onPress={() => send({ type: 'clear' })}
-      />
+      <HoursTool type="pickUp" />
+      <HoursTool type="makeRoutine" />
+      <HoursTool type="clear" />
     </View>
   );
 }

@@ -8,7 +8,9 @@ import { Chip } from '@Components/Chip';
 import { Dot } from '@Components/Dot';
 import { Icon } from '@Components/Icon';
 import { CHIPS } from '@Constants/Wording/editor';
+import type { ShownDay } from '@Core/chips/candidates';
 import { chipsFor } from '@Core/chips/chipsFor';
+import type { Habits } from '@Core/chips/Habits';
 import type { Suggestion } from '@Core/editor/types';
 import type { Span } from '@Core/spans';
 import { tidyText } from '@Core/text';
@@ -60,10 +62,14 @@ const SuggestionChip = memo(function SuggestionChip(props: ChipPlace & { chip: S
   );
 }, isEqual);
 
-const Chips = memo(function Chips({ typed, ...place }: ChipPlace & { typed: string }) {
+interface ChipsProps extends ChipPlace {
+  typed: string;
+  phrases: { habits: Habits };
+  day?: ShownDay;
+}
+
+const Chips = memo(function Chips({ typed, phrases, day, ...place }: ChipsProps) {
   const { span } = place;
-  const phrases = useDeferredValue(useStore(phraseStoreOf(useDiary()).state));
-  const day = useDeferredValue(useDay(({ days }) => days[span.date]));
   const chipsMatching = useMemo(
     () => day && chipsFor(phrases.habits, day, span),
     [phrases, day, span],
@@ -84,8 +90,13 @@ const Chips = memo(function Chips({ typed, ...place }: ChipPlace & { typed: stri
 /** Chips are ranked after the keystroke or the new slot has been painted, and take no tap till then. */
 export const Suggestions = memo(function Suggestions() {
   const styles = useStyles();
+  const phrases = useStore(phraseStoreOf(useDiary()).state);
+  const date = useSheet(({ at }) => at.date);
+  const day = useDay(({ days }) => days[date]);
   const wanted = useSheet(
     useShallow(({ id, edit }) => ({
+      phrases,
+      day,
       visitId: id,
       span: edit.span,
       typed: tidyText(edit.text),

@@ -1,21 +1,25 @@
 import { useEffect, useRef } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
+import { useEditorStore } from '@Hooks/useEditor';
+import type { EditorView } from '@Stores/editorStore';
 
-/** Props that return a scroll view to its start whenever `shown` changes. */
-export function useScrollBack(shown: unknown) {
+/** Props that return a scroll view to its start whenever the selected part of the editor changes. */
+export function useScrollBack(select: (view: EditorView) => unknown) {
+  const { view } = useEditorStore();
   const ref = useRef<ScrollView>(null);
   const isScrolled = useRef(false);
 
-  useEffect(() => {
-    if (isScrolled.current) ref.current?.scrollTo({ x: 0, y: 0, animated: false });
-  }, [shown]);
+  useEffect(
+    () =>
+      view.subscribe((now, before) => {
+        if (isScrolled.current && select(now) !== select(before))
+          ref.current?.scrollTo({ x: 0, y: 0, animated: false });
+      }),
+    [select, view],
+  );
 
-  const props: ScrollViewProps = {
-    keyboardShouldPersistTaps: 'always',
-    scrollEventThrottle: 16,
-    onScroll({ nativeEvent: { contentOffset } }) {
-      isScrolled.current = contentOffset.x !== 0 || contentOffset.y !== 0;
-    },
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
+    isScrolled.current = contentOffset.x !== 0 || contentOffset.y !== 0;
   };
-  return { ref, ...props };
+  return { ref, onScroll, scrollEventThrottle: 16, keyboardShouldPersistTaps: 'always' as const };
 }
