@@ -1,6 +1,7 @@
 import { shiftDate, weekdayOf, type CalendarDate } from './calendar';
 import { NO_CONTENT, type EntryContent } from './entryContent';
 import { isAutomatic } from './merge';
+import { lastChangeOf, notesOf } from './merge/notes';
 import type { DiaryEntry, Routine } from './records';
 import { periodAt, periodsOf, routineAsOf } from './routineHistory';
 import { byPrecedence } from './routines';
@@ -68,17 +69,16 @@ export function overriddenRoutine(entry: DiaryEntry, routines: readonly Routine[
   if (isAutomatic(entry)) return null;
   if (entry.filledBy !== undefined) return entry.filledBy;
   // Release 0.1.0 did not record it, so it is whichever had the slot when the user wrote there.
+  const writtenAt = lastChangeOf('text', notesOf(entry) ?? { asOf: entry.updatedAt });
   const known = routines
-    .filter(
-      (routine) => routine.createdAt <= entry.updatedAt && hoursEverHeld(routine).has(entry.hour),
-    )
-    .map((routine) => routineAsOf(routine, entry.updatedAt));
+    .filter((routine) => routine.createdAt <= writtenAt && hoursEverHeld(routine).has(entry.hour))
+    .map((routine) => routineAsOf(routine, writtenAt));
   return fillFor(entry, known)?.fromRoutineId ?? null;
 }
 
 /**
- * Whether a stored fill follows its routine's history. It stays as it is where that does not reach,
- * and where both it and the edit came from release 0.1.0, which left stored fills alone.
+ * Whether a stored fill changes when its routine does. A fill from before the routine's first known
+ * version does not. Nor does one that release 0.1.0 stored, after an edit made in that release.
  */
 function followsRoutine(entry: DiaryEntry, routines: readonly Routine[]): boolean {
   if (entry.deleted || !isAutomatic(entry)) return false;

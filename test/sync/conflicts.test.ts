@@ -105,6 +105,24 @@ describe.each(ORDERS)('when one phone acts %s and syncs %s', (acts, syncs) => {
     ]);
   });
 
+  test('a recolouring writes no words, even over an entry that 0.1.0 wrote on a routine', async () => {
+    await seedRecords(account.server, account.email, [
+      {
+        entity: 'Routine',
+        ...at(9),
+        text: 'Work',
+        weekdays: [3],
+        active: true,
+        createdAt: '2019-01-01T00:00:00Z',
+      },
+      { entity: 'DiaryEntry', ...at(9), text: 'Gym' },
+    ]);
+    await syncInTurn(a, b);
+    expect((await meet(edit(9, words('Gym class')), edit(9, colour('fun'))))[0]).toBe(
+      'Gym class/fun',
+    );
+  });
+
   test('a rewording and a swap meet only in the slot that was reworded', async () => {
     await act(a, [
       ...edit(9, words('Gym'), colour('health')),

@@ -42,6 +42,8 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
     const { content, returnedFill, ...marks } = await ownershipAfter(writer, stored, write);
     const changed = stored && content && storedEntryAfter(stored, content, write);
     const kept = changed ?? content;
+    // `filledBy` merges with the words, so setting it would make a recolouring write them again.
+    if (changed && changed.text === stored?.text) delete marks.filledBy;
     const fields = { ...entryFields(writer.userId, address, kept), ...marks };
     const clears = shown && !content;
     const edited = await editOver({ ...writer, typed }, 'DiaryEntry', stored, fields, {
