@@ -91,7 +91,7 @@ test('sign-out asks first about a draft', async ({ openPhone, seed }) => {
   await button(page, 'Pulse').click();
   await page.getByRole('textbox').fill('Half a thought');
   await button(page, 'Back').click();
-  await openAccount(page);
+  await openTab(page, 'Account');
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('1 draft not yet saved');
 });

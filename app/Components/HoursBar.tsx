@@ -47,7 +47,7 @@ export const HoursBar = memo(function HoursBar(props: TouchableProps & { days: S
 });
 
 const useStyles = themedStyles((palette) => ({
-  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
   bar: {
     height: 8,
     flexDirection: 'row',
