@@ -20,6 +20,9 @@ const placeOf = ({ date, hour, slot }) => `${date} ${hour} ${slot}`;
 const slotOn = ({ days }: User, address) => slotAt(days[address.date].slots, address);
 const textsOf = ({ entry, otherTexts }) => (entry ? [entry.text, ...otherTexts] : otherTexts);
 
+/** What the user had seen during an edit, which they still know when Undo brings it back. */
+const seenDuring = new WeakMap();
+
 export async function readDays(user: User) {
   user.days = await user.phone.diary.read(async (reader) => ({
     [TODAY]: await readDay(reader, TODAY),
@@ -80,7 +83,8 @@ export async function sendEvents(world: World, user: User, events) {
       else noteAfterDeletion(world, user, story);
     }
     if (state.visit?.id !== visit?.id) {
-      user.seen.clear();
+      if (visit) seenDuring.set(visit.edit, user.seen);
+      user.seen = new Set(seenDuring.get(state.visit?.edit));
       look(user);
     }
     if (changes.length > 0 && !user.mayBeBehind) await checkShown(user, changes);
