@@ -1,12 +1,11 @@
 import type { CalendarDate } from '../calendar';
-import { slotAt } from '../day';
 import { NO_CONTENT, type EntryContent } from '../entryContent';
 import { overwrite, type SlotChange } from '../slotChanges';
 import { HOURS, isSameAddress, otherSlot, SLOTS, type SlotAddress } from '../slots';
 import { addressesOf, blockAt, isSameSpan, type Span } from '../spans';
 import { record } from './history';
 import type { EditorState, GridEvent, KnownDays, Outcome, Refusal, Step, Target } from './types';
-import { slotsOn, unchanged } from './visits';
+import { slotOf, slotsOn, unchanged } from './visits';
 
 type Plan = Omit<Step, 'inverse'>;
 
@@ -16,8 +15,6 @@ interface Trip {
   from?: SlotAddress;
   to: SlotAddress;
 }
-
-const slotOf = (days: KnownDays, address: SlotAddress) => slotAt(slotsOn(days, address), address);
 
 const leaving = (trips: Trip[], address: SlotAddress) =>
   trips.find(({ from }) => from && isSameAddress(from, address));

@@ -1,8 +1,17 @@
-import { slotAt, type SlotState } from '../day';
+import type { SlotState } from '../day';
 import { isSameContent } from '../entryContent';
 import { inverseOf, slotsAfter, type SlotChange } from '../slotChanges';
 import type { EditorState, KnownDays, Outcome, SlotDraft, Step, Visit } from './types';
-import { draftAt, followEntry, isTouched, slotsOn, thenOpen, thenShow, unchanged } from './visits';
+import {
+  draftAt,
+  followEntry,
+  isTouched,
+  slotOf,
+  slotsOn,
+  thenOpen,
+  thenShow,
+  unchanged,
+} from './visits';
 
 const MOST_STEPS = 100;
 
@@ -12,11 +21,8 @@ export const isStep = (one: Step | SlotDraft): one is Step => 'changes' in one;
 export const hasEdit = (visit: Visit | null): visit is Visit =>
   visit !== null && (isTouched(visit) || visit.wiped !== undefined);
 
-const slotOf = (days: KnownDays, { address }: SlotChange) =>
-  slotAt(slotsOn(days, address), address);
-
 const inverseOfAll = (days: KnownDays, changes: SlotChange[]) =>
-  changes.map((change) => inverseOf(slotOf(days, change), change)).reverse();
+  changes.map((change) => inverseOf(slotOf(days, change.address), change)).reverse();
 
 /** Makes changes as one step of the history. */
 export function record(state: EditorState, days: KnownDays, made: Omit<Step, 'inverse'>): Outcome {
@@ -35,12 +41,12 @@ function isAsLeft({ entry }: SlotState, { entry: { shown = null } }: SlotChange)
 
 /** Those of a step's changes that can still be made, each over what its slot shows now. */
 function stillPossible(days: KnownDays, { action }: Step, changes: SlotChange[]): SlotChange[] {
-  const possible = changes.filter((change) => isAsLeft(slotOf(days, change), change));
+  const possible = changes.filter((change) => isAsLeft(slotOf(days, change.address), change));
   // Half a move would lose an entry, or double it.
   if (possible.length < changes.length && (action === 'move' || action === 'swap')) return [];
   return possible.map((change) => {
     const { address, entry } = change;
-    const shown = slotOf(days, change).entry;
+    const shown = slotOf(days, change.address).entry;
     const fill = shown?.fromRoutineId ? [shown.text] : [];
     return { address, entry: { ...entry, shown, replaces: [...entry.replaces, ...fill] } };
   });

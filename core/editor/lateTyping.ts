@@ -1,11 +1,10 @@
-import { slotAt } from '../day';
 import { isSameContent } from '../entryContent';
 import type { SlotChange } from '../slotChanges';
 import { isSameAddress } from '../slots';
 import { withText } from './editing';
 import { isTooLong } from './saving';
 import type { EditorEvent, EditorState, KnownDays, Outcome } from './types';
-import { entryOf, slotsOn, unchanged } from './visits';
+import { entryOf, slotOf, unchanged } from './visits';
 
 // A phone's keyboard runs ahead of the app, so an input can change after the editor has left it.
 
@@ -47,7 +46,7 @@ export function correct(
   if (!words) return unchanged(state);
 
   const changes = saved.changes.flatMap(({ address, entry: { content: shown } }): SlotChange[] => {
-    if (!shown || !isSameContent(slotAt(slotsOn(days, address), address).entry, shown)) return [];
+    if (!shown || !isSameContent(slotOf(days, address).entry, shown)) return [];
     const content = { ...shown, text: words.text, segmentId: words.segmentId };
     return [{ address, entry: { content, shown, replaces: [shown.text] }, isTyped: true }];
   });

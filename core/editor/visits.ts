@@ -18,6 +18,8 @@ export const withVisit = (state: EditorState, visit: Visit) => unchanged({ ...st
 
 export const slotsOn = (days: KnownDays, { date }: { date: string }) => days[date]?.slots ?? {};
 
+export const slotOf = (days: KnownDays, at: SlotAddress) => slotAt(slotsOn(days, at), at);
+
 /** The entry that saving this edit gives. Blank text gives none. */
 export function entryOf(edit: Edit): EntryContent | null {
   return isBlank(edit.text) ? null : contentOf({ ...NO_CONTENT, ...edit, text: edit.text.trim() });
