@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { jest } from '@jest/globals';
 import Sqlite from 'better-sqlite3';
-import fc from 'fast-check';
 import { ENGINES, newStorage, signedIn } from '../../test/engines';
 import { passTime } from '../../test/passTime';
 import { entryItems } from '../../test/pushItems';
@@ -68,16 +67,15 @@ describe("SQLite's files", () => {
 
   test('lose the fragments in free space with a compaction', async () => {
     const phones = [await signedIn(server), await signedIn(server), await signedIn(server)];
-    const edit = fc.tuple(fc.nat(2), fc.nat(3), fc.nat(300), fc.nat(29));
-    // Rows of three users that grow, so that SQLite moves them between shared pages.
-    await Promise.all(
-      fc
-        .sample(edit, { seed: 2, numRuns: 600, unbiased: true })
-        .map(([user, more, first, size]) => {
-          const { push, userId } = phones[user];
-          return push(entryItems(userId, 1 + more, first, WORDS[user].repeat(1 + size)));
-        }),
-    );
+    for (const [user, { push, userId }] of phones.entries()) {
+      await push(entryItems(userId, 300, 0, WORDS[user]));
+    }
+    // Where SQLite leaves fragments depends on random ids, so a dropped copy leaves some for sure.
+    new Sqlite(sqliteFileIn(dataDir))
+      .exec(
+        'pragma secure_delete = off; create table copy as select * from record; drop table copy',
+      )
+      .close();
     const staying = await phones[2].records();
     await erase(phones[0]);
     await erase(phones[1]);
