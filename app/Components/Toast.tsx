@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useLayoutEffect, useRef } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useStore } from 'zustand';
@@ -85,7 +85,9 @@ export function Toast() {
 /** The toast, while this screen is in front. The Slot editor has its own Undo, and shows none. */
 export function ScreenToast() {
   const { name } = useRoute();
-  return useIsFocused() && name !== 'SlotEditor' && <Toast />;
+  const isInFront = useIsFocused();
+  // A screen that comes back is painted first, and its toast just after.
+  return useDeferredValue(isInFront) && isInFront && name !== 'SlotEditor' && <Toast />;
 }
 
 const useStyles = themedStyles((palette) => ({

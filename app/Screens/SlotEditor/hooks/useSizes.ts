@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { Dimensions, type ScaledSize } from 'react-native';
 import { tilesHeight } from '@Components/SegmentPicker';
 import { MAX_APP_WIDTH, SPACE, TARGET, TYPE } from '@Constants/Theme';
 
@@ -10,8 +11,7 @@ const WIDTH_FOR = { header: 260, tools: 300, toolIcons: 360, buttons: 360, large
  * The sheet's sizes. They follow from the screen alone, so the sheet opens at its final height and
  * keeps it. Only the field and the chips take the full text size: the rest must fit above the keyboard.
  */
-export function useSizes() {
-  const window = useWindowDimensions();
+export function sizesFor(window: ScaledSize) {
   const width = Math.min(window.width, MAX_APP_WIDTH);
   const mostScale = Math.max(1, Math.min(MOST_TEXT_SCALE, width / WIDTH_FOR.header));
   const scale = Math.max(1, Math.min(window.fontScale, mostScale));
@@ -44,3 +44,8 @@ export function useSizes() {
     },
   };
 }
+
+/** The sheet works them out once, so that its forty parts need not each watch the window. */
+export const Sizes = createContext(sizesFor(Dimensions.get('window')));
+
+export const useSizes = () => use(Sizes);
