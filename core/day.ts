@@ -1,6 +1,6 @@
 import { contentOf, type EntryContent, type EntryDetails } from './entryContent';
 import { writingsOf } from './merge/state';
-import { detailsFor, entryOf, idOf } from './merge/writings';
+import { detailsFor, firstWritingOf, idOf } from './merge/writings';
 import type { DiaryEntry } from './records';
 import { slotKey, SLOTS, type SlotPosition } from './slots';
 
@@ -28,7 +28,7 @@ export function slotStateOf(record: DiaryEntry): SlotState {
   return {
     ...BLANK_SLOT,
     entry: deleted ? null : contentOf(record),
-    entryKey: shown && idOf(entryOf(shown)),
+    entryKey: shown && idOf(firstWritingOf(shown)),
     otherTexts,
     ...(details.length > 0 && { otherDetails: Object.fromEntries(details) }),
   };

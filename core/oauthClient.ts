@@ -1,5 +1,3 @@
-import * as z from 'zod/mini';
-
 /**
  * The app as the server's public OAuth client: authorization code with PKCE. The token endpoint
  * takes codes only; refresh tokens go to `POST /auth/session/refresh`.
@@ -10,9 +8,6 @@ export const OAUTH_CLIENT = {
   phoneRedirectUri: 'app.hourlydiary:/signed-in',
   webRedirectPath: '/signed-in',
 } as const;
-
-/** `GET /about`: what the app may show before anyone has signed in. */
-export const aboutResponseSchema = z.object({ privacyPolicyUrl: z.nullable(z.string()) });
 
 export const SIGN_IN_METHODS = ['email', 'google'] as const;
 export type SignInMethod = (typeof SIGN_IN_METHODS)[number];

@@ -29,7 +29,7 @@ const order = z.int().check(z.gte(0));
 const answer = textField(TEXT_LIMITS.reflectionAnswer);
 
 /** Texts that lost a conflict, kept until someone has seen and replaced them. */
-const keptTexts = (text: z.ZodMiniString<string>) => ({
+const conflictFields = (text: z.ZodMiniString<string>) => ({
   otherTexts: z._default(z.array(text), () => []),
   sync: syncNotesField(text),
 });
@@ -48,7 +48,7 @@ export const diaryEntrySchema = z
     clearedAt: z.optional(z.nullable(stampField)),
     /** The routines, by `blockId` or else id, that a write here took wholly off this date. */
     skips: z.optional(z.array(idField)),
-    ...keptTexts(textField(TEXT_LIMITS.entry)),
+    ...conflictFields(textField(TEXT_LIMITS.entry)),
   })
   .check(
     z.refine((entry) => entry.deleted || entry.text !== '', {
@@ -139,7 +139,7 @@ export const pulseSchema = z.object({
   note: textField(TEXT_LIMITS.pulseNote),
   late: z.boolean(),
   createdAt: stampField,
-  ...keptTexts(textField(TEXT_LIMITS.pulseNote)),
+  ...conflictFields(textField(TEXT_LIMITS.pulseNote)),
 });
 
 export const reflectionSchema = z.object({
@@ -151,7 +151,7 @@ export const reflectionSchema = z.object({
   completionPct: wholeNumberField(0, 100),
   createdAt: stampField,
   // Each is three answers packed as JSON, where an escape takes up to six characters.
-  ...keptTexts(textField(3 * (6 * TEXT_LIMITS.reflectionAnswer + 4))),
+  ...conflictFields(textField(3 * (6 * TEXT_LIMITS.reflectionAnswer + 4))),
 });
 
 export const settingsSchema = z.object({

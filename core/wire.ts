@@ -7,6 +7,9 @@ import { PAPER_TONES } from './preferences';
 
 export const errorResponseSchema = z.object({ error: z.string(), message: z.string() });
 
+/** `GET /about`: what the app may show before anyone has signed in. */
+export const aboutResponseSchema = z.object({ privacyPolicyUrl: z.nullable(z.string()) });
+
 /** The body of `POST /auth/session/refresh` and `POST /auth/signout`. */
 export const refreshTokenRequestSchema = z.object({ refreshToken: z.string() });
 
@@ -100,4 +103,3 @@ export type TokensResponse = z.infer<typeof tokensResponseSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
-export type ErasedResponse = z.infer<typeof erasedResponseSchema>;

@@ -24,5 +24,10 @@ export function AppText({ variant = 'body', ink = 'ink', colour, style, ...rest 
   );
 }
 
+/** A label or hint beside the main text. */
+export const Caption = (props: AppTextProps) => (
+  <AppText variant="caption" ink="muted" {...props} />
+);
+
 // Without `minWidth`, a browser lets one long word push text out of its row.
 const useStyles = themedStyles(() => ({ font: { fontFamily: FONT_FAMILY, minWidth: 0 }, ...TYPE }));

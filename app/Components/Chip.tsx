@@ -13,16 +13,13 @@ interface ChipProps extends TouchableProps {
   colour?: string;
   icon?: IconName;
   selected?: boolean;
-  /** For chips that stretch to fill a row, so that more of them fit in it. */
-  snug?: boolean;
 }
 
 /**
  * A pill, with any children after its label. With the role `radio` or `checkbox`, `selected` is
  * also its checked state.
  */
-export function Chip({ snug, ...props }: ChipProps) {
-  const { label, colour, icon, selected, style, children, ...rest } = props;
+export function Chip({ label, colour, icon, selected, style, children, ...rest }: ChipProps) {
   const styles = useStyles();
   const palette = useTheme();
   const fill = selected ? (colour ?? palette.accent) : palette.field;
@@ -35,7 +32,7 @@ export function Chip({ snug, ...props }: ChipProps) {
       style={[styles.target, style]}
       {...rest}
     >
-      <View style={[styles.pill, snug && styles.snug, { backgroundColor: fill }]}>
+      <View style={[styles.pill, { backgroundColor: fill }]}>
         {icon ? <Icon name={icon} size={14} colour={ink} /> : colour && <Dot colour={colour} />}
         <AppText variant="caption" colour={ink} numberOfLines={1} style={styles.label}>
           {label}
@@ -57,6 +54,5 @@ const useStyles = themedStyles(() => ({
     paddingHorizontal: SPACE.s + 2,
     borderRadius: RADIUS.pill,
   },
-  snug: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 }));

@@ -3,7 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useWindowDimensions, View } from 'react-native';
 import { SPACE, TYPE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import { AppText } from './AppText';
+import { Caption } from './AppText';
 import { FormRoom } from './FormScroll';
 import { LengthNote } from './LengthNote';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -47,9 +47,7 @@ export function FormField<Values extends FieldValues, Output>(
       style={styles.field}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <AppText variant="caption" ink="muted" aria-hidden>
-        {label}
-      </AppText>
+      <Caption aria-hidden>{label}</Caption>
       <TextBox
         ref={ref}
         aria-label={label}

@@ -4,7 +4,7 @@ import { DAY } from '@Constants/Wording/day';
 import type { SlotsByDate } from '@Core/daySummary';
 import { useShares } from '@Hooks/useShares';
 import { themedStyles } from '@Hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Dot } from './Dot';
 
 const COLUMN_WIDTH = 50;
@@ -25,11 +25,7 @@ export function HoursLegend({ days }: { days: SlotsByDate }) {
   const decimals = shares.some(({ logged, planned }) => logged % 1 || planned % 1) ? 1 : 0;
 
   if (shares.length === 0) {
-    return (
-      <AppText variant="caption" ink="muted">
-        {DAY.nothingLogged}
-      </AppText>
-    );
+    return <Caption>{DAY.nothingLogged}</Caption>;
   }
   return (
     <View role="list">

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TARGET } from '@Constants/Theme';
 import { COMMON } from '@Constants/Wording/common';
 import { themedStyles } from '@Hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { IconButton } from './IconButton';
 
 interface PageHeaderProps {
@@ -25,11 +25,7 @@ export function PageHeader({ title, caption, onBack, children }: PageHeaderProps
         <IconButton icon="chevron-back" label={COMMON.back} onPress={onBack} style={styles.back} />
       )}
       <View style={styles.words}>
-        {caption !== undefined && (
-          <AppText variant="caption" ink="muted">
-            {caption}
-          </AppText>
-        )}
+        {caption !== undefined && <Caption>{caption}</Caption>}
         <AppText variant="title" role="heading">
           {title}
         </AppText>

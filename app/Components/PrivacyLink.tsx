@@ -3,7 +3,7 @@ import { SIGN_IN } from '@Constants/Wording/signIn';
 import { usePrivacyPolicyUrl } from '@Hooks/useSignIn';
 import { themedStyles } from '@Hooks/useTheme';
 import { showFailure } from '@Utils/toasts';
-import { AppText } from './AppText';
+import { Caption } from './AppText';
 import { Touchable } from './Touchable';
 
 /** Shows nothing until the server has named its operator's policy. */
@@ -14,9 +14,7 @@ export function PrivacyLink() {
   const open = () => Linking.openURL(url).catch(() => showFailure(SIGN_IN.noBrowser));
   return (
     <Touchable role="link" style={styles.link} onPress={() => void open()}>
-      <AppText variant="caption" ink="muted" style={styles.label}>
-        {SIGN_IN.privacyPolicy}
-      </AppText>
+      <Caption style={styles.label}>{SIGN_IN.privacyPolicy}</Caption>
     </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import type { Segment } from '@Core/platformData';
 import { useSegment, useSegments } from '@Hooks/usePlatform';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { inkOn, withAlpha } from '@Utils/colours';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Touchable } from './Touchable';
 
 const MOST_COLUMNS = 5;
@@ -108,9 +108,7 @@ export function SegmentPicker(props: SegmentPickerProps) {
   if (useSegments().length === 0) return null;
   return (
     <View style={styles.picker}>
-      <AppText variant="caption" ink="muted">
-        {COMMON.chosenSegment(chosen?.name)}
-      </AppText>
+      <Caption>{COMMON.chosenSegment(chosen?.name)}</Caption>
       <SegmentTiles {...props} />
     </View>
   );

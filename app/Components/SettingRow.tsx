@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, Pressable, Switch, View } from 'react-native';
 import { RADIUS, SPACE, WHITE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -21,11 +21,7 @@ function Words({ icon, title, hint, isDanger }: RowWords) {
       <Icon name={icon} size={22} colour={isDanger ? palette.danger : palette.accentText} />
       <View style={styles.fill}>
         <AppText ink={isDanger ? 'danger' : 'ink'}>{title}</AppText>
-        {hint !== undefined && (
-          <AppText variant="caption" ink="muted">
-            {hint}
-          </AppText>
-        )}
+        {hint !== undefined && <Caption>{hint}</Caption>}
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import { SPACE, TARGET } from '@Constants/Theme';
 import { SYNC } from '@Constants/Wording/sync';
 import { useSegments } from '@Hooks/usePlatform';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Dot } from './Dot';
@@ -35,9 +35,7 @@ export function VersionsCard({ title, versions, display, onKeep, onOpen }: Versi
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <View style={styles.row}>
-        <AppText variant="caption" ink="muted" style={styles.words}>
-          {title}
-        </AppText>
+        <Caption style={styles.words}>{title}</Caption>
         {onOpen && (
           <Button
             kind="link"

@@ -110,7 +110,7 @@ export function useDraftedForm<Values extends FieldValues>(options: FormOptions<
   const submit = () => void form.handleSubmit(save)();
   const keepDraft = () =>
     finish(() => keepFormDraft(diary, draft, changedFields(saved, form.getValues()), replaces));
-  // A full disk must not hold the user here. A draft that it will not give up comes back later.
+  // A full disk must not hold the user here. If the draft cannot be deleted, it reopens at launch.
   const discard = () => finish(() => discardFormDraft(diary, draft).catch(() => undefined));
 
   const answers = {

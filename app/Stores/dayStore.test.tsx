@@ -27,3 +27,14 @@ test("an entry on a far date places and frees a task of today's that is done", a
   expect(await unplacedAfter({ text: 'Run', taskId: task.id })).toEqual([]);
   expect(await unplacedAfter(null)).toEqual([task.id]);
 });
+
+test('a task that has just been placed leaves the strip and the chips before the disk has it', async () => {
+  useClockStore.setState({ today: '2027-01-06', hour: 13 });
+  const { diary, task } = await plannedWeek();
+  const days = new DayStore(diary);
+  await days.opened;
+  const entry = { content: { text: 'Run', taskId: task.id }, replaces: [] };
+  const stored = days.change([{ address: { date: '2027-01-06', hour: 9, slot: 'A' }, entry }]);
+  expect(days.state.getState().days['2027-01-06'].unplacedTasks).toEqual([]);
+  await stored;
+});

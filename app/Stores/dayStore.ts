@@ -96,7 +96,7 @@ export class DayStore {
     }
   }
 
-  /** An entry on another date can place or free a task of this date that is done, but seldom does. */
+  /** A done task counts as placed by an entry on any date, so a change elsewhere can affect this day. */
   private async checkPlacing(date: CalendarDate, { tasks, unplacedTasks }: DayView): Promise<void> {
     const found = await this.diary
       .read((reader) => readUnplaced(reader, date, tasks))

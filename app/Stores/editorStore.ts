@@ -35,14 +35,14 @@ export interface EditorView {
 
 export type SendToEditor = (event: EditorEvent) => void;
 
-type Draft = Extract<EditorEvent, { type: 'resume' }>['draft'];
+type ResumedDraft = Extract<EditorEvent, { type: 'resume' }>['draft'];
 
 /** Runs the editor's reducer: it stores the changes that come out, and says what they did. */
 function createEditorStore(diary: Diary) {
   const days = dayStoreOf(diary);
   const view = createStore<EditorView>(() => ({ editor: CLOSED_EDITOR }));
   /** Sheets that come back as soon as that interrupts no edit. */
-  const waiting: { draft: Draft; problem?: string }[] = [];
+  const waiting: { draft: ResumedDraft; problem?: string }[] = [];
   /** The slot whose draft is on disk. */
   let draftedAt: SlotAddress | undefined;
 
@@ -113,7 +113,7 @@ function createEditorStore(diary: Diary) {
     else complain(problem);
   }
 
-  function resume(draft: Draft, problem?: string): Promise<void> {
+  function resume(draft: ResumedDraft, problem?: string): Promise<void> {
     waiting.push({ draft, problem });
     return resumeWaiting();
   }

@@ -55,11 +55,9 @@ export function candidatesAt(habits: Habits, { slots, unplacedTasks }: ShownDay,
     candidate.words = before;
   }
 
-  // The slots show a save before the list of tasks does.
-  const placed = entries.map(({ taskId }) => taskId);
   for (const { id, title, segmentId } of unplacedTasks) {
     const candidate = add(habits.keyOf(title), { text: title, segmentId });
-    if (candidate.taskId || placed.includes(id)) continue;
+    if (candidate.taskId) continue;
     candidate.words = { text: title, segmentId: segmentId ?? candidate.words.segmentId };
     candidate.taskId = id;
   }

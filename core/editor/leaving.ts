@@ -3,7 +3,7 @@ import { isSameContent } from '../entryContent';
 import { slotsAfter } from '../slotChanges';
 import { addressesOf } from '../spans';
 import { isBlank } from '../text';
-import { changesOnSave, isTooLong, refuse, save } from './saving';
+import { changesOnSave, isTooLong, refuseTooLong, save } from './saving';
 import type { EditorEvent, EditorState, KnownDays, Outcome, Visit, WayOut } from './types';
 import { isTouched, slotsOn, thenClose, thenOpen, unchanged, withVisit } from './visits';
 
@@ -44,6 +44,6 @@ export function answer(
     return withVisit(state, { ...visit, leavingBy: undefined });
   }
   if (event.answer === 'discard') return thenGo(unchanged(state), days, visit, way);
-  if (isTooLong(visit.edit.text)) return refuse(state, visit);
+  if (isTooLong(visit.edit.text)) return refuseTooLong(state, visit);
   return thenGo(save(state, visit, days), days, visit, way);
 }

@@ -73,7 +73,7 @@ export function save(state: EditorState, visit: Visit, days: KnownDays, more: Sl
   return record(state, days, { action: 'save', at: visit.at, changes, savedIn });
 }
 
-export function refuse(state: EditorState, visit: Visit): Outcome {
+export function refuseTooLong(state: EditorState, visit: Visit): Outcome {
   return withVisit(state, { ...visit, isRefused: true, leavingBy: undefined });
 }
 
@@ -120,7 +120,7 @@ export function saveVisit(
     const unsaved = edit.isTyped && !isBlank(edit.text) ? visit : undefined;
     return thenClose(record(state, days, { action: 'save', at, changes, unsaved }));
   }
-  if (isTooLong(edit.text)) return refuse(state, visit);
+  if (isTooLong(edit.text)) return refuseTooLong(state, visit);
   return event.type === 'save'
     ? thenClose(save(state, visit, days))
     : saveAndNext(state, visit, days);

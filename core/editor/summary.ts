@@ -21,8 +21,6 @@ function touchedBy(
   };
 }
 
-export type Summary = ReturnType<typeof summarise>;
-
 /** What changes do, as the user would tell it. The note before Save and every message use this. */
 export function summarise(all: SlotChange[]) {
   const changes = all.filter(({ entry }) => !isSameContent(entry.shown ?? null, entry.content));

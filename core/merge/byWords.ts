@@ -1,7 +1,7 @@
 import { ENTRY_DETAILS } from '../entryContent';
 import { isLater, type Stamp } from '../stamps';
 import { lastChangeOf, type SyncNotes, type Writing } from './notes';
-import { entryOf, idOf, tagFrom, withoutText } from './writings';
+import { firstWritingOf, idOf, tagFrom, withoutText } from './writings';
 
 // The API lets a client name texts by their words alone, in `replaces`, and write them with no tag.
 // The merge goes by ids, so this gives such an edit the ids that it would have had.
@@ -55,5 +55,5 @@ function identify(sent: Writing, held: Writing[], edit: WordedEdit, newTag: stri
     isSaved && notes && ENTRY_DETAILS.every((name) => lastChangeOf(name, notes) !== sent.at);
   const reworded = isRewording && held.find(({ text }) => text && text === replaces[0]);
   const tag = ((isLeftAlone || isSaved) && sent.tag) || newTag;
-  return { ...sent, tag, first: reworded ? entryOf(reworded) : undefined };
+  return { ...sent, tag, first: reworded ? firstWritingOf(reworded) : undefined };
 }

@@ -6,9 +6,9 @@ import type { Writing } from './notes';
 import { areEqual, isKeyOfMap, splitFields, type Fields, type Part, type Parts } from './parts';
 import { typedTextOf } from './shown';
 import { recordOf, stateOf, textPartOf, type State } from './state';
-import { choiceFor, entryOf, tagFrom, withoutText } from './writings';
+import { choiceFor, firstWritingOf, tagFrom, withoutText } from './writings';
 
-export interface Edit {
+export interface RecordEdit {
   at: Stamp;
   /** Of the outbox item that carries it. */
   itemId: string;
@@ -19,7 +19,7 @@ export interface Edit {
   /** It writes another entry in place of the stored one, and does not reword or recolour that. */
   isNew?: boolean;
   /** Texts that it puts back in `otherTexts`. */
-  offers?: readonly ({ text: string } & Partial<EntryDetails>)[];
+  putsBack?: readonly ({ text: string } & Partial<EntryDetails>)[];
 }
 
 /** The record to merge and to push for a user's edit. Only what it changes gets its stamp. */
@@ -27,9 +27,9 @@ export function editedRecord<E extends Entity>(
   entity: E,
   stored: RecordTypes[E] | undefined,
   fields: RecordTypes[E],
-  edit: Edit,
+  edit: RecordEdit,
 ): RecordTypes[E] {
-  const { at, itemId, replaces = [], offers = [] } = edit;
+  const { at, itemId, replaces = [], putsBack = [] } = edit;
   const { parts: before, writings } = stateOf(entity, stored);
   const parts = editedParts(entity, before, fields, edit);
   const [textBefore, text] = [typedTextOf(entity, stored), typedTextOf(entity, fields)];
@@ -39,7 +39,7 @@ export function editedRecord<E extends Entity>(
   const own: Writing =
     edited && !isRewritten
       ? { ...edited }
-      : { text, at, tag: tagFrom(itemId, 0), first: edited && entryOf(edited) };
+      : { text, at, tag: tagFrom(itemId, 0), first: edited && firstWritingOf(edited) };
   for (const name of entity === 'DiaryEntry' ? ENTRY_DETAILS : []) {
     const [value, kept] = [
       (fields as Fields)[name],
@@ -48,10 +48,10 @@ export function editedRecord<E extends Entity>(
     own[name] = areEqual(value, kept?.value) ? kept : { value, at };
   }
 
-  const offered = offers.map((offer, index): Writing => {
-    const choices = ENTRY_DETAILS.map((name) => [name, { value: offer[name] ?? null, at }]);
+  const returned = putsBack.map((other, index): Writing => {
+    const choices = ENTRY_DETAILS.map((name) => [name, { value: other[name] ?? null, at }]);
     return {
-      text: offer.text,
+      text: other.text,
       at,
       tag: tagFrom(itemId, index + 1),
       ...Object.fromEntries(choices),
@@ -63,11 +63,11 @@ export function editedRecord<E extends Entity>(
   return toSend(entity, {
     updatedAt: at,
     parts,
-    writings: [...replaced, ...offered, ...(text && (isRewritten || edited) ? [own] : [])],
+    writings: [...replaced, ...returned, ...(text && (isRewritten || edited) ? [own] : [])],
   });
 }
 
-function editedParts(entity: Entity, before: Parts, fields: Fields, edit: Edit): Parts {
+function editedParts(entity: Entity, before: Parts, fields: Fields, edit: RecordEdit): Parts {
   const { at, isNew, restates = [] } = edit;
   const stated = splitFields(entity, fields, { asOf: at });
   for (const name of before.keys()) {

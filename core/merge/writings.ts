@@ -9,7 +9,7 @@ export const idOf = ({ at, tag = '' }: WritingId) => at + tag;
 export const tagFrom = (itemId: string, count: number) => itemId.slice(-6) + count;
 
 /** A writing and its rewordings are one entry, which is known by the first of them. */
-export const entryOf = ({ at, tag, first }: Writing) => first ?? { at, ...(tag && { tag }) };
+export const firstWritingOf = ({ at, tag, first }: Writing) => first ?? { at, ...(tag && { tag }) };
 
 export const withoutText = ({ text, ...writing }: Writing): Writing => writing;
 
@@ -42,7 +42,7 @@ function combine(copies: [Writing, ...Writing[]]): Writing {
     ...(text && { text }),
     ...(first && { first }),
   };
-  const began = entryOf(writing).at;
+  const began = firstWritingOf(writing).at;
   for (const name of ENTRY_DETAILS) {
     const choice = copies.map((copy) => copy[name]).reduce(newer);
     // A later choice outlasts the text, since a rewording from another phone may yet need it.
@@ -54,9 +54,11 @@ function combine(copies: [Writing, ...Writing[]]): Writing {
 
 /** The newest choice made for the entries that have these words, under any of their wordings. */
 export function choiceFor(text: string, name: keyof EntryDetails, writings: Writing[]) {
-  const entries = writings.filter((one) => one.text === text).map((one) => idOf(entryOf(one)));
+  const entries = writings
+    .filter((one) => one.text === text)
+    .map((one) => idOf(firstWritingOf(one)));
   return writings
-    .filter((one) => entries.includes(idOf(entryOf(one))))
+    .filter((one) => entries.includes(idOf(firstWritingOf(one))))
     .map((one) => one[name])
     .reduce(newer, undefined);
 }

@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { LOCK_WAIT_MS, type Database, type Queries, type Work } from './database';
-import { oneAtATime } from './oneAtATime';
+import { queuesByKey } from './queuesByKey';
 
 const SET_UP_LOCK = 20_270_106;
 
@@ -39,7 +39,7 @@ export function openPostgres(url: string, log: (line: string) => void): Database
   const queries: Queries = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const transact = <T>(work: Work<T>) =>
     queries.transaction().setIsolationLevel('read committed').execute(work);
-  const inOrder = oneAtATime(TIMEOUTS_MS.statement_timeout);
+  const inOrder = queuesByKey(TIMEOUTS_MS.statement_timeout);
 
   return {
     engine: 'postgres',

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import formBody from '@fastify/formbody';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod/mini';
-import { aboutResponseSchema } from '@Core/oauthClient';
+import { aboutResponseSchema } from '@Core/wire';
 import { emailSchema, readableEmail } from '../accounts/accounts';
 import { admitCodeRequest, cancelCodeRequest } from '../auth/codeRequests';
 import { SIGN_IN_PATH } from '../auth/createAuth';

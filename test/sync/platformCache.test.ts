@@ -1,5 +1,5 @@
 import { STARTER_SEGMENTS } from '@Core/platformData';
-import { fixedSubscription, PlatformCache } from '@Services/platform/PlatformCache';
+import { PlatformCache } from '@Services/platform/PlatformCache';
 import { followPlatform, platformQuery, queriesOf, refreshPlatform } from '@Stores/queries';
 import { accountPerTest, refusal } from './phones';
 
@@ -38,7 +38,9 @@ test('unchanged segments keep their identity, and one failed part spoils no othe
 test('the plan comes from the subscription source', async () => {
   const plan = { plan: 'Annual', status: 'active', renewsAt: '2027-06-01' };
   const offline = { call: () => Promise.reject(new Error('Offline')) };
-  const cache = new PlatformCache((await account.phone()).diary, offline, fixedSubscription(plan));
+  const cache = new PlatformCache((await account.phone()).diary, offline, {
+    read: async () => plan,
+  });
   await expect(cache.refresh()).rejects.toThrow('Offline');
   expect(cache.data.getState().subscription.value).toEqual(plan);
 });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import { AppText } from '../AppText';
+import { AppText, Caption } from '../AppText';
 
 /** A field of a pulse or reflection that can no longer be edited. Its text can be copied. */
 export function Answer({ label, text, blank }: { label: string; text?: string; blank?: string }) {
@@ -9,9 +9,7 @@ export function Answer({ label, text, blank }: { label: string; text?: string; b
   if (!text && !blank) return null;
   return (
     <View style={styles.answer}>
-      <AppText variant="caption" ink="muted">
-        {label}
-      </AppText>
+      <Caption>{label}</Caption>
       <AppText selectable ink={text ? 'ink' : 'muted'}>
         {text || blank}
       </AppText>

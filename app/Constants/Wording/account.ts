@@ -1,7 +1,6 @@
 import type { Subscription } from '@Core/platformData';
 import type { PaperTone } from '@Core/preferences';
-
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { counted } from './common';
 
 export const ACCOUNT = {
   title: 'Account',

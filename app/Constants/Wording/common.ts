@@ -1,3 +1,6 @@
+/** "1 goal", "2 goals". */
+export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
 export const COMMON = {
   back: 'Back',
   cancel: 'Cancel',

@@ -1,7 +1,7 @@
 import type { Hours } from '@Core/daySummary';
+import { counted } from './common';
 
-const hours = (count: number) => `${count} ${count === 1 ? 'hour' : 'hours'}`;
-const hoursLogged = (count: number) => `${hours(count)} logged`;
+const hoursLogged = (count: number) => `${counted(count, 'hour')} logged`;
 const hoursPlanned = (count: number) => `${count} planned`;
 const totals = ({ logged, planned }: Hours) =>
   planned > 0 ? `${hoursLogged(logged)}, ${hoursPlanned(planned)}` : hoursLogged(logged);
@@ -24,7 +24,6 @@ export const DAY = {
   plans: 'Planned',
   plannedFor: (time: string) => `Planned for ${time}`,
   nothingFound: 'No entry matches. Try a shorter part of a word.',
-  hours,
   catchUp: 'Catch up',
   catchUpFrom: (hour: string) => `from ${hour}`,
   catchUpYesterday: 'on yesterday',
@@ -51,6 +50,6 @@ export const DAY = {
   placeHint: 'Then choose a slot for it',
   tapToPlace: (text: string) => `Tap a slot for “${text}”`,
   tapToMove: (text: string, count: number) =>
-    `Tap a slot for ${hours(count)} of “${text}”, on any day`,
+    `Tap a slot for ${counted(count, 'hour')} of “${text}”, on any day`,
   quickAction: 'Log this hour',
 } as const;

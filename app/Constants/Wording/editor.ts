@@ -1,3 +1,5 @@
+import { counted } from './common';
+
 const withHours = (verb: string) => (count: number) =>
   count > 1 ? `${verb} ${count} hours` : verb;
 
@@ -70,7 +72,7 @@ export const CHANGES = {
   placed: (text: string, hours: string) => `Placed ${text} at ${hours}`,
   beside: (texts: string) => `, beside ${texts}`,
   swapped: (one: string, other: string) => `${one} changed places with ${other}`,
-  copied: (count: number) => `Copied into ${count} ${count === 1 ? 'slot' : 'slots'}`,
+  copied: (count: number) => `Copied into ${counted(count, 'slot')}`,
   andMore: (count: number) => ` and ${count} more`,
   onDate: (change: string, date: string) => `${change} (${date})`,
   did: (change: string) => change,

@@ -1,4 +1,5 @@
 import { unpackAnswers } from '@Core/reflectionText';
+import { counted } from './common';
 
 export const FORM_NAMES = { Pulse: 'Pulse', Reflection: 'Reflection' } as const;
 
@@ -13,8 +14,6 @@ export const REFUSALS = {
   reflectionEarly: 'Not saved: the reflection opens on Sunday at 12:00.',
   skipEarly: 'A reflection can be skipped only once its week has passed.',
 } as const;
-
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 const finishFirst = (week: string) => `Finish the cycle of ${week} first.`;
 

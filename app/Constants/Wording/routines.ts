@@ -1,3 +1,5 @@
+import { counted } from './common';
+
 export const ROUTINES = {
   title: 'Routines',
   add: 'Add routine',
@@ -14,7 +16,7 @@ export const ROUTINES = {
   start: 'From',
   end: 'Until',
   from: (time: string) => `From ${time}`,
-  length: (hours: number) => (hours === 1 ? '1 hour' : `${hours} hours`),
+  length: (hours: number) => counted(hours, 'hour'),
   until: (time: string) => `Until ${time}`,
   slot: 'Slot',
   slotName: (slot: string) => `Slot ${slot}`,

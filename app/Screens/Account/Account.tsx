@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { PlatformPage, SubscribeNote } from '@Components/PlatformPage';
 import { PrivacyLink } from '@Components/PrivacyLink';
@@ -27,9 +27,7 @@ export function Account() {
     <PlatformPage title={ACCOUNT.title}>
       <SubscriptionCard />
       <SubscribeNote />
-      <AppText variant="caption" ink="muted">
-        {ACCOUNT.paperTone}
-      </AppText>
+      <Caption>{ACCOUNT.paperTone}</Caption>
       <TonePicker onPick={(paperTone) => change({ paperTone })} />
       <ButtonRow
         icon="repeat"

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Note } from '@Components/Note';
 import { PrivacyLink } from '@Components/PrivacyLink';
 import { SignInButtons } from '@Components/SignInButtons';
@@ -31,9 +31,7 @@ export function SignIn({ deletion }: { deletion: DeletionNotice | null }) {
           hasSketch && <DaySketch />
         )}
       </View>
-      <AppText variant="caption" ink="muted" style={styles.hint}>
-        {SIGN_IN.hint}
-      </AppText>
+      <Caption style={styles.hint}>{SIGN_IN.hint}</Caption>
       <SignInButtons />
       <View style={styles.policy}>
         <PrivacyLink />

@@ -14,7 +14,7 @@ const nameAll = (texts: string[]) => quoteAll([...new Set(texts)], Infinity);
 export function noteOf(draft: SlotDraft, slots: DaySlots): string {
   const { span, text } = draft.edit;
   const { replaced, emptied, dropped } = summarise(changesOnSave(draft, slots));
-  // Over an empty field, one tap on a chip writes all the selected hours.
+  // An empty field saves nothing, but a chip would replace all the selected hours, so say that too.
   const selected = addressesOf(span).flatMap((at) => slotAt(slots, at).entry?.text ?? []);
   const risksMore = isBlank(text) && selected.some((one) => !emptied.texts.includes(one));
   const saysEmptied = emptied.hours.some((hour) => !risksMore || hour >= endOf(span));

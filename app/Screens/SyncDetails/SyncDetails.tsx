@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Note } from '@Components/Note';
 import { Sheet } from '@Components/Sheet';
@@ -36,10 +36,10 @@ export function SyncDetails() {
           badgeStateOf(status) === 'synced' &&
           kept.length === 0 && <AppText>{SYNC.upToDate}</AppText>
         )}
-        <AppText variant="caption" ink="muted">
+        <Caption>
           {lastSyncedAt ? SYNC.lastSynced(momentLabel(lastSyncedAt)) : SYNC.neverSynced}
           {nextTryAt && problem && !expired ? `\n${SYNC.nextTry(momentLabel(nextTryAt))}` : ''}
-        </AppText>
+        </Caption>
         {problem && (
           <Note
             icon={expired ? 'log-in-outline' : 'cloud-offline-outline'}

@@ -1,7 +1,7 @@
 import { AuthRequest, exchangeCodeAsync, Prompt, TokenError } from 'expo-auth-session';
 import * as z from 'zod/mini';
-import { aboutResponseSchema, OAUTH_CLIENT, type SignInMethod } from '@Core/oauthClient';
-import { meResponseSchema, tokensResponseSchema } from '@Core/wire';
+import { OAUTH_CLIENT, type SignInMethod } from '@Core/oauthClient';
+import { aboutResponseSchema, meResponseSchema, tokensResponseSchema } from '@Core/wire';
 import { tokensFrom, type Tokens } from '@Services/api/ApiClient';
 import { SignInExpiredError, UnreachableError } from '@Services/api/failures';
 import type { Network } from '@Services/api/Network';

@@ -33,7 +33,7 @@ export function requestRefresh(network: Network, refreshToken: string): Promise<
 /** Calls the API as one account, and keeps its tokens fresh. */
 export class ApiClient {
   private refreshing?: Promise<void>;
-  /** With these, a call asks only the refresh route, which will say if the diary is deleted. */
+  /** Tokens of an ended session. Calls then only retry the refresh, which tells of a deletion. */
   private refused?: Tokens;
 
   constructor(

@@ -61,7 +61,7 @@ export class Diary {
 
   /**
    * Stores a user's change in one transaction. `work` must not wait on `read` or `write`, which
-   * queue behind it. Until then the change counts as these records, or as one.
+   * queue behind it. While it waits, the badge counts it as `recordIds`, or else as one record.
    */
   write<T>(work: (writer: Writer) => Promise<T>, recordIds?: readonly string[]): Promise<T> {
     const records = recordIds ? [...recordIds] : [work];

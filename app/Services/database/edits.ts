@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { ENTITIES, type Entity, type RecordTypes } from '@Core/entities';
 import { mergeRecord, otherTextsOf, typedTextOf } from '@Core/merge';
-import { editedRecord, refilledEntry, type Edit } from '@Core/merge/edit';
+import { editedRecord, refilledEntry, type RecordEdit } from '@Core/merge/edit';
 import type { DiaryEntry } from '@Core/records';
 import { AUTOMATIC_STAMP, stampEdit } from '@Core/stamps';
 import type { Writer } from './Diary';
@@ -41,12 +41,12 @@ export async function editOver<E extends Entity>(
   entity: E,
   stored: RecordTypes[E] | undefined,
   changes: Partial<Unstamped<E>>,
-  edit: Partial<Edit> = {},
+  edit: Partial<RecordEdit> = {},
 ): Promise<RecordTypes[E]> {
   const { at = stampEdit(writer.now(), stored?.updatedAt), replaces = [] } = edit;
   const fields = checkedRecord(entity, stored, changes);
   const dismisses = otherTextsOf(entity, stored).some((text) => replaces.includes(text));
-  const doesMore = dismisses || edit.restates?.length || edit.offers?.length;
+  const doesMore = dismisses || edit.restates?.length || edit.putsBack?.length;
   if (stored && !doesMore && isEqual(fields, stored)) return stored;
   const itemId = writer.newId();
   const edited = editedRecord(entity, stored, fields, { ...edit, at, itemId });

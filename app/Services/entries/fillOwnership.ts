@@ -52,7 +52,7 @@ async function marksAfter(
   const fill = shown?.fromRoutineId ? shown : clears && fillFor(address, routines);
   if (!shown || !fill) return { filledBy: null, clearedAt };
 
-  // The entry that a routine was made from stands for its fill. Any other only hid it.
+  // Clearing a typed "Work" takes the routine "Work" off too. Clearing "Dentist" there does not.
   const isTaken = phraseOf(shown.text) === phraseOf(fill.text);
   const routine = isTaken && routines.find(({ id }) => id === fill.fromRoutineId);
   const skips = routine

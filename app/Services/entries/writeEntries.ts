@@ -51,7 +51,7 @@ export async function writeEntries(writer: Writer, changes: readonly SlotChange[
       replaces: replaces.filter((text) => text === fields.text || text !== content?.text),
       isNew: Boolean(content && !changed),
       restates: clears ? ['text'] : [],
-      offers: write.otherTexts?.map((text) => ({ ...write.otherDetails?.[text], text })),
+      putsBack: write.otherTexts?.map((text) => ({ ...write.otherDetails?.[text], text })),
     });
     const refills = returnedFill && edited.deleted && address.date <= calendarDateOf(writer.now());
     entries.set(id, refills ? await storeFill(writer, address, returnedFill) : edited);

@@ -26,7 +26,7 @@ export async function readUnplaced(reader: Reader, date: CalendarDate, tasks: Da
 /** A task goes with its entry to another day of its open cycle, and Undo gives it its date back. */
 export async function moveTasksWithEntries(writer: Writer, changes: readonly SlotChange[]) {
   for (const { address, entry } of changes) {
-    if (!entry?.content?.taskId || !entry.movedFrom || entry.movedFrom.date === address.date)
+    if (!entry.content?.taskId || !entry.movedFrom || entry.movedFrom.date === address.date)
       continue;
     const [task] = await findDayTasks(writer, [entry.content.taskId]);
     const date = entry.isUndo ? entry.formerTaskDate : address.date;

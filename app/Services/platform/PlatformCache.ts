@@ -18,10 +18,6 @@ export interface SubscriptionSource {
   read(): Promise<Subscription>;
 }
 
-export const fixedSubscription = (plan: Subscription): SubscriptionSource => ({
-  read: async () => plan,
-});
-
 export interface Fetched<T> {
   /** Keeps its identity for as long as the server sends the same. */
   value: T;

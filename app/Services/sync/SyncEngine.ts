@@ -35,6 +35,7 @@ export class SyncEngine {
   private failures = 0;
   private inFront = true;
   private stopped = false;
+  /** Whether `fileNewlyKnown` has run since launch. */
   private hasFiled = false;
   /** The outbox as it was last counted. */
   private outbox = { pending: 0, latestIds: [] as string[] };

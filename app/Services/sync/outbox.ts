@@ -4,8 +4,6 @@ import type { Reader, Writer } from '@Services/database/Diary';
 import type { SqlValue } from '@Services/database/SqlConnection';
 
 export interface OutboxItem extends PushItem {
-  /** By the phone's clock. */
-  queuedAt: Stamp;
   /** The server's reason, once it has refused the item. */
   rejection: string | null;
 }
@@ -17,8 +15,7 @@ export interface OutboxSummary {
   nextTryAt: Stamp | null;
 }
 
-const ITEMS = `SELECT id, entity, record_id AS recordId, op, payload, queued_at AS queuedAt, rejection
-  FROM outbox`;
+const ITEMS = 'SELECT id, entity, record_id AS recordId, op, payload, rejection FROM outbox';
 
 async function selectItems({ sql }: Reader, query: string, ...values: SqlValue[]) {
   const rows = await sql.all<Omit<OutboxItem, 'payload'> & { payload: string }>(query, ...values);

@@ -47,7 +47,7 @@ async function pushBatch({ diary, api }: SyncLink, items: OutboxItem[]): Promise
   const { deletionRequestedAt } = await diary.read(readSyncState);
   const { results, syncEpoch } = await api.call({
     path: '/sync/push',
-    body: { deletionRequestedAt, items: items.map(({ queuedAt, rejection, ...item }) => item) },
+    body: { deletionRequestedAt, items: items.map(({ rejection, ...item }) => item) },
     answer: pushResponseSchema,
   });
   if (!items.every(({ id }, index) => results[index]?.id === id)) {
@@ -76,7 +76,7 @@ async function applyResults(writer: Writer, results: PushResponse['results']): P
   await removeItems(writer, [...accepted, ...superseded]);
 }
 
-/** A later edit that displaced this item's text unseen does not carry it, so the item must stay. */
+/** Whether a later edit moved this item's text to `otherTexts`. Only this item can still send it. */
 async function holdsUnseenText(writer: Writer, { entity, recordId, payload }: OutboxItem) {
   if (!isKnownEntity(entity)) return false;
   const unseen = otherTextsOf(entity, await getRecord(writer, entity, recordId));

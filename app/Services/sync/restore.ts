@@ -1,4 +1,3 @@
-import { AUTOMATIC_STAMP } from '@Core/stamps';
 import type { Writer } from '@Services/database/Diary';
 import { readSyncState, syncState } from './syncState';
 
@@ -11,13 +10,12 @@ export async function resendIfRestored(writer: Writer, syncEpoch: string): Promi
   if (state.syncEpoch === syncEpoch) return false;
 
   const records = await writer.sql.all<{ id: string }>('SELECT id FROM records');
-  // Nobody typed these just now, so their queue time must not carry them past a deletion.
   await writer.sql.run(
     `INSERT INTO outbox (id, entity, record_id, op, payload, queued_at)
      SELECT item.value, entity, records.id, iif(data ->> 'deleted', 'delete', 'upsert'),
        json_insert(data, '$.sync.asOf', data ->> 'updatedAt'), ?
      FROM json_each(?) AS item JOIN records ON records.id = item.key`,
-    AUTOMATIC_STAMP,
+    writer.now().toISOString(),
     JSON.stringify(Object.fromEntries(records.map(({ id }) => [id, writer.newId()]))),
   );
   await syncState.set(writer, { ...state, syncEpoch, since: undefined });

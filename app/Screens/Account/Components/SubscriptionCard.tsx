@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { SUBSCRIPTION } from '@Constants/Wording/account';
 import { COMMON } from '@Constants/Wording/common';
@@ -34,9 +34,7 @@ function Plan(subscription: Fetched<Subscription>) {
           </AppText>
         </View>
       </View>
-      <AppText variant="caption" ink="muted">
-        {details.filter(Boolean).join(' ')}
-      </AppText>
+      <Caption>{details.filter(Boolean).join(' ')}</Caption>
     </>
   );
 }
@@ -53,11 +51,7 @@ export function SubscriptionCard() {
     <Card>
       <View style={styles.person}>
         <AppText variant="heading">{name}</AppText>
-        {name !== profile.email && (
-          <AppText variant="caption" ink="muted">
-            {profile.email}
-          </AppText>
-        )}
+        {name !== profile.email && <Caption>{profile.email}</Caption>}
       </View>
       {subscription ? (
         <Plan {...subscription} />

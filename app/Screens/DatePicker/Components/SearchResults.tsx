@@ -1,6 +1,6 @@
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { ReadFailure } from '@Components/Loaded';
 import { DAY } from '@Constants/Wording/day';
@@ -51,9 +51,9 @@ const FoundList = memo(function FoundList({ answer, left, onPick, onEarlier }: F
       renderItem={({ item, index }) => (
         <>
           {index === logged.length && (
-            <AppText variant="caption" ink="muted" role="heading" style={styles.planned}>
+            <Caption role="heading" style={styles.planned}>
               {DAY.plans}
-            </AppText>
+            </Caption>
           )}
           <FoundRow found={item} row={index} isPlanned={index >= logged.length} onPick={pick} />
           {index === logged.length - 1 && hasEarlier && (

@@ -22,7 +22,7 @@ export function useSearch(typed: string, days = FIRST_DAYS) {
   if (asked.typed !== typed && !isSearching) setAsked({ typed, days: FIRST_DAYS });
 
   const showEarlier = useCallback(() => setAsked((last) => ({ ...last, days: 2 * last.days })), []);
-  return { result, days: asked.days, showEarlier };
+  return { result, showEarlier };
 }
 
 export type SearchAnswer = NonNullable<ReturnType<typeof useSearch>['result']['data']>;

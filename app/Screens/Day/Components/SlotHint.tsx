@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/AppText';
 import { DAY } from '@Constants/Wording/day';
 import type { Slot } from '@Core/slots';
 import { useDiaryQuery } from '@Hooks/useDiaryQuery';
@@ -13,9 +13,7 @@ export function SlotHint({ slot }: { slot: Slot }) {
   return (
     <>
       <View style={styles.hintEdge} />
-      <AppText variant="caption" ink="muted" style={styles.fills}>
-        {DAY.slotHint[slot]}
-      </AppText>
+      <Caption style={styles.fills}>{DAY.slotHint[slot]}</Caption>
     </>
   );
 }

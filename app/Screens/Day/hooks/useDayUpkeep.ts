@@ -9,7 +9,7 @@ import { letGo, useGridStore } from '@Stores/gridStore';
 import { phraseStoreOf } from '@Stores/phraseStore';
 import { hideToast, showWriteFailure } from '@Utils/toasts';
 
-/** An entry that waits for a tap can go to any date. A drag ends with its day, a task with its chip. */
+/** Ends a drag when the date changes, and drops a task that has left the strip. "Move" goes on. */
 function releaseIfGone({ date, days }: DayState, before: DayState): void {
   const { held, dragging, outlined } = useGridStore.getState();
   const isDragOver = date !== before.date && (dragging || (outlined && !held));

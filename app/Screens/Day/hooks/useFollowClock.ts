@@ -15,7 +15,7 @@ function scrollForDate({ date }: DayState, before: DayState): void {
   if (wasAhead && !isAhead) revealHour(now.hour < FIRST_HOUR ? LAST_HOUR : now.hour);
 }
 
-/** Keeps today on today, and starts every morning there. The date never turns under the editor. */
+/** Turns Day to today at midnight if it showed today, and each morning, but never under the editor. */
 export function useFollowClock(): void {
   const days = useDayStore();
   const { view } = useEditorStore();

@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { FailureNote } from '@Components/FormNotes';
@@ -30,9 +30,7 @@ export function StrandedDraft({ title, view: { saved, draft, obstacle } }: PlanF
           <Answer label={PLAN.title} text={words.title} blank={PLAN.noTitle} />
           <Answer label={PLAN.target} text={words.target ?? ''} />
         </Card>
-        <AppText variant="caption" ink="muted">
-          {PLAN.strandedHint}
-        </AppText>
+        <Caption>{PLAN.strandedHint}</Caption>
       </ScrollView>
       <Button
         kind="danger"

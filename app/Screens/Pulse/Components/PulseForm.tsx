@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { FormField } from '@Components/FormField';
 import { DraftNote } from '@Components/FormNotes';
 import { Note } from '@Components/Note';
@@ -70,9 +70,7 @@ function Heading({ title, hint }: { title: string; hint: string }) {
       <AppText variant="heading" role="heading" aria-level={2}>
         {title}
       </AppText>
-      <AppText variant="caption" ink="muted">
-        {hint}
-      </AppText>
+      <Caption>{hint}</Caption>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { useStyles } from '../styles';
 
 interface LabelledProps {
@@ -17,9 +17,7 @@ export function Labelled({ label, actions, error, children }: LabelledProps) {
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
-        <AppText variant="caption" ink="muted" style={styles.label}>
-          {label}
-        </AppText>
+        <Caption style={styles.label}>{label}</Caption>
         {actions}
       </View>
       {children}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { ROUTINES } from '@Constants/Wording/routines';
@@ -47,9 +47,7 @@ export function RoutineRow({ routine, clashes, onPress }: RoutineRowProps) {
       </View>
       <View style={styles.words}>
         <AppText numberOfLines={2}>{routine.text}</AppText>
-        <AppText variant="caption" ink="muted" numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
+        <Caption numberOfLines={2}>{details.filter(Boolean).join(' · ')}</Caption>
         {warning && (
           <AppText variant="caption" ink="danger">
             {warning}

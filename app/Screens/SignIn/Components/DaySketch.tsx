@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/AppText';
 import { STARTER_SEGMENTS } from '@Core/platformData';
 import { hourLabel } from '@Utils/dateLabels';
 import { useStyles } from '../styles';
@@ -16,9 +16,7 @@ export function DaySketch() {
     <View aria-hidden style={styles.sketch}>
       {ROWS.map(([first, second], index) => (
         <View key={first} style={styles.row}>
-          <AppText variant="caption" ink="muted" style={styles.hour}>
-            {hourLabel(FIRST_HOUR_SHOWN + index)}
-          </AppText>
+          <Caption style={styles.hour}>{hourLabel(FIRST_HOUR_SHOWN + index)}</Caption>
           <View style={[styles.slot, { backgroundColor: colourOf(first) }]} />
           <View style={[styles.slot, { backgroundColor: colourOf(second) }]} />
         </View>

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { SheetGrip } from '@Components/Sheet';
 import { Touchable } from '@Components/Touchable';
 import { TARGET } from '@Constants/Theme';
@@ -49,9 +49,9 @@ const EarlierHour = memo(function EarlierHour({ hour }: { hour: number }) {
   const styles = useStyles();
   return (
     <View style={styles.earlierHour}>
-      <AppText variant="caption" ink="muted" style={styles.figures} {...useSizes().oneLine}>
+      <Caption style={styles.figures} {...useSizes().oneLine}>
         {hourLabel(hour)}
-      </AppText>
+      </Caption>
       {SLOTS.map((slot) => (
         <EarlierSlot key={slot} hour={hour} slot={slot} />
       ))}

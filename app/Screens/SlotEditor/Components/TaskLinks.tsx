@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import { EDITOR } from '@Constants/Wording/editor';
 import { useDiary } from '@Hooks/useAccount';
@@ -70,11 +70,7 @@ export function TaskLinks({ choosing, onChosen }: TaskLinksProps) {
             }}
           />
         ))}
-      {choosing && tasks.length === 0 && (
-        <AppText variant="caption" ink="muted">
-          {EDITOR.noTasks}
-        </AppText>
-      )}
+      {choosing && tasks.length === 0 && <Caption>{EDITOR.noTasks}</Caption>}
     </View>
   );
 }

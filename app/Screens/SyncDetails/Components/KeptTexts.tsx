@@ -1,4 +1,4 @@
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { SYNC } from '@Constants/Wording/sync';
@@ -18,9 +18,7 @@ export function KeptTexts({ texts }: { texts: string[] }) {
 
   return (
     <Card role="group" aria-label={SYNC.kept.heading}>
-      <AppText variant="caption" ink="muted">
-        {SYNC.kept.hint}
-      </AppText>
+      <Caption>{SYNC.kept.hint}</Caption>
       {texts.map((text) => (
         <AppText key={text} selectable>
           {text}

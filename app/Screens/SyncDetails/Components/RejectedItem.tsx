@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { COMMON } from '@Constants/Wording/common';
@@ -32,9 +32,7 @@ export function RejectedItem({ item }: { item: OutboxItem }) {
 
   return (
     <Card role="group" aria-label={placeOf(item)}>
-      <AppText variant="caption" ink="muted">
-        {placeOf(item)}
-      </AppText>
+      <Caption>{placeOf(item)}</Caption>
       {words ? <AppText selectable>{words}</AppText> : null}
       <AppText variant="caption" ink="danger">
         {item.rejection}

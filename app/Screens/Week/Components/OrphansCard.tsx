@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { shieldTap } from '@Components/TapShield';
@@ -18,9 +18,7 @@ export function OrphansCard({ parent, titles, above }: Orphans) {
 
   return (
     <Card role="group" aria-label={parent.title}>
-      <AppText variant="caption" ink="muted">
-        {ORPHANS.why(parent.title)}
-      </AppText>
+      <Caption>{ORPHANS.why(parent.title)}</Caption>
       <AppText selectable>{titles.join('\n')}</AppText>
       <View style={styles.pair}>
         <Button

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Dot } from '@Components/Dot';
 import { WHEEL } from '@Constants/Wording/wheel';
 import { useStyles } from '../styles';
@@ -17,15 +17,11 @@ export function ScoreRow({ name, colour, score }: ScoreRowProps) {
       <Dot colour={colour} />
       <AppText style={styles.scoreName}>{name}</AppText>
       {score === null ? (
-        <AppText variant="caption" ink="muted">
-          {WHEEL.notScored}
-        </AppText>
+        <Caption>{WHEEL.notScored}</Caption>
       ) : (
         <AppText>
           {score}
-          <AppText variant="caption" ink="muted">
-            /10
-          </AppText>
+          <Caption>/10</Caption>
         </AppText>
       )}
     </View>

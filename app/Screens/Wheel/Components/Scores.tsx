@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { Caption } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { EmptyState } from '@Components/EmptyState';
 import { MAX_APP_WIDTH, SPACE } from '@Constants/Theme';
@@ -22,11 +22,7 @@ export function Scores({ segments }: { segments: Segment[] }) {
     <>
       <WheelChart segments={segments} layout={layout} />
       <Card>
-        {segments.every(({ score }) => score === null) && (
-          <AppText variant="caption" ink="muted">
-            {WHEEL.scoreOnWeb}
-          </AppText>
-        )}
+        {segments.every(({ score }) => score === null) && <Caption>{WHEEL.scoreOnWeb}</Caption>}
         <View role="list" aria-label={WHEEL.scores}>
           {segments.map(({ id, name, colour, score }, index) => (
             <ScoreRow

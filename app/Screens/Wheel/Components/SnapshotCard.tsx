@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '@Components/AppText';
+import { AppText, Caption } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { WHEEL } from '@Constants/Wording/wheel';
 import type { AnnualSnapshot, Segment } from '@Core/platformData';
@@ -37,10 +37,10 @@ export function SnapshotCard({ snapshot, segments }: SnapshotCardProps) {
           {rows}
         </View>
       )}
-      <AppText variant="caption" ink="muted">
+      <Caption>
         {scores.size > rows.length && `${WHEEL.unnamedScores(scores.size - rows.length)}\n`}
         {snapshot ? WHEEL.updated(momentLabel(snapshot.updatedAt)) : WHEEL.noSnapshot}
-      </AppText>
+      </Caption>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { BusyError } from './outages';
 
 /** Runs the work for each key in order, and gives up on work whose wait was past `patienceMs`. */
-export function oneAtATime(patienceMs: number) {
+export function queuesByKey(patienceMs: number) {
   const lastFor = new Map<string, Promise<unknown>>();
 
   return async <T>(key: string, work: () => Promise<T>): Promise<T> => {
