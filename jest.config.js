@@ -35,6 +35,7 @@ const screensOn = (platform) => ({
 
 module.exports = {
   testTimeout: 180_000,
+  testSequencer: './test/longestFirst.js',
   // Each launch in a journey loads the app afresh, and Node is slow to free the last one.
   workerIdleMemoryLimit: '800MB',
   projects: [

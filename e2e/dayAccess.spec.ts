@@ -35,7 +35,6 @@ async function expectUsable(page) {
 
 for (const [paperTone, width] of [
   ['cream', 390],
-  ['white', 360],
   ['dark', 320],
 ]) {
   test(`Day and its sheets are accessible on ${paperTone}, ${width} wide`, async ({
@@ -53,7 +52,7 @@ for (const [paperTone, width] of [
       { entity: 'Settings', paperTone, pulseReminder: false },
       routine(10, 'Commute', { slot: 'B' }),
       entry(11, 'Swim', null, { slot: 'B', otherTexts: ['Run'] }),
-      ...[6, 7, 8].map((hour) => entry(hour, 'A long run of hours. '.repeat(4), 's4')),
+      ...[6, 7, 8].map((hour) => entry(hour, 'A long block of hours. '.repeat(4), 's4')),
       ...COLOURS.map((colour, index) => entry(9 + index, colour, `s${index}`)),
     ]);
     const page = await openPhone({ viewport: { width, height: 844 } });

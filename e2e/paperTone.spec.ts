@@ -78,41 +78,35 @@ test('the page has its tone before the app has loaded', async ({ openPhone, seed
   await expectPaper(page, 'Dark');
 });
 
-for (const [name, width] of [
-  ['Cream', 390],
-  ['White', 320],
-  ['Dark', 320],
-]) {
-  test(`Account, Wheel and Routines are accessible on ${name} at ${width}`, async ({
-    openPhone,
-    seed,
-    server,
-  }) => {
-    const subscription = { ...ACTIVE_PLAN, status: name === 'Cream' ? 'past_due' : 'cancelled' };
-    await publish(server, { segments: SCORED_SEGMENTS, snapshot: SNAPSHOT, subscription });
-    const routine = { entity: 'Routine', weekdays: [1], hour: 7, slot: 'A', active: true };
-    await seed(EMAIL, [
-      { ...routine, text: 'Breakfast', segmentId: 'health', createdAt: '2027-01-01T08:00:00Z' },
-      { ...routine, text: `Run ${'far'.repeat(90)}`, createdAt: '2027-01-02T08:00:00Z' },
-    ]);
-    const page = await openPhone({ viewport: { width, height: 900 } });
-    const steps = [
-      () => openTab(page, 'Account').then(() => tone(page, name).click()),
-      () => openTab(page, 'Wheel'),
-      () => openTab(page, 'Account').then(() => button(page, 'Routines').click()),
-      () => button(page, /^Run/).click(),
-    ];
-    for (const step of steps) {
-      await step();
-      await expectPaper(page, name);
-      await expectAccessible(page);
-      const overflowing = await page.evaluate(() =>
-        [...document.querySelectorAll('#root div')]
-          .filter((element) => !element.closest('[inert]'))
-          .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
-          .map((element) => element.outerHTML.slice(0, 200)),
-      );
-      expect(overflowing).toEqual([]);
-    }
-  });
-}
+test('Account, Wheel and Routines are accessible on a small phone', async ({
+  openPhone,
+  seed,
+  server,
+}) => {
+  const subscription = { ...ACTIVE_PLAN, status: 'past_due' };
+  await publish(server, { segments: SCORED_SEGMENTS, snapshot: SNAPSHOT, subscription });
+  const routine = { entity: 'Routine', weekdays: [1], hour: 7, slot: 'A', active: true };
+  await seed(EMAIL, [
+    { ...routine, text: 'Breakfast', segmentId: 'health', createdAt: '2027-01-01T08:00:00Z' },
+    { ...routine, text: `Run ${'far'.repeat(90)}`, createdAt: '2027-01-02T08:00:00Z' },
+  ]);
+  const page = await openPhone({ viewport: { width: 320, height: 900 } });
+  const steps = [
+    () => openTab(page, 'Account').then(() => tone(page, 'Dark').click()),
+    () => openTab(page, 'Wheel'),
+    () => openTab(page, 'Account').then(() => button(page, 'Routines').click()),
+    () => button(page, /^Run/).click(),
+  ];
+  for (const step of steps) {
+    await step();
+    await expectPaper(page, 'Dark');
+    await expectAccessible(page);
+    const overflowing = await page.evaluate(() =>
+      [...document.querySelectorAll('#root div')]
+        .filter((element) => !element.closest('[inert]'))
+        .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
+        .map((element) => element.outerHTML.slice(0, 200)),
+    );
+    expect(overflowing).toEqual([]);
+  }
+});

@@ -143,28 +143,23 @@ test('a title of one long word stays within its card', async ({ openWeek, seed, 
   expect((await shown(page, title).boundingBox()).width).toBeLessThan(page.viewportSize().width);
 });
 
-for (const paperTone of ['cream', 'white', 'dark']) {
-  test(`the planning screens are accessible on ${paperTone}, on a small phone`, async ({
-    openWeek,
-    seed,
-  }) => {
-    await seed(EMAIL, [{ entity: 'Settings', paperTone, pulseReminder: false }]);
-    const page = await openWeek({ at: MONDAY, viewport: { width: 320, height: 568 } });
+test('the planning screens are accessible on a small phone', async ({ openWeek, seed }) => {
+  await seed(EMAIL, [{ entity: 'Settings', paperTone: 'white', pulseReminder: false }]);
+  const page = await openWeek({ at: MONDAY, viewport: { width: 320, height: 568 } });
+  await expectAccessible(page);
+  await moveClock(page, '2027-01-10T15:00');
+  for (const [opener, heading, closer] of [
+    [/^Edit goal/, 'Edit goal', 'Save'],
+    [/^Edit task Run/, 'Edit task', 'Save'],
+    ['Pulse', 'Energy', 'Back'],
+    ['Reflect', 'Reflection', 'Submit'],
+    ['View reflection', 'Reflection', 'Back'],
+  ]) {
+    await button(page, opener).click();
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
     await expectAccessible(page);
-    await moveClock(page, '2027-01-10T15:00');
-    for (const [opener, heading, closer] of [
-      [/^Edit goal/, 'Edit goal', 'Save'],
-      [/^Edit task Run/, 'Edit task', 'Save'],
-      ['Pulse', 'Energy', 'Back'],
-      ['Reflect', 'Reflection', 'Submit'],
-      ['View reflection', 'Reflection', 'Back'],
-    ]) {
-      await button(page, opener).click();
-      await expect(page.getByRole('heading', { name: heading })).toBeVisible();
-      await expectAccessible(page);
-      await button(page, closer).click();
-      if (closer === 'Submit') await button(page, 'Submit and close').click();
-    }
-    await expectAccessible(page);
-  });
-}
+    await button(page, closer).click();
+    if (closer === 'Submit') await button(page, 'Submit and close').click();
+  }
+  await expectAccessible(page);
+});

@@ -1,4 +1,5 @@
-// Runs the sync simulation: [--runs N] [--steps N] [--seed N] [--replay PATH] [--without RULE]
+// Runs the sync simulation: [--runs N] [--steps N] [--seed N] [--from N] [--replay PATH]
+// [--without RULE] [--routines]. `--from` skips that many scenarios.
 // `--routines` plays weeks of routine edits in place of one afternoon of everything.
 // `--replay` takes the path that a failure printed, and shrinks that scenario.
 // `--without` takes a rule of docs/sync.md out of the bundled copy, to show that the run then fails.
@@ -50,6 +51,7 @@ const { values } = parseArgs({
     runs: { type: 'string', default: '10000' },
     steps: { type: 'string', default: '160' },
     seed: { type: 'string', default: '1' },
+    from: { type: 'string', default: '0' },
     replay: { type: 'string' },
     without: { type: 'string' },
     routines: { type: 'boolean' },
@@ -83,10 +85,11 @@ await build({
 const { simulate } = await import(pathToFileURL(outfile));
 try {
   await simulate({
-    runs: Number(values.runs),
+    numRuns: Number(values.runs),
     steps: Number(values.steps),
     seed: Number(values.seed),
-    replay: values.replay,
+    path: values.replay ?? values.from,
+    endOnFailure: !values.replay,
   });
   console.log(`All ${values.runs} scenarios held.`);
 } catch (error) {

@@ -33,3 +33,21 @@ test.each(Object.keys(PALETTES))('on %s, an entry with no segment shows on any r
   for (const ground of [page, accentWash])
     expect(contrast(uncoloured, ground)).toBeGreaterThan(1.2);
 });
+
+test.each(Object.keys(PALETTES))('on %s, every ink reaches 4.5 on each of its grounds', (tone) => {
+  const palette = PALETTES[tone];
+  const weak = [
+    ['page field accentWash', 'ink muted accentText danger'],
+    ['uncoloured', 'ink'],
+    ['accent', 'onAccent'],
+    ['bar', 'onBar onBarMuted onBarAccent'],
+  ].flatMap(([grounds, inks]) =>
+    grounds.split(' ').flatMap((ground) =>
+      inks
+        .split(' ')
+        .filter((ink) => contrast(palette[ink], palette[ground]) < 4.5)
+        .map((ink) => `${ink} on ${ground}`),
+    ),
+  );
+  expect(weak).toEqual([]);
+});

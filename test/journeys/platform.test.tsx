@@ -32,15 +32,18 @@ test('they ask for a sign-in when that is the cause', async () => {
   expect(phone).not.toShow(/Sign in|as of/);
 });
 
-test('a changed display name reaches a signed-in phone, and stays offline', async () => {
+test('a changed name and plan reach a signed-in phone, and stay offline', async () => {
   const phone = await openPhone();
   await publish('', { displayName: 'New name' });
+  await publish('/subscription', { plan: 'Plus', status: 'cancelled', renewsAt: '2027-02-01' });
   await phone.leave();
   await phone.open();
   server.setMode('offline');
   await phone.restart();
   await phone.tap('Account');
-  expect(phone).toShow('New name');
+  for (const text of ['New name', EMAIL, 'Plus', 'Cancelled', /^Managed .* as of 6 Jan 2027/]) {
+    expect(phone).toShow(text);
+  }
 });
 
 test('a plan never renews on a date gone by', async () => {

@@ -71,6 +71,20 @@ test('if the answer to the code is lost, Retry opens the page for a new one', as
   expect(phone.slot(9)).toBe('Gym');
 });
 
+test('a slow server is given 15 seconds, and one that is out of reach none', async () => {
+  const phone = await openPhone({ email: null });
+  const release = phone.hold('network');
+  await phone.tap(BY_EMAIL, 14_000);
+  expect(phone.screen.getByLabelText(BY_EMAIL)).toBeDisabled();
+  await phone.wait(1500);
+  expect(phone).toShow('The server is taking too long to answer.');
+
+  server.setMode('offline');
+  await release();
+  await phone.tap('Retry');
+  expect(phone).toShow('Connect to sign in');
+});
+
 test('with no connection it says to connect', async () => {
   const phone = await newPhone({ email: null });
   phone.system.isConnected = false;

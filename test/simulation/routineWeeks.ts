@@ -209,7 +209,7 @@ const stepName = fc.constantFrom(
 );
 
 /** Plays scenarios in which days pass while three phones, often out of touch, edit routines. */
-export async function simulate(options: { runs: number; seed: number; replay?: string }) {
+export async function simulate({ steps: _, ...options }) {
   let clock = newClock();
   const server = await startStandIn({ now: () => clock.now() });
 
@@ -233,9 +233,7 @@ export async function simulate(options: { runs: number; seed: number; replay?: s
   const step = fc.tuple(stepName, fc.nat(2), fc.nat(59));
   await fc
     .assert(fc.asyncProperty(fc.array(step, { maxLength: 80, size: 'max' }), play), {
-      numRuns: options.runs,
-      seed: options.seed,
-      ...(options.replay ? { path: options.replay } : { endOnFailure: true }),
+      ...options,
       includeErrorInReport: true,
       unbiased: true,
     })

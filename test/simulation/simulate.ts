@@ -60,12 +60,7 @@ const scenarioOf = (maxLength: number) =>
   });
 
 /** Plays random scenarios against the real server, and throws at the first that breaks a promise. */
-export async function simulate(options: {
-  runs: number;
-  steps: number;
-  seed: number;
-  replay?: string;
-}) {
+export async function simulate({ steps: mostSteps, ...options }) {
   let clock = newClock();
   const server = await startStandIn({ now: () => clock.now() });
 
@@ -89,10 +84,8 @@ export async function simulate(options: {
   }
 
   try {
-    await fc.assert(fc.asyncProperty(scenarioOf(options.steps), play), {
-      numRuns: options.runs,
-      seed: options.seed,
-      ...(options.replay ? { path: options.replay } : { endOnFailure: true }),
+    await fc.assert(fc.asyncProperty(scenarioOf(mostSteps), play), {
+      ...options,
       includeErrorInReport: true,
       unbiased: true,
     });

@@ -18,19 +18,21 @@ test(
   TIME_LIMIT_MS,
 );
 
+// Each starts at the first of those 300 that shows the fault. It goes on if the scenarios change.
 test.each([
-  ['2', 'An edit does not show on its own phone'],
-  ['8', 'A phone and the server disagree'],
-  ['10', 'Text vanished unseen'],
-  ['12', 'A replaced text came back'],
-  ['13', 'Text survived a deletion'],
-  ['14', 'A change was undone'],
-  ['15', 'A change was undone'],
-  ['17', "has another entry's"],
-  ['18', /Text vanished unseen|has another entry's/],
+  ['2', '4', 'An edit does not show on its own phone'],
+  ['8', '9', 'A phone and the server disagree'],
+  ['10', '0', 'Text vanished unseen'],
+  ['12', '183', 'A replaced text came back'],
+  ['13', '0', 'Text survived a deletion'],
+  ['14', '12', 'A change was undone'],
+  ['15', '65', 'A change was undone'],
+  ['17', '7', "has another entry's"],
+  ['18', '4', /Text vanished unseen|has another entry's/],
 ])(
-  'without rule %s the simulation fails with "%s"',
-  async (rule, failure) => expect(await simulate('--without', rule)).toMatch(failure),
+  'without rule %s the simulation, from scenario %s, fails with "%s"',
+  async (rule, from, failure) =>
+    expect(await simulate('--without', rule, '--from', from)).toMatch(failure),
   TIME_LIMIT_MS,
 );
 
