@@ -8,6 +8,7 @@ const { DateTimeFormat } = Intl;
 export class System {
   appState = 'background';
   isConnected = true;
+  /** Set it to move the phone. As in Hermes, `Intl` follows and `Date` does not. */
   timeZone = new DateTimeFormat().resolvedOptions().timeZone;
   /** The shortcut and the link that the app's screens were opened with. */
   launchedBy = {};
