@@ -1,8 +1,12 @@
 import { shiftDate, weekOf, type CalendarDate } from '@Core/calendar';
 import type { LoggedDay } from '@Core/catchUp';
+import { BLANK_SLOT } from '@Core/day';
 import type { SlotsByDate } from '@Core/daySummary';
+import { entriesShown } from '@Core/routineFill';
+import { slotKey } from '@Core/slots';
 import type { Reader } from '../database/Diary';
-import { readDay } from './readDay';
+import { listRecords } from '../database/records';
+import { routinesOn } from './routineFills';
 
 // A routine's fill is left out: it says nothing of whether the user kept the diary that day.
 const WRITTEN_BETWEEN = `records INDEXED BY records_by_scope
@@ -32,9 +36,16 @@ export function readLoggedDays({ sql }: Reader, today: CalendarDate): Promise<Lo
   );
 }
 
-/** The week's seven days, each as Day shows it. */
+/** The entries of a week's seven days. Week reads them after every save, so it takes two queries. */
 export async function readWeekSlots(reader: Reader, weekStart: CalendarDate): Promise<SlotsByDate> {
+  const entries = await listRecords(reader, 'DiaryEntry', weekOf(weekStart));
+  const routines = await routinesOn(reader, weekStart, entries);
   const days: SlotsByDate = {};
-  for (const date of weekOf(weekStart)) days[date] = (await readDay(reader, date)).slots;
+  for (const date of weekOf(weekStart)) {
+    const own = entries.filter((entry) => entry.date === date);
+    days[date] = Object.fromEntries(
+      entriesShown(date, routines, own).map((entry) => [slotKey(entry), { ...BLANK_SLOT, entry }]),
+    );
+  }
   return days;
 }
