@@ -1,6 +1,6 @@
 import { loaded } from '../native/AppRun';
 import { IS_ANDROID, openPhone, seed, serverRecords } from '../native/journey';
-import { entry, slotName } from './steps';
+import { entry, slotName, writeEntry } from './steps';
 
 test('a toast follows the user onto a sheet, and goes in its own time', async () => {
   await seed([entry(9, 'Work')]);
@@ -14,6 +14,14 @@ test('a toast follows the user onto a sheet, and goes in its own time', async ()
   expect(phone).toShow('Redo');
   await phone.wait(10_000);
   expect(phone).not.toShow('Redo');
+});
+
+test("the editor's Undo names the day of a change that was made on another", async () => {
+  const phone = await openPhone();
+  await writeEntry(phone, 9, 'Gym');
+  for (const name of ['Next day', slotName(9), 'Undo Wed 6: Gym']) await phone.tap(name);
+  expect(phone).toShow('Redo Gym');
+  expect(phone).toShow('Wed 6 Jan');
 });
 
 test('swiping the sheet down saves its text and lowers the keyboard', async () => {

@@ -1,12 +1,14 @@
-import { EDITOR, NOTES } from '@Constants/Wording/editor';
+import { EDITOR, NOTES, STEPS } from '@Constants/Wording/editor';
 import { slotAt, type DaySlots } from '@Core/day';
+import { isStep } from '@Core/editor/history';
 import { changesOnSave, isTooLong } from '@Core/editor/saving';
 import { summarise } from '@Core/editor/summary';
-import type { SlotDraft } from '@Core/editor/types';
+import type { SlotDraft, Step } from '@Core/editor/types';
 import { otherSlot } from '@Core/slots';
 import { addressesOf, blockAt, endOf } from '@Core/spans';
 import { isBlank } from '@Core/text';
-import { hoursLabel, quote, quoteAll, spanLabel } from '@Utils/changeLabels';
+import { hoursLabel, quote, quoteAll, spanLabel, stepName } from '@Utils/changeLabels';
+import { dateLabel } from '@Utils/dateLabels';
 
 const nameAll = (texts: string[]) => quoteAll([...new Set(texts)], Infinity);
 
@@ -47,4 +49,11 @@ export function questionOf(draft: SlotDraft, slots: DaySlots): string {
     ({ entry }) => entry.shown?.text ?? entry.replaces,
   );
   return EDITOR.saveChangeTo(quoteAll([...new Set(saved)]));
+}
+
+/** What Undo or Redo would act on: "Gym", or "Wed 6: Gym" if that is not the sheet's date. */
+export function nameInHistory(last?: Step | SlotDraft, shown?: SlotDraft): string | undefined {
+  if (!last) return undefined;
+  const name = isStep(last) ? stepName(last) : STEPS.edit;
+  return last.at.date === shown?.at.date ? name : `${dateLabel(last.at.date, 'EEE d')}: ${name}`;
 }

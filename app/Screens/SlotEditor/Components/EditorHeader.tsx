@@ -3,15 +3,15 @@ import { AppText } from '@Components/AppText';
 import { SheetGrip } from '@Components/Sheet';
 import { Touchable } from '@Components/Touchable';
 import { COMMON } from '@Constants/Wording/common';
-import { EDITOR, STEPS } from '@Constants/Wording/editor';
-import { hasEdit, isStep } from '@Core/editor/history';
-import type { SlotDraft, Step } from '@Core/editor/types';
+import { EDITOR } from '@Constants/Wording/editor';
+import { hasEdit } from '@Core/editor/history';
 import { useEditor, useEditorView } from '@Hooks/useEditor';
 import { useClockStore } from '@Stores/clockStore';
-import { spanLabel, stepName } from '@Utils/changeLabels';
+import { spanLabel } from '@Utils/changeLabels';
 import { dayLabel } from '@Utils/dateLabels';
 import { useSheet } from '../hooks/useSheet';
 import { useSizes } from '../hooks/useSizes';
+import { nameInHistory } from '../sheetWording';
 import { useStyles } from '../styles';
 import { Later } from './Later';
 import { SlotSwitch } from './SlotSwitch';
@@ -34,13 +34,11 @@ function When() {
   );
 }
 
-const nameOf = (last?: Step | SlotDraft) => last && (isStep(last) ? stepName(last) : STEPS.edit);
-
 function UndoButton() {
   const send = useEditor();
   const { oneLine } = useSizes();
-  const name = useEditorView(({ editor: { visit, done } }) =>
-    nameOf(hasEdit(visit) ? visit : done.at(-1)),
+  const name = useEditorView(({ editor: { visit, done }, sheet }) =>
+    nameInHistory(hasEdit(visit) ? visit : done.at(-1), sheet?.visit),
   );
   return (
     <Touchable
@@ -66,7 +64,9 @@ function RedoButton() {
   const styles = useStyles();
   const send = useEditor();
   const { oneLine } = useSizes();
-  const name = useEditorView(({ editor }) => nameOf(editor.undone.at(-1)));
+  const name = useEditorView(({ editor, sheet }) =>
+    nameInHistory(editor.undone.at(-1), sheet?.visit),
+  );
   if (name === undefined) return <View style={styles.redo} />;
   return (
     <Touchable
